@@ -1,0 +1,2 @@
+export { createIntake, type Intake } from './create-intake';
+export { tidyPages } from './text/tidy-pages';

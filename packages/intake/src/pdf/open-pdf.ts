@@ -1,0 +1,65 @@
+import { AppError } from '@evenhand/api';
+import { loadPdfium, type Pdfium, type PdfPage } from './pdfium';
+
+interface PdfDocument extends Pdfium {
+  document: number;
+  pageCount: number;
+}
+
+const PASSWORD_ERROR = 4;
+const UNKNOWN_ENCRYPTION_ERROR = 5;
+const FLATTEN_AS_DISPLAYED = 0;
+const FLATTENED = 1;
+
+/** PDFium opens what it can of a cut-off file, which would pass part of a contract as the whole. */
+const isCutOff = (file: Uint8Array) => {
+  const bytes = Buffer.from(file.buffer, file.byteOffset, file.length);
+  const end = bytes.lastIndexOf('startxref');
+  return end < 0 || bytes.includes(' 0 obj', end);
+};
+
+export const withPdf = async <Result>(file: Uint8Array, use: (pdf: PdfDocument) => Result) => {
+  if (isCutOff(file)) throw new AppError('file_damaged');
+  const pdfium = await loadPdfium();
+  const { api, memory } = pdfium;
+  const address: number = api.pdfium.wasmExports.malloc(file.length);
+  memory.HEAPU8.set(file, address);
+  const document = api.FPDF_LoadMemDocument(address, file.length, '');
+  try {
+    if (!document) {
+      const isLocked = [PASSWORD_ERROR, UNKNOWN_ENCRYPTION_ERROR].includes(api.FPDF_GetLastError());
+      throw new AppError(isLocked ? 'file_locked' : 'file_damaged');
+    }
+    const pageCount = api.FPDF_GetPageCount(document);
+    if (pageCount === 0) throw new AppError('file_empty');
+    return use({ ...pdfium, document, pageCount });
+  } finally {
+    api.FPDF_CloseDocument(document);
+    api.pdfium.wasmExports.free(address);
+  }
+};
+
+const loadPage = ({ api, document }: PdfDocument, index: number) => {
+  const page = api.FPDF_LoadPage(document, index);
+  if (!page) throw new AppError('file_damaged');
+  return page;
+};
+
+/** Opens a page with its form values and typed notes turned into ordinary page content. */
+export const withPage = <Result>(
+  pdf: PdfDocument,
+  index: number,
+  use: (page: PdfPage) => Result,
+) => {
+  const { api } = pdf;
+  let page = loadPage(pdf, index);
+  if (api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED) {
+    api.FPDF_ClosePage(page);
+    page = loadPage(pdf, index);
+  }
+  try {
+    return use({ ...pdf, page });
+  } finally {
+    api.FPDF_ClosePage(page);
+  }
+};

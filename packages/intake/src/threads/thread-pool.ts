@@ -1,0 +1,48 @@
+import { extname } from 'node:path';
+import { AppError } from '@evenhand/api';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import type { TaskMap, TaskReply } from './serve-tasks';
+
+interface ThreadPoolOptions {
+  maxThreads: number;
+  /** Started at once and kept. Other threads end, and free their memory, when left idle. */
+  minThreads?: number;
+  /** A task that runs longer fails with `timeout`. Time in the queue is not counted. */
+  timeoutMs?: number;
+}
+
+const IDLE_MS = 20_000;
+const HEAP_MB = 512;
+
+/** Runs the tasks of `<name>.thread.ts`, which sits beside the module at `moduleUrl`. */
+export const createThreadPool = <Tasks extends TaskMap>(
+  moduleUrl: string,
+  name: string,
+  { maxThreads, minThreads = 0, timeoutMs }: ThreadPoolOptions,
+) => {
+  const extension = extname(new URL(moduleUrl).pathname);
+  const pool = new Piscina({
+    filename: new URL(`${name}.thread${extension}`, moduleUrl).href,
+    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+    minThreads,
+    maxThreads,
+    idleTimeout: IDLE_MS,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+  });
+  const whenThreadIsFree = pLimit(maxThreads);
+
+  const run = <Name extends keyof Tasks>(task: Name, input: Parameters<Tasks[Name]>[0]) =>
+    whenThreadIsFree(async () => {
+      const signal = timeoutMs === undefined ? undefined : AbortSignal.timeout(timeoutMs);
+      const reply: TaskReply<Awaited<ReturnType<Tasks[Name]>>> = await pool
+        .run({ name: task, input }, { signal })
+        .catch((error: unknown) => {
+          throw signal?.aborted ? new AppError('timeout') : error;
+        });
+      if ('refusal' in reply) throw new AppError(reply.refusal.code, reply.refusal.message);
+      return reply.value;
+    });
+
+  return { run, close: () => pool.destroy() };
+};
