@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { stateSchema } from './states';
-import { centsSchema, daySchema, idSchema, instantSchema, orNull, textSchema } from './values';
+import {
+  centsSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  orNull,
+  textSchema,
+  timeSchema,
+} from './values';
 
 export const CASE_TYPES = ['contract', 'debt_lawsuit', 'small_claims', 'other'] as const;
 export const CASE_STATUSES = ['open', 'filed', 'hearing_set', 'closed'] as const;
@@ -15,6 +23,7 @@ export const CLAIM_KINDS = [
   'refund',
   'other',
 ] as const;
+export const DEBT_KINDS = ['credit_card', 'medical', 'loan', 'other'] as const;
 
 export const caseInputSchema = z.object({
   title: textSchema(LIMITS.titleCharacters).min(1, 'Enter a title'),
@@ -33,13 +42,19 @@ export const caseInputSchema = z.object({
   servedOn: orNull(daySchema),
   /** A date to appear or answer that the papers print. It replaces the estimate. */
   appearOn: orNull(daySchema),
+  appearTime: orNull(timeSchema),
   hearingOn: orNull(daySchema),
+  hearingTime: orNull(timeSchema),
+  /** When the user filed their own answer or claim. */
+  filedOn: orNull(daySchema),
   amountCents: orNull(centsSchema),
   claimKind: orNull(z.enum(CLAIM_KINDS)),
+  debtKind: orNull(z.enum(DEBT_KINDS)),
   /** When the claim arose: the last payment, the move-out or the damage. */
   aroseOn: orNull(daySchema),
   /** Asked once the answer deadline has passed. */
   judgment: orNull(z.enum(['none', 'entered', 'unknown'])),
+  judgmentOn: orNull(daySchema),
   updatedAt: instantSchema,
 });
 

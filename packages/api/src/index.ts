@@ -8,6 +8,7 @@ export * from './money';
 export * from './paging';
 export * from './papers';
 export * from './prep-entries';
+export * from './prep-pack';
 export * from './review';
 export * from './risk';
 export * from './scans';

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const idSchema = z.guid().toLowerCase();
 export const daySchema = z.iso.date('Enter a real date');
+/** `HH:mm` on the court's clock. */
+export const timeSchema = z.iso.time({ precision: -1, error: 'Enter a real time' });
 export const instantSchema = z.iso.datetime({ offset: true });
 export const centsSchema = z.int().min(0).max(2_000_000_000, 'That amount is too large');
 
