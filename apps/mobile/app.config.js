@@ -1,0 +1,1 @@
+module.exports = ({ config }) => ({ ...config, extra: { apiUrl: process.env.API_URL } });

@@ -1,0 +1,49 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPACE, usePalette } from '../constants/theme';
+import { describeError } from '../utils/errors';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+
+type ErrorStateProps = { title?: string; error: unknown; onRetry: () => unknown };
+type QueryStateProps = { query: { error: unknown; isPaused: boolean; refetch: () => unknown } };
+
+export const LoadingState = ({ label = 'Loading' }: { label?: string }) => {
+  const palette = usePalette();
+  return (
+    <Column align="center" style={styles.loading}>
+      <ActivityIndicator aria-label={label} size="large" color={palette.brand} />
+      <AppText aria-hidden color="soft" align="center">
+        {label}
+      </AppText>
+    </Column>
+  );
+};
+
+export const ErrorState = ({ title = 'This did not load', error, onRetry }: ErrorStateProps) => (
+  <EmptyState icon="alert-circle-outline" tone="red" title={title} message={describeError(error)}>
+    <Button label="Retry" icon="refresh" onPress={onRetry} />
+  </EmptyState>
+);
+
+/** Stands in for a query that has no data yet, and says why: offline, failed or loading. */
+export const QueryState = ({ query }: QueryStateProps) => {
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="amber"
+        title="Needs connection"
+        message="This will load as soon as you are back online."
+      />
+    );
+  }
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
+  );
+};
+
+const styles = StyleSheet.create({ loading: { padding: SPACE.huge } });

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, RADIUS, SHADOW, SPACE } from '../constants/theme';
+import { useToastStore } from '../stores/toastStore';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Rise } from './Rise';
+
+const SHOWN_MS = 3_000;
+const FAILURE_SHOWN_MS = 7_000;
+
+/** Draws the message given to `showToast`, at the top, where no keyboard or footer covers it. */
+export const Toast = () => {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useToastStore((store) => store.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => useToastStore.setState({ toast: null }),
+      toast.failed ? FAILURE_SHOWN_MS : SHOWN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <Rise
+      key={toast.message}
+      role="status"
+      distance={-16}
+      style={[styles.toast, { top: top + SPACE.md }]}
+    >
+      <Icon
+        name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
+        color={toast.failed ? 'redTint' : 'greenTint'}
+      />
+      <AppText variant="rowTitle" color="canvas" style={styles.message}>
+        {toast.message}
+      </AppText>
+    </Rise>
+  );
+};
+
+const useStyles = makeStyles((palette) => ({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    pointerEvents: 'none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.ink,
+    boxShadow: SHADOW.high,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,19 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { usePalette, useScheme } from '../constants/theme';
+import { useSessionStore } from '../stores/sessionStore';
+import { SignedInStack } from './SignedInStack';
+
+export const RootNavigator = () => {
+  const palette = usePalette();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const isSignedIn = useSessionStore((session) => session.token !== null);
+
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: palette.canvas } }}
+      documentTitle={{ enabled: false }}
+    >
+      {isSignedIn && <SignedInStack />}
+    </NavigationContainer>
+  );
+};

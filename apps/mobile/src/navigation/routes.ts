@@ -1,0 +1,65 @@
+import type { DeadlineInput, Paper } from '@evenhand/api';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type SignedOutRoutes = {
+  Welcome: undefined;
+  SignInEmail: { disclaimerAcceptedAt: string };
+  SignInCode: { disclaimerAcceptedAt: string; email: string };
+};
+
+export type TabRoutes = {
+  Cases: undefined;
+  Scan: undefined;
+  Assistant: undefined;
+  Account: undefined;
+};
+
+export type PaywallReason = 'scan' | 'document' | 'account';
+
+export type SignedInRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  CaseEditor: { caseId?: string; paper?: Paper } | undefined;
+  CaseDetail: { caseId: string };
+  PrepPack: { caseId: string };
+  DeadlineEditor: {
+    caseId: string;
+    deadlineId?: string;
+    preset?: Partial<Pick<DeadlineInput, 'title' | 'dueAt' | 'kind' | 'estimate'>>;
+  };
+  PaperCapture: undefined;
+  ScanCapture: { caseId?: string; revisionOf?: string } | undefined;
+  ScanResult: { scanId: string };
+  DocumentWizard: {
+    caseId: string;
+    templateKind?: 'answer' | 'small_claims' | 'demand_letter' | 'validation_letter' | 'prep_pack';
+    documentId?: string;
+  };
+  DocumentViewer: { documentId: string };
+  AssistantChat: { caseId?: string; scanId?: string; flagId?: string } | undefined;
+  Paywall: { reason: PaywallReason };
+  ProfileEditor: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof SignedInRoutes> = NativeStackScreenProps<
+  SignedInRoutes,
+  Name
+>;
+
+export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<
+  SignedOutRoutes,
+  Name
+>;
+
+/** For a screen that is both a tab, with no params, and a pushed route. */
+export type TabOrPushedProps<Name extends keyof SignedInRoutes> = {
+  route: { name: Name | keyof TabRoutes; params?: SignedInRoutes[Name] };
+};
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<SignedInRoutes>>();
+
+export const STACK_OPTIONS = { headerShown: false, animation: 'slide_from_right' } as const;

@@ -1,0 +1,12 @@
+import { profileSchema, type ProfileInput } from '@evenhand/api';
+import { z } from 'zod';
+import type { Http } from './http';
+
+export const createProfileApi = (http: Http) => ({
+  read: () => http.get('/profile', profileSchema),
+  readWithToken: (token: string) =>
+    http.get('/profile', profileSchema, { headers: { Authorization: `Bearer ${token}` } }),
+  save: (input: ProfileInput) => http.put('/profile', profileSchema, input),
+  savePushToken: (pushToken: string | null) =>
+    http.put('/profile/push-token', z.unknown(), { pushToken }),
+});

@@ -1,0 +1,28 @@
+import { useSessionStore } from '../stores/sessionStore';
+import { createApi } from './api';
+import { createHttp } from './api/http';
+import { createQueryClient } from './queryCache';
+import type { Services } from './services';
+import { createSession } from './session';
+import { wipeUserData } from './wipeUserData';
+
+/** Adds what the app builds for itself to what its entry point handed in. */
+export const connectServices = (services: Services) => {
+  const queryClient = createQueryClient();
+  const http = createHttp({
+    baseUrl: services.apiUrl,
+    getToken: () => useSessionStore.getState().token,
+    onSessionExpired: (): void => session.expire(),
+  });
+  const api = createApi(http);
+  const session = createSession({
+    api,
+    queryClient,
+    tokenStore: services.tokenStore,
+    wipe: () => wipeUserData({ ...services, queryClient }),
+  });
+
+  return { ...services, api, queryClient, session, billing: services.createBilling(http) };
+};
+
+export type ConnectedServices = ReturnType<typeof connectServices>;

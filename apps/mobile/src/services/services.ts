@@ -1,0 +1,55 @@
+import type { ComponentType } from 'react';
+import type { Http } from './api/http';
+import type { Billing } from './billing';
+
+/** Holds one small secret. Reading is synchronous, so the first screen drawn is the right one. */
+export type TokenStore = {
+  read: () => string | null;
+  write: (value: string) => void;
+};
+
+export type Ids = {
+  /** Names a record. */
+  uuid: () => string;
+  /** Names a queued edit. */
+  nanoid: () => string;
+};
+
+export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
+
+export type Sharing = {
+  shareText: (text: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Removes the copies that `shareFile` left on the phone. */
+  forgetFiles: () => void;
+};
+
+/** Reports the current state and each change, until the returned function is called. */
+export type WatchConnection = (onChange: (isOnline: boolean) => void) => () => void;
+
+export type DateTimeInputProps = {
+  mode: 'date' | 'time';
+  label: string;
+  /** YYYY-MM-DD or HH:mm, with no time zone. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+};
+
+export type SignInAidProps = {
+  /** Set on the code screen: where the code went, and how to enter it. */
+  sent?: { email: string; enterCode: (code: string) => void };
+};
+
+/** Everything that the entry point hands to the app. */
+export type Services = {
+  apiUrl: string;
+  tokenStore: TokenStore;
+  ids: Ids;
+  sharing: Sharing;
+  watchConnection: WatchConnection;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  createBilling: (http: Http) => Billing;
+  /** Drawn under the sign-in forms. */
+  SignInAid?: ComponentType<SignInAidProps>;
+};

@@ -1,0 +1,42 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { NO_SESSION, useSessionStore, type SessionState } from '../stores/sessionStore';
+import type { Api } from './api';
+import { PROFILE_KEY } from './queryCache';
+import type { TokenStore } from './services';
+
+type SessionOptions = {
+  api: Api;
+  queryClient: QueryClient;
+  tokenStore: TokenStore;
+  wipe: () => Promise<void>;
+};
+
+export const createSession = ({ api, queryClient, tokenStore, wipe }: SessionOptions) => {
+  const save = (session: SessionState) => {
+    tokenStore.write(JSON.stringify(session));
+    useSessionStore.setState(session);
+  };
+
+  return {
+    restore: () => {
+      const saved = tokenStore.read();
+      useSessionStore.setState(saved ? (JSON.parse(saved) as SessionState) : NO_SESSION);
+    },
+
+    start: async (token: string) => {
+      // The token stays unpublished until we know whose it is, so that no queued edit is sent as another user.
+      const profile = await api.profile.readWithToken(token);
+      if (profile.userId !== useSessionStore.getState().userId) await wipe();
+      queryClient.setQueryData(PROFILE_KEY, profile);
+      save({ token, userId: profile.userId });
+    },
+
+    /** Keeps the phone's data for when the same user signs in again. */
+    expire: () => save({ token: null, userId: useSessionStore.getState().userId }),
+
+    end: async () => {
+      save(NO_SESSION);
+      await wipe();
+    },
+  };
+};

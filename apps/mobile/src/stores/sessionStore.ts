@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+
+export type SessionState = {
+  token: string | null;
+  /** Whose data is on this phone. It outlives an expired token. */
+  userId: string | null;
+};
+
+export const NO_SESSION: SessionState = { token: null, userId: null };
+
+export const useSessionStore = create<SessionState>(() => NO_SESSION);

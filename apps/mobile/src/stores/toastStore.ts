@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+import { describeError } from '../utils/errors';
+
+type Toast = { message: string; failed: boolean };
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+const show = (toast: Toast) => {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+};
+
+export const showToast = (message: string) => show({ message, failed: false });
+
+export const showErrorToast = (error: unknown) =>
+  show({ message: describeError(error), failed: true });

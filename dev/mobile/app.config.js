@@ -1,0 +1,15 @@
+const { expo } = require('@evenhand/mobile/app.json');
+
+// Asset paths are relative to the project that names them.
+const app = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../../apps/mobile/assets/'));
+
+module.exports = {
+  ...app,
+  name: 'Evenhand Dev',
+  slug: 'evenhand-dev',
+  scheme: 'evenhand-dev',
+  platforms: [...app.platforms, 'web'],
+  ios: { ...app.ios, bundleIdentifier: `${app.ios.bundleIdentifier}.dev` },
+  android: { ...app.android, package: `${app.android.package}.dev` },
+  web: { name: app.name },
+};
