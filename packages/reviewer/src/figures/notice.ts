@@ -1,0 +1,36 @@
+import type { Figure } from './read-figures';
+
+const NOTICE_FOLLOWS =
+  /^(?:'s|'|s)?(?: of)?(?: (?:prior|advanced?|previous|written|email),?){0,3} (?:notice|notification|warning|word|heads[- ]up)\b/;
+const AHEAD = /^'?(?: or more)?,? (?:before|prior|ahead|in advance|early|beforehand|preceding)\b/;
+const NOTICE_OF = /\bnotice(?: period)?(?: of| is|:)(?: at least| not? less than)? $/;
+const TELLING =
+  /noti[cf]|cancel|terminat|\b(?:tell|told|hears?|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object)/;
+
+export const isDuration = (figure: Figure): boolean => figure.kind === 'duration';
+
+/** Whether a duration is a warning that someone must give ahead of time. */
+export const isNotice = (figure: Figure): boolean =>
+  isDuration(figure) &&
+  (NOTICE_FOLLOWS.test(figure.after) ||
+    NOTICE_OF.test(figure.before) ||
+    (AHEAD.test(figure.after) && TELLING.test(figure.before + figure.after)));
+
+const METHODS: [string, RegExp][] = [
+  ['by certified mail', /\bcertified (?:or registered |u\.?s\.? )?(?:mail|letter)/],
+  ['by registered mail', /\bregistered (?:or certified )?(?:mail|letter)/],
+  ['by notarized letter', /\bnotarized (?:letter|notice)/],
+  ['in person', /\bin[- ]person\b|\bhand[- ]deliver/],
+  ['by phone', /\bby (?:tele)?phone\b|\bby calling\b|\bcall(?:ing)? us\b/],
+  ['by email', /\b(?:by|via|or) e-?mail|\be-?mail(?:ing)? us\b/],
+  ['online', /\bcancel[a-z ]{0,30} online\b|\baccount (?:settings|page)\b/],
+];
+
+/** The ways of giving notice that lower-case text names, such as "by certified mail". */
+export const readNoticeMethods = (text: string): string[] => {
+  const methods = METHODS.filter(([, pattern]) => pattern.test(text)).map(([name]) => name);
+  if (methods.length > 0) return methods;
+  return /\bwritten (?:\w+ )?(?:noti|request|cancel)|\bin writing\b|\bwrites? to\b/.test(text)
+    ? ['in writing']
+    : [];
+};

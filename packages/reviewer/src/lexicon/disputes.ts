@@ -1,0 +1,60 @@
+export const DISPUTE_CONCEPTS = {
+  dispute:
+    'dispute claim controversy disagreement grievance complaint quarrel conflict difference cause_of_action disagree fight argument falling_out',
+  arbitrate: 'arbitration arbitrate arbitrator arbitral aaa jams arbiter',
+  decider: `arbitrator arbiter neutral referee umpire panel tribunal adjudicator decision_maker decider
+    private_judge retired_judge former_judge hearing_officer private_forum reviewer outside_person
+    independent_person third_person resolution_service resolution_company evaluator`,
+  private:
+    'private privately confidential out_of_court outside_court outside_of_court closed_door impartial independent',
+  decide:
+    'decide decision resolve resolution settle determine determination rule ruling award adjudicate hear verdict finding outcome submit refer',
+  binding:
+    'binding final conclusive last_word no_appeal not_appeal not_be_appealed nonappealable non_appealable mandatory live_with abide stuck_with stand',
+  optional:
+    'non_binding nonbinding optional voluntary voluntarily mediation mediator mediate advisory informal informally free_to if_you_wish if_you_want if_you_choose option_to opt_in negotiate good_faith',
+  court:
+    'court courtroom courthouse judge judicial litigation litigate lawsuit suit sue legal_action proceeding trial bench',
+  smallClaims: 'small_claims',
+  venue: 'venue jurisdiction governed governing_law laws_of county',
+  instead: 'instead rather_than in_place_of in_lieu only exclusively solely sole exclusive',
+  jury: 'jury juror bench_trial judge_alone judge_sitting peers',
+  group: `class_action class collective representative consolidate consolidation group join joinder
+    combine band_together team_up mass pool with_others other_customers on_behalf_of_others`,
+  alone: 'individual individually alone on_your_own own_behalf one_on_one by_yourself own_name',
+  waive: `waive waiver give_up relinquish forgo forego surrender renounce disclaim sign_away abandon
+    lose_right no_right agree_not_to promise_not_to not_assert not_raise not_contest forfeit`,
+  right: `right defense defence counterclaim exemption homestead protection statute statutory remedy
+    presentment protest redemption notice_of_dishonor habitability civil_code subrogation appeal`,
+  lawyer:
+    'attorney lawyer counsel legal_fee legal_cost legal_bill legal_expense court_cost solicitor law_firm paralegal',
+  enforce:
+    'enforce enforcement collect collection recover pursue chase go_after come_after proceed_against look_to seek',
+  winner: 'prevailing prevail winner win loser losing successful unsuccessful',
+  regardless:
+    'regardless even_if even_when even_though even_where whether_or_not no_matter irrespective whatever whoever however_caused notwithstanding win_or_lose',
+  judgment: 'judgment judgement confess confession cognovit warrant_of_attorney appear_for',
+  hearing: 'hearing process summons court_order legal_process trial going_to_court',
+  barred: 'barred time_barred limitations too_late expire lost be_gone forever_waived extinguished',
+  file: 'bring file commence institute initiate assert start raise lodge',
+  injunction:
+    'injunction injunctive enjoin restrain restraining equitable specific_performance irreparable irreparably court_order',
+  proof: 'bond prove proof showing posting adequate inadequate',
+  liable:
+    'liable liability responsible responsibility answerable accountable answer_for blame at_fault',
+  loss: 'damage loss harm lose theft steal destroy destruction ruin break missing spoil mishap go_wrong',
+  remoteLoss: 'consequential incidental indirect punitive exemplary special lost_profit goodwill',
+  cap: 'limited_to exceed maximum cap at_most no_more_than not_more_than aggregate ceiling up_to most sole_remedy exclusive_remedy only_remedy total_liability entire_liability top_out limit',
+  injury:
+    'injury injure hurt death die bodily illness accident paralysis disability sick kill wrongful_death',
+  negligence: 'negligence negligent careless carelessness fault mistake error omission misconduct',
+  release:
+    'release discharge hold_harmless absolve exonerate not_to_sue not_sue not_hold off_hook acquit excuse relieve',
+  risk: 'risk hazard danger dangerous peril assume assumption own_risk',
+  indemnify:
+    'indemnify indemnity indemnification harmless defend make_whole make_us_whole protect_us reimburse_us cover_us shield pay_us_back step_in',
+  warranty:
+    'warranty warrant merchantability fitness as_is as_available with_all_faults representation present_condition',
+  breach:
+    'breach default violate violation fail failure break noncompliance infraction fall_behind miss not_pay stop_paying',
+};

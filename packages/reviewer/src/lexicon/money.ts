@@ -1,0 +1,64 @@
+export const MONEY_CONCEPTS = {
+  sum: '$ dollar buck cent usd',
+  share: '% percent percentage half third quarter double twice triple one_and_one_half',
+  figure: '$ % dollar buck percent half double twice triple',
+  fee: `fee charge surcharge penalty fine assessment premium levy toll tariff markup upcharge
+    commission add_on supplement contribution liquidated_damages buyout`,
+  price: 'price pricing rate rent dues tuition fare installment subscription_fee monthly_payment',
+  pay: `pay payable owe remit reimburse cover bear absorb shoulder foot settle_up cost_you on_you
+    on_hook out_of_pocket make_good responsible_for liable_for at_your_expense at_your_cost
+    at_your_sole at_your_own hand_over fall_on pick_up_tab chip_in compensate`,
+  bill: `charge bill invoice assess debit draft impose levy incur accrue collect deduct tack_on
+    apply post_to trigger carry subject_to cost result_in attract run_card run_your_card`,
+  extra: `additional extra add plus on_top in_addition separate separately supplemental
+    over_and_above not_included besides further`,
+  cost: 'cost expense outlay expenditure spend disbursement bill tab overhead',
+  amount: 'amount sum money payment fund balance total proceeds cash',
+  deposit:
+    'deposit down_payment retainer prepaid prepayment advance earnest up_front upfront bond already_paid',
+  refund: `refund refundable give_back get_back money_back come_back return returnable repay
+    reimburse rebate prorate pro_rata credit_back recoverable send_back`,
+  keep: `keep retain forfeit forfeiture withhold nonrefundable non_refundable not_refundable
+    no_refund not_be_refunded not_refunded fully_earned earned_upon earned_when sale_be_final
+    stay_with_us belong_to_us be_ours lose not_get_back not_come_back not_be_returned unused`,
+  payBack: `repay repayment pay_back reimburse claw clawback recoup recapture charge_back
+    charged_back give_back owe_back pay_it_back pay_us_back reverse added_back`,
+  perk: `bonus training tuition relocation concession discount incentive promotion promotional
+    sign_on free_month credit subsidy scholarship allowance stipend certification course waived`,
+  late: `late overdue past_due delinquent delinquency unpaid arrears behind tardy lateness
+    after_due_date not_paid not_received when_due on_time grace_period miss_payment outstanding slow`,
+  bounce: `bounce dishonor dishonour nsf insufficient non_sufficient decline returned_check
+    returned_payment returned_item returned_unpaid reject chargeback failed_payment bad_check
+    not_clear not_go_through not_honor refused_by`,
+  instrument: 'check cheque card ach draft autopay debit bank payment_method eft on_file',
+  interest: 'interest apr finance_charge per_annum annual_percentage compound carrying_charge',
+  rise: `increase raise rise go_up climb escalate escalation grow higher step_up bump jump adjust
+    adjustment reprice uplift hike reset move_up more_than_before recalculate`,
+  index: `cpi index inflation cost_of_living market_rate then_current prevailing standard_rate
+    regular_rate regular_price list_price full_price going_rate then_applicable retail`,
+  setup: `administrative administration admin processing setup set_up activation initiation
+    enrollment origination application documentation document paperwork handling registration
+    joining onboarding transfer reinstatement reconnection reactivation convenience one_time
+    booking_fee sign_up filing underwriting`,
+  usage: `overage mileage mile excess exceed over_limit beyond allowance cash_advance foreign
+    transaction gigabyte gb minute kilowatt per_use atm withdrawal roaming each_additional usage`,
+  cleanup: `cleaning clean restocking disposition disposal carpet repaint painting rekey
+    refurbish reconditioning removal pickup haul turnover shampoo unreturned deinstallation`,
+  overhead: `tax utility insurance fuel common_area operating_expense assessment regulatory
+    governmental pass_through passed_on pass_along proportionate pro_rata_share material permit
+    shipping freight third_party_charge surcharge`,
+  remainder: `remaining remainder rest_of balance_of unexpired left entire_balance whole_balance
+    full_balance entire_unpaid all_sums all_amounts everything_owed in_full outstanding would_have`,
+  dueNow:
+    'accelerate acceleration immediately_due due_immediately due_and_payable at_once on_demand upon_demand call_loan lump_sum right_away come_due fall_due become_due',
+  payoff:
+    'prepay prepayment pay_off payoff ahead_of_schedule before_maturity refinance pay_early retire',
+  debt: 'debt indebtedness obligation loan principal note liabilities owed account_balance',
+  free: `free no_charge no_cost no_fee without_charge without_penalty no_penalty complimentary
+    included at_our_expense at_our_cost no_extra no_additional nothing_extra owe_nothing pay_nothing
+    cost_nothing without_cost without_fee`,
+  wages: 'wage paycheck salary payroll earnings compensation final_pay commission payout tip',
+  offset:
+    'setoff set_off offset deduct dock withhold garnish sweep take_out take_from net_against apply_against subtract dip_into',
+  holdings: 'savings checking other_account any_account deposit_account funds_on_deposit',
+};

@@ -1,0 +1,51 @@
+export const TIME_CONCEPTS = {
+  shortTime: 'day hour week minute night',
+  longTime: 'month year season semester anniversary',
+  periodic: `monthly annual annually yearly weekly quarterly daily periodic recurring each_month
+    every_month per_month each_year every_year per_year each_week every_week per_day each_day
+    billing_cycle billing_period each_anniversary per_week every`,
+  term: 'term period commitment cycle duration stretch',
+  renew: `renew renewal autorenew auto_renew extend extension roll_over rollover roll_into roll_on
+    roll roll_forward evergreen start_over start_again begin_again restart re_up reenroll re_enroll
+    carry_over carry_forward anew afresh repeat recommence sign_you_up lock_in locked`,
+  persist: `continue continuous ongoing keep_going carry_on go_on remain_in_effect remain_in_force
+    remain_in_full stay_in_effect stay_in_force stay_active remain_active keep_running run_on
+    keep_billing keep_charging keep_coming keep_sending keep_shipping indefinitely persist
+    month_to_month year_to_year week_to_week open_ended stay_on stay_enrolled`,
+  another:
+    'another successive subsequent further next new fresh like same_length consecutive following additional succeeding equal second again thereafter',
+  automatic: `automatic automatically auto by_itself on_its_own without_further without_action
+    by_default deemed treated_as considered taken_as count_as presumed`,
+  silence:
+    'do_nothing say_nothing silence silent not_hear hear_nothing inaction fail_to_notify fail_to_give no_notice absent unless_you unless_either until_you neither_party_give hear_from',
+  unless: 'unless until till til except_if absent if_not',
+  stop: `cancel cancellation terminate termination end stop quit discontinue withdraw close
+    opt_out non_renewal nonrenewal not_to_renew revoke rescind call_off back_out walk_away drop
+    pull_out cease break_lease get_out exit`,
+  leave:
+    'leave vacate move_out depart resign resignation surrender separation quit abandon check_out checkout turn_in last_day',
+  suspend: `suspend suspension disable deactivate block ban bar expel dismiss evict kick_out cut_off
+    shut_off shut_down disconnect freeze restrict deny refuse revoke throw_out turn_off eject`,
+  expiry:
+    'expire expiration expiry end_of conclusion lapse run_out be_up be_over last_day close_of maturity finish completion',
+  early:
+    'early prematurely before_end prior_to_end before_expiration prior_to_expiration ahead_of sooner short mid_term midway partway before_term minimum_term initial_term',
+  before: 'before prior in_advance ahead at_least no_later beforehand less_than fewer_than',
+  after: 'after following thereafter afterward once upon past beyond post subsequent_to',
+  deadline: 'within no_later not_later more_than deadline window time_limit',
+  trial:
+    'trial introductory intro promotional promo free_period free_month first_month teaser sample starter preview',
+  convert:
+    'convert turn_into become switch move_to upgrade revert transition kick_in begin_billing start_billing start_charging paid_plan paid_subscription paid_membership',
+  booking: 'appointment reservation booking session lesson class visit event order date slot',
+  miss: 'miss no_show reschedule postpone skip fail_to_appear not_show absent absence',
+  overstay:
+    'holdover hold_over remain_in_possession stay_past stay_beyond stay_after overstay fail_to_vacate fail_to_surrender not_returned still_there keep_past remain_after',
+  anyTime:
+    'at_any_time anytime any_time whenever from_time_to_time at_any_hour at_all_times any_point any_moment day_or_night',
+  instantly:
+    'immediately immediate at_once right_away forthwith on_spot instantly effective_upon as_soon_as',
+  forever:
+    'perpetual perpetuity forever irrevocable irrevocably permanent permanently for_all_time worldwide unlimited without_limit royalty_free for_good',
+  during: 'during while throughout as_long_as so_long_as',
+};

@@ -1,0 +1,54 @@
+import { repairedStemOf } from '../lexicon/misreadings';
+import type { Sides } from '../viewpoint/sides';
+import { hashText } from './hash';
+
+/** Turns text into the hashes of its stems, with one stand-in for each side, sum and number. */
+export type WordReader = (text: string) => number[];
+
+const WORD =
+  /[$€£] ?[\d_[][\d,._]{0,20}|[$%;]|\([a-z]{1,3}\)|\d[\d,.]{0,20}(?![a-z\d])|[a-z\dà-ÿ]{1,40}(?: ?n?['’][a-z]{1,2}\b)?/g;
+const NUMBER_WORD =
+  /^(?:\d[\d,.]*(?:st|nd|rd|th)?|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand)$/;
+const SKIPPED = /^(?:an?|the|hereby|\(.*)$/;
+const NEGATED_VERB = /^(?:(can)not|(.+?) ?n['’]t|(do|does|wo|ca|is|did)nt)$/;
+const FULL_VERBS = new Map([
+  ['wo', 'will'],
+  ['ca', 'can'],
+]);
+/** These name the user, and also say what the user is taking on. */
+const TELLING_ROLE = /^(?:guarantor|cosigner|undersigned)$/;
+
+const NUMBER = hashText('#');
+const STAND_INS = new Set([NUMBER, hashText('@user'), hashText('@other')]);
+
+const stemsOf = (written: string, sides: Sides): string[] => {
+  if (/^[$€£]/.test(written)) return ['$'];
+  if (SKIPPED.test(written)) return [];
+  const verb = NEGATED_VERB.exec(written)?.slice(1).find(Boolean);
+  if (verb) return [repairedStemOf(FULL_VERBS.get(verb) ?? verb), 'not'];
+
+  const [word = '', clitic] = written.split(/ ?['’]/);
+  if (NUMBER_WORD.test(word)) return ['#'];
+  const side = sides.get(word);
+  const stems = side ? [`@${side}`] : [];
+  if (!side || TELLING_ROLE.test(word)) stems.unshift(repairedStemOf(word));
+  return clitic === 'll' ? [...stems, repairedStemOf('will')] : stems;
+};
+
+export const createWordReader = (sides: Sides): WordReader => {
+  const known = new Map<string, number[]>();
+  return (text) => {
+    const words: number[] = [];
+    let last = 0;
+    for (const written of text.toLowerCase().match(WORD) ?? []) {
+      let hashes = known.get(written);
+      if (!hashes) known.set(written, (hashes = stemsOf(written, sides).map(hashText)));
+      for (const hash of hashes) {
+        // "Sixty (60)" is one number, and "Acme Storage" one party.
+        if (hash !== last || !STAND_INS.has(hash)) words.push(hash);
+        last = hash;
+      }
+    }
+    return words;
+  };
+};

@@ -1,0 +1,56 @@
+import type { Viewpoint, ViewpointChoice } from '@evenhand/api';
+import { contractKindOf } from './contract-kind';
+import { partiesOf, type Party } from './parties';
+import { oppositeSides, sidesOf, type Sides } from './sides';
+
+/** A party must lean this far to count as a second name for one side, like "you" beside "Member". */
+const CLEAR_LEANING = 0.9;
+
+const strongest = (parties: Party[], direction: 1 | -1): Party | undefined => {
+  const strength = (party: Party) => direction * party.leaning * party.mentions ** 0.3;
+  return parties.toSorted((a, b) => strength(b) - strength(a))[0];
+};
+
+const namesOf = (parties: (Party | undefined)[]): string[] =>
+  parties.flatMap((party) => (party ? [party.name] : []));
+
+/** Works out the kind of contract and whose side to take, unless the user has said. */
+export const readViewpoint = (
+  text: string,
+  choice: ViewpointChoice = {},
+): { viewpoint: Viewpoint; sides: Sides } => {
+  const contractKind = choice.contractKind ?? contractKindOf(text);
+  const parties = partiesOf(text, contractKind);
+  const signer = strongest(
+    parties.filter((party) => party.leaning > -CLEAR_LEANING),
+    1,
+  );
+  const rest = parties.filter((party) => party !== signer);
+  // In a letter from "I" to "you", the writer is the other side.
+  const drafter = strongest(
+    rest.filter(({ leaning, name }) => leaning < 2 || name === 'I'),
+    -1,
+  );
+  const others = rest.filter((party) => party !== drafter);
+  const signerNames = namesOf([signer, ...others.filter((party) => party.leaning >= 2)]);
+  const drafterNames = namesOf([
+    drafter,
+    ...others.filter((party) => party.leaning <= -CLEAR_LEANING),
+  ]);
+
+  const chosen = choice.userParty;
+  const isDrafter = drafterNames.some((name) => name.toLowerCase() === chosen?.toLowerCase());
+  return {
+    viewpoint: {
+      contractKind,
+      userParty: chosen ?? signer?.name ?? null,
+      otherParty: (isDrafter ? signer : drafter)?.name ?? null,
+      partyChoices: [
+        ...new Set([...namesOf([signer, drafter, ...others]), ...(chosen ? [chosen] : [])]),
+      ],
+    },
+    sides: isDrafter
+      ? oppositeSides(sidesOf(signerNames, drafterNames))
+      : sidesOf(chosen ? [...signerNames, chosen] : signerNames, drafterNames),
+  };
+};

@@ -1,0 +1,53 @@
+import type { ContractKind } from '@evenhand/api';
+
+const leaning = (weight: number, roles: string): [string, number][] =>
+  roles.split(/\s+/).map((role) => [role, weight]);
+
+/** How surely a role names the individual who signs (above zero) or the drafter (below). */
+export const ROLE_LEANINGS: ReadonlyMap<string, number> = new Map([
+  ...leaning(4, 'subtenant sublessee'),
+  ...leaning(
+    3,
+    `you tenant lessee resident renter occupant lodger member borrower debtor maker cardholder
+    cardmember applicant employee executive intern worker subscriber customer consumer buyer
+    purchaser homeowner patient student participant guest releasor undersigned franchisee licensee
+    freelancer traveler passenger boarder policyholder depositor guarantor cosigner`,
+  ),
+  ...leaning(2, 'i user client'),
+  ...leaning(1, 'parent guardian family merchant driver artist author creator talent shipper'),
+  ...leaning(0, 'owner'),
+  ...leaning(
+    -1,
+    'contractor subcontractor consultant advisor agent manager vendor supplier seller',
+  ),
+  ...leaning(-2, 'photographer trainer coach host operator carrier mover broker builder installer'),
+  ...leaning(
+    -2,
+    'management holder center facility firm agency association publisher venue school',
+  ),
+  ...leaning(
+    -3,
+    `we landlord lessor lender creditor bank issuer company corporation employer club gym studio
+    provider dealer franchisor licensor releasees`,
+  ),
+  ...leaning(-4, 'sublandlord sublessor'),
+]);
+
+const HIRED_ROLES = new Set([
+  'contractor',
+  'subcontractor',
+  'consultant',
+  'advisor',
+  'photographer',
+]);
+
+/** A homeowner hires a contractor, but in a contractor agreement the contractor is the one who signs. */
+export const leaningOf = (name: string, kind: ContractKind): number | undefined => {
+  const role = name.toLowerCase().split(' ').at(-1) ?? '';
+  if (kind === 'contractor' || kind === 'employment') {
+    if (HIRED_ROLES.has(role)) return role === 'subcontractor' ? 4 : 3;
+    if (role === 'client' || role === 'customer') return -1;
+  }
+  if (role === 'guarantor') return kind === 'guaranty' ? 6 : 1;
+  return ROLE_LEANINGS.get(role);
+};

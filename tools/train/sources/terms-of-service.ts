@@ -1,0 +1,26 @@
+import { createWordReader, sidesOf } from '@evenhand/reviewer/stages';
+import {
+  readTermsOfService,
+  TOPIC_OF_TERMS_LABEL,
+  type TermsOfService,
+} from '../../eval/public-sets';
+import { targetsOf, UNKNOWN, withCategories, withTopics, type Example } from '../example';
+
+const SETS = ['unfair_tos', 'tos100_extra', 'tos_cased'];
+
+/** An unlabelled sentence is harmless only for what these sets annotate, or online terms never hold. */
+const ANNOTATED = [...TOPIC_OF_TERMS_LABEL.values(), ...withTopics(['personal_guarantee'])];
+
+export const readTrainingTerms = (dataFolder: string): TermsOfService[] =>
+  SETS.flatMap((set) => readTermsOfService(dataFolder, set, 'train'));
+
+export const termsExamples = ({ company, sentences }: TermsOfService): Example[] => {
+  const readWords = createWordReader(sidesOf([], [company]));
+  return sentences.map(({ text, topics }) => ({
+    wordings: [{ words: readWords(text), headingWords: [] }],
+    targets: targetsOf(UNKNOWN, [ANNOTATED, 0], [withCategories(topics), 1]),
+    weight: 1,
+    source: 'terms',
+    document: company.toLowerCase(),
+  }));
+};
