@@ -3,12 +3,12 @@ import { openingName } from './phrases';
 import type { Figure } from './read-figures';
 
 const CEILING =
-  /\b(?:up to|(?:not|never) (?:to )?(?:exceed(?:ing)?|be more than)|not? more than|(?:maximum|max|cap)(?: \w+)? of|capped at|as (?:much|high) as|at most) $/;
+  /\b(?:(?<!(?:goes|go|steps?|moves?|jumps?) )up to|(?:not|never) (?:to )?(?:exceed(?:ing)?|be more than)|not? more than|(?:maximum|max|cap)(?: \w+)? of|capped at|as (?:much|high) as|at most) $/;
 const FLOOR = /\b(?:at least|not? less than|minimum(?: of)?) $/;
 
 const PERIOD = String.raw`(?:(?:${NUMBER}|other)[- ])?(?:minute|min|hour|hr|day|night|week|wk|month|mo|quarter|semester|season|year|yr|annum|diem|mile)s?`;
 const MODIFIER =
-  '(?:(?:additional|extra|calendar|business|billing|pay|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
+  '(?:(?:additional|extra|following|further|subsequent|calendar|business|billing|pay|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
 const OCCASION =
   'time|visit|load|occurrence|item|person|guest|gallon|page|session|lesson|class|bag|trip|paycheck|statement|head|piece';
 const RATE = new RegExp(

@@ -109,3 +109,10 @@ export const specificNameOf = ({ name }: Amount): string | null =>
   )
     ? name
     : null;
+
+/** "$79 (facility upkeep fee)" or "$14 for the parcel lockers". */
+export const labelAmount = (amount: Amount): string => {
+  const name = specificNameOf(amount);
+  if (name) return `${amount.text} (${name})`;
+  return amount.purpose ? `${amount.text} for ${amount.purpose}` : amount.text;
+};

@@ -22,6 +22,11 @@ const IMPLIED_ONE = String.raw`another\b|an(?=\s(?:extra|additional)\s)|a(?=\s(?
 const ECHO = String.raw`\s{0,2}\(\s?(?:us\s?)?\$?\s?${NUMBER}\s?(?:%|dollars|percent)?\s?\)`;
 const LEADING_ECHO = new RegExp(`^${ECHO}`);
 
+/** In "30 to 60 days" the first number borrows the unit of the second. */
+const RANGE_END = new RegExp(
+  String.raw`^(?:-(?=\d)| (?:to|or|and|nor|but)(?: not?)?(?: (?:more|less|later|earlier|fewer) than)? )${NUMBER}(?:${ECHO})?(?=[ -]?(?:%|percent|(?:business )?days|weeks|months|years|hours|miles))`,
+);
+
 const COUNT = new RegExp(
   String.raw`(?:(\$|\busd)\s?|(?<![\w.,/]))(?:(${NUMBER})|(${MULTIPLE})|${IMPLIED_ONE})(${ECHO})?`,
   'g',
@@ -39,11 +44,13 @@ const measure = (count: RegExpExecArray, following: string): [Quantity, number] 
     return [dollars(suffix === 'k' ? value * 1000 : value), suffix.length];
   }
 
-  const rest = following.replace(/^[- ]{1,3}/, '');
+  const range = RANGE_END.exec(following);
+  const rest = following.slice(range?.[0].length).replace(/^[- ]{1,3}/, '');
   for (const [pattern, quantify] of UNITS) {
     const unit = pattern.exec(rest);
     const quantity = unit && quantify(value, unit, written);
-    if (quantity) return [quantity, unit[0] ? following.length - rest.length + unit[0].length : 0];
+    if (quantity)
+      return [quantity, unit[0] && !range ? following.length - rest.length + unit[0].length : 0];
   }
   if (echo.includes('$')) return [dollars(value), 0];
   return echo.includes('%') ? [percent(value), 0] : null;

@@ -1,0 +1,76 @@
+import type { ContractKind, Glance, Viewpoint } from '@evenhand/api';
+import {
+  isDuration,
+  isNotice,
+  readAmounts,
+  readFigures,
+  tidyText,
+  type Amount,
+  type Figure,
+} from '../figures';
+import { readParties, type Party } from './parties';
+
+export interface ClauseSource {
+  quote: string;
+  /** The whole clause or section around the quote. */
+  context: string;
+  viewpoint: Viewpoint;
+  glance: Pick<Glance, 'monthlyPriceCents' | 'termMonths'>;
+}
+
+export interface Clause {
+  /** The quote and its section, in lower case. */
+  text: string;
+  section: string;
+  has: (pattern: RegExp) => boolean;
+  /** The labels whose pattern the quote matches. */
+  which: (patterns: Record<string, RegExp>) => string[];
+  figures: Figure[];
+  amounts: Amount[];
+  /** Lengths of time, other than notice periods. */
+  periods: Figure[];
+  notice: Figure | undefined;
+  kind: ContractKind;
+  glance: ClauseSource['glance'];
+  user: Party;
+  other: Party;
+  them: string;
+}
+
+const oneLine = (text: string) =>
+  tidyText(
+    text.replace(
+      /(?<=[a-z])-\n(?=[a-z])(?!day|week|month|year|five|four|six|half|to\b|out\b)/g,
+      '',
+    ),
+  )
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const readClause = ({ quote, context, viewpoint, glance }: ClauseSource): Clause => {
+  const written = oneLine(quote);
+  const surroundings = oneLine(context) || written;
+  const text = written.toLowerCase();
+  const figures = readFigures(written);
+
+  return {
+    text,
+    section: surroundings.toLowerCase(),
+    has: (pattern) => pattern.test(text),
+    which: (patterns) =>
+      Object.entries(patterns).flatMap(([label, pattern]) => (pattern.test(text) ? [label] : [])),
+    figures,
+    amounts: readAmounts(figures),
+    periods: figures.filter((figure) => isDuration(figure) && !isNotice(figure)),
+    notice: figures.find(isNotice),
+    kind: viewpoint.contractKind,
+    glance,
+    ...readParties(viewpoint, surroundings),
+  };
+};
+
+/** The first figure whose neighboring words match on either side. */
+export const figureWith = (
+  figures: Figure[],
+  { before, after }: { before?: RegExp; after?: RegExp },
+) => figures.find((figure) => before?.test(figure.before) || after?.test(figure.after));

@@ -1,0 +1,67 @@
+import type { Figures } from '@evenhand/api';
+import { isThreshold, readAmounts, readFigures, type Amount, type Figure } from '../figures';
+import type { Clause } from './clause';
+
+/** A price, a total or a sum that comes back to the user is not the charge itself. */
+const OTHER_ROLE =
+  /\b(?:(?:rent|dues|price|salary|tuition|balance|loan|limit)(?: of| is| are)|becomes|(?:rises?|increases?d?|goes(?: up)?|jumps?|reverts?|reduced|drops?) to|from|less|minus|instead of|(?:refund|credit)(?:s|ed)?(?: of| only| you)?|gets? back|receives?(?: only)?(?: an?)?) $/;
+const REFUNDED = /^(?: (?:is|will be))? (?:refund(?:ed)?|credit|discount|back|off(?! the top))\b/;
+
+const isCharge = (amount: Amount) =>
+  !isThreshold(amount) && !OTHER_ROLE.test(amount.before) && !REFUNDED.test(amount.after);
+
+/** The amounts of a next sentence such as "This fee is $200." */
+const followUpAmounts = ({ text, section }: Clause): Amount[] => {
+  const start = section.indexOf(text);
+  const rest = start < 0 ? '' : section.slice(start + text.length);
+  const sentence =
+    /^ (?:the|this|that|such) (?:[a-z]+ ){0,3}(?:fee|charge) (?:is|will be|shall be|equals) .{1,200}?(?:\. |$)/.exec(
+      rest,
+    );
+  return sentence ? readAmounts(readFigures(sentence[0])) : [];
+};
+
+/** The one amount that is surely what the clause charges. `cue` picks among several by name. */
+export const costOf = (clause: Clause, cue?: RegExp): Amount | undefined => {
+  const amounts = clause.amounts.length > 0 ? clause.amounts : followUpAmounts(clause);
+  const stated = amounts.filter((amount) => !isThreshold(amount));
+  const distinct = new Set(stated.map(({ figures }) => figures[0].text));
+  if (distinct.size === 1) return stated.find(isCharge);
+
+  const named = stated.filter(
+    (amount) => isCharge(amount) && cue?.test(`${amount.name} ${amount.purpose}`.toLowerCase()),
+  );
+  return named.length === 1 ? named[0] : undefined;
+};
+
+const figuresIn = (clause: Clause, cost: Amount | undefined): Figure[] =>
+  cost?.figures ?? clause.amounts.filter(isCharge).flatMap(({ figures }) => figures);
+
+const largest = (figures: Figure[], kind: Figure['kind']): number | undefined => {
+  const values = figures.filter((figure) => figure.kind === kind).map(({ value }) => value);
+  return values.length > 0 ? Math.max(...values) : undefined;
+};
+
+/** How big a charge is, in each measure that can be known; zero otherwise. */
+export const sizeOf = (clause: Clause, cost: Amount | undefined) => {
+  const figures = figuresIn(clause, cost);
+  const price = clause.glance.monthlyPriceCents;
+  const payments = largest(figures, 'payments');
+  const cents = largest(figures, 'money') ?? (payments ?? 0) * (price ?? 0);
+  return {
+    cents,
+    months: payments ?? (price ? cents / price : 0),
+    percent: largest(figures, 'percent') ?? 0,
+  };
+};
+
+/** Only a sure cost is recorded, since the state's law is tested against it. */
+export const costFigures = (clause: Clause, cost: Amount | undefined): Figures => {
+  if (!cost) return {};
+  const { cents, percent } = sizeOf(clause, cost);
+  return { amountCents: Math.round(cents) || undefined, percent: percent || undefined };
+};
+
+/** One level for each step that a size goes past. */
+export const levelOf = (size: number, steps: number[]): number =>
+  1 + steps.filter((step) => size > step).length;

@@ -1,0 +1,76 @@
+import type { ContractKind, Viewpoint } from '@evenhand/api';
+import { capitalize } from '../figures';
+
+export interface Party {
+  name: string;
+  object: string;
+  possessive: string;
+}
+
+const PRONOUNS: Party[] = [
+  { name: 'you', object: 'you', possessive: 'your' },
+  { name: 'I', object: 'me', possessive: 'my' },
+  { name: 'we', object: 'us', possessive: 'our' },
+];
+
+const USUAL_ROLES: Partial<Record<ContractKind, [user: string, other: string]>> = {
+  lease: ['Tenant', 'Landlord'],
+  commercial_lease: ['Tenant', 'Landlord'],
+  membership: ['Member', 'Company'],
+  loan: ['Borrower', 'Lender'],
+  guaranty: ['Guarantor', 'Creditor'],
+  employment: ['Employee', 'Employer'],
+  contractor: ['Contractor', 'Company'],
+  waiver: ['Participant', 'Company'],
+};
+
+const ROLE =
+  /^(?:(?:sub)?(?:landlord|lessor|lessee|tenant|contractor)|(?:home|property |boat )?owner|(?:note ?|card)?holder|(?:service )?provider|company|corporation|employer|employee|lender|borrower|creditor|guarantor|bank|credit union|issuer|club|gym|studio|school|academy|center|facility|firm|agency|agent|seller|buyer|dealer|vendor|supplier|operator|client|customer|member|participant|manager|licensor|franchisor|carrier|association|cooperative|park|marina|salon|shop|venue|university|college|camp|clinic|practice|publisher|photographer|caterer|broker|funder|host|organizer|consultant|resident|renter|community|church|gallery|stable|kennel|store|platform|mover|builder|installer|breeder|discloser|label)$/i;
+
+const pronounOf = (name: string) =>
+  PRONOUNS.find((party) =>
+    Object.values(party).some((form) => form.toLowerCase() === name.toLowerCase()),
+  );
+
+/** Follows the contract's own habit, "Tenant" or "the Tenant", where the text shows it. */
+const withArticle = (name: string, text: string): string => {
+  if (/^the /i.test(name)) return `the ${name.slice(4)}`;
+  const takesArticle = text.includes(name)
+    ? text.includes(`he ${name}`) || text.includes(`THE ${name}`)
+    : ROLE.test(name) &&
+      !/^(?:landlord|tenant|less(?:or|ee)|employee|borrower|member|resident)$/i.test(name);
+  return takesArticle ? `the ${name}` : name;
+};
+
+const partyNamed = (name: string, text: string): Party => {
+  const written = withArticle(name, text);
+  return (
+    pronounOf(name) ?? {
+      name: written,
+      object: written,
+      possessive: `${written}${/s$/i.test(written) ? "'" : "'s"}`,
+    }
+  );
+};
+
+const plainNameOf = (name: string, text: string): string => {
+  const bare = name.replace(/^the /i, '');
+  return ROLE.test(bare) ? `the ${bare.toLowerCase()}` : withArticle(capitalize(name), text);
+};
+
+/** `user` and `other` as the contract names them, and `them`, the other side in our own voice. */
+export const readParties = ({ contractKind, userParty, otherParty }: Viewpoint, text: string) => {
+  const [userRole, otherRole] = USUAL_ROLES[contractKind] ?? ['Customer', 'Company'];
+  const userName = userParty ?? /\b(?:[Yy]our?|I)\b/.exec(text)?.[0] ?? userRole;
+  const otherName = otherParty ?? /\b[Ww]e\b/.exec(text)?.[0] ?? otherRole;
+  const userIsOther = userName.toLowerCase() === otherRole.toLowerCase();
+
+  return {
+    user: partyNamed(userName, text),
+    other: partyNamed(userIsOther && !otherParty ? 'the other party' : otherName, text),
+    them:
+      otherParty && !pronounOf(otherParty)
+        ? plainNameOf(otherParty, text)
+        : `the ${userIsOther ? 'other side' : otherRole.toLowerCase()}`,
+  };
+};
