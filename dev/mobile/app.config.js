@@ -11,5 +11,5 @@ module.exports = {
   platforms: [...app.platforms, 'web'],
   ios: { ...app.ios, bundleIdentifier: `${app.ios.bundleIdentifier}.dev` },
   android: { ...app.android, package: `${app.android.package}.dev` },
-  web: { name: app.name },
+  web: { name: app.name, favicon: app.icon },
 };

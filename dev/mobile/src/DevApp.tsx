@@ -1,10 +1,12 @@
 import { createApp } from '@evenhand/mobile/App';
-import { createCheckoutBilling } from '@evenhand/mobile/src/services/checkoutBilling';
 import { deviceServices } from '@evenhand/mobile/src/services/device';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { apiUrl } from './apiUrl';
+import { createFakeBilling } from './billing/fakeBilling';
+import { FakeCheckoutSheet } from './billing/FakeCheckoutSheet';
 import { browserServices } from './browser';
+import { DevSignInAid } from './DevSignInAid';
 
 // Already on for phones. In a browser it takes idle tabs out of the page and the tab order.
 enableScreens();
@@ -13,7 +15,12 @@ const App = createApp({
   ...deviceServices,
   ...(Platform.OS === 'web' && browserServices),
   apiUrl,
-  createBilling: (http) => createCheckoutBilling(http, (url) => Linking.openURL(url)),
+  createBilling: createFakeBilling,
+  SignInAid: DevSignInAid,
 });
 
-export const DevApp = () => <App />;
+export const DevApp = () => (
+  <App>
+    <FakeCheckoutSheet />
+  </App>
+);

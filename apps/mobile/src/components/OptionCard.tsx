@@ -45,7 +45,7 @@ export const OptionCard = ({
       ]}
     >
       {icon && <IconTile icon={icon} tone={disabled ? 'neutral' : tone} round />}
-      <Column gap="sm" fill>
+      <Column gap="xs" fill>
         <Row>
           <TitleBlock title={title} caption={caption} color={disabled ? 'faint' : 'ink'} />
         </Row>

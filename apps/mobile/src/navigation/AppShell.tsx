@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Toast } from '../components/Toast';
 import { makeStyles, MAX_APP_WIDTH, SHADOW } from '../constants/theme';
+import { CrashBoundary } from './CrashBoundary';
 import { RootNavigator } from './RootNavigator';
 
 /** Holds the splash until the offline cache and the icons are read, then draws the app's column. */
@@ -23,7 +24,7 @@ export const AppShell = () => {
   return (
     <View style={styles.window}>
       <View style={styles.column}>
-        {isReady && <RootNavigator />}
+        <CrashBoundary>{isReady && <RootNavigator />}</CrashBoundary>
         <Toast />
       </View>
       <ConfirmDialog />

@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { usePalette, useScheme } from '../constants/theme';
 import { useSessionStore } from '../stores/sessionStore';
+import { ProfileGate } from './ProfileGate';
 import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
 
 export const RootNavigator = () => {
   const palette = usePalette();
@@ -13,7 +15,13 @@ export const RootNavigator = () => {
       theme={{ ...base, colors: { ...base.colors, background: palette.canvas } }}
       documentTitle={{ enabled: false }}
     >
-      {isSignedIn && <SignedInStack />}
+      {isSignedIn ? (
+        <ProfileGate>
+          <SignedInStack />
+        </ProfileGate>
+      ) : (
+        <SignedOutStack />
+      )}
     </NavigationContainer>
   );
 };

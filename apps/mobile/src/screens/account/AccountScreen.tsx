@@ -1,7 +1,44 @@
-import { DisclaimerNotice, HeroHeader, Screen } from '../../components';
+import Constants from 'expo-constants';
+import { AppText, MenuGroup, MenuRow, Screen } from '../../components';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
+import { useEntitlement } from '../billing/useEntitlement';
+import { AccountHeader } from './AccountHeader';
+import { AppearanceRow } from './AppearanceRow';
+import { DataMenu } from './DataMenu';
+import { PlanRow } from './PlanRow';
+import { SignOutButton } from './SignOutButton';
+import { useProfile } from './useProfile';
 
-export const AccountScreen = () => (
-  <Screen hero={<HeroHeader title="Account" />}>
-    <DisclaimerNotice />
-  </Screen>
-);
+export const AccountScreen = () => {
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const entitlement = useEntitlement();
+  useRefetchOnFocus(profile);
+  useRefetchOnFocus(entitlement);
+
+  return (
+    <Screen
+      hero={profile.data && <AccountHeader profile={profile.data} />}
+      onRefresh={() => Promise.all([profile.refetch(), entitlement.refetch()])}
+    >
+      <MenuGroup title="Profile and plan">
+        <MenuRow
+          icon="person-outline"
+          label="Edit profile"
+          caption="Your name and state"
+          onPress={() => navigation.navigate('ProfileEditor')}
+        />
+        <PlanRow profile={profile.data} entitlement={entitlement.data} />
+      </MenuGroup>
+      <MenuGroup title="Preferences">
+        <AppearanceRow />
+      </MenuGroup>
+      <DataMenu />
+      <SignOutButton />
+      <AppText variant="caption" color="faint" align="center">
+        Evenhand {Constants.expoConfig?.version}
+      </AppText>
+    </Screen>
+  );
+};

@@ -1,0 +1,40 @@
+import { LIMITS } from '@evenhand/api';
+import { useMutation } from '@tanstack/react-query';
+import { differenceInSeconds } from 'date-fns';
+import { useEffect, useState } from 'react';
+import { Button } from '../../components';
+import { useServices } from '../../services/useServices';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+
+export const ResendCodeButton = ({ email, onSent }: { email: string; onSent: () => void }) => {
+  const { api } = useServices();
+  // Counted by the clock, since timers stop while the user is in their mail app.
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  const secondsLeft = LIMITS.codeResendSeconds - differenceInSeconds(now, sentAt);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1_000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const resend = useMutation({
+    mutationFn: api.auth.requestCode,
+    onSuccess: () => {
+      setSentAt(Date.now());
+      showToast('A new code is on its way');
+      onSent();
+    },
+    onError: showErrorToast,
+  });
+
+  return (
+    <Button
+      label={secondsLeft > 0 ? `Send a new code in ${secondsLeft} s` : 'Send a new code'}
+      kind="text"
+      disabled={secondsLeft > 0}
+      busy={resend.isPending}
+      onPress={() => resend.mutate(email)}
+    />
+  );
+};
