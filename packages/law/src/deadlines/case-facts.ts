@@ -1,0 +1,25 @@
+import type { CaseInput, PrepPack } from '@evenhand/api';
+import { lawOf } from '../states';
+import type { Court } from '../states/types';
+
+/** A saved case, or as much of one as a form holds so far. */
+export type CaseFacts = Pick<CaseInput, 'type' | 'state'> & Partial<CaseInput>;
+
+export const packKindOf = ({ type, role, servedOn }: CaseFacts): PrepPack['kind'] => {
+  if (type === 'contract' || type === 'other') return 'settle_first';
+  if (role === 'plaintiff') return 'small_claims_plaintiff';
+  if (type === 'debt_lawsuit') return 'debt_defendant';
+  return role === 'defendant' || servedOn ? 'small_claims_defendant' : 'small_claims_plaintiff';
+};
+
+export const isDefending = (facts: CaseFacts): boolean => packKindOf(facts).endsWith('defendant');
+
+/** The court whose rules govern the case. A key that the state lacks counts as "I'm not sure". */
+export const courtFor = (facts: CaseFacts): Court => {
+  const { courts, unknownCourt, smallClaimsCourt } = lawOf(facts.state);
+  const named = courts.find(({ key }) => key === facts.court);
+  if (!isDefending(facts)) return named?.smallClaimsPart ?? smallClaimsCourt;
+  return (
+    (facts.type === 'small_claims' ? named?.smallClaimsPart : undefined) ?? named ?? unknownCourt
+  );
+};

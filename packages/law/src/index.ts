@@ -1,0 +1,12 @@
+export { fromCourtTime, toCourtTime } from './calendar/court-time';
+export { courtZoneOf, zoneNameOf } from './calendar/court-zones';
+export { daysBetween, formatDay, formatTime, plusDays } from './calendar/days';
+export { answerDeadlineFor, answerDueFor } from './deadlines/answer-due';
+export { courtFor, isDefending, type CaseFacts } from './deadlines/case-facts';
+export { nearnessOf } from './deadlines/nearness';
+export { CLERK_HOUR } from './deadlines/propose-deadline';
+export { buildPrepPack } from './prep/build-prep-pack';
+export { LAW_AS_OF, type Fact, type Rule, type Source } from './sources';
+export { courtsOf, factsOf, serviceMethodsOf } from './states';
+export { FEDERAL_FACTS } from './states/federal';
+export type { Court } from './states/types';

@@ -1,0 +1,99 @@
+import { SUNDAY, formatDay, weekdayOf } from '../../calendar/days';
+import { warnOfEarlierCount } from '../../deadlines/answer-due';
+import { ADD_DATE, editCase } from '../actions';
+import type { Check } from './finding';
+
+const AFTER_MISSING = {
+  unknown:
+    'Is there a judgment against you? The clerk can tell you, and your next step depends on it. If you already responded, tick that step in your pack.',
+  none: 'You said there is no judgment yet. That can change any day, so act today.',
+  entered:
+    'You said there is a judgment. You can ask the judge to undo it, but the time to ask is short.',
+};
+
+export const checkDeadline: Check = ({
+  facts,
+  court,
+  defending,
+  response,
+  hearing,
+  acted,
+  missedOn,
+  late,
+}) => {
+  const sources = [court.count?.source ?? court.response];
+  const duty = { answer: 'answer', appear: 'appear', both: 'appear', unsure: 'respond' }[
+    court.response.value
+  ];
+  if (late) {
+    const title = missedOn
+      ? `Your ${response?.due.estimate ? 'estimated ' : ''}date to ${duty}, ${formatDay(missedOn, 'long')}, has passed`
+      : 'There is a judgment against you';
+    return {
+      tone: 'urgent',
+      title,
+      text: AFTER_MISSING[facts.judgment ?? 'unknown'],
+      sources,
+      action: editCase('judgment', 'Say whether there is a judgment'),
+    };
+  }
+  if (!defending || acted) return null;
+  if (response?.nearness.status === 'today')
+    return {
+      tone: 'urgent',
+      title: `Due today: you must ${duty}`,
+      text: response.nearness.note ?? court.response.text,
+      sources,
+    };
+  if (response || (hearing && court.response.value === 'appear')) return null;
+  return {
+    tone: 'urgent',
+    title: 'We do not know your deadline yet',
+    text: 'It may be only days away. Missing it can lose the case.',
+    action: court.count ? ADD_DATE.served : ADD_DATE.printed,
+  };
+};
+
+export const checkPrintedDate: Check = ({ facts, court, defending, acted }) => {
+  const text = defending && !acted && warnOfEarlierCount(facts);
+  return text
+    ? {
+        tone: 'urgent',
+        title: 'Your answer may be due before the printed date',
+        text,
+        sources: [court.count?.source],
+        action: editCase('appearOn', 'Check the printed date'),
+      }
+    : null;
+};
+
+export const checkServiceDay: Check = ({ facts: { servedOn }, law, defending, acted, today }) => {
+  if (!defending || !servedOn) return null;
+  const action = editCase('servedOn', 'Check the date');
+  if (servedOn > today)
+    return {
+      tone: 'warning',
+      title: 'The day you were served is in the future',
+      text: 'If that is a slip, your real deadline is sooner than the one we show.',
+      action,
+    };
+  const rule = law.rules?.sundayService;
+  if (!rule || acted || weekdayOf(servedOn) !== SUNDAY) return null;
+  return {
+    tone: 'info',
+    title: 'You were served on a Sunday',
+    text: `${rule.text} We still count your deadline from that day.`,
+    sources: [rule],
+    action,
+  };
+};
+
+export const checkPastHearing: Check = ({ facts, hearing, today, late }) =>
+  hearing && hearing.on < today && !late && !facts.judgmentOn
+    ? {
+        tone: 'warning',
+        title: `Your court date, ${formatDay(hearing.on, 'long')}, has passed`,
+        text: 'If the judge decided, the time to appeal may be running. If there is a new date, add it. If you missed it, call the clerk today.',
+        action: ADD_DATE.judgment,
+      }
+    : null;

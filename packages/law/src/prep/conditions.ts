@@ -1,0 +1,23 @@
+import type { Conditions } from '../states/types';
+import type { Situation } from './situation';
+
+const allows = <Value>(allowed: Value[] | undefined, value: Value) =>
+  !allowed || allowed.includes(value);
+
+/** The records that fit the case. Of several with one ID, the first that fits is kept. */
+export const applicable = <Entry extends Conditions & { id: string }>(
+  records: Entry[],
+  { facts, court, kind }: Situation,
+): Entry[] => {
+  const amount = facts.amountCents ?? null;
+  return records
+    .filter(
+      ({ courts, packs, claims, debts, overCents = -1, upToCents = Infinity }) =>
+        allows(courts, court.key) &&
+        allows(packs, kind) &&
+        allows(claims, facts.claimKind ?? 'other') &&
+        allows(debts, facts.debtKind ?? 'other') &&
+        (amount === null || (amount > overCents && amount <= upToCents)),
+    )
+    .filter((record, index, fitting) => fitting.findIndex(({ id }) => id === record.id) === index);
+};

@@ -1,0 +1,196 @@
+import type { Deadline, PrepAction } from '@evenhand/api';
+import { plusCourtDays, rollToCourtDay } from '../../calendar/court-days';
+import { formatDay, plusDays } from '../../calendar/days';
+import { RESPONSE_DEADLINES } from '../../deadlines/answer-due';
+import { cite } from '../../sources';
+import type { DateRule } from '../../states/types';
+import { ADD_DATE } from '../actions';
+import { applicable } from '../conditions';
+import { isTicked } from '../entries';
+import type { Situation } from '../situation';
+import { depositDueOn, limitationsFor, timeToSueEnds } from '../time-to-sue';
+
+export type CaseEvent = Partial<ReturnType<typeof cite>> & {
+  id: string;
+  title: string;
+  note: string;
+  on: string | null;
+  time?: string | null;
+  estimate?: boolean;
+  /** Absent for history, and once there is nothing left to do by that date. */
+  kind?: Deadline['kind'];
+  askForDate?: PrepAction;
+};
+
+const EXHIBITS_READY: DateRule = {
+  id: 'copy-exhibits',
+  title: 'Have your exhibits and outline ready',
+  from: 'hearing',
+  days: -7,
+  note: 'Our suggestion, not a court rule. A week leaves time to fill a gap.',
+};
+
+const countFrom = (
+  { id, title, from, days, courtDaysOnly, note, source }: DateRule,
+  situation: Situation,
+): CaseEvent => {
+  const { facts, hearing, law, entries, today } = situation;
+  const start = {
+    served: facts.servedOn,
+    filed: facts.filedOn,
+    hearing: hearing?.on,
+    judgment: facts.judgmentOn,
+  }[from];
+  const event = { id, title, note, ...cite(source) };
+  if (!start) return { ...event, on: null, askForDate: ADD_DATE[from] };
+
+  const counted = courtDaysOnly ? plusCourtDays(start, days, law.calendar) : plusDays(start, days);
+  const on = rollToCourtDay(counted, -1, law.calendar);
+  const moved =
+    on === counted
+      ? ''
+      : ` The count ends on ${formatDay(counted, 'short')}, when courts are closed, so we show the court day before.`;
+  const mayRemain =
+    moved && days > 0
+      ? ' If you miss it, ask the clerk whether the next court day still counts.'
+      : '';
+  const settled =
+    (isTicked(entries, id) && from !== 'judgment') || (from === 'hearing' && start < today);
+  return {
+    ...event,
+    on,
+    note: note + moved + mayRemain,
+    estimate: true,
+    ...(!settled && { kind: source ? 'filing' : 'other' }),
+  };
+};
+
+const responseEvents = ({ defending, response, court, acted, hearing }: Situation): CaseEvent[] => {
+  const duty = court.response.value;
+  if (!defending || (!response && hearing && duty === 'appear')) return [];
+  const { title, kind } = RESPONSE_DEADLINES[duty];
+  if (!response) {
+    return [
+      {
+        id: 'response',
+        title,
+        note: court.response.text,
+        on: null,
+        ...cite(court.response),
+        askForDate: court.count ? ADD_DATE.served : ADD_DATE.printed,
+      },
+    ];
+  }
+  const { dueOn, dueTime, steps, ...basis } = response.due;
+  const stillToAttend =
+    hearing?.on === dueOn && duty !== 'answer' && response.nearness.status !== 'passed';
+  return [
+    {
+      id: 'response',
+      title,
+      note: steps.join(' '),
+      on: dueOn,
+      time: dueTime,
+      ...basis,
+      ...((!acted || stillToAttend) && { kind }),
+    },
+  ];
+};
+
+const claimEvents = (situation: Situation): CaseEvent[] => {
+  const { returnDays } = situation.law.facts.deposit;
+  const depositOn = depositDueOn(situation);
+  const sueBy = situation.defending || situation.acted ? null : timeToSueEnds(situation);
+  const events: CaseEvent[] = [];
+  if (depositOn)
+    events.push({
+      id: 'deposit-due',
+      title: "The landlord's time to account for the deposit ends",
+      note: `Day ${returnDays.value} after the move-out.`,
+      on: depositOn,
+      estimate: true,
+      ...cite(returnDays),
+    });
+  if (sueBy) {
+    const on = rollToCourtDay(sueBy.earliest, -1, situation.law.calendar);
+    events.push({
+      id: 'sue-by',
+      title: 'The time to sue may end',
+      note: 'We used the shortest period that we know could apply. File well before it.',
+      on,
+      estimate: true,
+      kind: 'filing',
+      ...cite(...limitationsFor(situation)),
+    });
+  }
+  return events;
+};
+
+const historyEvents = ({ facts, defending }: Situation): CaseEvent[] =>
+  [
+    {
+      id: 'served',
+      title: defending ? 'You were served' : 'The papers were served',
+      on: facts.servedOn ?? null,
+    },
+    { id: 'filed', title: 'You filed', on: facts.filedOn ?? null },
+    { id: 'judgment', title: 'Judgment', on: facts.judgmentOn ?? null },
+  ].flatMap((event) => (event.on ? [{ ...event, note: 'From your case details.' }] : []));
+
+const hearingEvents = ({
+  hearing,
+  response,
+  court,
+  defending,
+  today,
+  kind,
+}: Situation): CaseEvent[] => {
+  const duty = court.response.value;
+  const shownAsResponse =
+    defending &&
+    (hearing
+      ? duty !== 'answer' && hearing.on === response?.due.dueOn
+      : duty === 'appear' || duty === 'both');
+  if (shownAsResponse || (!hearing && kind === 'settle_first')) return [];
+  const event = { id: 'hearing', title: 'Hearing' };
+  if (!hearing)
+    return [
+      {
+        ...event,
+        on: null,
+        note: "Watch for the court's notice, then add the date.",
+        askForDate: ADD_DATE.hearing,
+      },
+    ];
+  return [
+    {
+      ...event,
+      ...hearing,
+      note: "The court's notice gives the hour and the room.",
+      ...(hearing.on >= today && { kind: 'hearing' }),
+    },
+  ];
+};
+
+/** The case's dates, in the order in which a case usually runs. */
+export const listEvents = (situation: Situation): CaseEvent[] => {
+  const rules =
+    situation.kind === 'settle_first'
+      ? []
+      : applicable([...situation.law.dates, EXHIBITS_READY], situation);
+  const counted = (start: DateRule['from']) =>
+    rules
+      .filter(({ from }) => from === start)
+      .sort((a, b) => a.days - b.days)
+      .map((rule) => countFrom(rule, situation));
+  return [
+    ...historyEvents(situation),
+    ...claimEvents(situation),
+    ...responseEvents(situation),
+    ...counted('served'),
+    ...counted('filed'),
+    ...counted('hearing'),
+    ...hearingEvents(situation),
+    ...counted('judgment'),
+  ];
+};

@@ -1,0 +1,8 @@
+export { calendar } from './calendar';
+export { courts, justice as smallClaimsCourt, service, unknownCourt } from './courts';
+export { dates } from './dates';
+export { defendant } from './defendant';
+export { facts, rules } from './facts';
+export { bothSides } from './hearing';
+export { late } from './late';
+export { plaintiff } from './plaintiff';
