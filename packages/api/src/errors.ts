@@ -37,6 +37,10 @@ export const ERRORS = {
     422,
     'This is an urgent court paper, not a contract. Call the court clerk and legal aid today.',
   ],
+  collection_letter: [
+    422,
+    'This is a letter from a debt collector, not a contract. You can ask them to prove the debt.',
+  ],
   wrong_state: [422, 'That cannot be done right now. Refresh and try again.'],
   too_often: [429, 'Too many tries. Wait a few minutes and try again.'],
   monthly_cap_reached: [

@@ -9,6 +9,7 @@ export * from './paging';
 export * from './papers';
 export * from './prep-entries';
 export * from './prep-pack';
+export * from './reminders';
 export * from './review';
 export * from './risk';
 export * from './scans';

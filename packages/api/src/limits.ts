@@ -1,5 +1,7 @@
 export const LIMITS = {
   fileBytes: 20 * 1024 * 1024,
+  /** All the files of one scan together. */
+  uploadBytes: 120 * 1024 * 1024,
   scanPages: 30,
   scanCharacters: 300_000,
   /** A page with fewer characters than this counts as unread. */

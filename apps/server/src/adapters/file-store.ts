@@ -1,0 +1,21 @@
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+import type { Vault } from './vault';
+
+/** A file's key is `<user ID>/<scan or case ID>/<name>`, so deleting an owner is deleting a folder. */
+export interface FileStore {
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  get(key: string): Promise<Buffer>;
+  remove(key: string): Promise<void>;
+  removeFolder(folder: string): Promise<void>;
+}
+
+export const createEncryptedFileStore = (location: string, vault: Vault): FileStore => {
+  const disk = new Disk(new FSDriver({ location, visibility: 'private' }));
+  return {
+    put: (key, bytes) => disk.put(key, vault.encrypt(bytes)),
+    get: async (key) => vault.decrypt(await disk.getBytes(key)),
+    remove: (key) => disk.delete(key),
+    removeFolder: (folder) => disk.deleteAll(folder),
+  };
+};

@@ -1,0 +1,50 @@
+import { AppError } from '@evenhand/api';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Database, Queryable, Transaction } from './connect';
+import { type User, users } from './schema/accounts';
+
+export type OwnedTable = PgTable & { id: AnyPgColumn; userId: AnyPgColumn };
+
+/** A record's ID with the acting user's. Another user's record is simply not found. */
+export interface Owned {
+  userId: string;
+  id: string;
+}
+
+export const isOwned = (table: OwnedTable, { userId, id }: Owned) =>
+  and(eq(table.id, id), eq(table.userId, userId));
+
+export interface CaseScope {
+  userId: string;
+  caseId?: string;
+}
+
+/** All of the user's rows, or those of one case. */
+export const inScope = (table: OwnedTable & { caseId: AnyPgColumn }, scope: CaseScope) =>
+  and(eq(table.userId, scope.userId), scope.caseId ? eq(table.caseId, scope.caseId) : undefined);
+
+export const found = <Row>([row]: Row[]): Row => {
+  if (!row) throw new AppError('not_found');
+  return row;
+};
+
+export const requireOwned = async (db: Queryable, table: OwnedTable, record: Owned) => {
+  found(await db.select({ id: table.id }).from(table).where(isOwned(table, record)));
+};
+
+/** One user's writes take turns, so allowances, credits and deletions cannot race. */
+export const withUserLock = <Result>(
+  db: Database,
+  userId: string,
+  work: (tx: Transaction, user: User) => Promise<Result>,
+): Promise<Result> =>
+  db.transaction(async (tx) => {
+    const [user] = await tx
+      .select()
+      .from(users)
+      .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+      .for('no key update');
+    if (!user) throw new AppError('no_session');
+    return work(tx, user);
+  });

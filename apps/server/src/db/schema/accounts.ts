@@ -1,0 +1,66 @@
+import type { ProductId, StateCode } from '@evenhand/api';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createdAt, instant, sealed } from '../columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Cleared on deletion, which frees the address before the purge. */
+  email: text().unique(),
+  displayName: sealed<string>(),
+  state: text().$type<StateCode>(),
+  disclaimerAcceptedAt: instant().notNull(),
+  freeScansUsed: integer().notNull().default(0),
+  /** The `YYYY-MM` that `proScansUsed` counts. */
+  proScanMonth: text(),
+  proScansUsed: integer().notNull().default(0),
+  createdAt: createdAt(),
+  deletedAt: instant(),
+});
+
+export type User = typeof users.$inferSelect;
+
+export const owner = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailDigest: text().primaryKey(),
+  codeDigest: text().notNull(),
+  attempts: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: owner(),
+    expiresAt: instant().notNull(),
+    pushToken: sealed<string>(),
+    heldReminders: text().array().notNull().default([]),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** One row for each payment. The entitlement is read off these. */
+export const purchases = pgTable(
+  'purchases',
+  {
+    id: text().primaryKey(),
+    userId: owner(),
+    productId: text().$type<ProductId>().notNull(),
+    expiresAt: instant(),
+    spentAt: instant(),
+    refundedAt: instant(),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The shape that rate-limiter-flexible writes to. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

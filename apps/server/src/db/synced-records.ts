@@ -1,0 +1,44 @@
+import { AppError } from '@evenhand/api';
+import { and, lte } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Sealed, Vault } from '../adapters/vault';
+import type { Transaction } from './connect';
+import { found, isOwned, type Owned, type OwnedTable, requireOwned } from './ownership';
+import { cases, tombstones } from './schema/cases';
+
+type SyncedTable<Input> = OwnedTable & {
+  content: AnyPgColumn<{ data: Sealed<Input> }>;
+  updatedAt: AnyPgColumn;
+};
+
+export type Edit<Input> = Owned & { input: Input };
+
+/** The last write wins: false means that a later edit was already there. */
+export const applyEdit = async <Input extends { updatedAt: string; caseId?: string }>(
+  { tx, vault }: { tx: Transaction; vault: Vault },
+  table: SyncedTable<Input>,
+  { input, ...record }: Edit<Input>,
+) => {
+  const { caseId } = input;
+  if (caseId) await requireOwned(tx, cases, { userId: record.userId, id: caseId });
+  if (await tx.$count(tombstones, isOwned(tombstones, record))) throw new AppError('not_found');
+
+  // A clock set in the future would otherwise outrank every later edit.
+  const updatedAt = new Date(Math.min(Date.parse(input.updatedAt), Date.now()));
+  const content = vault.seal({ ...input, updatedAt: updatedAt.toISOString() });
+  const row = { ...record, caseId, content, updatedAt };
+  const { rowCount } = await tx
+    .insert(table)
+    .values(row)
+    .onConflictDoUpdate({
+      target: table.id,
+      set: row,
+      setWhere: and(isOwned(table, record), lte(table.updatedAt, updatedAt)),
+    });
+  return rowCount === 1;
+};
+
+export const deleteForGood = async (tx: Transaction, table: OwnedTable, record: Owned) => {
+  found(await tx.delete(table).where(isOwned(table, record)).returning({ id: table.id }));
+  await tx.insert(tombstones).values(record).onConflictDoNothing();
+};

@@ -1,0 +1,41 @@
+import { Readable } from 'node:stream';
+import { eq } from 'drizzle-orm';
+import JSZip from 'jszip';
+import { purchases } from '../../db/schema/accounts';
+import type { Services } from '../../services';
+import { getEntitlement } from '../billing/get-entitlement';
+import { listCases } from '../cases/read-cases';
+import { listDeadlines } from '../deadlines/read-deadlines';
+import { listPrepEntries } from '../prep/prep-entries';
+import { exportScans } from '../scans/export-scans';
+import { type ExportEntry, jsonEntry } from './export-entry';
+import { getProfile } from './profile';
+
+/** Reads an entry only when the ZIP reaches it, so that memory holds one file at a time. */
+const lazyStream = ({ read }: ExportEntry) =>
+  Readable.from(
+    (async function* () {
+      yield await read();
+    })(),
+  );
+
+export const exportAccount = async (
+  services: Services,
+  { userId, tokenHash }: { userId: string; tokenHash: string },
+) => {
+  const { db } = services;
+  const entries = [
+    jsonEntry('profile.json', () => getProfile(services, tokenHash)),
+    jsonEntry('entitlement.json', () => getEntitlement(db, userId)),
+    jsonEntry('purchases.json', () =>
+      db.select().from(purchases).where(eq(purchases.userId, userId)),
+    ),
+    jsonEntry('cases.json', () => listCases(services, userId)),
+    jsonEntry('deadlines.json', () => listDeadlines(services, { userId })),
+    jsonEntry('prep-entries.json', () => listPrepEntries(services, { userId })),
+    ...(await exportScans(services, userId)),
+  ];
+  const zip = new JSZip();
+  for (const entry of entries) zip.file(entry.path, lazyStream(entry));
+  return Readable.toWeb(new Readable().wrap(zip.generateNodeStream()));
+};

@@ -1,0 +1,42 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { AppError } from '@evenhand/api';
+import { addDays } from 'date-fns/addDays';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Queryable } from '../../db/connect';
+import { sessions } from '../../db/schema/accounts';
+
+/** A session ends after this long without use. */
+const IDLE_DAYS = 60;
+
+const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export const startSession = async (db: Queryable, userId: string) => {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = addDays(new Date(), IDLE_DAYS);
+  await db.insert(sessions).values({ tokenHash: hashOf(token), userId, expiresAt });
+  return { token };
+};
+
+export const resumeSession = async (db: Queryable, token: string) => {
+  const now = new Date();
+  const tokenHash = hashOf(token);
+  const isThisSession = and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now));
+  const [session] = await db
+    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(isThisSession);
+  if (!session) throw new AppError('no_session');
+
+  // Extended once a day, so that reads don't each cost a write.
+  if (session.expiresAt < addDays(now, IDLE_DAYS - 1)) {
+    await db
+      .update(sessions)
+      .set({ expiresAt: addDays(now, IDLE_DAYS) })
+      .where(isThisSession);
+  }
+  return { userId: session.userId, tokenHash };
+};
+
+export const endSession = async (db: Queryable, tokenHash: string) => {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+};

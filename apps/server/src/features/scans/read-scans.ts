@@ -1,0 +1,64 @@
+import {
+  AppError,
+  CONTRACT_KIND_LABELS,
+  PAGE_SIZE,
+  type PageQuery,
+  type Scan,
+  type ScanSummary,
+} from '@evenhand/api';
+import { and, getTableColumns } from 'drizzle-orm';
+import type { Vault } from '../../adapters/vault';
+import { found, inScope, isOwned, type Owned } from '../../db/ownership';
+import { newestFirst, olderThan } from '../../db/paging';
+import { type ScanRow, scans } from '../../db/schema/scans';
+import { EMPTY_REPORT } from '../../review/outcome';
+import type { Services } from '../../services';
+
+const { pages, contract, report, ...SUMMARY_COLUMNS } = getTableColumns(scans);
+
+const toSummary = (
+  vault: Vault,
+  row: Pick<ScanRow, keyof typeof SUMMARY_COLUMNS>,
+): ScanSummary => ({
+  id: row.id,
+  caseId: row.caseId,
+  title: row.title ? vault.open(row.title) : CONTRACT_KIND_LABELS[row.contractKind ?? 'other'],
+  sourceType: row.sourceType,
+  createdAt: row.createdAt.toISOString(),
+  status: row.status,
+  errorCode: row.errorCode,
+  pageCount: row.pageCount,
+  riskScore: row.riskScore,
+  riskBand: row.riskBand,
+  severeCount: row.severeCount,
+  unreadPages: row.unreadPages,
+});
+
+export const listScans = async ({ db, vault }: Services, query: PageQuery & { userId: string }) => {
+  const rows = await db
+    .select(SUMMARY_COLUMNS)
+    .from(scans)
+    .where(and(inScope(scans, query), olderThan(scans, query)))
+    .orderBy(...newestFirst(scans))
+    .limit(PAGE_SIZE);
+  return rows.map((row) => toSummary(vault, row));
+};
+
+export const toScan = (vault: Vault, row: Omit<ScanRow, 'pages' | 'contract'>): Scan => ({
+  ...toSummary(vault, row),
+  state: row.state,
+  revisionOf: row.revisionOf,
+  pagesDone: row.pagesDone,
+  ...(row.report ? vault.open(row.report) : EMPTY_REPORT),
+});
+
+export const getScan = async ({ db, vault }: Services, record: Owned) => {
+  const columns = { ...SUMMARY_COLUMNS, report };
+  return toScan(vault, found(await db.select(columns).from(scans).where(isOwned(scans, record))));
+};
+
+export const getContractText = async ({ db, vault }: Services, record: Owned) => {
+  const row = found(await db.select({ contract }).from(scans).where(isOwned(scans, record)));
+  if (!row.contract) throw new AppError('wrong_state', 'This contract has not been read yet.');
+  return vault.open(row.contract);
+};

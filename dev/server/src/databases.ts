@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import { StartupError } from '@evenhand/server/settings';
+import pg from 'pg';
+
+const MISSING_DATABASE = '3D000';
+// Where Debian and Homebrew put the socket. Over TCP, Debian would ask for a password.
+const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
+
+const LOGIN_REFUSED =
+  'PostgreSQL refused the login: run `sudo -u postgres createuser --createdb "$USER"`, or set DATABASE_URL.';
+const REMEDIES: Record<string, string> = {
+  '28000': LOGIN_REFUSED,
+  '28P01': LOGIN_REFUSED,
+  '42501':
+    'Your PostgreSQL user may not create databases: run `sudo -u postgres psql -c "alter role \\"$USER\\" createdb"`, or set DATABASE_URL.',
+};
+
+/** The local server as the current user, as psql would reach it. */
+const localUrl = () => {
+  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
+  const query = new URLSearchParams({
+    host: PGHOST ?? socket ?? 'localhost',
+    port: PGPORT,
+    user: PGUSER,
+  });
+  return `postgresql:///evenhand_dev?${query}`;
+};
+
+const configuredUrl = () => {
+  const url = URL.parse(process.env.DATABASE_URL || localUrl());
+  if (!url)
+    throw new StartupError('Set DATABASE_URL to an address like postgresql://user@host/name.');
+  return url;
+};
+
+const urlOf = (database: string) =>
+  Object.assign(configuredUrl(), { pathname: `/${database}` }).href;
+
+const query = async (connectionString: string, statement: string) => {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+};
+
+const explain = ({ code = '', message }: NodeJS.ErrnoException): never => {
+  throw new StartupError(
+    REMEDIES[code] ??
+      `PostgreSQL cannot be reached (${message || code}): start it, or set DATABASE_URL to its address.`,
+  );
+};
+
+const administer = (statement: string) => query(urlOf('postgres'), statement).catch(explain);
+
+const createDatabase = (name: string) =>
+  administer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+
+/** The database that keeps a developer's data between runs. */
+export const ensureDevDatabase = async () => {
+  const url = configuredUrl();
+  await query(url.href, 'select 1').catch((error: NodeJS.ErrnoException) =>
+    error.code === MISSING_DATABASE
+      ? createDatabase(decodeURIComponent(url.pathname.slice(1)))
+      : explain(error),
+  );
+  return url.href;
+};
+
+export const createScratchDatabase = async () => {
+  const name = `evenhand_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(name);
+  return { url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+};
