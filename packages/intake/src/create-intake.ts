@@ -1,11 +1,20 @@
+import { availableParallelism } from 'node:os';
 import { LIMITS, type Scan } from '@evenhand/api';
+import sharp from 'sharp';
 import type { ExtractionTasks } from './extraction.thread';
+import { finishPages, type PlannedPage } from './finish-pages';
+import type { InspectionTasks } from './inspection.thread';
+import { chooseText } from './pdf/choose-text';
+import type { RecognitionTasks } from './recognition.thread';
 import { checkPageCount, checkSizes } from './refusals';
 import { sum } from './statistics';
+import { markExact } from './text/exact-page';
 import { createThreadPool } from './threads/thread-pool';
 
 export interface Intake {
+  /** The quick check before a scan is accepted. */
   inspect(files: Uint8Array[]): Promise<Pick<Scan, 'sourceType' | 'pageCount'>>;
+  /** One string for each page, to be handed to `tidyPages` as it is. */
   read(
     files: Uint8Array[],
     options?: { onProgress?: (pagesDone: number) => void },
@@ -13,28 +22,62 @@ export interface Intake {
   close(): Promise<void>;
 }
 
-export const createIntake = ({ threads = 2 }: { threads?: number } = {}): Intake => {
-  const extraction = createThreadPool<ExtractionTasks>(import.meta.url, 'extraction', {
-    minThreads: 1,
+/** Leaves a core for requests. More than three would take the process past 1 GB. */
+const defaultThreads = () => Math.min(Math.max(availableParallelism() - 1, 1), 3);
+
+/** `threads` is how many pages are recognized at once. */
+export const createIntake = ({ threads = defaultThreads() }: { threads?: number } = {}): Intake => {
+  // No image is opened twice. Loading sharp here also keeps it loaded as threads come and go.
+  sharp.cache(false);
+
+  // A pool for each kind of work, so that quick work never waits behind slow work.
+  const timeoutMs = LIMITS.scanStepMs;
+  const alwaysReady = { minThreads: 1, maxThreads: 2, timeoutMs };
+  const inspection = createThreadPool<InspectionTasks>(import.meta.url, 'inspection', alwaysReady);
+  const extraction = createThreadPool<ExtractionTasks>(import.meta.url, 'extraction', alwaysReady);
+  const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
     maxThreads: threads,
-    timeoutMs: LIMITS.scanStepMs,
+    timeoutMs,
   });
+
+  const inspectEach = async (files: Uint8Array[]) => {
+    checkSizes(files);
+    const found = [];
+    for (const file of files) found.push({ file, ...(await inspection.run('inspectFile', file)) });
+    const pageCount = sum(found.map((file) => file.pageCount));
+    checkPageCount(pageCount);
+    return { found, pageCount };
+  };
+
+  const planners: Record<Scan['sourceType'], (file: Uint8Array) => Promise<PlannedPage[]>> = {
+    pdf: async (file) =>
+      (await extraction.run('readTextLayers', file)).map((layer, index) =>
+        layer.state === 'whole'
+          ? markExact(layer.text)
+          : async () =>
+              chooseText(layer, await recognition.run('recognizePdfPage', { file, index })),
+      ),
+    docx: (file) => extraction.run('readWord', file),
+    photos: async (file) => [async () => (await recognition.run('recognizePhoto', file)).text],
+  };
+
   return {
     inspect: async (files) => {
-      checkSizes(files);
-      const found = await Promise.all(files.map((file) => extraction.run('inspectFile', file)));
-      const pageCount = sum(found.map((file) => file.pageCount));
-      checkPageCount(pageCount);
-      const kind = found[0]?.kind;
-      return { sourceType: kind === 'pdf' || kind === 'docx' ? kind : 'photos', pageCount };
+      const { found, pageCount } = await inspectEach(files);
+      const document = found.find(({ kind }) => kind !== 'photos');
+      return { sourceType: document?.kind ?? 'photos', pageCount };
     },
+
     read: async (files, { onProgress } = {}) => {
-      const pages = (
-        await Promise.all(files.map((file) => extraction.run('extract', file)))
-      ).flat();
-      onProgress?.(pages.length);
-      return pages;
+      const planned: PlannedPage[] = [];
+      for (const { file, kind } of (await inspectEach(files)).found) {
+        planned.push(...(await planners[kind](file)));
+      }
+      return finishPages(planned, threads, onProgress);
     },
-    close: extraction.close,
+
+    close: async () => {
+      await Promise.all([inspection.close(), extraction.close(), recognition.close()]);
+    },
   };
 };

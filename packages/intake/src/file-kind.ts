@@ -1,7 +1,7 @@
-import { AppError } from '@evenhand/api';
+import { AppError, type Scan } from '@evenhand/api';
 import { fileTypeFromBuffer } from 'file-type';
 
-export type FileKind = 'pdf' | 'docx' | 'image' | 'heic';
+type FileKind = Scan['sourceType'];
 
 const KINDS: Record<string, FileKind> = {
   pdf: 'pdf',
@@ -10,11 +10,11 @@ const KINDS: Record<string, FileKind> = {
   dotx: 'docx',
   // A Word file that is cut off or oddly packed looks like any archive until it is opened.
   zip: 'docx',
-  jpg: 'image',
-  png: 'image',
-  webp: 'image',
-  avif: 'image',
-  heic: 'heic',
+  jpg: 'photos',
+  png: 'photos',
+  webp: 'photos',
+  avif: 'photos',
+  heic: 'photos',
 };
 
 /** PDF readers accept stray bytes before the header, and some download scripts add them. */

@@ -17,3 +17,8 @@ export const checkSizes = (files: Uint8Array[]) => {
 export const refuseAsDamaged = (cause: unknown): never => {
   throw cause instanceof AppError ? cause : new AppError('file_damaged', undefined, { cause });
 };
+
+/** Stops work early on text that is past the limit however much spacing it will lose. */
+export const checkRawLength = (characters: number) => {
+  if (characters > LIMITS.scanCharacters * 2) throw new AppError('too_much_text');
+};

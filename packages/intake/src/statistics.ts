@@ -1,5 +1,5 @@
 /** The value that the given share of the values lie under, or 0 if there are none. */
-export const quantile = (values: number[], share: number) =>
+export const quantile = (values: ArrayLike<number>, share: number) =>
   Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
 
 export const median = (values: number[]) => quantile(values, 0.5);
@@ -8,3 +8,6 @@ export const sum = (values: number[]) => values.reduce((total, value) => total +
 
 export const shareOf = <Item>(items: Item[], test: (item: Item) => boolean) =>
   items.length === 0 ? 0 : items.filter(test).length / items.length;
+
+export const totalLength = (texts: string[]) =>
+  texts.reduce((total, text) => total + text.length, 0);

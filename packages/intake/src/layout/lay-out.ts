@@ -1,9 +1,41 @@
-import { groupIntoRows, pitch, type Word } from './rows';
+import { toCleanRows } from './clean-words';
+import { splitColumns } from './columns';
+import { findGutters, withoutMargins } from './gutters';
+import { joinLines, toLine, type Line } from './paragraphs';
+import type { Row, Word } from './rows';
+import { tableLines } from './tables';
 
-export const layOut = (words: Word[]) =>
-  groupIntoRows(words)
-    .map((row, index, rows) => {
-      const text = row.words.map((word) => word.text).join(' ');
-      return pitch(rows[index - 1] ?? row, row) > 1.6 ? `\n${text}` : text;
-    })
-    .join('\n');
+// No real page needs more, and they bound the work on one of scattered words.
+const MAX_DEPTH = 12;
+const MAX_GUTTERS_TRIED = 8;
+
+const inReadingOrder = (rows: Row[], depth: number): Line[] => {
+  const gutters = depth < MAX_DEPTH ? findGutters(rows) : [];
+  const [longest] = gutters;
+  if (!longest) return rows.map(toLine);
+  const read = (part: Row[]) => inReadingOrder(part, depth + 1);
+
+  for (const found of gutters.slice(0, MAX_GUTTERS_TRIED)) {
+    const gutter = withoutMargins(rows, found);
+    const columns = splitColumns(rows, gutter);
+    if (columns)
+      return [rows.slice(0, gutter.start), ...columns, rows.slice(gutter.end)].flatMap(read);
+  }
+
+  // A table runs as far as all the gutters that cover most of it.
+  const edges = gutters.filter(
+    ({ start, end }) =>
+      Math.min(end, longest.end) - Math.max(start, longest.start) >
+      (longest.end - longest.start) / 2,
+  );
+  const start = Math.max(...edges.map((edge) => edge.start));
+  const end = Math.min(...edges.map((edge) => edge.end));
+  return [
+    ...read(rows.slice(0, start)),
+    ...tableLines(rows.slice(start, end), edges),
+    ...read(rows.slice(end)),
+  ];
+};
+
+/** A page's text in the order that a person reads it, whatever order the words came in. */
+export const layOut = (words: Word[]) => joinLines(inReadingOrder(toCleanRows(words), 0));

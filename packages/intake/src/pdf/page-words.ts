@@ -1,4 +1,5 @@
 import type { Word } from '../layout/rows';
+import { checkRawLength } from '../refusals';
 import { scratchDouble, scratchFloat, type PdfPage } from './pdfium';
 
 const LINE_END_HYPHEN = 2;
@@ -15,13 +16,8 @@ const toCharacter = (code: number) => {
   return code > 0x10ffff ? '\ufffd' : String.fromCodePoint(code);
 };
 
-/**
- * The page's words for each of the four directions that text can run in, placed as they would be
- * with that direction turned upright.
- */
-export const readWords = (pdfPage: PdfPage): Word[][] => {
-  const { api, page, scratch } = pdfPage;
-  const textPage = api.FPDFText_LoadPage(page);
+const collectWords = (pdfPage: PdfPage, textPage: number) => {
+  const { api, scratch } = pdfPage;
   const wordsByTurn: Word[][] = [[], [], [], []];
   let turn = 0;
 
@@ -49,6 +45,7 @@ export const readWords = (pdfPage: PdfPage): Word[][] => {
   let word: Word | undefined;
   let previousCode = 0;
   const count = api.FPDFText_CountChars(textPage);
+  checkRawLength(count);
   for (let index = 0; index < count; index++) {
     const code = api.FPDFText_GetUnicode(textPage, index);
     if (isSpace(code)) {
@@ -69,6 +66,18 @@ export const readWords = (pdfPage: PdfPage): Word[][] => {
     word.right = Math.max(word.right, boxSide(2));
     previousCode = code;
   }
-  api.FPDFText_ClosePage(textPage);
   return wordsByTurn;
+};
+
+/**
+ * The page's words for each of the four directions that text can run in, placed as they would be
+ * with that direction turned upright.
+ */
+export const readWords = (pdfPage: PdfPage): Word[][] => {
+  const textPage = pdfPage.api.FPDFText_LoadPage(pdfPage.page);
+  try {
+    return collectWords(pdfPage, textPage);
+  } finally {
+    pdfPage.api.FPDFText_ClosePage(textPage);
+  }
 };

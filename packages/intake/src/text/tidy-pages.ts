@@ -1,16 +1,66 @@
 import { AppError, LIMITS } from '@evenhand/api';
+import { checkRawLength } from '../refusals';
+import { totalLength } from '../statistics';
+import { isExact } from './exact-page';
+import { liftFootnotes } from './footnotes';
+import { judgeText } from './judge-text';
+import { normalize } from './normalize';
+import { findMissingPages } from './page-numbers';
+import { findRepeatedPages } from './repeated-pages';
+import { stripRunningLines } from './running-lines';
+import { endsSentence } from './sentences';
 
 interface TidyPages {
+  /** As many as came in. An unread or repeated page is empty. */
   pages: string[];
+  /** Zero-based, like `duplicatePages`. */
   unreadPages: number[];
   duplicatePages: number[];
+  /** Printed page numbers that are skipped. */
   missingPages: number[];
 }
 
+const MIN_CLAUSE_WORDS = 4;
+/** Exact text with fewer letters, such as a signature block, is too short to have a language. */
+const MIN_JUDGED_LETTERS = 80;
+
+/** A short page still counts if it is a whole clause, and not scraps of a blurred one. */
+const isLongEnough = (text: string, pageCount: number) =>
+  text.length >= LIMITS.minPageCharacters ||
+  (text.split(' ').length >= MIN_CLAUSE_WORDS && (pageCount === 1 || endsSentence(text)));
+
+/** Makes pages from any source ready for review, and accounts for those that can't be reviewed. */
 export const tidyPages = (rawPages: string[]): TidyPages => {
-  const pages = rawPages.map((page) => page.normalize('NFKC').replaceAll('\0', '').trim());
-  if (pages.join('').length > LIMITS.scanCharacters) throw new AppError('too_much_text');
-  if (!pages.some(Boolean)) throw new AppError('unreadable');
-  const unreadPages = pages.flatMap((page, index) => (page ? [] : [index]));
-  return { pages, unreadPages, duplicatePages: [], missingPages: [] };
+  checkRawLength(totalLength(rawPages));
+  const judged = rawPages.map((raw) => {
+    const text = normalize(raw);
+    const verdict = judgeText(text);
+    const isRead =
+      (verdict === 'english' && isLongEnough(text, rawPages.length)) ||
+      (isExact(raw) && text.replace(/\P{L}/gu, '').length < MIN_JUDGED_LETTERS);
+    return { text: isRead ? text : '', verdict, isRead };
+  });
+  if (!judged.some((page) => page.isRead && page.verdict === 'english')) {
+    const isForeign = judged.some(
+      ({ verdict }) => verdict === 'foreign' || verdict === 'other_script',
+    );
+    throw new AppError(isForeign ? 'not_english' : 'unreadable');
+  }
+
+  const duplicatePages = findRepeatedPages(judged.map((page) => page.text));
+  const isKept = (index: number) => !duplicatePages.includes(index);
+  const stripped = stripRunningLines(judged.map((page, index) => (isKept(index) ? page.text : '')));
+  const pages = stripped.map(({ text }, index) =>
+    liftFootnotes(text, stripped[index + 1]?.text ?? ''),
+  );
+  if (totalLength(pages) > LIMITS.scanCharacters) throw new AppError('too_much_text');
+
+  return {
+    pages,
+    unreadPages: judged.flatMap((page, index) => (page.isRead ? [] : [index])),
+    duplicatePages,
+    missingPages: findMissingPages(
+      stripped.filter((_, index) => isKept(index)).map((page) => page.printedNumber),
+    ),
+  };
 };

@@ -32,10 +32,15 @@ export const createThreadPool = <Tasks extends TaskMap>(
   });
   const whenThreadIsFree = pLimit(maxThreads);
 
-  const run = <Name extends keyof Tasks>(task: Name, input: Parameters<Tasks[Name]>[0]) =>
+  type Result<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
+
+  const run = <Name extends keyof Tasks>(
+    task: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Result<Name>> =>
     whenThreadIsFree(async () => {
       const signal = timeoutMs === undefined ? undefined : AbortSignal.timeout(timeoutMs);
-      const reply: TaskReply<Awaited<ReturnType<Tasks[Name]>>> = await pool
+      const reply: TaskReply<Result<Name>> = await pool
         .run({ name: task, input }, { signal })
         .catch((error: unknown) => {
           throw signal?.aborted ? new AppError('timeout') : error;

@@ -1,0 +1,66 @@
+import { quantile, shareOf } from '../statistics';
+import type { Gutter } from './gutters';
+import { rowText } from './paragraphs';
+import { neighbors, pitch, sharesRow, sliceRows, type Row } from './rows';
+
+const MIN_COLUMN_CHARACTERS = 22;
+const MIN_FLOWING_LINES = 4;
+const OPENS_CELL = /^(?:\p{Lu}[\p{Ll} ]|[$\d])/u;
+
+const isWide = (cells: string[]) =>
+  quantile(
+    cells.map((cell) => cell.length),
+    0.7,
+  ) >= MIN_COLUMN_CHARACTERS;
+
+/** Running text fills its lines, and breaks them in mid-sentence. */
+const flows = (cells: string[]) => {
+  const fullLength =
+    quantile(
+      cells.map((cell) => cell.length),
+      0.85,
+    ) * 0.7;
+  const full = cells.filter((cell) => cell.length >= fullLength && !cell.includes('___'));
+  return (
+    full.length >= Math.max(MIN_FLOWING_LINES, cells.length * 0.35) &&
+    shareOf(cells, (cell) => !OPENS_CELL.test(cell)) >= 0.3
+  );
+};
+
+const blockStarts = (rows: Row[]) => {
+  const pairs = neighbors(rows);
+  const spacing = Math.min(
+    quantile(
+      pairs.map((pair) => pitch(...pair)),
+      0.25,
+    ),
+    2.4,
+  );
+  return pairs.filter((pair) => pitch(...pair) > spacing * 1.15).map(([, below]) => below);
+};
+
+/** In a table, whenever one side starts afresh the other does too. */
+const startTogether = (left: Row[], right: Row[]) => {
+  const opensBeside = (side: Row[]) => (start: Row) =>
+    side.some((row) => sharesRow(row, start) && OPENS_CELL.test(rowText(row)));
+  const matches = [
+    ...blockStarts(left).map(opensBeside(right)),
+    ...blockStarts(right).map(opensBeside(left)),
+  ];
+  return matches.length >= 2 && shareOf(matches, Boolean) >= 0.8;
+};
+
+/** The two sides of a gutter if they are read one after the other, and not across like a table. */
+export const splitColumns = (rows: Row[], gutter: Gutter) => {
+  const band = rows.slice(gutter.start, gutter.end);
+  const left = sliceRows(band, -Infinity, gutter.right);
+  const right = sliceRows(band, gutter.right, Infinity);
+  const leftCells = left.map((row) => rowText(row).split('\t').at(-1) ?? '');
+  const rightCells = right.map((row) => rowText(row).split('\t')[0] ?? '');
+  const areColumns =
+    isWide(leftCells) &&
+    isWide(rightCells) &&
+    (flows(leftCells) || (flows(rightCells) && left.length >= right.length * 0.7)) &&
+    !startTogether(left, right);
+  return areColumns ? [left, right] : undefined;
+};

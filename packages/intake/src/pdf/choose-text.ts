@@ -1,0 +1,21 @@
+import type { Recognition } from '../photos/recognize-page';
+import { markExact } from '../text/exact-page';
+import { judgeText } from '../text/judge-text';
+import type { TextLayer } from './text-layer';
+
+/** Recognition has found more than the text layer's own words once it is this much longer. */
+const MIN_EXTRA_LETTERS = 30;
+
+const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
+
+/** Settles a page whose text layer was in doubt. An empty result leaves the page unread. */
+export const chooseText = (layer: TextLayer, recognized: Recognition) => {
+  if (recognized.isBlank) return markExact('');
+  if (layer.state === 'illustrated') {
+    const hasMore = countLetters(recognized.text) > countLetters(layer.text) + MIN_EXTRA_LETTERS;
+    return hasMore ? recognized.text : markExact(layer.text);
+  }
+  const isOtherLanguage =
+    judgeText(layer.text) === 'other_script' && judgeText(recognized.text) !== 'english';
+  return isOtherLanguage ? layer.text : recognized.text;
+};

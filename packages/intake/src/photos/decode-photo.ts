@@ -1,0 +1,46 @@
+import { AppError } from '@evenhand/api';
+import sharp from 'sharp';
+import { toGray } from './gray-image';
+
+const MAX_MEGAPIXELS = 65;
+/** Recognition misses small type below the first, and gains nothing above the second. */
+const MIN_WORKING_PIXELS = 3_000_000;
+const MAX_WORKING_PIXELS = 7_000_000;
+const MAX_ENLARGEMENT = 2;
+const MAX_WORKING_SIDE = 20_000;
+/** Both black and white text show against it. */
+const BEHIND_TRANSPARENCY = '#bbbbbb';
+
+/** Reads only the header. */
+export const measurePhoto = async (file: Uint8Array) => {
+  const photo = await sharp(file, { limitInputPixels: false }).metadata();
+  if (photo.width * photo.height > MAX_MEGAPIXELS * 1e6) {
+    throw new AppError(
+      'file_too_large',
+      `A photo can have ${MAX_MEGAPIXELS} megapixels at most. Retake it at the camera's standard size.`,
+    );
+  }
+  return photo;
+};
+
+/** sharp's own builds leave out the decoder that iPhone photos need. */
+const openHeic = async (file: Uint8Array) => {
+  const { default: decodeHeic } = await import('heic-decode');
+  const { data, width, height } = await decodeHeic({ buffer: file });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+};
+
+export const decodePhoto = async (file: Uint8Array) => {
+  const { width, height, compression } = await measurePhoto(file);
+  const area = width * height;
+  const workingArea = Math.min(Math.max(area, MIN_WORKING_PIXELS), MAX_WORKING_PIXELS);
+  const scale = Math.min(Math.sqrt(workingArea / area), MAX_ENLARGEMENT);
+  const side = Math.min(Math.round(Math.max(width, height) * scale), MAX_WORKING_SIDE);
+  const photo =
+    compression === 'hevc'
+      ? await openHeic(file)
+      : sharp(file, { autoOrient: true, failOn: 'truncated' });
+  return toGray(
+    photo.flatten({ background: BEHIND_TRANSPARENCY }).resize(side, side, { fit: 'inside' }),
+  );
+};

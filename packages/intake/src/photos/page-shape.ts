@@ -1,0 +1,95 @@
+import type { Point } from './ink';
+
+/** How a flat page lies in a photo. */
+export interface PageShape {
+  /** The direction of the lines of text, in radians. */
+  angle: number;
+  /** How fast lines spread apart toward the right, when that side was nearer the camera. */
+  fan: number;
+  /** How far the margins lean, and how fast they spread apart toward the bottom. */
+  lean: number;
+  taper: number;
+}
+
+type Pair = [number, number];
+
+const DEGREE = Math.PI / 180;
+const BIN_PIXELS = 4;
+/** Margins are corrected only on clear evidence, which centered text doesn't give. */
+const MIN_MARGIN_GAIN = 1.3;
+
+export const toPage = ({ angle, fan, lean, taper }: PageShape) => {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return (point: Point): Point => {
+    const across = point.x * cos + point.y * sin;
+    const y = (point.y * cos - point.x * sin) / (1 + fan * across);
+    return { x: (across - lean * y) / (1 + taper * y), y };
+  };
+};
+
+export const toPhoto = ({ angle, fan, lean, taper }: PageShape) => {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return ({ x, y }: Point): Point => {
+    const across = x * (1 + taper * y) + lean * y;
+    const down = y * (1 + fan * across);
+    return { x: across * cos - down * sin, y: across * sin + down * cos };
+  };
+};
+
+/** How abruptly the amount of ink changes along one axis: greatest when the page is square to it. */
+const sharpness = (ink: Point[], radius: number, shape: PageShape, axis: keyof Point) => {
+  const place = toPage(shape);
+  const bins = new Uint16Array(Math.ceil((4 * radius) / BIN_PIXELS));
+  for (const point of ink) {
+    const { x, y } = place(point);
+    const bin = Math.floor(((axis === 'x' ? x : y) + 2 * radius) / BIN_PIXELS);
+    bins[bin] = (bins[bin] ?? 0) + 1;
+  }
+  let total = 0;
+  for (let bin = 2; bin < bins.length; bin++) {
+    // Roots, so that many lines of text outweigh one heavy rule or the paper's edge.
+    const step = Math.sqrt((bins[bin] ?? 0) + 1) - Math.sqrt((bins[bin - 2] ?? 0) + 1);
+    total += step * step;
+  }
+  return total;
+};
+
+/** From 0 outward, so that a tie goes to the smaller correction. */
+const offsets = (reach: number) =>
+  Array.from({ length: 2 * reach + 1 }, (_, index) => Math.ceil(index / 2) * (index % 2 ? 1 : -1));
+
+const best = (shapes: PageShape[], score: (shape: PageShape) => number) =>
+  shapes
+    .map((shape) => ({ shape, score: score(shape) }))
+    .reduce((a, b) => (b.score > a.score ? b : a)).shape;
+
+/** Searches a grid of two values, and then a finer one around the best. */
+const refine = (
+  start: PageShape,
+  [first, second]: [keyof PageShape, keyof PageShape],
+  steps: Pair,
+  score: (shape: PageShape) => number,
+) => {
+  const around = (shape: PageShape, reach: number, scale: number) =>
+    offsets(reach).flatMap((a) =>
+      offsets(reach).map((b) => ({
+        ...shape,
+        [first]: shape[first] + a * steps[0] * scale,
+        [second]: shape[second] + b * steps[1] * scale,
+      })),
+    );
+  return best(around(best(around(start, 7, 1), score), 3, 0.25), score);
+};
+
+/** Finds the shape under which the ink falls into the sharpest rows and margins. */
+export const findPageShape = (ink: Point[], radius: number): PageShape => {
+  const rows = (shape: PageShape) => sharpness(ink, radius, shape, 'y');
+  const margins = (shape: PageShape) => sharpness(ink, radius, shape, 'x');
+  const turned = best(
+    offsets(90).map((degrees) => ({ angle: degrees * DEGREE, fan: 0, lean: 0, taper: 0 })),
+    rows,
+  );
+  const level = refine(turned, ['angle', 'fan'], [0.6 * DEGREE, 0.025 / radius], rows);
+  const square = refine(level, ['lean', 'taper'], [0.015, 0.035 / radius], margins);
+  return margins(square) > margins(level) * MIN_MARGIN_GAIN ? square : level;
+};

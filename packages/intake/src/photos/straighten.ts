@@ -1,0 +1,43 @@
+import { quantile } from '../statistics';
+import { WHITE, type GrayImage } from './gray-image';
+import type { Point } from './ink';
+import { findPageShape, toPage, toPhoto } from './page-shape';
+
+const MARGIN = 60;
+
+const extent = (values: number[]) => {
+  const start = Math.floor(quantile(values, 0)) - MARGIN;
+  return { start, length: Math.ceil(quantile(values, 1)) + MARGIN - start };
+};
+
+const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y: number) => {
+  if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return WHITE;
+  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const index = row * width + column;
+  const right = x - column;
+  const upper = (pixels[index] ?? 0) * (1 - right) + (pixels[index + 1] ?? 0) * right;
+  const lower =
+    (pixels[index + width] ?? 0) * (1 - right) + (pixels[index + width + 1] ?? 0) * right;
+  return upper + (lower - upper) * (y - row) + 0.5;
+};
+
+/** The inked part of a page with its lines level and its margins upright. It may be upside down. */
+export const straighten = (image: GrayImage, ink: Point[]): GrayImage => {
+  const shape = findPageShape(ink, Math.hypot(image.width, image.height) / 2);
+  const placed = ink.map(toPage(shape));
+  const { start: left, length: width } = extent(placed.map((point) => point.x));
+  const { start: top, length: height } = extent(placed.map((point) => point.y));
+  const locate = toPhoto(shape);
+
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const from = locate({ x: left, y: top + row });
+    const next = locate({ x: left + 1, y: top + row });
+    const [x, y] = [from.x + Math.floor(image.width / 2), from.y + Math.floor(image.height / 2)];
+    const [stepX, stepY] = [next.x - from.x, next.y - from.y];
+    for (let column = 0; column < width; column++) {
+      pixels[row * width + column] = brightnessAt(image, x + column * stepX, y + column * stepY);
+    }
+  }
+  return { pixels, width, height };
+};

@@ -1,0 +1,71 @@
+import { LIMITS } from '@evenhand/api';
+
+export interface PageNumber {
+  number: number;
+  total?: number;
+  /** False for a bare number, which could as well be a figure from the text. */
+  isLabeled: boolean;
+}
+
+const LABELED = /(?<![a-z] )\b(?:page|pg\.?) ?(\d{1,3})(?: ?(?:of|\/) ?(\d{1,3}))?\b(?![.,)])/i;
+const CAPITALIZED = /\b(?:Page|PAGE) ?(\d{1,3})(?: ?(?:of|OF|\/) ?(\d{1,3})\b|$)/;
+const OF_TOTAL = /(?:^|\t)(\d{1,3}) ?(?:of|\/) ?(\d{1,3})$/;
+const BARE = /^[-–—[(]? ?(\d{1,3}) ?[-–—\])]?$/;
+
+export const parsePageNumber = (line: string): PageNumber | undefined => {
+  const labeled = CAPITALIZED.exec(line) ?? LABELED.exec(line) ?? OF_TOTAL.exec(line);
+  const [, number, total] = labeled ?? BARE.exec(line) ?? [];
+  if (!number || Number(number) > Number(total)) return undefined;
+  return { number: Number(number), total: Number(total) || undefined, isLabeled: !!labeled };
+};
+
+const between = (after: number, before: number) =>
+  Array.from({ length: Math.max(before - after - 1, 0) }, (_, index) => after + index + 1);
+
+/** One run of numbering, such as a lease's "of 14" apart from its addendum's "of 2". */
+const missingFromSeries = (printed: (PageNumber | undefined)[], total: number | undefined) => {
+  const series = printed.flatMap((page, index) =>
+    page && page.total === total ? [{ ...page, index }] : [],
+  );
+  const seen = new Set(series.map((page) => page.number));
+  const last = total ?? Math.max(...seen);
+  const isCertain = series.some((page) => page.isLabeled);
+  if (!isCertain && (seen.size < 2 || last > seen.size * 2 + 1)) return [];
+  if (last > LIMITS.scanPages * 2) return [];
+
+  // A page whose number is unprinted or illegible stands in for the one next to its neighbor's.
+  const unnumbered = new Set(printed.flatMap((page, index) => (page ? [] : [index])));
+  for (const step of [1, -1]) {
+    for (const { index, number } of series) {
+      for (let offset = step; unnumbered.has(index + offset); offset += step) {
+        if (seen.has(number + offset) || number + offset > last) break;
+        unnumbered.delete(index + offset);
+        seen.add(number + offset);
+      }
+    }
+  }
+  return between(0, last + 1).filter((number) => !seen.has(number));
+};
+
+/** A number that breaks an otherwise unbroken run, as in 4, 8, 6, was misread. */
+const dropMisread = (printed: (PageNumber | undefined)[]) =>
+  printed.map((page, index) => {
+    const [before, after] = [printed[index - 1], printed[index + 1]];
+    const others = printed.filter((other) => other !== page);
+    const sharesTotal = others.some((other) => other && other.total === page?.total);
+    const followsOn = before && page?.number === before.number + 1;
+    const leadsOn = after && page?.number === after.number - 1;
+    const isAdrift = !others.some(
+      (other) => other && page && Math.abs(other.number - page.number) === 1,
+    );
+    if (!sharesTotal && (followsOn || leadsOn)) return undefined;
+    return before && after?.number === before.number + 2 && isAdrift ? undefined : page;
+  });
+
+/** The printed numbers that are skipped, given each page's own. The pages may be in any order. */
+export const findMissingPages = (printed: (PageNumber | undefined)[]) => {
+  const trusted = dropMisread(printed);
+  const totals = new Set(trusted.flatMap((page) => (page ? [page.total] : [])));
+  const missing = [...totals].flatMap((total) => missingFromSeries(trusted, total));
+  return [...new Set(missing)].sort((a, b) => a - b);
+};
