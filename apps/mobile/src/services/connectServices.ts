@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSessionStore } from '../stores/sessionStore';
 import { createApi } from './api';
 import { createHttp } from './api/http';
 import { createQueryClient } from './queryCache';
 import type { Services } from './services';
 import { createSession } from './session';
+import { createSync } from './sync/createSync';
 import { wipeUserData } from './wipeUserData';
 
 /** Adds what the app builds for itself to what its entry point handed in. */
@@ -15,14 +17,20 @@ export const connectServices = (services: Services) => {
     onSessionExpired: (): void => session.expire(),
   });
   const api = createApi(http);
+  const sync = createSync({
+    api: api.records,
+    queryClient,
+    storage: AsyncStorage,
+    ids: services.ids,
+  });
   const session = createSession({
     api,
     queryClient,
     tokenStore: services.tokenStore,
-    wipe: () => wipeUserData({ ...services, queryClient }),
+    wipe: () => wipeUserData({ ...services, queryClient, sync }),
   });
 
-  return { ...services, api, queryClient, session, billing: services.createBilling(http) };
+  return { ...services, api, queryClient, session, sync, billing: services.createBilling(http) };
 };
 
 export type ConnectedServices = ReturnType<typeof connectServices>;

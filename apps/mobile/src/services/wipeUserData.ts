@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from './services';
+import type { Sync } from './sync/createSync';
 
-type Holders = Services & { queryClient: QueryClient };
+type Holders = Services & { queryClient: QueryClient; sync: Sync };
 
 /** One entry for each place on the phone that holds something of the user's. */
 const WIPES: ((holders: Holders) => unknown)[] = [
   ({ queryClient }) => queryClient.clear(),
+  ({ sync }) => sync.clear(),
   ({ sharing }) => sharing.forgetFiles(),
 ];
 
