@@ -2,9 +2,9 @@ import type { CourtCalendar } from '../calendar/court-days';
 import * as days from '../calendar/holidays';
 import { read, recalled, secondary, sectionsOf, type Rule } from '../sources';
 
-const usCode = (title: number, sections: string) =>
+export const usCode = (title: number, sections: string) =>
   sectionsOf(`${title} United States Code`)(sections);
-const regulations = (title: number, sections: string) =>
+export const regulations = (title: number, sections: string) =>
   sectionsOf(`${title} Code of Federal Regulations`)(sections);
 
 export const FEDERAL_CALENDAR: CourtCalendar = {
