@@ -11,14 +11,17 @@ import { sum } from './statistics';
 import { markExact } from './text/exact-page';
 import { createThreadPool } from './threads/thread-pool';
 
+interface ReadOptions {
+  onProgress?: (pagesDone: number) => void;
+  /** Reads no further than this many pages. */
+  firstPages?: number;
+}
+
 export interface Intake {
   /** The quick check before a scan is accepted. */
   inspect(files: Uint8Array[]): Promise<Pick<Scan, 'sourceType' | 'pageCount'>>;
   /** One string for each page, to be handed to `tidyPages` as it is. */
-  read(
-    files: Uint8Array[],
-    options?: { onProgress?: (pagesDone: number) => void },
-  ): Promise<string[]>;
+  read(files: Uint8Array[], options?: ReadOptions): Promise<string[]>;
   close(): Promise<void>;
 }
 
@@ -68,12 +71,12 @@ export const createIntake = ({ threads = defaultThreads() }: { threads?: number 
       return { sourceType: document?.kind ?? 'photos', pageCount };
     },
 
-    read: async (files, { onProgress } = {}) => {
+    read: async (files, { onProgress, firstPages } = {}) => {
       const planned: PlannedPage[] = [];
       for (const { file, kind } of (await inspectEach(files)).found) {
         planned.push(...(await planners[kind](file)));
       }
-      return finishPages(planned, threads, onProgress);
+      return finishPages(planned.slice(0, firstPages), threads, onProgress);
     },
 
     close: async () => {

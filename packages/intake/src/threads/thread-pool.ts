@@ -34,11 +34,11 @@ export const createThreadPool = <Tasks extends TaskMap>(
 
   type Result<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
 
-  const run = <Name extends keyof Tasks>(
+  const run = async <Name extends keyof Tasks>(
     task: Name,
     input: Parameters<Tasks[Name]>[0],
   ): Promise<Result<Name>> =>
-    whenThreadIsFree(async () => {
+    await whenThreadIsFree(async () => {
       const signal = timeoutMs === undefined ? undefined : AbortSignal.timeout(timeoutMs);
       const reply: TaskReply<Result<Name>> = await pool
         .run({ name: task, input }, { signal })
