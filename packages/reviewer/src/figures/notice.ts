@@ -34,3 +34,20 @@ export const readNoticeMethods = (text: string): string[] => {
     ? ['in writing']
     : [];
 };
+
+const WINDOW_LINK =
+  /^,? (?:and|nor|but|or|to)(?: not?)?(?: (?:more|less|later|earlier|fewer|sooner) than| at (?:least|most))? $/;
+
+/** The first notice period. Of "not less than 90 nor more than 150 days", `notice` is the last chance. */
+export const readNoticeDeadline = (figures: Figure[], qualifies = isNotice) => {
+  const found = figures.find(qualifies);
+  if (!found) return null;
+  const linked = figures.filter(isDuration).find((other) => {
+    const [first, second] = other.start < found.start ? [other, found] : [found, other];
+    return other !== found && WINDOW_LINK.test(first.after.slice(0, second.start - first.end));
+  });
+  if (!linked) return { notice: found, text: found.text, isWindow: false };
+
+  const [notice, earliest] = linked.value < found.value ? [linked, found] : [found, linked];
+  return { notice, text: `${notice.text} to ${earliest.text}`, isWindow: true };
+};

@@ -116,3 +116,11 @@ export const labelAmount = (amount: Amount): string => {
   if (name) return `${amount.text} (${name})`;
   return amount.purpose ? `${amount.text} for ${amount.purpose}` : amount.text;
 };
+
+/** A price, a total or a sum that comes back to the user is not the charge itself. */
+const OTHER_ROLE =
+  /\b(?:(?:rent|dues|price|salary|tuition|balance|loan|limit)(?: of| is| are)|becomes|(?:rises?|increases?d?|goes(?: up)?|jumps?|reverts?|reduced|drops?) to|from|less|minus|instead of|(?:refund|credit)(?:s|ed)?(?: of| only| you)?|gets? back|receives?(?: only)?(?: an?)?) $/;
+const REFUNDED = /^(?: (?:is|will be))? (?:refund(?:ed)?|credit|discount|back|off(?! the top))\b/;
+
+export const isCharge = (amount: Amount) =>
+  !isThreshold(amount) && !OTHER_ROLE.test(amount.before) && !REFUNDED.test(amount.after);

@@ -37,15 +37,7 @@ export interface Clause {
   them: string;
 }
 
-const oneLine = (text: string) =>
-  tidyText(
-    text.replace(
-      /(?<=[a-z])-\n(?=[a-z])(?!day|week|month|year|five|four|six|half|to\b|out\b)/g,
-      '',
-    ),
-  )
-    .replace(/\s+/g, ' ')
-    .trim();
+const oneLine = (text: string) => tidyText(text).replace(/\s+/g, ' ').trim();
 
 export const readClause = ({ quote, context, viewpoint, glance }: ClauseSource): Clause => {
   const written = oneLine(quote);

@@ -1,14 +1,13 @@
 import type { Figures } from '@evenhand/api';
-import { isThreshold, readAmounts, readFigures, type Amount, type Figure } from '../figures';
+import {
+  isCharge,
+  isThreshold,
+  readAmounts,
+  readFigures,
+  type Amount,
+  type Figure,
+} from '../figures';
 import type { Clause } from './clause';
-
-/** A price, a total or a sum that comes back to the user is not the charge itself. */
-const OTHER_ROLE =
-  /\b(?:(?:rent|dues|price|salary|tuition|balance|loan|limit)(?: of| is| are)|becomes|(?:rises?|increases?d?|goes(?: up)?|jumps?|reverts?|reduced|drops?) to|from|less|minus|instead of|(?:refund|credit)(?:s|ed)?(?: of| only| you)?|gets? back|receives?(?: only)?(?: an?)?) $/;
-const REFUNDED = /^(?: (?:is|will be))? (?:refund(?:ed)?|credit|discount|back|off(?! the top))\b/;
-
-const isCharge = (amount: Amount) =>
-  !isThreshold(amount) && !OTHER_ROLE.test(amount.before) && !REFUNDED.test(amount.after);
 
 /** The amounts of a next sentence such as "This fee is $200." */
 const followUpAmounts = ({ text, section }: Clause): Amount[] => {

@@ -1,5 +1,6 @@
 import type { ContractKind, Viewpoint } from '@evenhand/api';
 import { capitalize } from '../figures';
+import { roleOf } from '../viewpoint/roles';
 
 export interface Party {
   name: string;
@@ -24,8 +25,7 @@ const USUAL_ROLES: Partial<Record<ContractKind, [user: string, other: string]>> 
   waiver: ['Participant', 'Company'],
 };
 
-const ROLE =
-  /^(?:(?:sub)?(?:landlord|lessor|lessee|tenant|contractor)|(?:home|property |boat )?owner|(?:note ?|card)?holder|(?:service )?provider|company|corporation|employer|employee|lender|borrower|creditor|guarantor|bank|credit union|issuer|club|gym|studio|school|academy|center|facility|firm|agency|agent|seller|buyer|dealer|vendor|supplier|operator|client|customer|member|participant|manager|licensor|franchisor|carrier|association|cooperative|park|marina|salon|shop|venue|university|college|camp|clinic|practice|publisher|photographer|caterer|broker|funder|host|organizer|consultant|resident|renter|community|church|gallery|stable|kennel|store|platform|mover|builder|installer|breeder|discloser|label)$/i;
+const isRole = (name: string) => roleOf(name.toLowerCase()) === name.toLowerCase();
 
 const pronounOf = (name: string) =>
   PRONOUNS.find((party) =>
@@ -37,7 +37,7 @@ const withArticle = (name: string, text: string): string => {
   if (/^the /i.test(name)) return `the ${name.slice(4)}`;
   const takesArticle = text.includes(name)
     ? text.includes(`he ${name}`) || text.includes(`THE ${name}`)
-    : ROLE.test(name) &&
+    : isRole(name) &&
       !/^(?:landlord|tenant|less(?:or|ee)|employee|borrower|member|resident)$/i.test(name);
   return takesArticle ? `the ${name}` : name;
 };
@@ -55,7 +55,7 @@ const partyNamed = (name: string, text: string): Party => {
 
 const plainNameOf = (name: string, text: string): string => {
   const bare = name.replace(/^the /i, '');
-  return ROLE.test(bare) ? `the ${bare.toLowerCase()}` : withArticle(capitalize(name), text);
+  return isRole(bare) ? `the ${bare.toLowerCase()}` : withArticle(capitalize(name), text);
 };
 
 /** `user` and `other` as the contract names them, and `them`, the other side in our own voice. */
