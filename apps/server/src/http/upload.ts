@@ -45,6 +45,12 @@ const refusalFor = (error: MultipartParseError): AppError => {
   return new AppError('invalid_input', 'The upload did not arrive whole. Send it again.');
 };
 
+/** A caller who is still sending may not hear a refusal, so the rest is let go by for a moment. */
+const discardRest = (context: Context) =>
+  context.req.raw.body
+    ?.pipeTo(new WritableStream(), { signal: AbortSignal.timeout(1_000), preventCancel: true })
+    .catch(() => context.header('Connection', 'close'));
+
 const readUpload = async (context: Context) => {
   const files: Uint8Array[] = [];
   const fields = new Map<string, string>();
@@ -59,6 +65,7 @@ const readUpload = async (context: Context) => {
       else if (part.name && !part.isFile && part.size > 0) fields.set(part.name, part.text);
     }
   } catch (error) {
+    await discardRest(context);
     throw error instanceof MultipartParseError ? refusalFor(error) : error;
   }
   if (files.length === 0) throw new AppError('invalid_input', 'Add at least one file.');
