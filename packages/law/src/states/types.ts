@@ -1,5 +1,6 @@
 import type { Case, PrepAction, PrepPack, PrepSection } from '@evenhand/api';
 import type { CourtCalendar } from '../calendar/court-days';
+import type { PaperSigns } from '../papers/types';
 import type { Fact, Rule, Source } from '../sources';
 
 export type ServiceMethod = NonNullable<Case['service']>;
@@ -135,4 +136,5 @@ export type StateLaw = {
   /** After the time to answer or appear has passed. */
   late: { noJudgment: Step[]; judgment: Step[] };
   dates: DateRule[];
+  paperSigns: PaperSigns;
 };

@@ -8,7 +8,7 @@ import { L_TO_N } from './l-to-n';
 import { O_TO_W } from './o-to-w';
 import type { Cell, StateRow } from './state-row';
 
-export type GeneralLaw = Omit<StateLaw, 'rules'> & { rules: null };
+export type GeneralLaw = Omit<StateLaw, 'rules' | 'paperSigns'> & { rules: null };
 
 const ROWS: Record<string, StateRow> = { ...A_TO_K, ...L_TO_N, ...O_TO_W };
 

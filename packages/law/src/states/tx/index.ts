@@ -5,4 +5,5 @@ export { defendant } from './defendant';
 export { facts, rules } from './facts';
 export { bothSides } from './hearing';
 export { late } from './late';
+export { paperSigns } from './paper-signs';
 export { plaintiff } from './plaintiff';

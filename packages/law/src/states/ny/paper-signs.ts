@@ -1,0 +1,13 @@
+import type { PaperSigns } from '../../papers/types';
+
+export const paperSigns: PaperSigns = {
+  marks: /nyscef|\bCPLR\b|\bNYCRR\b|\bRPAPL\b|nycourts|court of the city of new york/,
+  counties: /bronx|queens|westchester|onondaga|rockland|dutchess|schenectady|rensselaer/,
+  courts: [
+    { key: 'nyc_civil', name: /(new york city |NYC )?civil court/ },
+    { key: 'city_or_district', name: /(?<!york )city court|district court/ },
+    // A County Court follows the Supreme Court's time limits.
+    { key: 'supreme', name: /supreme court|^county court|county court of the state/ },
+    { key: null, name: /(justice|town|village) court/ },
+  ],
+};
