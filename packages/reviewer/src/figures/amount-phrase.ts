@@ -8,11 +8,11 @@ const FLOOR = /\b(?:at least|not? less than|minimum(?: of)?) $/;
 
 const PERIOD = String.raw`(?:(?:${NUMBER}|other)[- ])?(?:minute|min|hour|hr|day|night|week|wk|month|mo|quarter|semester|season|year|yr|annum|diem|mile)s?`;
 const MODIFIER =
-  '(?:(?:additional|extra|following|further|subsequent|calendar|business|billing|pay|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
+  '(?:(?:additional|extra|following|further|subsequent|calendar|business|billing|pay|rentable|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
 const OCCASION =
   'time|visit|load|occurrence|item|person|guest|gallon|page|session|lesson|class|bag|trip|paycheck|statement|head|piece';
 const RATE = new RegExp(
-  String.raw`^(?: more| extra)?(?:(?: ?/ ?| per )(${MODIFIER}(?:${PERIOD}|(?!the\b|our\b|this\b)[a-z]{2,15}))| (an?|(?:for )?(?:each|every)) (${MODIFIER}(?:${PERIOD}|${OCCASION}))| (hourly|daily|weekly|monthly|quarterly|yearly|annual(?:ly)?))\b(?!')`,
+  String.raw`^(?: more| extra)?(?:(?: ?/ ?(?:per )?|,? per )(${MODIFIER}(?:${PERIOD}|(?!the\b|our\b|this\b)[a-z]{2,15}))| (an?|(?:for )?(?:each|every)) (${MODIFIER}(?:${PERIOD}|${OCCASION}))| (hourly|daily|weekly|monthly|quarterly|yearly|annual(?:ly)?))\b(?!')`,
 );
 const LEADING_PERIOD =
   /\b(hourly|daily|weekly|monthly|quarterly|yearly|annual) (?:[a-z-]{2,20} ){0,3}?(?:fees?|charge|dues|rent|rental|rate|payments?|salary|assessment|surcharge|tuition|installments|price)(?: of| is| are| will be| shall be|:)?[ .]{1,40}$/;
@@ -43,15 +43,21 @@ const limitOf = (before: string): string => {
 };
 
 /** What a percent or multiple is taken of. */
-const baseOf = ({ kind, after }: Figure): { base: string; rest: string } => {
+const baseOf = ({
+  kind,
+  after,
+}: Pick<Figure, 'kind' | 'after'>): { base: string; rest: string } => {
   const lead =
     kind === 'percent' || kind === 'multiple'
-      ? /^ (?:of |(?=the |your |my |rent))/.exec(after)?.[0]
+      ? /^ (?:of |(?=the |your |my |rent|price))/.exec(after)?.[0]
       : undefined;
   const name = lead && openingName(after.slice(lead.length));
   if (!name) return { base: '', rest: after };
   const lastWord = name.slice(name.lastIndexOf(' ') + 1).toLowerCase();
-  return { base: lead + name, rest: after.slice(after.indexOf(lastWord) + lastWord.length) };
+  const rest = after.slice(after.indexOf(lastWord) + lastWord.length);
+  // "Of the amount" says little without "of each transfer".
+  const further = name === 'the amount' ? baseOf({ kind, after: rest }) : { base: '', rest };
+  return { base: lead + name + further.base, rest: further.rest };
 };
 
 /** A sum with its limit, base and rate, as in "up to 5% of the balance per month", and the words left after it. */

@@ -1,18 +1,20 @@
 import type { Figure } from './read-figures';
 
 const NOTICE_FOLLOWS =
-  /^(?:'s|'|s)?(?: of)?(?: (?:prior|advanced?|previous|written|email),?){0,3} (?:notice|notification|warning|word|heads[- ]up)\b/;
+  /^(?:'s|'|s)?(?: of)?(?: (?!after|from|following|before|to |of |with|and |or )[a-z-]{3,12},?){0,3} (?:notice|notification|warning|word|heads[- ]up)\b/;
 const AHEAD = /^'?(?: or more)?,? (?:before|prior|ahead|in advance|early|beforehand|preceding)\b/;
 const NOTICE_OF = /\bnotice(?: period)?(?: of| is|:)(?: at least| not? less than)? $/;
+const PAID_AHEAD = /(?:pa(?:y|id|yable)|billed|charged) $/;
 const TELLING =
-  /noti[cf]|cancel|terminat|\b(?:tell|told|hears?|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object)/;
+  /noti[cf]|cancel|terminat|\b(?:tell|told|hear|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object|word|speak|declin)/;
 
 export const isDuration = (figure: Figure): boolean => figure.kind === 'duration';
 
 /** Whether a duration is a warning that someone must give ahead of time. */
 export const isNotice = (figure: Figure): boolean =>
   isDuration(figure) &&
-  (NOTICE_FOLLOWS.test(figure.after) ||
+  !PAID_AHEAD.test(figure.before) &&
+  ((NOTICE_FOLLOWS.test(figure.after) && !figure.before.endsWith('within ')) ||
     NOTICE_OF.test(figure.before) ||
     (AHEAD.test(figure.after) && TELLING.test(figure.before + figure.after)));
 

@@ -9,25 +9,34 @@ const WORD_VALUES = new Map([
   ['a', 1],
 ]);
 const SCALES: Record<string, number> = { thousand: 1e3, million: 1e6 };
-const PARTS: Record<string, number> = { half: 2, third: 3, quarter: 4, fourth: 4 };
+const PARTS: Record<string, number> = {
+  half: 2,
+  third: 3,
+  quarter: 4,
+  fourth: 4,
+  fifth: 5,
+  sixth: 6,
+  tenth: 10,
+  twelfth: 12,
+};
 
 const anyOf = (words: string[]) => String.raw`(?:${words.join('|')})\b`;
 const BELOW_100 = String.raw`(?:${anyOf(TENS)}(?:[-\s]{1,3}${anyOf(ONES)})?|${anyOf([...TEENS, ...ONES])})`;
 const BELOW_1000 = String.raw`(?:${BELOW_100}|a(?=\s(?:hundred|thousand)))(?:[-\s]hundred\b(?:[-\s](?:and\s)?${BELOW_100})?)?`;
 const WHOLE_IN_WORDS = String.raw`${BELOW_1000}(?:\s(?:thousand|million)\b(?:,?\s(?:and\s)?${BELOW_1000})?){0,2}`;
-const FRACTION_IN_WORDS = String.raw`(?:(?:a|one|two|three)[-\s]{1,2}(?:half|thirds?|quarters?|fourths?)|half)\b`;
+const FRACTION_IN_WORDS = String.raw`(?:(?:a|one|two|three)[-\s]{1,2}(?:half|thirds?|quarters?|fourths?)|one-(?:fifth|sixth|tenth|twelfth)|half)\b`;
 const FRACTION_IN_DIGITS = String.raw`[1-3]/[2-4](?![\d/])`;
 
 /** The source of a pattern for one number, in digits or words. */
 export const NUMBER = `(?:${[
   FRACTION_IN_DIGITS,
-  String.raw`(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,9}|(?=\.\d))(?:\.\d{1,4})?(?!\d)(?:[-\s]${FRACTION_IN_DIGITS}|\smillion\b)?`,
+  String.raw`(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,9}|(?<!\.)(?=\.\d))(?:\.\d{1,4})?(?!\d)(?:[-\s]${FRACTION_IN_DIGITS}|\smillion\b)?`,
   FRACTION_IN_WORDS,
   String.raw`${WHOLE_IN_WORDS}(?:[-\s]and[-\s](?:${FRACTION_IN_WORDS}|(?:no|xx|\d\d)/100(?:ths)?))?`,
 ].join('|')})`;
 
 const LAST_FRACTION =
-  /(?:\b(a|one|two|three)[-\s]{1,2})?(half|third|quarter|fourth)s?$|(\d{1,2}|no|xx)\/(\d{1,3})(?:ths)?$/;
+  /(?:\b(a|one|two|three)[-\s]{1,2})?(half|third|quarter|[a-z]+th)s?$|(\d{1,2}|no|xx)\/(\d{1,3})(?:ths)?$/;
 
 const wholeOf = (written: string): number => {
   let total = 0;

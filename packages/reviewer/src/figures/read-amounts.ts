@@ -6,6 +6,8 @@ import type { Figure } from './read-figures';
 export interface Amount {
   text: string;
   figures: [Figure, ...Figure[]];
+  /** Where its wording ends in the text. */
+  end: number;
   before: string;
   after: string;
   /** What the contract calls it, such as "facility upkeep fee". */
@@ -20,7 +22,7 @@ const CHARGE =
   '(?:fees?|charges?|surcharges?|deposit|penalty|fine|assessment|premium|dues|retainer|bonus)';
 const CHARGE_NAME = new RegExp(String.raw`^(?:\S+ ){0,3}?(?:deposit |penalty )?${CHARGE}\b`);
 const NAMED_BEFORE = new RegExp(
-  String.raw`\b(${CHARGE})(?: ?\([^()]{1,30}\))?((?: (?:of|is|are|(?:will|shall) be(?: (?:charged|assessed))?|equal(?:s| to)?|equivalent to|in (?:the|an) (?:amount|sum)|at|the rate|currently|up to|not to exceed|at least|(?:the )?(?:greater|lesser))){0,4}[ .:=|(,-]{1,60})(?:us)?$`,
+  String.raw`\b(${CHARGE})(?: ?\([^()]{1,30}\))?((?: (?:of|is|are|(?:will|shall) be(?: (?:charged|assessed))?|equal(?:s| to)?|equivalent to|in (?:the|an) (?:amount|sum)|at|the rate|currently|either|up to|not to exceed|at least|(?:the )?(?:greater|lesser))){0,4}[ .:=|(,-]{1,60})(?:us)?$`,
 );
 const LINK =
   /^,? ?\(?(plus|or|to|-|and|with|but|then)(?:,? (?:an?|by|another|additional|further|extra|then|minimum|maximum|of|not?|less|more|than|up|to)){0,4} ?$|^,? \(?(?:up to|not to exceed|capped at|minimum|maximum)(?: a maximum)?(?: of)? $/;
@@ -33,7 +35,9 @@ const LINK_TEXTS: Record<string, string> = {
 };
 
 const nameOf = (before: string, after: string): string | null => {
-  const following = CHARGE_NAME.exec(openingName(after))?.[0];
+  const following = CHARGE_NAME.exec(
+    openingName(after.replace(/^( [a-z-]+(?<!fee|charge|rent|dues|deposit)) and /, '$1/')),
+  )?.[0].replace(/^([a-z-]+)\//, '$1 and ');
   if (following && !/^(?:an?|the|any|all|your|this|each) /.test(following)) return following;
 
   const named = NAMED_BEFORE.exec(before);
@@ -41,18 +45,20 @@ const nameOf = (before: string, after: string): string | null => {
   const [, noun = '', link] = named;
   const name = closingName(before.slice(0, named.index + noun.length));
   const isVerb = link === ' ' && (noun === 'charges' || name === noun);
-  return isVerb ? null : name.replace(/^charges? (?=\S+ )/, '');
+  return isVerb ? null : name.replace(/^(?:charges?|applicable) (?=\S+ )/, '');
 };
 
-const purposeOf = (after: string): string | null => {
+const purposeOf = (before: string, after: string): string | null => {
+  const [, stated] =
+    /\b(?:fee|charge|cost) for ([^,;]{3,50}) (?:is|will be|shall be) $/.exec(before) ?? [];
+  if (stated) return openingName(stated) || null;
   const lead = /^(?: (?:fee|charge|extra|more))? for /.exec(after);
   return (lead && openingName(after.slice(lead[0].length))) || null;
 };
 
 /** How the next figure continues an amount, or null if it starts another. */
 const linkBetween = (amount: Amount, next: Figure, nextText: string): string | null => {
-  const last = amount.figures.at(-1) ?? next;
-  const gap = next.start - last.end - (last.after.length - amount.after.length);
+  const gap = next.start - amount.end;
   const link = gap > 0 && gap < amount.after.length && LINK.exec(amount.after.slice(0, gap));
   if (!link) return null;
   if (link[1] === 'and') return /\b(?:day|week|minute)$/.test(nextText) ? ' plus ' : null;
@@ -71,56 +77,28 @@ const choiceOf = ({ text, before, after }: Amount): string => {
 export const readAmounts = (figures: Figure[]): Amount[] => {
   const amounts: Amount[] = [];
   for (const figure of figures.filter(({ kind }) => AMOUNT_KINDS.includes(kind))) {
-    const { text, rest } = phraseAmount(figure);
-    const name = nameOf(figure.before, rest);
     const open = amounts.at(-1);
+    if (open && figure.start < open.end) continue;
+    const { text, rest } = phraseAmount(figure);
+    const end = figure.end + figure.after.length - rest.length;
+    const name = nameOf(figure.before, rest);
     const link = open && !name && linkBetween(open, figure, text);
     if (link) {
       open.text += link + text;
       open.figures.push(figure);
       open.after = rest;
+      open.end = end;
     } else {
       amounts.push({
         text,
         figures: [figure],
+        end,
         before: figure.before,
         after: rest,
         name,
-        purpose: purposeOf(rest),
+        purpose: purposeOf(figure.before, rest),
       });
     }
   }
   return amounts.map((amount) => ({ ...amount, text: amount.text + choiceOf(amount) }));
 };
-
-/** "Orders over $100" and "a balance below $500" say when a term applies, not what it costs. */
-export const isThreshold = ({ text, before, after }: Amount): boolean =>
-  !/^(?:up to|at least)/.test(text) &&
-  (/\b(?:(?<!hands? )over|above|below|under|beyond|exceeds?|exceeding|(?:more|less|greater) than|in excess of) $/.test(
-    before,
-  ) ||
-    /^ or (?:more|less|higher|lower)\b/.test(after));
-
-/** A name such as "fee" or "additional charge" says nothing about what is being charged. */
-export const specificNameOf = ({ name }: Amount): string | null =>
-  name &&
-  !/^(?:(?:additional|extra|flat|further|one-time|separate|total|initial|reasonable|minimum|maximum|standard|small|full) )*(?:fees?|charges?|assessment|premium)$/.test(
-    name,
-  )
-    ? name
-    : null;
-
-/** "$79 (facility upkeep fee)" or "$14 for the parcel lockers". */
-export const labelAmount = (amount: Amount): string => {
-  const name = specificNameOf(amount);
-  if (name) return `${amount.text} (${name})`;
-  return amount.purpose ? `${amount.text} for ${amount.purpose}` : amount.text;
-};
-
-/** A price, a total or a sum that comes back to the user is not the charge itself. */
-const OTHER_ROLE =
-  /\b(?:(?:rent|dues|price|salary|tuition|balance|loan|limit)(?: of| is| are)|becomes|(?:rises?|increases?d?|goes(?: up)?|jumps?|reverts?|reduced|drops?) to|from|less|minus|instead of|(?:refund|credit)(?:s|ed)?(?: of| only| you)?|gets? back|receives?(?: only)?(?: an?)?) $/;
-const REFUNDED = /^(?: (?:is|will be))? (?:refund(?:ed)?|credit|discount|back|off(?! the top))\b/;
-
-export const isCharge = (amount: Amount) =>
-  !isThreshold(amount) && !OTHER_ROLE.test(amount.before) && !REFUNDED.test(amount.after);

@@ -1,3 +1,4 @@
+import { IDIOM, quantifyIdiom } from './idioms';
 import { NUMBER, parseNumber } from './numbers';
 import { dollars, percent, UNITS, type Quantity } from './units';
 
@@ -9,11 +10,8 @@ export interface Figure extends Quantity {
   after: string;
 }
 
-const REACH = 110;
+const REACH = 130;
 const SENTENCE_BREAK = /(?<![.\s]|\b[a-z]|\binc|\bno)[.!?]["')]?\s|\n ?\n/;
-
-const MULTIPLES: Record<string, number> = { twice: 2, double: 2, triple: 3, treble: 3 };
-const MULTIPLE = String.raw`twice(?=\s(?:the|that|your|my|what|as)\b)|(?:double|triple|treble)\b(?![-\s](?:net|room|check|occup))`;
 
 /** "A" counts as one in "for a year" and "a month's rent", but not in "$5 a month". */
 const IMPLIED_ONE = String.raw`another\b|an(?=\s(?:extra|additional)\s)|a(?=\s(?:(?:week|month|year)(?:'?s\s|\sat\sa\stime)|full\s|further\s|whole\s))|a(?=\s(?:week|month|year)\b)(?<=\b(?:for|within|after|runs|lasts|least|than|until|and|over|give|us|have)\sa)`;
@@ -28,19 +26,21 @@ const RANGE_END = new RegExp(
 );
 
 const COUNT = new RegExp(
-  String.raw`(?:(\$|\busd)\s?|(?<![\w.,/]))(?:(${NUMBER})|(${MULTIPLE})|${IMPLIED_ONE})(${ECHO})?`,
+  String.raw`(?:(\$|\bus(?:d?\s?\$|d))\s?|(?:\b(?=\w)|(?=\.\d))(?<![\w/]|\d[.,]))(?:(${NUMBER})|${IDIOM}|${IMPLIED_ONE})(?:${ECHO})?`,
   'g',
 );
 
 /** The quantity that a count makes, and how much of the following text its unit takes. */
 const measure = (count: RegExpExecArray, following: string): [Quantity, number] | null => {
-  const [, currency, written = 'one', multiple, echo = ''] = count;
-  if (multiple) return [{ kind: 'multiple', value: MULTIPLES[multiple] ?? 1, text: multiple }, 0];
+  const [whole, currency, written = 'one', ...idioms] = count;
+  const idiom = quantifyIdiom(idioms);
+  if (idiom) return [idiom, 0];
 
   const value = parseNumber(written);
   if (currency) {
     if (!count[2]) return null;
-    const [suffix = ''] = /^k\b|^ (?:dollars|usd)\b/.exec(following) ?? [];
+    const [suffix = ''] =
+      /^k\b|^ (?:(?:us )?dollars\b|usd\b|\(us(?:d| dollars)\))/.exec(following) ?? [];
     return [dollars(suffix === 'k' ? value * 1000 : value), suffix.length];
   }
 
@@ -52,8 +52,8 @@ const measure = (count: RegExpExecArray, following: string): [Quantity, number] 
     if (quantity)
       return [quantity, unit[0] && !range ? following.length - rest.length + unit[0].length : 0];
   }
-  if (echo.includes('$')) return [dollars(value), 0];
-  return echo.includes('%') ? [percent(value), 0] : null;
+  if (whole.includes('$')) return [dollars(value), 0];
+  return whole.includes('%') ? [percent(value), 0] : null;
 };
 
 const fold = (text = '') => text.replace(/\s+/g, ' ');

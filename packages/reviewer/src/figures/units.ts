@@ -2,7 +2,7 @@ import { formatCents } from '@evenhand/api';
 import { countOf, formatNumber } from './numbers';
 
 export interface Quantity {
-  kind: 'money' | 'percent' | 'multiple' | 'payments' | 'duration' | 'distance' | 'monthDay';
+  kind: 'money' | 'percent' | 'multiple' | 'payments' | 'duration' | 'distance' | 'date';
   /** By kind: cents, percent, times, months' worth, days, miles, or the day of the month. */
   value: number;
   /** As we would write it: "$85", "60 days", "2 months' rent". */
@@ -21,6 +21,9 @@ const DAYS_IN: Record<string, number> = {
   night: 1,
   week: 7,
   month: 30,
+  'billing cycle': 30,
+  semester: 120,
+  season: 180,
   year: 365,
 };
 const MONTHS_IN: Record<string, number> = { month: 1, year: 12 };
@@ -33,9 +36,9 @@ const SHORT_FORMS: Record<string, string> = {
 };
 
 const FILLER =
-  '(?:(?:full|calendar|consecutive|successive|additional|further|more|extra|whole|free) ){0,2}';
+  '(?:(?:full|calendar|consecutive|successive|additional|further|more|extra|whole|free|missed|unpaid) ){0,2}';
 const PAYMENT =
-  'rent|rental|dues|fees?|tuition|pay|salary|wages|interest|payments?|charges|billings?|board|storage|premiums?|commissions?|compensation';
+  'rent|rentals?|dues|fees?|tuition|pay|salary|wages|interest|payments?|charges|billings?|board|storage|premiums?|commissions?|compensation|worth(?! of (?:\\w+ )?(?:rent|dues|fees|notice))';
 
 export const dollars = (count: number): Quantity => {
   const cents = Number(formatNumber(count * 100));
@@ -49,13 +52,21 @@ export const percent = (value: number): Quantity => ({
   text: `${Math.round(value * 1e3) / 1e3}%`,
 });
 
-const duration = (count: number, [, business, name = '']: RegExpExecArray): Quantity => {
+const ORDINAL_ENDINGS = ['st', 'nd', 'rd'];
+
+export const dayOfMonth = (value: number): Quantity => ({
+  kind: 'date',
+  value,
+  text: `the ${value}${(Math.floor(value / 10) !== 1 && ORDINAL_ENDINGS[(value % 10) - 1]) || 'th'}`,
+});
+
+export const duration = (count: number, name: string, isBusiness = false): Quantity => {
   const unit = SHORT_FORMS[name] ?? name;
   const months = MONTHS_IN[unit];
   return {
     kind: 'duration',
     value: count * (DAYS_IN[unit] ?? 1),
-    text: countOf(count, business ? `business ${unit}` : unit),
+    text: countOf(count, isBusiness ? `business ${unit}` : unit),
     ...(months && { months: count * months }),
   };
 };
@@ -80,19 +91,22 @@ export const UNITS: Unit[] = [
   ],
   [
     new RegExp(
-      String.raw`^(?:(?:of )?(?:a|one) )?${FILLER}(day|night|week|month|year)(?:'s|s'?|(?= of| rent))(?: worth)?(?: of)?(?: the| your| my)?(?: (?:then[- ])?current| base| regular| monthly| membership| service| average){0,2} (${PAYMENT})\b`,
+      String.raw`^(?:(?:of )?(?:a|one) )?${FILLER}(day|night|week|month|year)(?:'s|s'?|(?= of| rent| dues))(?: worth)?(?: of)?(?: the| your| my)?(?: then)?(?: (?!notice|to |or |and )[a-z-]{3,12}){0,2}? (${PAYMENT})\b`,
     ),
     payments,
   ],
   [
-    new RegExp(String.raw`^${FILLER}monthly (payment|installment|rental|fee|charge)s?\b`),
+    new RegExp(
+      String.raw`^${FILLER}monthly (?:rental (?=pay))?(payment|installment|rental|fee|charge)s?\b`,
+    ),
     (value, [, noun]) => ({ kind: 'payments', value, text: countOf(value, `monthly ${noun}`) }),
   ],
   [
     new RegExp(
-      String.raw`^(?:an? )?${FILLER}(business |working |banking )?(minute|min|hour|hr|day|week|wk|month|mo|year|yr)s?\b(?![- ](?:old|of age|or older))`,
+      String.raw`^(?:an? )?${FILLER}(business |working |banking )?(minute|min|hour|hr|day|week|wk|month|mo|billing cycle|semester|season|year|yr)s?\b(?![- ](?:old|of age|or older))`,
     ),
-    (count, match) => (/^an? /.test(match[0]) && count >= 1 ? null : duration(count, match)),
+    (count, [words, business, unit = '']) =>
+      /^an? /.test(words) && count >= 1 ? null : duration(count, unit, Boolean(business)),
   ],
   [
     /^(?:(?:air|driving|road|statute) )?miles?\b/,
@@ -106,15 +120,15 @@ export const UNITS: Unit[] = [
     /^(?:times|x)(?= (?:the|that|your|my|its|what|rent|normal|regular|monthly|daily)\b)/,
     (value) => ({ kind: 'multiple', value, text: `${formatNumber(value)} times` }),
   ],
+
   [
-    /^(?:st|nd|rd|th)\b(?! (?:month|year|week|anniv|floor|st\b|street|ave|part|visit|offen|viol|time|pay|birth|sess|less))/,
-    (value, [suffix]) =>
-      value <= 31 ? { kind: 'monthDay', value, text: `${value}${suffix}` } : null,
+    /^(?:st|nd|rd|th)\b(?! (?:day (?!of (?:the|each|every|any) (?:\w+ )?month)|month|year|week|anniv|floor|st\b|street|ave|part|visit|offen|viol|time|pay|birth|sess|less))/,
+    (value) => (value <= 31 ? dayOfMonth(value) : null),
   ],
   [
     /^(?=(?:of|the|your|my|that|what|price|tuition|rent|down|is)\b|[.,;]|$)/,
     (value, _, written) =>
-      value < 1 && /half|third|quarters|one.quarter|fourth|\//.test(written)
+      value < 1 && /^(?:one.)?half|third|quarters|one.quarter|ths?$|\//.test(written)
         ? { kind: 'percent', value: value * 100, text: written }
         : null,
   ],

@@ -22,14 +22,16 @@ const OCCASIONS: [string, RegExp][] = [
     'Early termination fee',
     /(?:terminat|cancel|leav|\bend|break|mov)\w*.{0,40}\bearly\b|\bearly (?:terminat|cancel)/,
   ],
+  ['Overage charge', /\boverages?\b|\bexcess (?:mile|usage|use)/],
+  ['Holdover charge', /\bhold(?:s|ing)? ?over/],
   ['Cancellation fee', /\bcancel|no.show/],
-  ['Deposit', /(?:security|damage) deposit|\bas security\b|against damage/],
+  ['Deposit', /(?<! and )(?:security|damage) deposit|\bas security\b|against damage/],
 ];
 
 const CHARGING =
   /\b(?:pay|pays|charged?|billed|fees?|costs?|owes?|assessed|adds?|added|carry|carries|grows|hands over|deposit|interest|extra)\b/;
 const NOT_A_COST =
-  /\b(?:liab\w+|insurance (?:of|with|in)|coverage|limits?|arbitrat\w+|example|e\.g|reimburse you|pay you|award\w*|salary|bonus|severance|discount|refund of|credit of|per share)\b/;
+  /\b(?:liab\w+|insurance (?:of|with|in)|coverage|limits?|arbitrat\w+|example|e\.g|reimburse you|pay you|award\w*|salary|bonus|severance|discount|refund of|credit of|per share|prison|minimum payment)\b/;
 const EARNINGS =
   /consult|advis|retainer|bonus|monthly|annual|hourly|service|director|success|referral|finder|cash|base|project/;
 
@@ -45,7 +47,9 @@ const labelOf = (amount: Amount, isPaidWork: boolean): string | null => {
     amount.figures[0].kind === 'money'
       ? amount.purpose?.replace(/^(?:the|an?|your|any) /, '')
       : null;
-  return occasion ?? purpose ?? (amount.name ? 'Other fee' : null);
+  const task = /^ to (?!the |you|us)([a-z]+ [^,;(]{3,45})(?:[,;.]|$)/.exec(amount.after)?.[1];
+  const unnamed = task ? `Fee to ${task}` : 'Other fee';
+  return occasion ?? purpose ?? (amount.name ? unnamed : null);
 };
 
 /** Every fee that has an amount, in the contract's order, apart from the price itself. */

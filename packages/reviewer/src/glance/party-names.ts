@@ -7,7 +7,7 @@ const OPENING_LENGTH = 3000;
 const NAME_WORD = String.raw`(?:\p{Lu}\.(?:\p{Lu}\.){0,2}|(?:Inc|Corp|Co|Ltd|Jr|Sr|Dr|Mrs?|Ms|St|INC|CORP)\.|\p{Lu}[\p{L}\d'&-]{0,30}(?:\.com)?)`;
 const NAME = String.raw`${NAME_WORD}(?: (?:(?:&|of|de|van|la) )?${NAME_WORD}){0,7}(?:, (?:Inc|INC|LLC|L\.L\.C|Ltd|LLP|L\.?P|N\.A|P\.?C|Jr)\b\.?)?`;
 const INTRODUCED = new RegExp(
-  String.raw`(?:^|\n|(?:\b[Bb]etween|BETWEEN|\bby|\bwith|\bof|\bto|\bI,):? |^[,; ]{0,3}(?:and|AND) |\b(?:you|You|below) and )(${NAME})(?=,| ?\(| (?:located|residing|whose|at|of|an?) | ?$)`,
+  String.raw`(?:^|\n|(?:\b[Bb]etween|BETWEEN|\bby|\bamong|\bwith|\bto|\bI,):? |^[,; ]{0,3}(?:and|AND) |\b(?:you|You|below) and )(${NAME})(?=,| ?\(| (?:located|residing|whose|at|of|an?) | ?$)`,
   'gu',
 );
 const DEFINITION = /\(([^()]{1,120})\)|,? (?:hereinafter|hereafter|herein) ([^,.;()]{1,60})/gi;
@@ -16,7 +16,7 @@ const LABELED = new RegExp(
   'gu',
 );
 const NOT_A_NAME =
-  /\b(?:agreement|contract|lease|terms|this|these|name|date|address|signature|street|avenue|road|suite|state|whereas|section|print|january|february|march|april|june|july|august|september|october|november|december)\b|^(?:the|i|you|we|a|an)$/i;
+  /\b(?:agreement|contract|lease|terms|this|these|name|date|address|signature|street|avenue|road|suite|state|whereas|between|now|directors|section|print|january|february|september|october|november|december)\b|^(?:the|i|you|we|a|an|march|april|may|june|july|august)$/i;
 
 const isName = (name: string) =>
   !NOT_A_NAME.test(name) && !roleOf(name.toLowerCase().replace(/^the /, ''));

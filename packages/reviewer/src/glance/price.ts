@@ -1,5 +1,5 @@
 import type { ContractKind } from '@evenhand/api';
-import { isThreshold, type Amount } from '../figures';
+import { isThreshold, periodOf, TIMES_A_YEAR, type Amount } from '../figures';
 import type { Paragraph } from './paragraphs';
 
 const RENT = 'rent|rental(?: rate| amount| payments?)?';
@@ -23,17 +23,6 @@ const CUES: Partial<Record<ContractKind, RegExp>> = {
 const SOMETHING_ELSE =
   /\b(?:late|deposit|increase\w*|additional|addition|extra|pet|parking|prorat\w+|pro-rat\w+|hold\w*over|discount\w*|example|penalty|if|unless|exceed\w*|bonus|insurance|terminat\w+|cancel\w*|exercise|share|also|on top)\b/;
 const PLAINLY_PAID = /\b(?:pays?|costs?)(?: [\w']+){0,3}? (?:the sum of |a total of )?$/;
-const TIMES_A_MONTH: Record<string, number> = {
-  week: 52 / 12,
-  month: 1,
-  quarter: 1 / 3,
-  year: 1 / 12,
-};
-
-const periodOf = ({ text, before, after }: Amount): string | undefined =>
-  /\b(?:per|an?|each|every) (\w+)$/.exec(text)?.[1] ??
-  /^[^$;]{0,60}?\b(?:each|every|per) (?:calendar )?(week|month)\b/.exec(after)?.[1] ??
-  /\b(month|week)ly\b[^,;$]{0,50}$/.exec(before)?.[1];
 
 const isPlainSum = (amount: Amount) =>
   amount.text.startsWith('$') &&
@@ -52,21 +41,24 @@ export const readPrice = (paragraphs: Paragraph[], kind: ContractKind) => {
       PLAINLY_PAID.test(sum.before) &&
       /^(?:hour|week|month|year)$/.test(periodOf(sum) ?? ''),
   );
-  const [amount, ...others] = named.length > 0 ? named : paid;
-  if (!amount) return null;
+  const candidates = named.length > 0 ? named : paid;
+  const repeating =
+    kind === 'loan' || kind === 'purchase' ? undefined : candidates.slice(0, 2).find(periodOf);
+  const amount = repeating ?? candidates[0];
+  if (!amount || (kind === 'subscription' && !repeating)) return null;
 
   const period = kind === 'loan' && named.length > 0 ? undefined : periodOf(amount);
   const [{ value, text: sum }] = amount.figures;
   const isOneOfSeveralPlans =
     !(kind in CUES) &&
-    others.some((other) => periodOf(other) === period && other.figures[0].value !== value);
+    candidates.some((other) => periodOf(other) === period && other.figures[0].value !== value);
   if (isOneOfSeveralPlans) return null;
 
-  const timesAMonth = TIMES_A_MONTH[period ?? ''];
+  const timesAYear = period === 'day' ? undefined : TIMES_A_YEAR.get(period);
   return {
     amount,
     text: period && amount.text === sum ? `${sum} per ${period}` : amount.text,
     monthlyCents:
-      timesAMonth && !amount.text.includes('square') ? Math.round(value * timesAMonth) : null,
+      timesAYear && !amount.text.includes('square') ? Math.round((value * timesAYear) / 12) : null,
   };
 };

@@ -19,18 +19,18 @@ const ABOUT_TERM = new RegExp(
   'i',
 );
 const TERM_BEFORE = new RegExp(
-  String.raw`(?:\b(?:term|commitment|${DEAL} (?:period|length))(?: of (?:this|the|your) (?:\w+ ){1,2}?)?(?: ?\([^()]{1,25}\))?[ .:]{0,40}(?:is|shall be|will be|of)?|\b(?:term|${DEAL})\b[^;]{0,70}\b(?:runs?|lasts?|continues?|continuing|is for|be for|in (?:effect|force) for))(?: for)?(?: an?(?: \w+)? (?:period|term) of)? ?$`,
+  String.raw`(?:\b(?:term|commitment|${DEAL} (?:period|length))(?: of (?:this|the|your) (?:\w+ )?${DEAL})?(?: ?\([^()]{1,25}\))?[ .:]{0,40}(?:is|shall be|will be|of)?|\b(?:term|${DEAL})\b[^;]{0,70}\b(?:runs?|lasts?|continues?|continuing|is for|be for|in (?:effect|force) for))(?: for)?(?: an?(?: \w+)? (?:period|term) of)? ?$`,
 );
 const TERM_AFTER = new RegExp(
   String.raw`^ (?:(?:initial|minimum|fixed) (?:term|period)|commitment|${DEAL}\b)`,
 );
 const NOT_THE_TERM =
   /renew|extend|extension|successive|additional|surviv|\b(?:after|following|if|within|warranty|confidential\w*|compet\w+|solicit\w*|option|example|any)\b/;
-const COUNTS_FROM_THE_END = /^,? (?:after|following|thereafter|before|prior|or\b)/;
+const COUNTS_FROM_THE_END = /^,? (?:after|following|thereafter|beyond|before|prior|or\b|if\b)/;
 
-const DATE = String.raw`(?:[A-Z][a-z]{2,8}\.? \d{1,2}(?:st|nd|rd|th)?,? \d{4}|\d{1,2}/\d{1,2}/\d{4})`;
+const DATE = String.raw`(?:[A-Z][a-z]{2,8}\.? \d{1,2}(?:st|nd|rd|th)?,? \d{4}|\d{1,2}/\d{1,2}/\d{4}|\d{4}-\d\d-\d\d)`;
 const DATE_RANGE = new RegExp(
-  String.raw`(${DATE})[^.;]{0,50}?(?:\b(?:to|through|until|end(?:s|ing)?|expir\w+|terminat\w+)\b|-)[^.;]{0,25}?(${DATE})`,
+  String.raw`(${DATE})[^.;]{0,50}?(?:\b(?:through|until|end(?:s|ing)?|expir\w+|terminat\w+)\b[^.;]{0,25}?|\bto |- ?)(${DATE})`,
 );
 const MONTH_IN_MS = 30.44 * 24 * 60 * 60 * 1000;
 const MONTH_TO_MONTH = new RegExp(

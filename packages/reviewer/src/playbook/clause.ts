@@ -4,6 +4,8 @@ import {
   isNotice,
   readAmounts,
   readFigures,
+  restoreAcronyms,
+  rowLabelOf,
   tidyText,
   type Amount,
   type Figure,
@@ -39,6 +41,15 @@ export interface Clause {
 
 const oneLine = (text: string) => tidyText(text).replace(/\s+/g, ' ').trim();
 
+/** A row of a fee table, such as "Lost key ..... $45", takes its first cell as its name. */
+const nameRow = (written: string, amount: Amount): Amount => {
+  const isRow = amount.after.length < 20 && !written.endsWith('.');
+  const label = isRow && rowLabelOf(written.slice(0, amount.figures[0].start));
+  return label
+    ? { ...amount, name: restoreAcronyms(label.toLowerCase().replace(/ ?\(.*/, '')) }
+    : amount;
+};
+
 export const readClause = ({ quote, context, viewpoint, glance }: ClauseSource): Clause => {
   const written = oneLine(quote);
   const surroundings = oneLine(context) || written;
@@ -52,7 +63,7 @@ export const readClause = ({ quote, context, viewpoint, glance }: ClauseSource):
     which: (patterns) =>
       Object.entries(patterns).flatMap(([label, pattern]) => (pattern.test(text) ? [label] : [])),
     figures,
-    amounts: readAmounts(figures),
+    amounts: readAmounts(figures).map((amount) => nameRow(written, amount)),
     periods: figures.filter((figure) => isDuration(figure) && !isNotice(figure)),
     notice: figures.find(isNotice),
     kind: viewpoint.contractKind,

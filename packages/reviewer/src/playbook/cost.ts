@@ -45,7 +45,9 @@ const largest = (figures: Figure[], kind: Figure['kind']): number | undefined =>
 export const sizeOf = (clause: Clause, cost: Amount | undefined) => {
   const figures = figuresIn(clause, cost);
   const price = clause.glance.monthlyPriceCents;
-  const payments = largest(figures, 'payments');
+  const share =
+    cost && /% of (?:one|1|a) month/.test(cost.text) ? cost.figures[0].value / 100 : undefined;
+  const payments = largest(figures, 'payments') ?? share;
   const cents = largest(figures, 'money') ?? (payments ?? 0) * (price ?? 0);
   return {
     cents,

@@ -1,4 +1,5 @@
 import {
+  isNotice,
   isThreshold,
   labelAmount,
   listOf,
@@ -13,7 +14,8 @@ const MOST_AMOUNTS = 4;
 const MOST_TIMES = 3;
 
 const TIME_LEAD =
-  /\b(?:(?:within|for|after|before|until|by|on|during|in|over|every|each|with) )?(?:(?:not? )?(?:more|less|fewer|later|earlier) than |at least |up to |under |the (?:first |last |final |next |past |prior |preceding |previous |initial )?)?$/;
+  /\b(?:(?:within|inside(?: of)?|for(?: a period of)?|after|before|until|by|on|during|in|over|every|each|with) )?(?:(?:not? )?(?:more|less|fewer|later|earlier) than |at least |up to |under |(?:the |your )(?:first|last|final|next|past|prior|preceding|previous|initial) )?$/;
+const DATE_LEAD = /\b((?:after|by|on|before|until|through|from|prior to|no later than) )(?:the )?$/;
 const TIME_TAIL =
   /^'?s? (?:or (?:more|less|fewer) )?(?:(late|overdue|past due|behind|delinquent|ahead|in advance)\b|(of|after|before|from|following|prior to) )/;
 
@@ -30,37 +32,50 @@ const mentions = (explanation: string, { text }: Figure): boolean =>
 const phraseOtherAmount = (amount: Amount): string =>
   isThreshold(amount) ? `a cutoff of ${amount.text}` : labelAmount(amount);
 
-const phraseTime = ({ text, before, after }: Figure): string => {
-  const lead = TIME_LEAD.exec(before)?.[0] ?? '';
-  const [whole = '', state, link] = TIME_TAIL.exec(after) ?? [];
-  const event = link && openingName(after.slice(whole.length));
-  const tail = state || event ? whole.replace(/^'?s?/, '') + (event ?? '') : '';
-  // In "during the 12-month term" the figure describes a noun that we leave out.
-  const isAdjective = lead.endsWith('the ') && text.includes(' ');
-  const notice = /^'?s?(?: \w+){0,2} notice/.test(after) && !tail ? ' of notice' : '';
-  return (isAdjective ? '' : lead) + text + tail + notice;
+const tailOf = (after: string): string => {
+  const [whole = '', state] = TIME_TAIL.exec(after) ?? [];
+  if (!whole) return '';
+  const rest = after.slice(whole.length);
+  const event = state ? '' : openingName(rest);
+  // "After the account is closed" can't be cut down to "after the account".
+  const isCutShort =
+    event === 'the date' || /^ (?:is|are|was|has|have|becomes?)\b/.test(rest.slice(event.length));
+  return state || (event && !isCutShort) ? whole.replace(/^'?s?/, '') + event : '';
+};
+
+/** A time with the words that place it, such as "within 30 days of delivery". */
+const phraseTime = (figure: Figure): string => {
+  const { kind, text, before, after } = figure;
+  if (kind === 'date') return (DATE_LEAD.exec(before)?.[1] ?? '') + text;
+  if (isNotice(figure) && !tailOf(after)) return `${text} of notice`;
+
+  const article = /\b(?:an?|the|your|my|this|each) $/.test(before);
+  const described = article && openingName(after);
+  if (described) return `the ${text.replace(' ', '-').replace(/s$/, '')} ${described}`;
+  return (article ? '' : (TIME_LEAD.exec(before)?.[0] ?? '')) + text + tailOf(after);
 };
 
 /** Gives, in neutral words, the figures whose role the entry couldn't tell. */
 export const describeOtherFigures = (clause: Clause, explanation: string): Sentences => {
   const isLeftOut = (figure: Figure) => !mentions(explanation, figure);
+  const isInAmount = ({ start }: Figure) =>
+    clause.amounts.some(({ figures, end }) => start >= figures[0].start && start < end);
   const distinct = (phrases: string[], most: number) => [...new Set(phrases)].slice(0, most);
-  const leftOut = clause.figures.filter(isLeftOut);
 
   const amounts = clause.amounts.filter(({ figures }) => figures.some(isLeftOut));
+  const others = clause.figures.filter((figure) => isLeftOut(figure) && !isInAmount(figure));
+  const times = others.filter(
+    (figure) => figure.kind !== 'distance' && phraseTime(figure) !== figure.text,
+  );
   const listed = [
     ...amounts.map(phraseOtherAmount),
-    ...leftOut.filter(({ kind }) => kind === 'distance').map(({ text }) => text),
+    ...others.filter((figure) => !times.includes(figure)).map(({ text }) => text),
   ];
-  const times = leftOut
-    .filter(
-      ({ kind, before }) => kind === 'duration' || (kind === 'monthDay' && before.endsWith('the ')),
-    )
-    .map(phraseTime);
+  const also = clause.figures.every(isLeftOut) ? '' : 'also ';
 
   return [
-    listed.length > 0 &&
-      `The clause ${amounts.length < clause.amounts.length ? 'also ' : ''}mentions ${listOf(distinct(listed, MOST_AMOUNTS))}.`,
-    times.length > 0 && `Note the timing: ${distinct(times, MOST_TIMES).join('; ')}.`,
+    listed.length > 0 && `The clause ${also}mentions ${listOf(distinct(listed, MOST_AMOUNTS))}.`,
+    times.length > 0 &&
+      `Note the timing: ${distinct(times.map(phraseTime), MOST_TIMES).join('; ')}.`,
   ];
 };

@@ -1,5 +1,4 @@
 import type { ContractKind, Viewpoint } from '@evenhand/api';
-import { capitalize } from '../figures';
 import { roleOf } from '../viewpoint/roles';
 
 export interface Party {
@@ -55,7 +54,8 @@ const partyNamed = (name: string, text: string): Party => {
 
 const plainNameOf = (name: string, text: string): string => {
   const bare = name.replace(/^the /i, '');
-  return isRole(bare) ? `the ${bare.toLowerCase()}` : withArticle(capitalize(name), text);
+  if (/^management$/i.test(bare)) return 'management';
+  return isRole(bare) ? `the ${bare.toLowerCase()}` : withArticle(name, text);
 };
 
 /** `user` and `other` as the contract names them, and `them`, the other side in our own voice. */

@@ -9,6 +9,7 @@ import { EXTRA_FEES } from './entries/extra-fees';
 import { GUARANTIES } from './entries/guaranties';
 import { LATE_PAYMENT } from './entries/late-payment';
 import { LIABILITY } from './entries/liability';
+import { ONGOING_BILLING } from './entries/ongoing-billing';
 import { PERSONAL_RIGHTS } from './entries/personal-rights';
 import { PROPERTY } from './entries/property';
 import { RENEWALS } from './entries/renewals';
@@ -18,6 +19,7 @@ import type { Entry } from './entry';
 
 export const PLAYBOOK: Record<Topic, Entry> = {
   ...RENEWALS,
+  ...ONGOING_BILLING,
   ...DISPUTES,
   ...RESTRAINTS,
   ...GUARANTIES,

@@ -36,6 +36,8 @@ export const coversTheirFault = ({ text, user, other }: Clause): boolean => {
       bare(other.name),
       bare(other.object),
       'our',
+      'their',
+      'its',
       'releasees',
       'released parties',
       'indemnitee',

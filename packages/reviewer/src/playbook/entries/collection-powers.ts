@@ -8,11 +8,13 @@ const acceleration: Entry = {
   why: 'You could face one very large bill with little time to pay it.',
   read: (clause) => ({
     severity:
-      clause.has(NO_NOTICE) || clause.has(/any reason|insecure/) || clause.kind.endsWith('lease')
+      clause.has(NO_NOTICE) ||
+      clause.has(/any time|insecure|(?:call|demand)[^,]{0,60}any reason/) ||
+      clause.kind.endsWith('lease')
         ? 4
         : 3,
     says: [
-      `${clause.has(/default|breach|miss|\blate\b|fail|behind/) ? 'If you fall behind or break the contract, ' : ''}${clause.them} can demand everything that is left to pay, all at once${warningOf(clause)}.`,
+      `${clause.has(/default|breach|miss|\blate\b|fail|behind|overdue|skip/) ? 'If you fall behind or break the contract, ' : ''}${clause.them} can demand everything that is left to pay, all at once${warningOf(clause)}.`,
     ],
     ask: 'Ask for written notice and 30 days to catch up before the full amount comes due.',
     replacement: [
@@ -29,8 +31,9 @@ const self_help_seizure: Entry = {
   read: (clause) => {
     const powers = clause.which({
       'lock you out': /\block(?:s|ed|out)?\b|padlock|overlock|deny[^.]{0,20}access/,
-      'take property': /repossess|seize|\btake|\btow|remove|retake/,
-      'shut things off': /disabl|disconnect|(?:shut|turn|cut|switch)[^.]{0,20}\boff\b|immobiliz/,
+      'take property': /repossess|seize|\btake|\btow|remove|retake|distrain/,
+      'shut things off':
+        /disabl|disconnect|(?:shut|turn|cut|switch)[^.]{0,20}\boff\b|immobiliz|inoperable/,
       'sell or get rid of property': /\bsell\b|\bsold\b|auction|dispose|discard|throw/,
     });
     return {
@@ -59,7 +62,7 @@ const setoff: Entry = {
   read: (clause) => {
     const sources = clause.which({
       'your pay':
-        /wage|paycheck|payroll|salary|final (?:pay|check)|commission|earnings|(?:my|your) pay\b/,
+        /wage|paycheck|payroll|salary|final (?:pay|check)|commission|earnings|(?:my|your) (?:pay|check)\b/,
       'your accounts':
         /\b(?:any|other|all|bank|deposit|checking|savings|share) (?:\w+ ){0,2}accounts?\b/,
     });

@@ -15,7 +15,7 @@ const unilateral_termination: Entry = {
           ? 4
           : 2 + Number(isAbrupt || keepsMoney || clause.kind === 'lease'),
       says: [
-        `${clause.them} can ${clause.has(/suspen/) ? 'end or suspend' : 'end'} this${atWill ? ' as they see fit' : ''}${warningOf(clause)}.`,
+        `${clause.them} can ${clause.has(/suspen/) ? 'end or suspend' : 'end'} this${atWill ? ' as they see fit' : ' without your agreement'}${warningOf(clause)}.`,
         keepsMoney && 'You may not get your money back.',
       ],
       ask: 'Ask for written notice, a chance to fix any problem, and a refund of anything you paid ahead.',
@@ -33,7 +33,7 @@ const unilateral_change: Entry = {
   alsoCalled: 'unilateral changes, modification, amendment, change in terms',
   why: 'The deal you sign may not be the deal you end up with.',
   read: (clause) => {
-    const changesTerms = clause.has(/\bterms?\b|agreement|contract|lease|conditions/);
+    const changesTerms = clause.has(/\bterms?\b|agreement|contract|lease|conditions|\brules\b/);
     const isAnnounced = !clause.has(NO_NOTICE) && clause.notice !== undefined;
     const canLeave = /\b(?:may|can|right to|free to) (?:cancel|terminate|reject)/.test(clause.text);
     return {

@@ -50,6 +50,11 @@ const cancellation_fee: Entry = {
   read: (clause) => {
     const cost = costOf(clause, /cancel|no-show|resched|missed/);
     const { cents, percent } = sizeOf(clause, cost);
+    const [forfeit = 'money'] = clause.which({
+      'the full price':
+        /(?:charged?|billed|pay|owes?)\b[^.,]{0,30}\b(?:full|entire|whole) (?:\w+ )?(?:price|rate|fee|amount|cost)|(?:charged|billed) in full/,
+      'your deposit': /(?:forfeits?|loses?) (?:the|your|my) deposit/,
+    });
     const [action = 'Canceling or changing plans'] = clause.which({
       Canceling: /cancel|call(?:ed|ing)? off/,
       'Missing an appointment': /\bmiss|no.show/,
@@ -57,7 +62,9 @@ const cancellation_fee: Entry = {
     });
     return {
       severity: percent >= 50 || cents > 500_00 ? 3 : 2 - Number(cents > 0 && cents <= 25_00),
-      says: [`${action} can cost you ${cost?.text ?? 'money'}.`],
+      says: [
+        `${action} can cost you ${cost?.text.replace(/^half$/, 'half the price') ?? forfeit}.`,
+      ],
       ask: 'Ask for a window to cancel or reschedule for free, and for no charge in an emergency.',
       replacement: [
         `${clause.user.name} may cancel or reschedule at no charge with reasonable notice, or in an emergency.`,

@@ -1,26 +1,38 @@
 import { formatCents } from '@evenhand/api';
-import { capitalize, labelAmount, specificNameOf } from '../../figures';
+import {
+  capitalize,
+  isCharge,
+  labelAmount,
+  listOf,
+  MONTH_NAME,
+  periodOf,
+  specificNameOf,
+  TIMES_A_YEAR,
+  type Amount,
+} from '../../figures';
 import type { Clause } from '../clause';
 import { costFigures, costOf, levelOf, sizeOf } from '../cost';
 import type { Entry } from '../entry';
 
 const OPEN_ENDED = /\b(?:any|such) (?:other|further|additional) (?:fees|charges|sums|amounts)/;
-const MONTH =
-  '(?:january|february|march|april|may|june|july|august|september|october|november|december)';
 const NAMED_MONTHS = new RegExp(
-  String.raw`\b(?:each|every) ${MONTH}(?:(?:,| and|, and) ${MONTH}){0,3}\b`,
+  String.raw`\b(?:each|every) ${MONTH_NAME}(?:(?:,| and|, and) ${MONTH_NAME}){0,3}\b`,
 );
-const TIMES_A_YEAR: Record<string, number> = { week: 52, month: 12, quarter: 4, year: 1 };
 
 /** A fee's wording, and a severity that rises at each step in cents. */
 const readFee = (clause: Clause, cue: RegExp, steps: number[]) => {
   const cost = costOf(clause, cue);
   const { cents, percent, months } = sizeOf(clause, cost);
   const name = cost && specificNameOf(cost);
+  const areAllNamed =
+    clause.amounts.length <= 4 &&
+    clause.amounts.every(
+      (amount) => isCharge(amount) && /fee|charge|for /.test(labelAmount(amount)),
+    );
   return {
     cost,
-    price: cost ? labelAmount(cost) : 'extra',
-    fee: name ? `the ${name}` : 'this charge',
+    price: listOf((cost ? [cost] : areAllNamed ? clause.amounts : []).map(labelAmount)),
+    fee: name && /(?:fee|charge)$/.test(name) ? `the ${name}` : 'this charge',
     severity: Math.max(
       levelOf(cents, steps),
       levelOf(percent, [3, 25]),
@@ -45,7 +57,7 @@ const admin_fee: Entry = {
       severity,
       figures,
       says: [
-        `Apart from the main price, you can be charged ${price === 'extra' ? 'for setup, paperwork or changes' : price}.`,
+        `Apart from the main price, you can be charged ${price || 'for setup, paperwork or changes'}.`,
       ],
       ask: `Ask what ${fee} pays for, and whether it can be waived.`,
       replacement: [
@@ -55,29 +67,56 @@ const admin_fee: Entry = {
   },
 };
 
+/** How many times a year a fee falls due, and words for that if its own wording has none. */
+const readSchedule = (
+  clause: Clause,
+  cost: Amount | undefined,
+): { schedule: string; times?: number } => {
+  if (!cost) return { schedule: '' };
+  const months = NAMED_MONTHS.exec(clause.text)?.[0];
+  if (months) {
+    return {
+      schedule: ` ${months.replace(new RegExp(MONTH_NAME, 'g'), capitalize)}`,
+      times: months.split(/,? and |, /).length,
+    };
+  }
+  // In "on top of monthly dues" the period belongs to the price.
+  const period = periodOf({
+    ...cost,
+    before: cost.before.replace(
+      /\b(?:monthly|weekly) (?:rent|dues|payments?|tuition|rate|price)/g,
+      '',
+    ),
+  });
+  const times = TIMES_A_YEAR.get(period);
+  return {
+    schedule: period && times && !cost.text.endsWith(period) ? ` each ${period}` : '',
+    times,
+  };
+};
+
 const recurring_fee: Entry = {
   title: 'Extra repeating fee',
   alsoCalled: 'monthly or annual fee, maintenance, amenity or service fee, hidden fee, junk fee',
   why: 'The real cost is higher than the headline price.',
   read: (clause) => {
     const { cost, price, fee, figures } = readFee(clause, /month|annual|year|mainten|service/, []);
-    const months = NAMED_MONTHS.exec(clause.text)?.[0];
-    const period = cost && /\b(?:per|a|each|every) (week|month|quarter|year)$/.exec(cost.text)?.[1];
-    const times = months ? months.split(/,? and |, /).length : TIMES_A_YEAR[period ?? ''];
+    const { schedule, times } = readSchedule(clause, cost);
     const { cents } = sizeOf(clause, cost);
     const isPlainSum = cost && /^\$[\d,.]+(?: \w+ \w+)?$/.test(cost.text);
     const isOpenEnded = clause.has(OPEN_ENDED);
-    const schedule = months ? ` ${months.replace(new RegExp(MONTH, 'g'), capitalize)}` : '';
+    const usualSeverity = cents ? levelOf(cents * (times ?? 4), [60_00, 600_00]) : 2;
     return {
-      severity: isOpenEnded ? 3 : cents ? levelOf(cents * (times ?? 4), [60_00, 600_00]) : 2,
+      severity: isOpenEnded ? 3 : usualSeverity,
       figures,
       says: [
-        times || /\b(?:per|each|every)\b/.test(cost?.text ?? '')
+        price && (schedule || /\b(?:per|a|each|every)\b/.test(price))
           ? `On top of the main price, you can be charged ${price}${schedule}.`
-          : `On top of the main price, there is a repeating charge${cost ? ` of ${price}` : ''}.`,
+          : `On top of the main price, there is a repeating charge${price ? ` of ${price}` : ''}.`,
         isPlainSum &&
           times !== undefined &&
           times > 1 &&
+          times <= 52 &&
           `Over a year that is ${formatCents(Math.round(cents * times))}.`,
         isOpenEnded && 'The clause leaves room for other charges too.',
       ],
@@ -104,7 +143,7 @@ const usage_fee: Entry = {
     return {
       severity,
       figures,
-      says: [`Depending on what you use or how you pay, you can be charged ${price}.`],
+      says: [`Depending on what you use or how you pay, you can be charged ${price || 'extra'}.`],
       ask: 'Ask for a warning before this charge applies, a way to avoid it, and a limit on the total.',
       replacement: [
         `${clause.other.name} will tell ${clause.user.object} the amount before any usage charge applies, and ${clause.user.name} may decline the extra use or set a limit on it.`,
@@ -128,7 +167,7 @@ const end_of_term_fee: Entry = {
       severity: clause.amounts.length > 0 ? severity : 2,
       figures,
       says: [
-        `When ${clause.has(/restock/) ? 'you return an item' : ending}, you can be charged ${price}.`,
+        `When ${clause.has(/restock/) ? 'you return an item' : ending}, you can be charged ${price || 'extra'}.`,
       ],
       ask: `Ask to replace ${fee} with real, itemized costs for loss or damage beyond normal wear.`,
       replacement: [
@@ -151,7 +190,7 @@ const rule_fine: Entry = {
     return {
       severity: clause.amounts.length > 0 ? severity : 2,
       figures,
-      says: [`If you slip up on this rule, you can be charged ${price}.`],
+      says: [`You can be charged ${price || 'a fine'} under this rule.`],
       ask: 'Ask for a written warning before any fine, and a way to dispute it.',
       replacement: [
         `${clause.other.name} will give ${clause.user.object} a written warning and a chance to respond before any charge.`,

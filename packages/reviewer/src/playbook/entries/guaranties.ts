@@ -13,12 +13,7 @@ const PURSUED_FIRST =
 const OUTLASTS =
   /\b(?:includ\w+|all|any|every|through)\b[^.]{0,25}\b(?:renewals?|extensions?(?! of credit))\b/;
 
-const readGuaranty = (
-  clause: Clause,
-  role: string,
-  debtor: string,
-  usualSeverity: number,
-): Reading => {
+const readGuaranty = (clause: Clause, opening: string, usualSeverity: number): Reading => {
   const cap = clause.amounts.find(
     ({ before }) => CAP.test(before) && !/not limited to $/.test(before),
   );
@@ -26,7 +21,7 @@ const readGuaranty = (
   return {
     severity: cap ? 3 : isUnlimited ? 5 : usualSeverity,
     says: [
-      `Anyone who signs as ${role} can be made to pay ${debtor} from their own money${cap ? `, up to ${cap.text.replace('up to ', '')}` : ''}.`,
+      `${opening} from their own money${cap ? `, up to ${cap.text.replace('up to ', '')}` : ''}.`,
       isUnlimited && 'There is no limit on the amount.',
       clause.has(PURSUED_FIRST) && `${clause.them} does not have to try anyone else first.`,
       clause.has(OUTLASTS) && 'The promise carries on through renewals or extensions.',
@@ -46,21 +41,38 @@ const personal_guaranty: Entry = {
   title: 'Personal guarantee',
   alsoCalled: 'personal guaranty, guarantor, surety, personally liable for a business debt',
   why: 'That puts personal savings and property at risk.',
-  read: (clause) =>
-    readGuaranty(clause, 'a personal backer', 'what is owed', clause.has(EVERYTHING) ? 5 : 4),
+  read: (clause) => {
+    const debt = clause.has(/business|company|corporat|entity|\bllc\b/)
+      ? "a business's debt"
+      : "someone else's debt";
+    return readGuaranty(
+      clause,
+      `Whoever signs this guarantee can be made to pay ${debt}`,
+      clause.has(EVERYTHING) ? 5 : 4,
+    );
+  },
 };
 
 const cosigner_liability: Entry = {
   title: "Paying someone else's debt",
   alsoCalled: 'co-signer, cosigner, guarantor, joint and several liability',
   why: "That puts the signer's savings and credit at risk.",
-  read: (clause) =>
-    readGuaranty(
-      clause,
-      'a backer or co-signer',
-      "another person's debt",
-      clause.has(/unconditional/) ? 5 : 4,
-    ),
+  read: (clause) => {
+    const isShared =
+      clause.has(/joint|roommate|housemate/) &&
+      !clause.has(/co-?sign|guarant|surety|parent|sponsor/);
+    return isShared
+      ? readGuaranty(
+          clause,
+          'Each person who signs can be made to pay the whole amount, not just a share,',
+          2,
+        )
+      : readGuaranty(
+          clause,
+          "Whoever signs to back this contract can be made to pay another person's debt",
+          clause.has(/unconditional|\bevery(?:thing)?\b/) ? 5 : 4,
+        );
+  },
 };
 
 export const GUARANTIES = { personal_guaranty, cosigner_liability };

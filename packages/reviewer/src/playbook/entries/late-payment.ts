@@ -1,4 +1,4 @@
-import type { Amount } from '../../figures';
+import { TIMES_A_YEAR, type Amount } from '../../figures';
 import { figureWith, type Clause } from '../clause';
 import { costFigures, costOf, levelOf, sizeOf } from '../cost';
 import type { Entry } from '../entry';
@@ -19,10 +19,10 @@ const readLateness = (clause: Clause) => {
     return { when: `${isPast ? 'more than ' : ''}${grace.text} late`, graceDays: grace.value };
   }
   const cutoff = figureWith(
-    clause.figures.filter(({ kind }) => kind === 'monthDay'),
+    clause.figures.filter(({ kind }) => kind === 'date'),
     CUTOFF_DAY,
   );
-  return { when: cutoff ? `after the ${cutoff.text}` : 'late', graceDays: undefined };
+  return { when: cutoff ? `after ${cutoff.text}` : 'late', graceDays: undefined };
 };
 
 const late_fee: Entry = {
@@ -36,7 +36,9 @@ const late_fee: Entry = {
     const growsDaily = clause.amounts.some(({ text }) =>
       /\b(?:per|a|each|every)(?: \w+)? day\b/.test(text),
     );
-    const isSteep = percent > 10 || (cents > 50_00 && (months > 0 ? months > 0.1 : cents > 150_00));
+    const isSteep =
+      (percent > 10 && !clause.has(/per (?:annum|year)|annual/)) ||
+      (cents > 50_00 && (months > 0 ? months > 0.1 : cents > 150_00));
     const isSmall = cents > 0 && cents <= 25_00 && percent <= 5 && !growsDaily;
     return {
       severity: 2 - Number(isSmall) + Number(isSteep) + Number(growsDaily && cents >= 20_00),
@@ -72,7 +74,6 @@ const returned_payment_fee: Entry = {
   },
 };
 
-const TIMES_A_YEAR: Record<string, number> = { day: 365, week: 52, month: 12 };
 const ADDED = /\b(?:by|plus|additional|extra|adds?|rises?|goes up|jumps?) $/;
 
 const isAddedRate = ({ before, after, text }: Amount) =>
@@ -82,12 +83,17 @@ const isAddedRate = ({ before, after, text }: Amount) =>
     text.includes('point'));
 
 const yearlyRateOf = (rate: Amount): number => {
-  const period = /\b(?:per|a|each|every) (day|week|month)\b/.exec(rate.text)?.[1] ?? '';
+  const period =
+    /\b(?:per|a|each|every) (day|week|month)\b/.exec(rate.text)?.[1] ??
+    /\b(month|week)ly (?:\w+ ){1,3}$/.exec(rate.before)?.[1];
   const { value } = rate.figures.find(({ kind }) => kind === 'percent') ?? { value: 0 };
-  return Math.round(value * (TIMES_A_YEAR[period] ?? 1) * 100) / 100;
+  return Math.round(value * (TIMES_A_YEAR.get(period) ?? 1) * 100) / 100;
 };
 
 const describeRate = (rate: Amount): { sentence: string; yearly?: number } => {
+  if (isAddedRate(rate) && /prime/.test(rate.before + rate.after)) {
+    return { sentence: `You can be charged interest of ${rate.text} over the prime rate.` };
+  }
   if (isAddedRate(rate)) return { sentence: `Your interest rate can go up by ${rate.text}.` };
   if (rate.before.endsWith('from ')) {
     return {

@@ -4,7 +4,7 @@ import type { Entry } from '../entry';
 import { coversTheirFault } from '../wording-cues';
 
 const CAPPED =
-  /exceed|limited to|maximum|the most\b|\bcap(?:ped)?\b|more than|at most|tops out|greater of|lesser of|up to/;
+  /exceed|limited to|maximum|the most\b|\bcap(?:ped)?\b|more than|at most|tops out|ceiling|greater of|lesser of|up to/;
 const FEES_PAID = /\b(?:amounts?|fees?|charges|price|sums?|what)\b[^.]{0,40}\bpaid\b/;
 
 const describeCap = (clause: Clause): string | null => {
@@ -34,7 +34,7 @@ const liability_limit: Entry = {
       cap !== null ||
       evenAtFault ||
       clause.has(
-        /in no event|under no circumstances|any (?:loss|damage|injury|claim)|anything|any and all|whatsoever/,
+        /in no event|under no circumstances|consequential|any (?:\w+ )?(?:loss|damage|injury|claim)|anything|any and all|whatsoever/,
       );
     return {
       severity: isMutual

@@ -11,7 +11,7 @@ const ip_grab: Entry = {
   why: 'You could lose control of your own work or ideas.',
   read: (clause) => {
     const isLicense =
-      clause.has(/licen[sc]e|right to use|(?:may|can) use/) &&
+      clause.has(/licen[sc]e|right to (?:use|reproduce|copy)|ours to use|(?:may|can) use/) &&
       !clause.has(/(?:hereby|to|shall|will) assigns?\b|property of|belong/);
     const reachesOwnTime = clause.has(OWN_TIME);
     const isForever = clause.has(FOREVER);

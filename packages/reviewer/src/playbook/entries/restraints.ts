@@ -6,6 +6,11 @@ import type { Entry } from '../entry';
 const LOOKS_BACK = /\b(?:last|final|past|prior|preceding|previous) $/;
 const LEADS_UP = /^(?: period)?(?: immediately)? (?:before|prior|preceding)/;
 
+const AFTERWARD =
+  /^(?: period)?(?: immediately)? (?:thereafter|(?:after|following)\b[^,]{0,50}\b(?:terminat|end|leav|separat|expir|depart|quit|moving out|last ))/;
+const SMALL_HOLDING =
+  /\b(?:except|other than|provided|may|nothing|not (?:prohibit|prevent|apply))\b.{0,200}\b(?:publicly|stock|securities|shares)/;
+
 const WIDE_AREAS = {
   'anywhere in the world': /worldwide|(?:in|throughout) the world|globally/,
   'anywhere in North America': /(?:anywhere (?:with)?in|throughout) north america/,
@@ -23,7 +28,7 @@ const readRestraint = (clause: Clause) => {
   const area = radius ? `within ${radius.text}` : wideArea;
   const months = length && monthsOf(length);
   return {
-    reach: `${length ? ` for ${length.text}` : ''}${area ? `${length ? ',' : ''} ${area}` : ''}`,
+    reach: `${length ? ` for ${length.text}${AFTERWARD.test(length.after) ? ' after this ends' : ''}` : ''}${area ? `${length ? ',' : ''} ${area}` : ''}`,
     isWide: Boolean(wideArea),
     /** A length to propose, always under the clause's own. */
     shorter: months !== undefined && months <= 6 ? `${Math.round(months * 15)} days` : '6 months',
@@ -39,10 +44,16 @@ const non_competition: Entry = {
     const { reach, isWide, shorter, figures } = readRestraint(clause);
     const { termMonths = 12, miles } = figures;
     const isSweeping = termMonths > 36 || (isWide && termMonths > 24);
+    const stake = clause.figures.find(({ kind, value }) => kind === 'percent' && value <= 10);
     const isNarrow = termMonths <= 6 && !isWide;
     return {
       severity: 4 + Number(isSweeping) - Number(isNarrow),
-      says: [`This restricts you from work or business that competes with ${clause.them}${reach}.`],
+      says: [
+        `This restricts you from work or business that competes with ${clause.them}${reach}.`,
+        stake &&
+          clause.has(SMALL_HOLDING) &&
+          `It has an exception for owning a small share of a company, with a limit of ${stake.text}.`,
+      ],
       ask: `Ask to remove it, or to limit it to ${shorter}, ${miles && miles > 5 ? '5 miles' : 'a small area'} and a short list of named competitors.`,
       replacement: [
         `After this agreement ends, ${clause.user.name} may work for or own any business, but will not use or disclose ${clause.other.possessive} confidential information.`,
@@ -104,7 +115,7 @@ const exclusivity: Entry = {
     return {
       severity: clause.kind === 'employment' ? 2 : 3,
       says: [
-        `This restricts you from ${isWork ? 'working for' : 'making this kind of deal with'} anyone but ${clause.them}${reach || ' while the contract lasts'}.`,
+        `This restricts you from ${isWork ? 'working for' : 'making this kind of deal with'} anyone but ${clause.them}${reach}.`,
       ],
       ask: isWork
         ? 'Ask to allow outside work that does not compete or get in the way of your duties.'
