@@ -23,12 +23,14 @@ export const recalled = marked('recalled');
 export const PRACTICE = 'Usual court practice';
 export const CASE_LAW = 'court decisions';
 
+const isPlural = (numbers: string) => /(,| to) \d/.test(numbers);
+
 /** Spells out a code's name once, so that each citation gives only its sections. */
 export const sectionsOf = (code: string) => (numbers: string) =>
-  `${code} ${/, \d/.test(numbers) ? '§§' : '§'} ${numbers}`;
+  `${code} ${isPlural(numbers) ? '§§' : '§'} ${numbers}`;
 
 export const rulesOf = (book: string) => (numbers: string) =>
-  `${book}, ${/, \d/.test(numbers) ? 'Rules' : 'Rule'} ${numbers}`;
+  `${book}, ${isPlural(numbers) ? 'Rules' : 'Rule'} ${numbers}`;
 
 /** What a reader is shown of the sources that something rests on. */
 export const cite = (

@@ -2,19 +2,17 @@ import type { Source } from '../sources';
 import { FRIDAY, MONDAY, SATURDAY, SUNDAY, plusDays, weekdayOf } from './days';
 import type { Holiday } from './holidays';
 
-/** Whether a Saturday holiday closes the Friday before, and a Sunday one the Monday after. */
-type Observance = { friday: boolean; monday: boolean };
-
 export type CourtCalendar = {
   /** Days on which every court of the state is closed. Deadlines roll past these. */
   holidays: Holiday[];
-  observed: Observance;
+  /** Whether a Saturday holiday closes the Friday before, and a Sunday one the Monday after. */
+  observed: { friday: boolean; monday: boolean };
   /** Days on which only some courts close. Deadlines stay put, with a warning. */
   doubtful: Holiday[];
   source: Source;
 };
 
-const findHoliday = (day: string, holidays: Holiday[], observed: Observance) => {
+export const holidayOn = (day: string, { holidays, observed }: CourtCalendar): string | null => {
   const weekday = weekdayOf(day);
   const days = [day];
   if (observed.friday && weekday === FRIDAY) days.push(plusDays(day, 1));
@@ -25,12 +23,12 @@ const findHoliday = (day: string, holidays: Holiday[], observed: Observance) => 
   return found?.name ?? null;
 };
 
-export const holidayOn = (day: string, calendar: CourtCalendar): string | null =>
-  findHoliday(day, calendar.holidays, calendar.observed);
-
-/** The holiday for which at least some of the state's courts may close on this day. */
-export const possibleClosureOn = (day: string, calendar: CourtCalendar): string | null =>
-  findHoliday(day, [...calendar.holidays, ...calendar.doubtful], { friday: true, monday: true });
+/** The calendar of a court that closes on every day that any of the state's courts might. */
+export const withEveryClosure = (calendar: CourtCalendar): CourtCalendar => ({
+  ...calendar,
+  holidays: [...calendar.holidays, ...calendar.doubtful],
+  observed: { friday: true, monday: true },
+});
 
 const isCourtDay = (day: string, calendar: CourtCalendar) =>
   ![SATURDAY, SUNDAY].includes(weekdayOf(day)) && !holidayOn(day, calendar);

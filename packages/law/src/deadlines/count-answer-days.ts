@@ -1,8 +1,8 @@
 import type { AnswerDue } from '@evenhand/api';
 import {
   holidayOn,
-  possibleClosureOn,
   rollToCourtDay,
+  withEveryClosure,
   type CourtCalendar,
 } from '../calendar/court-days';
 import {
@@ -42,7 +42,8 @@ export const countAnswerDays = (facts: CaseFacts): AnswerDue | null => {
   const lastDay = plusDays(firstDay, days - 1);
   const unrolled = count.thenMonday ? weekdayOnOrAfter(plusDays(lastDay, 1), MONDAY) : lastDay;
   const dueOn = count.placeholder ? unrolled : rollToCourtDay(unrolled, 1, calendar);
-  const closure = possibleClosureOn(dueOn, calendar);
+  const plainDueOn = rollToCourtDay(plusDays(servedOn, days), 1, calendar);
+  const closure = !count.placeholder && holidayOn(dueOn, withEveryClosure(calendar));
 
   const steps = [
     `Served ${short(servedOn)}.`,
@@ -53,6 +54,9 @@ export const countAnswerDays = (facts: CaseFacts): AnswerDue | null => {
     count.dueTime && `The answer is due by ${formatTime(count.dueTime)} that day.`,
     closure &&
       `Your court may be closed that day for ${closure}. Do not count on extra time: file before then.`,
+    count.startsOnCourtDay &&
+      plainDueOn < dueOn &&
+      `A plain count of ${days} days gives ${short(plainDueOn)}, so aim for that.`,
     method?.note,
     count.byService &&
       service === 'unknown' &&

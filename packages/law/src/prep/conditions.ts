@@ -7,17 +7,27 @@ const allows = <Value>(allowed: Value[] | undefined, value: Value) =>
 /** The records that fit the case. Of several with one ID, the first that fits is kept. */
 export const applicable = <Entry extends Conditions & { id: string }>(
   records: Entry[],
-  { facts, court, kind }: Situation,
+  situation: Situation,
 ): Entry[] => {
-  const amount = facts.amountCents ?? null;
+  const { facts, court, kind } = situation;
+  const amount = facts.amountCents;
   return records
     .filter(
-      ({ courts, packs, claims, debts, overCents = -1, upToCents = Infinity }) =>
+      ({
+        courts,
+        packs,
+        claims,
+        debts,
+        late = situation.late,
+        overCents = -1,
+        upToCents = Infinity,
+      }) =>
         allows(courts, court.key) &&
         allows(packs, kind) &&
         allows(claims, facts.claimKind ?? 'other') &&
         allows(debts, facts.debtKind ?? 'other') &&
-        (amount === null || (amount > overCents && amount <= upToCents)),
+        late === situation.late &&
+        (!amount || (amount > overCents && amount <= upToCents)),
     )
     .filter((record, index, fitting) => fitting.findIndex(({ id }) => id === record.id) === index);
 };

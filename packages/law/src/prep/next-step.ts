@@ -65,7 +65,7 @@ export const findNextStep = (
   if (!item) return null;
 
   const pressingIds = situation.facts.judgmentOn
-    ? ['new-trial', 'appeal']
+    ? ['set-aside', 'appeal']
     : ['response', 'hearing'];
   const pressing = timeline.flatMap(
     ({ id, nearness }) => (pressingIds.includes(id) && nearness) || [],

@@ -37,7 +37,7 @@ export const timeToSueEnds = (
 ): { earliest: string; latest: string } | null => {
   const { aroseOn } = situation.facts;
   const years = limitationsFor(situation).flatMap(({ value }) => [
-    value.years,
+    value.atLeast ?? value.years,
     value.atMost ?? value.years,
   ]);
   if (!aroseOn || years.length === 0) return null;
@@ -48,9 +48,13 @@ export const timeToSueEnds = (
 };
 
 /** The landlord's last day to return a deposit, where it can be counted from moving out. */
-export const depositDueOn = ({ facts, law, kind }: Situation): string | null => {
-  const days = law.facts.deposit.returnDays.value;
-  return kind !== 'debt_defendant' && facts.claimKind === 'deposit' && facts.aroseOn && days
-    ? plusDays(facts.aroseOn, days)
-    : null;
+export const depositDue = ({
+  facts,
+  law,
+  kind,
+}: Situation): { on: string; days: number } | null => {
+  const days = law.facts.deposit.daysWithClaim ?? law.facts.deposit.returnDays.value;
+  if (kind === 'debt_defendant' || facts.claimKind !== 'deposit' || !facts.aroseOn || !days)
+    return null;
+  return { on: plusDays(facts.aroseOn, days), days };
 };

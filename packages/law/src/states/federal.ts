@@ -9,17 +9,12 @@ export const regulations = (title: number, sections: string) =>
 
 export const FEDERAL_CALENDAR: CourtCalendar = {
   holidays: [
-    days.NEW_YEARS_DAY,
+    ...days.KEPT_EVERYWHERE,
     days.KING_DAY,
     days.PRESIDENTS_DAY,
-    days.MEMORIAL_DAY,
     days.JUNETEENTH,
-    days.INDEPENDENCE_DAY,
-    days.LABOR_DAY,
     days.COLUMBUS_DAY,
     days.VETERANS_DAY,
-    days.THANKSGIVING,
-    days.CHRISTMAS,
   ],
   observed: { friday: true, monday: true },
   doubtful: [],

@@ -1,12 +1,22 @@
-import { SERVICE_METHODS, type StateCode } from '@evenhand/api';
+import {
+  SERVICE_METHODS,
+  isSupportedState,
+  type StateCode,
+  type SupportedState,
+} from '@evenhand/api';
+import * as AZ from './az';
+import * as CA from './ca';
+import * as FL from './fl';
 import { generalLawOf, type GeneralLaw } from './general/general-law';
+import * as IL from './il';
+import * as NY from './ny';
 import * as TX from './tx';
 import type { Court, ServiceMethod, StateFacts, StateLaw, StateRules } from './types';
 
-const COVERED: Partial<Record<StateCode, StateLaw>> = { TX };
+const COVERED: Record<SupportedState, StateLaw> = { AZ, CA, FL, IL, NY, TX };
 
 export const lawOf = (state: StateCode): StateLaw | GeneralLaw =>
-  COVERED[state] ?? generalLawOf(state);
+  isSupportedState(state) ? COVERED[state] : generalLawOf(state);
 
 /** Limits, limitation periods and deposit rules for any state. `rules` is null outside the six. */
 export const factsOf = (

@@ -3,7 +3,10 @@ import type { Fee } from './types';
 
 export const dollars = (amount: number): number => Math.round(amount * 100);
 
-export const flatFee = (amount: number): Fee => ({ tiers: [{ cents: dollars(amount) }] });
+export const feeTiers = (...tiers: [fee: number, upTo?: number][]): Fee['tiers'] =>
+  tiers.map(([fee, upTo]) => ({ cents: dollars(fee), ...(upTo && { upToCents: dollars(upTo) }) }));
+
+export const flatFee = (amount: number): Fee => ({ tiers: feeTiers([amount]) });
 
 export const link = (label: string, url: string): PrepAction => ({ type: 'link', label, url });
 

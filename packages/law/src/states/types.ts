@@ -8,10 +8,10 @@ export type ClaimKind = NonNullable<Case['claimKind']>;
 export type DebtKind = NonNullable<Case['debtKind']>;
 
 export type Fee = {
-  /** By the amount claimed, lowest first. Empty where each county sets its own. */
+  /** By the amount claimed, lowest first. Empty where only the clerk can say. */
   tiers: { upToCents?: number; cents: number }[];
   /** Set where local charges change the sum. */
-  qualifier?: 'about' | 'at least';
+  qualifier?: 'about' | 'at least' | 'up to';
 };
 
 export type DayCount = {
@@ -45,8 +45,8 @@ export type Court = {
   smallClaimsPart?: Court;
 };
 
-/** Years to sue. Where it turns on facts that we lack, `atMost` is the longer reading. */
-export type Limitation = Fact<{ years: number; atMost?: number }>;
+/** Years to sue. Where it turns on facts that we lack, the bounds give the other readings. */
+export type Limitation = Fact<{ years: number; atLeast?: number; atMost?: number }>;
 
 export type StateFacts = {
   smallClaimsCourt: Fact<string>;
@@ -61,6 +61,8 @@ export type StateFacts = {
   deposit: {
     /** Calendar days from moving out. Null where the period can't be counted from that day alone. */
     returnDays: Fact<number | null>;
+    /** The longer period of a landlord who claims part of it, as `returnDays` explains. */
+    daysWithClaim?: number;
     /** Where the landlord's time runs only once the tenant has written. */
     noticeFirst?: Rule;
     penalty?: Rule;
@@ -92,6 +94,8 @@ export type Conditions = {
   packs?: PrepPack['kind'][];
   claims?: ClaimKind[];
   debts?: DebtKind[];
+  /** Whether the time to answer or appear was missed. */
+  late?: boolean;
   /** A case with no amount yet meets both bounds. */
   overCents?: number;
   upToCents?: number;
@@ -112,10 +116,13 @@ export type Steps = Partial<Record<PrepSection['key'], Step[]>>;
 export type DateRule = Conditions & {
   id: string;
   title: string;
-  from: 'served' | 'filed' | 'hearing' | 'judgment';
+  /** `printed` is the first court date, which a later trial date does not move. */
+  from: 'served' | 'filed' | 'printed' | 'hearing' | 'judgment';
   /** Negative counts back. */
   days: number;
   courtDaysOnly?: boolean;
+  /** The step whose tick means that nothing is left to do by this date. */
+  doneWith?: string;
   note: string;
   source?: Source;
 };

@@ -3,7 +3,7 @@ import { daysBetween, formatDay } from '../../calendar/days';
 import { WRITE_DEMAND, editCase } from '../actions';
 import { isTicked } from '../entries';
 import { proofFor } from '../proof/proof-for';
-import { depositDueOn, limitationsFor, timeToSueEnds } from '../time-to-sue';
+import { depositDue, limitationsFor, timeToSueEnds } from '../time-to-sue';
 import type { Check } from './finding';
 
 const SHORT_OF_TIME_DAYS = 90;
@@ -142,14 +142,14 @@ export const checkDeposit: Check = (situation) => {
       action: WRITE_DEMAND,
     };
   }
-  const dueOn = depositDueOn(situation);
-  if (!dueOn) return null;
-  const counted = `Day ${returnDays.value} after you moved out ${today > dueOn ? 'was' : 'is'} ${formatDay(dueOn, 'long')}.`;
+  const due = depositDue(situation);
+  if (!due) return null;
+  const counted = `Day ${due.days} after you moved out ${today > due.on ? 'was' : 'is'} ${formatDay(due.on, 'long')}.`;
   const text = noticeFirst ? `${counted} ${noticeFirst.text}` : counted;
-  return today > dueOn
+  return today > due.on
     ? {
         tone: 'ok',
-        title: `The landlord's ${returnDays.value} days have gone by`,
+        title: `The landlord's ${due.days} days have gone by`,
         text,
         sources: [returnDays],
       }

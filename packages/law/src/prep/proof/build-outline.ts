@@ -2,7 +2,7 @@ import { formatCents, type Exhibit, type PrepPack } from '@evenhand/api';
 import { formatDay } from '../../calendar/days';
 import { latestEntry } from '../entries';
 import type { Situation } from '../situation';
-import { depositDueOn } from '../time-to-sue';
+import { depositDue } from '../time-to-sue';
 import { fillNames } from '../wording';
 import { CLAIMS } from './claims';
 import { proofFor } from './proof-for';
@@ -28,10 +28,10 @@ const openingOf = (situation: Situation) => {
 };
 
 const depositDatesOf = (situation: Situation) => {
-  const { facts, law, defending } = situation;
-  const dueOn = depositDueOn(situation);
-  if (defending || !dueOn || !facts.aroseOn) return [];
-  const text = `I moved out on ${formatDay(facts.aroseOn, 'long')}. Day ${law.facts.deposit.returnDays.value} after that was ${formatDay(dueOn, 'long')}.`;
+  const { facts, defending } = situation;
+  const due = depositDue(situation);
+  if (defending || !due || !facts.aroseOn) return [];
+  const text = `I moved out on ${formatDay(facts.aroseOn, 'long')}. Day ${due.days} after that was ${formatDay(due.on, 'long')}.`;
   return [
     {
       id: 'dates',

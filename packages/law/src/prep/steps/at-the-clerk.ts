@@ -30,7 +30,7 @@ const feeSteps = ({ law, facts }: Situation, fee: Fact<Fee> | undefined): Step[]
   return [
     {
       id: 'fee',
-      text: free ? 'Know that there is no fee to file your answer.' : price,
+      text: free ? 'Filing your answer is free.' : price,
       ...because(fee ?? USUALLY.fee),
     },
     {

@@ -39,7 +39,7 @@ const beforeSteps = (situation: Situation): PlannedStep[] => {
     penalty && {
       id: 'deposit-penalty',
       claims: ['deposit'],
-      text: 'Decide whether to ask for a penalty as well.',
+      text: 'See what the law adds to the deposit itself.',
       ...because(penalty),
     },
     {

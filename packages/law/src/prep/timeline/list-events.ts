@@ -1,5 +1,5 @@
 import type { Deadline, PrepAction } from '@evenhand/api';
-import { plusCourtDays, rollToCourtDay } from '../../calendar/court-days';
+import { plusCourtDays, rollToCourtDay, withEveryClosure } from '../../calendar/court-days';
 import { formatDay, plusDays } from '../../calendar/days';
 import { RESPONSE_DEADLINES } from '../../deadlines/answer-due';
 import { cite } from '../../sources';
@@ -8,7 +8,7 @@ import { ADD_DATE } from '../actions';
 import { applicable } from '../conditions';
 import { isTicked } from '../entries';
 import type { Situation } from '../situation';
-import { depositDueOn, limitationsFor, timeToSueEnds } from '../time-to-sue';
+import { depositDue, limitationsFor, timeToSueEnds } from '../time-to-sue';
 
 export type CaseEvent = Partial<ReturnType<typeof cite>> & {
   id: string;
@@ -24,6 +24,7 @@ export type CaseEvent = Partial<ReturnType<typeof cite>> & {
 
 const EXHIBITS_READY: DateRule = {
   id: 'copy-exhibits',
+  doneWith: 'copy-exhibits',
   title: 'Have your exhibits and outline ready',
   from: 'hearing',
   days: -7,
@@ -31,31 +32,35 @@ const EXHIBITS_READY: DateRule = {
 };
 
 const countFrom = (
-  { id, title, from, days, courtDaysOnly, note, source }: DateRule,
+  { id, title, from, days, courtDaysOnly, doneWith, note, source }: DateRule,
   situation: Situation,
 ): CaseEvent => {
   const { facts, hearing, law, entries, today } = situation;
   const start = {
     served: facts.servedOn,
     filed: facts.filedOn,
+    printed: facts.appearOn ?? hearing?.on,
     hearing: hearing?.on,
     judgment: facts.judgmentOn,
   }[from];
   const event = { id, title, note, ...cite(source) };
   if (!start) return { ...event, on: null, askForDate: ADD_DATE[from] };
 
-  const counted = courtDaysOnly ? plusCourtDays(start, days, law.calendar) : plusDays(start, days);
-  const on = rollToCourtDay(counted, -1, law.calendar);
+  const calendar = withEveryClosure(law.calendar);
+  const counted = courtDaysOnly ? plusCourtDays(start, days, calendar) : plusDays(start, days);
+  const on = rollToCourtDay(counted, -1, calendar);
   const moved =
     on === counted
       ? ''
-      : ` The count ends on ${formatDay(counted, 'short')}, when courts are closed, so we show the court day before.`;
+      : ` The count ends on ${formatDay(counted, 'short')}, when the court may be closed, so we show the court day before.`;
   const mayRemain =
     moved && days > 0
       ? ' If you miss it, ask the clerk whether the next court day still counts.'
       : '';
   const settled =
-    (isTicked(entries, id) && from !== 'judgment') || (from === 'hearing' && start < today);
+    (doneWith && isTicked(entries, doneWith)) ||
+    (days < 0 && start < today) ||
+    (from !== 'judgment' && facts.judgmentOn);
   return {
     ...event,
     on,
@@ -99,15 +104,15 @@ const responseEvents = ({ defending, response, court, acted, hearing }: Situatio
 
 const claimEvents = (situation: Situation): CaseEvent[] => {
   const { returnDays } = situation.law.facts.deposit;
-  const depositOn = depositDueOn(situation);
+  const deposit = depositDue(situation);
   const sueBy = situation.defending || situation.acted ? null : timeToSueEnds(situation);
   const events: CaseEvent[] = [];
-  if (depositOn)
+  if (deposit)
     events.push({
       id: 'deposit-due',
       title: "The landlord's time to account for the deposit ends",
-      note: `Day ${returnDays.value} after the move-out.`,
-      on: depositOn,
+      note: `Day ${deposit.days} after the move-out.`,
+      on: deposit.on,
       estimate: true,
       ...cite(returnDays),
     });
@@ -186,6 +191,7 @@ export const listEvents = (situation: Situation): CaseEvent[] => {
   return [
     ...historyEvents(situation),
     ...claimEvents(situation),
+    ...counted('printed'),
     ...responseEvents(situation),
     ...counted('served'),
     ...counted('filed'),

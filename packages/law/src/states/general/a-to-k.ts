@@ -141,32 +141,4 @@ export const A_TO_K = {
     yearsAtMost: 15,
     deposit: [null, '§ 383.580', 'read'],
   },
-  AZ: {
-    code: 'Arizona Revised Statutes',
-    court: 'Justice Court',
-    limit: [5_000, '§ 22-503', 'read'],
-    years: [6, '§ 12-548', 'read'],
-    deposit: ['14 business days', '§ 33-1321', 'read'],
-  },
-  CA: {
-    code: 'California Code of Civil Procedure',
-    court: 'Superior Court',
-    limit: [12_500, '§ 116.221', 'read'],
-    years: [4, '§ 337', 'read'],
-    deposit: ['21 days', 'California Civil Code § 1950.5', 'read'],
-  },
-  FL: {
-    code: 'Florida Statutes',
-    court: 'County Court',
-    limit: [8_000, 'Florida Small Claims Rules, Rule 7.010', 'read'],
-    years: [5, '§ 95.11', 'read'],
-    deposit: ['15 days', '§ 83.49', 'read'],
-  },
-  IL: {
-    code: 'Illinois Compiled Statutes',
-    court: 'Circuit Court',
-    limit: [10_000, 'Illinois Supreme Court Rule 281', 'read'],
-    years: [10, '735 ILCS 5/13-206', 'read'],
-    deposit: ['45 days', '765 ILCS 710/1', 'read'],
-  },
 } satisfies Record<string, StateRow>;

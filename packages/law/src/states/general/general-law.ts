@@ -1,4 +1,4 @@
-import { STATE_NAMES, formatCents, type StateCode } from '@evenhand/api';
+import { STATE_NAMES, formatCents, type StateCode, type SupportedState } from '@evenhand/api';
 import { FEDERAL_CALENDAR } from '../federal';
 import { LAW_AS_OF, PRACTICE, recalled } from '../../sources';
 import { dollars } from '../shorthand';
@@ -10,7 +10,9 @@ import type { Cell, StateRow } from './state-row';
 
 export type GeneralLaw = Omit<StateLaw, 'rules' | 'paperSigns'> & { rules: null };
 
-const ROWS: Record<string, StateRow> = { ...A_TO_K, ...L_TO_N, ...O_TO_W };
+type OtherState = Exclude<StateCode, SupportedState>;
+
+const ROWS: Record<OtherState, StateRow> = { ...A_TO_K, ...L_TO_N, ...O_TO_W };
 
 const factsFrom = (name: string, row: StateRow): StateFacts => {
   const { code, court, limit, years, deposit } = row;
@@ -55,8 +57,8 @@ const factsFrom = (name: string, row: StateRow): StateFacts => {
 };
 
 /** What can honestly be said of a state whose court rules we lack: three figures, and no day count. */
-export const generalLawOf = (state: StateCode): GeneralLaw => {
-  const facts = factsFrom(STATE_NAMES[state], ROWS[state] as StateRow);
+export const generalLawOf = (state: OtherState): GeneralLaw => {
+  const facts = factsFrom(STATE_NAMES[state].replace(/^District/, 'the District'), ROWS[state]);
   const unknownCourt: Court = {
     key: 'unknown',
     name: "I'm not sure",

@@ -124,11 +124,4 @@ export const L_TO_N = {
     years: [6, '§ 28-01-16', 'secondary'],
     deposit: ['30 days', '§ 47-16-07.1', 'secondary'],
   },
-  NY: {
-    code: 'New York Civil Practice Law and Rules',
-    court: 'Small Claims Part',
-    limit: [10_000, 'New York City Civil Court Act § 1801', 'read'],
-    years: [6, '§ 213', 'read'],
-    deposit: ['14 days', 'New York General Obligations Law § 7-108', 'read'],
-  },
 } satisfies Record<string, StateRow>;

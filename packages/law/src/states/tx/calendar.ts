@@ -5,14 +5,7 @@ import { civilRule, governmentCode } from './citations';
 
 // Each county sets its own closures, so only the six days on which all of them close are rolled.
 export const calendar: CourtCalendar = {
-  holidays: [
-    days.NEW_YEARS_DAY,
-    days.MEMORIAL_DAY,
-    days.INDEPENDENCE_DAY,
-    days.LABOR_DAY,
-    days.THANKSGIVING,
-    days.CHRISTMAS,
-  ],
+  holidays: days.KEPT_EVERYWHERE,
   observed: { friday: false, monday: false },
   doubtful: [
     days.KING_DAY,

@@ -1,4 +1,4 @@
-import { PRACTICE, read, secondary } from '../../sources';
+import { read, secondary } from '../../sources';
 import { dollars, flatFee } from '../shorthand';
 import type { Court, DayCount, StateLaw } from '../types';
 import { civilRule, governmentCode, localCode } from './citations';
@@ -8,7 +8,7 @@ export const HIGHER = ['county', 'district'];
 
 const answerFee = {
   value: flatFee(0),
-  text: 'Filing an answer is free. A claim of your own against the other side has a fee.',
+  text: 'Texas courts charge nothing for an answer. A claim of your own against the other side has a fee.',
   ...secondary('TexasLawHelp.org, guide to answering a debt case'),
 };
 
@@ -82,7 +82,7 @@ export const unknownCourt: Court = {
   name: "I'm not sure",
   howToTell: {
     text: 'The citation (the cover page) names a Justice, County or District Court. The amount alone does not tell you which.',
-    ...read(civilRule('99(b), 501.1(b)'), PRACTICE),
+    ...read(civilRule('99(b), 501.1(b)')),
   },
   response: {
     value: 'answer',

@@ -17,11 +17,12 @@ export const dates: DateRule[] = [
   },
   {
     id: 'disclosures',
+    doneWith: 'disclosures',
     courts: HIGHER,
     title: 'Send your initial disclosures',
     from: 'filed',
     days: 30,
-    note: 'A list of your witnesses and papers, sent to the other side within 30 days after the first answer is filed.',
+    note: '30 days after the first answer is filed.',
     source: read(civilRule('194.2(a)')),
   },
   {
@@ -42,9 +43,9 @@ export const dates: DateRule[] = [
     source: read(civilRule('63, 502.7')),
   },
   {
-    id: 'new-trial',
+    id: 'set-aside',
     courts: [...JUSTICE, 'unknown'],
-    packs: DEFENDANTS,
+    late: true,
     title: 'Last day to ask to undo a default judgment',
     from: 'judgment',
     days: 14,

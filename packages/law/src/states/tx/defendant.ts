@@ -75,6 +75,14 @@ export const defendant: Steps = {
         'It needs your name, address, phone number and signature. County and district courts need your email too. Copy the court, the names and the case number exactly from the citation.',
       source: read(civilRule('57, 502.1, 502.5(a)')),
     },
+    {
+      id: 'file-by-mail',
+      courts: JUSTICE,
+      text: 'If you cannot get to the court, you can mail your answer.',
+      reason:
+        'It counts if you mail it by the due date and it arrives within 10 days. Get a postmarked receipt, and call to check that it came.',
+      source: read(civilRule('500.4(b)')),
+    },
   ],
   copies: [
     {
@@ -111,6 +119,13 @@ export const defendant: Steps = {
     },
   ],
   deadlines: [
+    {
+      id: 'disclosures',
+      courts: HIGHER,
+      text: 'Send your "initial disclosures" within 30 days after the first answer is filed.',
+      reason: 'They tell the other side who your witnesses are and what papers you will use.',
+      source: read(civilRule('194.2(a)')),
+    },
     {
       id: 'requests-to-admit',
       courts: HIGHER,

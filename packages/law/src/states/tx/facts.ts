@@ -1,6 +1,13 @@
 import { CASE_LAW, read, recalled } from '../../sources';
 import type { StateFacts, StateRules } from '../types';
-import { civilRule, financeCode, governmentCode, propertyCode, remediesCode } from './citations';
+import {
+  businessCode,
+  civilRule,
+  financeCode,
+  governmentCode,
+  propertyCode,
+  remediesCode,
+} from './citations';
 import { justice } from './courts';
 
 const debt = {
@@ -22,13 +29,13 @@ export const facts: StateFacts = {
     medical: debt,
     creditCard: {
       value: { years: 4 },
-      text: 'Texas allows 4 years to sue on a credit card, usually from the last payment or the first missed one.',
+      text: 'The time to sue on a credit card is 4 years, usually from the last payment or the first missed one.',
       ...recalled(remediesCode('16.004'), CASE_LAW),
     },
     consumerLoan: {
       value: { years: 4, atMost: 6 },
       text: 'Texas allows 4 years to sue on most loans, and 6 on some promissory notes.',
-      ...read(remediesCode('16.004'), 'Texas Business and Commerce Code § 3.118'),
+      ...read(remediesCode('16.004'), businessCode('3.118')),
     },
     propertyDamage: {
       value: { years: 2 },
@@ -77,7 +84,7 @@ export const rules: StateRules = {
   },
   demandFirst: {
     value: false,
-    text: 'Texas does not require a demand before most small claims.',
+    text: 'Texas does not require a demand before most small claims, but a letter may get you paid.',
     ...read(civilRule('502.2')),
   },
   interpreter: {

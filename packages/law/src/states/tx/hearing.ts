@@ -9,9 +9,9 @@ export const bothSides: Steps = {
     {
       id: 'witnesses',
       courts: JUSTICE,
-      text: 'Ask your witnesses to come to the trial.',
+      text: 'If someone saw or heard what happened, ask them to come.',
       reason:
-        'If one will not, the clerk can issue a subpoena, an order to come. It reaches 150 miles.',
+        'If they will not, the clerk can issue a subpoena, an order to come. It reaches 150 miles.',
       source: read(civilRule('500.7')),
     },
   ],
@@ -40,7 +40,7 @@ export const bothSides: Steps = {
       packs: DEFENDANTS,
       text: 'If you lose, you have 21 days to appeal.',
       reason:
-        'Count from the day the judgment is signed. You must post a bond or cash for twice the judgment, or file a Statement of Inability to pay.',
+        'Count from the day the judgment is signed. You must post a bond or cash for twice the judgment, or file a Statement of Inability to pay. Tell the other side within 7 days of posting it.',
       source: read(civilRule('506.1')),
     },
     {
@@ -49,7 +49,7 @@ export const bothSides: Steps = {
       packs: PLAINTIFFS,
       text: 'If you lose, you have 21 days to appeal.',
       reason:
-        'Count from the day the judgment is signed. You must post a $500 bond or cash, or file a Statement of Inability to pay.',
+        'Count from the day the judgment is signed. You must post a $500 bond or cash, or file a Statement of Inability to pay. Tell the other side within 7 days of posting it.',
       source: read(civilRule('506.1')),
     },
     {
