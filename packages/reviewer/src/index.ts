@@ -1,5 +1,3 @@
 export type { Review, ReviewRequest } from './create-reviewer';
 export type { Lead } from './findings/leads';
 export { reviewContract } from './review-contract';
-export { TOPIC_GUIDES } from './playbook';
-export { compareRevisions } from './revision';

@@ -4,7 +4,8 @@ import type { NotedClause } from './contract-rule';
 export const DOUBTFUL = 'This clause may not be enforceable.';
 export const DOUBTFUL_IF_PERSONAL =
   'If this contract is for personal or household use, this clause may not be enforceable.';
-export const DOUBTFUL_IN_PART = 'So far as this clause does that, it may not be enforceable.';
+export const DOUBTFUL_IN_PART =
+  'Any part of this clause that goes against that may not be enforceable.';
 export const FEDERAL_OVERRIDE =
   'Federal law usually overrides such state limits, so the clause may still bind you.';
 
@@ -63,7 +64,5 @@ export const rateOver = (capPercent: number) => ({
 export const entryNoticeUnder = (days: number) => ({
   topics: ['entry_without_notice'] as const,
   kinds: ['lease'] as const,
-  comparison: ({ figures }: NotedClause) =>
-    (figures.noticeDays ?? 0) < days &&
-    'So far as this clause allows less notice, it may not be enforceable.',
+  comparison: ({ figures }: NotedClause) => (figures.noticeDays ?? 0) < days && DOUBTFUL_IN_PART,
 });

@@ -17,11 +17,18 @@ export const specificNameOf = ({ name }: Amount): string | null =>
     ? name
     : null;
 
-/** "$79 (facility upkeep fee)" or "$14 for the parcel lockers". */
+/** "A facility upkeep fee of $79", "$45 (lost key)" or "$14 for the parcel lockers". */
 export const labelAmount = (amount: Amount): string => {
+  const { text, purpose } = amount;
   const name = specificNameOf(amount);
-  if (name) return `${amount.text} (${name})`;
-  return amount.purpose ? `${amount.text} for ${amount.purpose}` : amount.text;
+  if (!name) return purpose ? `${text} for ${purpose}` : text;
+  if (!/(?:fee|charge|deposit|penalty|fine|assessment|premium|retainer|bonus)$/.test(name))
+    return `${text} (${name})`;
+
+  const noun = / per (?:week|month|year)$/.test(text)
+    ? name.replace(/\b(?:weekly|monthly|annual|yearly) /, '')
+    : name;
+  return `${/^(?:[aei]|o(?!ne)|u(?![st]|ni)|[AEFHILMNORSX][A-Z])/.test(noun) ? 'an' : 'a'} ${noun} of ${text}`;
 };
 
 /** A price, a total or a sum that comes back to the user is not the charge itself. */
@@ -31,18 +38,3 @@ const REFUNDED = /^(?: (?:is|will be))? (?:refund(?:ed)?|credit|discount|back|of
 
 export const isCharge = (amount: Amount) =>
   !isThreshold(amount) && !OTHER_ROLE.test(amount.before) && !REFUNDED.test(amount.after);
-
-/** How often a sum falls due, by its own words or else those around it. */
-export const periodOf = ({ text, before, after }: Amount): string | undefined =>
-  /.*\b(?:per|an?|each|every) (.+)$/.exec(text)?.[1] ??
-  /^[^$;]{0,60}?\b(?:each|every|per) (?:calendar )?(week|month|quarter)\b/.exec(after)?.[1] ??
-  /\b(month|week)ly\b[^,;$]{0,50}$/.exec(before)?.[1] ??
-  /\b(?:each|every) (?:calendar )?(week|month|quarter)\b[^;$]*$/.exec(before)?.[1];
-
-export const TIMES_A_YEAR: ReadonlyMap<string | undefined, number> = new Map([
-  ['day', 365],
-  ['week', 52],
-  ['month', 12],
-  ['quarter', 4],
-  ['year', 1],
-]);

@@ -1,5 +1,5 @@
 import type { ContractKind, Glance } from '@evenhand/api';
-import { capitalize, isCharge, specificNameOf, type Amount } from '../figures';
+import { capitalize, isCharge, namedMonthsOf, specificNameOf, type Amount } from '../figures';
 import { readFeeRows } from './fee-rows';
 import type { Paragraph } from './paragraphs';
 
@@ -67,7 +67,10 @@ export const readFees = (
     const label = rowLabels.get(amount) ?? labelOf(amount, isPaidWork);
     const key = `${label?.toLowerCase()} ${amount.figures[0].text}`;
     if (label && !fees.has(key))
-      fees.set(key, { label: capitalize(label), amount: capitalize(amount.text) });
+      fees.set(key, {
+        label: capitalize(label),
+        amount: capitalize(amount.text + namedMonthsOf(amount)),
+      });
   }
   return [...fees.values()];
 };

@@ -2,9 +2,9 @@ import type { Finding, Topic } from '@evenhand/api';
 import { capitalize } from '../figures';
 import { readClause, type ClauseSource } from './clause';
 import type { Sentences } from './entry';
+import { entryFor } from './entry-for';
 import { readOptOut } from './opt-out';
 import { describeOtherFigures } from './other-figures';
-import { PLAYBOOK } from './playbook';
 
 type Description = Pick<
   Finding,
@@ -19,8 +19,8 @@ export const describeClause = ({
   topic,
   ...source
 }: ClauseSource & { topic: Topic }): Description => {
-  const entry = PLAYBOOK[topic];
   const clause = readClause(source);
+  const entry = entryFor(topic, clause);
   const reading = entry.read(clause);
   const optOut = entry.optOutOf ? readOptOut(clause, entry.optOutOf) : null;
   const says = [...reading.says, optOut?.sentence];

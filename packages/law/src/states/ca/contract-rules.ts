@@ -26,9 +26,8 @@ import {
 import { CASE_LAW, read, recalled, secondary, sectionsOf } from '../../sources';
 import { usCode } from '../federal';
 import { dollars } from '../shorthand';
+import { civilCode, procedureCode } from './citations';
 
-const civilCode = sectionsOf('California Civil Code');
-const procedureCode = sectionsOf('California Code of Civil Procedure');
 const businessCode = sectionsOf('California Business and Professions Code');
 
 export const contractRules: ContractRule[] = [

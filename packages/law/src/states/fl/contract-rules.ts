@@ -15,9 +15,8 @@ import {
   RENEWALS,
   WORK,
 } from '../../contract-notes/scopes';
-import { read, secondary, sectionsOf } from '../../sources';
-
-const statutes = sectionsOf('Florida Statutes');
+import { read, secondary } from '../../sources';
+import { statute } from './citations';
 
 export const contractRules: ContractRule[] = [
   {
@@ -32,7 +31,7 @@ export const contractRules: ContractRule[] = [
         ? `This one lasts ${termMonths} months, so neither presumption applies.`
         : 'This one is short enough for its length to be presumed reasonable.';
     },
-    ...read(statutes('542.335(1)(d), 542.45')),
+    ...read(statute('542.335(1)(d), 542.45')),
   },
   {
     topics: ['term_renewal'],
@@ -40,14 +39,14 @@ export const contractRules: ContractRule[] = [
     when: isLongRenewal(2),
     text: 'When a consumer service contract of 12 months or more renews for over a month, Florida requires a notice 30 to 60 days before the deadline to cancel. Banks, insurers, gyms and electric utilities are exempt.',
     comparison: 'Without that notice, this renewal may not be enforceable.',
-    ...read(statutes('501.165')),
+    ...read(statute('501.165')),
   },
   {
     ...RENEWALS,
     kinds: ['service', 'subscription'],
     text: 'Florida requires a consumer service contract to show its automatic renewal clearly, and to let you cancel the same way you signed up. Banks, insurers, gyms and electric utilities are exempt.',
     comparison: 'Otherwise the renewal may not be enforceable.',
-    ...read(statutes('501.165')),
+    ...read(statute('501.165')),
   },
   {
     topics: ['term_renewal'],
@@ -56,44 +55,44 @@ export const contractRules: ContractRule[] = [
     text: 'A Florida home lease cannot require more than 60 days of notice that you are leaving at the end of the term.',
     comparison: ({ figures }) =>
       `This one requires ${figures.noticeDays} days, so it may not be enforceable.`,
-    ...secondary(statutes('83.575(1)')),
+    ...secondary(statute('83.575(1)')),
   },
   {
     ...ARBITRATION,
     text: 'Florida upholds an arbitration clause unless there is a ground that would undo any contract.',
-    ...read(statutes('682.02')),
+    ...read(statute('682.02')),
   },
   {
     ...GUARANTY,
     text: "In Florida, a promise to pay another's debt must be written and signed by the person who makes it.",
-    ...read(statutes('725.01')),
+    ...read(statute('725.01')),
   },
   {
     topics: ['confession_of_judgment'],
     text: 'Florida voids a power to confess judgment that is given before a suit is filed.',
     comparison: DOUBTFUL,
-    ...read(statutes('55.05')),
+    ...read(statute('55.05')),
   },
   {
     topics: ['one_way_attorney_fees'],
     text: "A Florida court may apply a one-way attorney's fee clause to whichever side wins.",
-    ...read(statutes('57.105(7)')),
+    ...read(statute('57.105(7)')),
   },
   {
     ...GYM_EXIT,
     text: 'If this is a gym contract, Florida lets you cancel in writing within 3 days, not counting weekends and holidays. You may also cancel for a disability, or if the gym closes or moves over 5 miles. The first term cannot be over 36 months.',
-    ...read(statutes('501.017(1)')),
+    ...read(statute('501.017(1)')),
   },
   {
     ...entryNoticeUnder(1),
     text: 'A Florida landlord must give 24 hours of notice before entering for repairs, but may enter at any time to protect the property. A lease cannot waive this.',
-    ...secondary(statutes('83.47, 83.53(2)')),
+    ...secondary(statute('83.47, 83.53(2)')),
   },
   {
     ...HABITABILITY,
     text: "A Florida home lease cannot waive the rights that the state's tenant law gives you, though for a house or duplex the duty to repair can be changed in writing.",
-    comparison: 'So far as this clause waives those rights, it may not be enforceable.',
-    ...secondary(statutes('83.47, 83.51')),
+    comparison: DOUBTFUL_IN_PART,
+    ...secondary(statute('83.47, 83.51')),
   },
   {
     topics: [
@@ -106,11 +105,11 @@ export const contractRules: ContractRule[] = [
     kinds: HOME_LEASES,
     text: "A Florida home lease cannot waive your rights under the state's tenant law, or limit the landlord's legal liability to you.",
     comparison: DOUBTFUL_IN_PART,
-    ...read(statutes('83.47')),
+    ...read(statute('83.47')),
   },
   {
     ...rateOver(18),
     text: 'Florida limits interest to 18% a year on loans of up to $500,000. Some lenders and kinds of loan have other limits.',
-    ...read(statutes('687.02, 687.03')),
+    ...read(statute('687.02, 687.03')),
   },
 ];

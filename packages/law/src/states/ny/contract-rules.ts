@@ -28,9 +28,8 @@ import {
 import { CASE_LAW, read, recalled, sectionsOf } from '../../sources';
 import { usCode } from '../federal';
 import { dollars } from '../shorthand';
+import { businessLaw, obligationsLaw } from './citations';
 
-const obligationsLaw = sectionsOf('New York General Obligations Law');
-const businessLaw = sectionsOf('New York General Business Law');
 const propertyLaw = sectionsOf('New York Real Property Law');
 const laborLaw = sectionsOf('New York Labor Law');
 

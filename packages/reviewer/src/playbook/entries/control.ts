@@ -42,7 +42,7 @@ const unilateral_change: Entry = {
         Number(!changesTerms && !clause.has(/fee|price|rate|\bpay|rent|dues/)) -
         Number(isAnnounced && canLeave),
       says: [
-        `${clause.them} can change ${changesTerms ? 'the terms' : 'parts of this deal'} after you sign${warningOf(clause)}.`,
+        `${clause.them} can change ${changesTerms ? 'the terms' : 'parts of this deal'} after you sign${warningOf(clause).replace(/^ /, ', ')}.`,
         clause.has(/continu\w+ (?:to )?(?:use|using|access)/) &&
           'If you keep using it, that counts as agreeing.',
       ],

@@ -25,12 +25,16 @@ const non_refundable_payment: Entry = {
     const cost = costOf(clause, /refundable|deposit|retainer/);
     const { cents, months, percent } = sizeOf(clause, cost);
     const isDeposit = clause.has(/(?:security|damage) deposit|against damage/);
+    const isRoutine =
+      cents > 0
+        ? cents <= 50_00
+        : clause.has(/partial(?:ly used)? (?:month|billing|period)|missed|absen/);
     const isLarge = cents >= 500_00 || percent >= 50 || (cents === 0 && months >= 1) || isDeposit;
     return {
-      severity: cents >= 2500_00 ? 4 : isLarge ? 3 : 2 - Number(cents > 0 && cents <= 50_00),
+      severity: cents >= 2500_00 ? 4 : isLarge ? 3 : 2 - Number(isRoutine),
       says: [
         cost
-          ? `${clause.them} can keep ${labelAmount(cost)}, with no refund.`
+          ? `${clause.them} can keep ${labelAmount(cost).replace(/^an? (?:non-?refundable )?(?=.* of )/, 'the ')}, with no refund.`
           : `${clause.them} can keep money you have paid, with no refund.`,
         compareWithRent(clause, cost),
       ],

@@ -39,7 +39,7 @@ const binding_arbitration: Entry = {
     return {
       severity: barsGroups || theyPick ? 4 : 3,
       says: [
-        `A dispute with ${clause.them} goes to a private decision maker instead of a court. This is called arbitration.`,
+        `A dispute with ${clause.them} goes to a private decision maker, called an arbitrator, instead of a court.`,
         theyPick && `${clause.them} picks who decides.`,
         barsGroups && 'You also cannot join with others in a class action.',
         keepsSmallClaims && 'There is an exception for small claims court.',

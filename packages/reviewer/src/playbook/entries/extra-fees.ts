@@ -1,23 +1,10 @@
 import { formatCents } from '@evenhand/api';
-import {
-  capitalize,
-  isCharge,
-  labelAmount,
-  listOf,
-  MONTH_NAME,
-  periodOf,
-  specificNameOf,
-  TIMES_A_YEAR,
-  type Amount,
-} from '../../figures';
+import { isCharge, labelAmount, listOf, scheduleOf, specificNameOf } from '../../figures';
 import type { Clause } from '../clause';
 import { costFigures, costOf, levelOf, sizeOf } from '../cost';
 import type { Entry } from '../entry';
 
 const OPEN_ENDED = /\b(?:any|such) (?:other|further|additional) (?:fees|charges|sums|amounts)/;
-const NAMED_MONTHS = new RegExp(
-  String.raw`\b(?:each|every) ${MONTH_NAME}(?:(?:,| and|, and) ${MONTH_NAME}){0,3}\b`,
-);
 
 /** A fee's wording, and a severity that rises at each step in cents. */
 const readFee = (clause: Clause, cue: RegExp, steps: number[]) => {
@@ -67,41 +54,13 @@ const admin_fee: Entry = {
   },
 };
 
-/** How many times a year a fee falls due, and words for that if its own wording has none. */
-const readSchedule = (
-  clause: Clause,
-  cost: Amount | undefined,
-): { schedule: string; times?: number } => {
-  if (!cost) return { schedule: '' };
-  const months = NAMED_MONTHS.exec(clause.text)?.[0];
-  if (months) {
-    return {
-      schedule: ` ${months.replace(new RegExp(MONTH_NAME, 'g'), capitalize)}`,
-      times: months.split(/,? and |, /).length,
-    };
-  }
-  // In "on top of monthly dues" the period belongs to the price.
-  const period = periodOf({
-    ...cost,
-    before: cost.before.replace(
-      /\b(?:monthly|weekly) (?:rent|dues|payments?|tuition|rate|price)/g,
-      '',
-    ),
-  });
-  const times = TIMES_A_YEAR.get(period);
-  return {
-    schedule: period && times && !cost.text.endsWith(period) ? ` each ${period}` : '',
-    times,
-  };
-};
-
 const recurring_fee: Entry = {
   title: 'Extra repeating fee',
   alsoCalled: 'monthly or annual fee, maintenance, amenity or service fee, hidden fee, junk fee',
   why: 'The real cost is higher than the headline price.',
   read: (clause) => {
     const { cost, price, fee, figures } = readFee(clause, /month|annual|year|mainten|service/, []);
-    const { schedule, times } = readSchedule(clause, cost);
+    const { words = '', timesAYear: times } = cost ? scheduleOf(cost) : {};
     const { cents } = sizeOf(clause, cost);
     const isPlainSum = cost && /^\$[\d,.]+(?: \w+ \w+)?$/.test(cost.text);
     const isOpenEnded = clause.has(OPEN_ENDED);
@@ -110,9 +69,13 @@ const recurring_fee: Entry = {
       severity: isOpenEnded ? 3 : usualSeverity,
       figures,
       says: [
-        price && (schedule || /\b(?:per|a|each|every)\b/.test(price))
-          ? `On top of the main price, you can be charged ${price}${schedule}.`
-          : `On top of the main price, there is a repeating charge${price ? ` of ${price}` : ''}.`,
+        price
+          ? `On top of the main price, you can be charged ${price}${words}.`
+          : 'On top of the main price, there is a repeating charge.',
+        price &&
+          !times &&
+          !/\b(?:per|each|every)\b/.test(price) &&
+          'This is charged more than once.',
         isPlainSum &&
           times !== undefined &&
           times > 1 &&
@@ -155,20 +118,24 @@ const usage_fee: Entry = {
 const end_of_term_fee: Entry = {
   title: 'Charge at the end',
   alsoCalled: 'cleaning, move-out, restocking, disposition or unreturned equipment fee',
-  why: 'It is easy to miss because it comes last.',
+  why: 'A charge that comes at the end of a contract is easy to miss.',
   read: (clause) => {
     const { price, fee, severity, figures } = readFee(
       clause,
       /clean|restock|dispos|move|return|equipment/,
       [50_00, 500_00],
     );
-    const ending = clause.kind === 'lease' ? 'you move out' : 'this ends or something is due back';
+    const [occasion = ''] = clause.which({
+      'If you return an item, ': /restock/,
+      'If something is not returned, ':
+        /unreturned|(?:\bnot|n'?t|fail\w* to) (?:\w+ )?(?:return|hand|bring|brought|sen[dt]|back)/,
+      'When you move out, ': /mov(?:e|es|ing)[- ]out|vacat/,
+      'When this ends, ': /\bend|\bleav|expir|terminat|conclusion|depart|clos(?:e|ing)/,
+    });
     return {
       severity: clause.amounts.length > 0 ? severity : 2,
       figures,
-      says: [
-        `When ${clause.has(/restock/) ? 'you return an item' : ending}, you can be charged ${price || 'extra'}.`,
-      ],
+      says: [`${occasion}you can be charged ${price || 'extra'}.`],
       ask: `Ask to replace ${fee} with real, itemized costs for loss or damage beyond normal wear.`,
       replacement: [
         `${clause.other.name} may charge only the actual, itemized cost of loss or damage beyond normal wear, and will give ${clause.user.object} the receipts.`,

@@ -12,7 +12,9 @@ const recurring_billing: Entry = {
     const cost = costOf(clause, /dues|member|subscri/);
     const { notice, how, when, isHard } = readCancellation(clause);
     const isEasy =
-      !isHard && (notice?.value ?? 0) <= 7 && /cancel[^.]{0,60}any ?time/.test(clause.section);
+      (notice?.value ?? 0) <= 7 &&
+      !clause.has(/annual|year/) &&
+      (clause.has(/month|week/) || /cancel[^.]{0,60}any ?time/.test(clause.section));
     return {
       severity: isHard || (notice?.value ?? 0) > 30 ? 3 : 2 - Number(isEasy),
       says: [
