@@ -22,6 +22,8 @@ export const createApp = (handed: Services) => {
 
   void preventAutoHideAsync();
   services.session.restore();
+  // Pages that were being gathered when the app was last ended.
+  services.capture.forgetAllFiles();
   onlineManager.setEventListener(services.watchConnection);
   focusManager.setEventListener(watchForeground);
 

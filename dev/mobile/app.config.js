@@ -1,4 +1,8 @@
 const { expo } = require('@evenhand/mobile/app.json');
+const { publishRecognizer } = require('./publishRecognizer');
+
+// Every Expo command reads this file first, before it serves or copies the public folder.
+publishRecognizer();
 
 // Asset paths are relative to the project that names them.
 const app = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../../apps/mobile/assets/'));

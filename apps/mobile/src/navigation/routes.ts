@@ -31,8 +31,17 @@ export type SignedInRoutes = {
     preset?: Partial<Pick<DeadlineInput, 'title' | 'dueAt' | 'kind' | 'estimate'>>;
   };
   PaperCapture: undefined;
-  ScanCapture: { caseId?: string; revisionOf?: string } | undefined;
+  PaperResult: { paper: Paper; draftId: string };
+  PageCamera: { draftId: string; retakeId?: string };
+  PageEditor: { draftId: string; pageId: string };
+  /** `draftId` hands over the pages that another screen gathered. */
+  ScanCapture: { caseId?: string; revisionOf?: string; draftId?: string } | undefined;
   ScanResult: { scanId: string };
+  /** `start` is the place in the text to open at. */
+  ContractReader: { scanId: string; start?: number };
+  AskForChanges: { scanId: string };
+  ChangeMessage: { scanId: string; flagIds: string[] };
+  Revision: { scanId: string };
   DocumentWizard: {
     caseId: string;
     templateKind?: 'answer' | 'small_claims' | 'demand_letter' | 'validation_letter' | 'prep_pack';

@@ -16,7 +16,7 @@ export const connectServices = (services: Services) => {
     getToken: () => useSessionStore.getState().token,
     onSessionExpired: (): void => session.expire(),
   });
-  const api = createApi(http);
+  const api = createApi(http, services.capture);
   const sync = createSync({
     api: api.records,
     queryClient,

@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import type { Http } from './api/http';
 import type { Billing } from './billing';
+import type { Calendar } from './calendar';
+import type { Capture, ViewfinderProps } from './capture';
+import type { PushGateway } from './pushGateway';
 
 /** Holds one small secret. Reading is synchronous, so the first screen drawn is the right one. */
 export type TokenStore = {
@@ -25,6 +28,8 @@ export type Sharing = {
   forgetFiles: () => void;
 };
 
+export type Haptics = { tap: () => void; removed: () => void };
+
 /** Reports the current state and each change, until the returned function is called. */
 export type WatchConnection = (onChange: (isOnline: boolean) => void) => () => void;
 
@@ -47,6 +52,13 @@ export type Services = {
   tokenStore: TokenStore;
   ids: Ids;
   sharing: Sharing;
+  capture: Capture;
+  Viewfinder: ComponentType<ViewfinderProps>;
+  haptics: Haptics;
+  calendar: Calendar;
+  push: PushGateway;
+  /** Opens the place where a refused permission can be granted. */
+  openSettings: () => Promise<void>;
   watchConnection: WatchConnection;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createBilling: (http: Http) => Billing;

@@ -1,4 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { forgetPageDrafts } from '../stores/pageDraftStore';
+import { useNotificationStore } from '../stores/notificationStore';
+import { alignCalendar } from './reminders/calendarEvents';
+import { holdReminders } from './reminders/holdReminders';
 import type { Services } from './services';
 import type { Sync } from './sync/createSync';
 
@@ -8,7 +12,12 @@ type Holders = Services & { queryClient: QueryClient; sync: Sync };
 const WIPES: ((holders: Holders) => unknown)[] = [
   ({ queryClient }) => queryClient.clear(),
   ({ sync }) => sync.clear(),
+  ({ push }) => holdReminders(push, []),
+  ({ calendar }) => alignCalendar(calendar, []),
+  () => useNotificationStore.setState({ isWanted: true, seenReminders: [] }),
   ({ sharing }) => sharing.forgetFiles(),
+  ({ capture }) => capture.forgetAllFiles(),
+  forgetPageDrafts,
 ];
 
 /** A wipe that fails stops neither the others nor the next sign-in, which tries it again. */

@@ -1,5 +1,9 @@
 import type { Services } from '@evenhand/mobile/src/services/services';
+import { browserCalendar } from './browserCalendar';
+import { showToast } from '@evenhand/mobile/src/stores/toastStore';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { BrowserViewfinder } from './BrowserViewfinder';
+import { browserCapture } from './browserCapture';
 import { browserSharing } from './browserSharing';
 import { browserTokenStore } from './browserTokenStore';
 
@@ -7,5 +11,9 @@ import { browserTokenStore } from './browserTokenStore';
 export const browserServices = {
   tokenStore: browserTokenStore,
   sharing: browserSharing,
+  calendar: browserCalendar,
+  capture: browserCapture,
+  Viewfinder: BrowserViewfinder,
+  openSettings: async () => showToast("Allow it in this site's settings, by the address bar"),
   DateTimeInput: BrowserDateTimeInput,
 } satisfies Partial<Services>;

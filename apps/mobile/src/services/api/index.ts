@@ -1,14 +1,19 @@
+import type { Capture } from '../capture';
 import { createAccountApi } from './accountApi';
 import { createAuthApi } from './authApi';
 import type { Http } from './http';
+import { createPapersApi } from './papersApi';
 import { createProfileApi } from './profileApi';
 import { createRecordsApi } from './recordsApi';
+import { createScansApi } from './scansApi';
 
-export const createApi = (http: Http) => ({
+export const createApi = (http: Http, capture: Capture) => ({
   account: createAccountApi(http),
   auth: createAuthApi(http),
+  papers: createPapersApi(http, capture),
   profile: createProfileApi(http),
   records: createRecordsApi(http),
+  scans: createScansApi(http, capture),
 });
 
 export type Api = ReturnType<typeof createApi>;
