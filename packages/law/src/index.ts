@@ -14,3 +14,4 @@ export { FEDERAL_FACTS } from './states/federal';
 export type { Court } from './states/types';
 export { contractRulesOf } from './contract-notes/rule-book';
 export { stateNoteFor } from './contract-notes/state-note';
+export { FIND_LEGAL_AID } from './prep/actions';

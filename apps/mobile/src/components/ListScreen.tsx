@@ -12,6 +12,8 @@ type ListScreenProps<Item> = ScrollingScreenProps & {
   onEndReached?: () => void;
   /** Shown above the items. */
   children?: ReactNode;
+  /** Shown below the items. */
+  after?: ReactNode;
 };
 
 /** A screen around a virtualized list. */
@@ -21,6 +23,7 @@ export const ListScreen = <Item extends { id: string }>({
   empty,
   onEndReached,
   children,
+  after,
   ...screen
 }: ListScreenProps<Item>) => {
   const scroll = useScreenScroll(screen);
@@ -36,6 +39,7 @@ export const ListScreen = <Item extends { id: string }>({
           </>
         }
         ListEmptyComponent={<View style={styles.row}>{empty}</View>}
+        ListFooterComponent={after ? <View style={styles.row}>{after}</View> : null}
         onEndReached={onEndReached}
         {...scroll}
       />

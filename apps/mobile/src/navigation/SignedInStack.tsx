@@ -2,12 +2,27 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { ProfileEditorScreen } from '../screens/account/ProfileEditorScreen';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
+import { useReminders } from '../screens/deadlines/useReminders';
+import { useAutoSync } from '../services/sync/useRecords';
+import { PageCameraScreen } from '../screens/capture/PageCameraScreen';
+import { PageEditorScreen } from '../screens/capture/PageEditorScreen';
+import { PaperCaptureScreen } from '../screens/papers/PaperCaptureScreen';
+import { PaperResultScreen } from '../screens/papers/PaperResultScreen';
+import { ScanCaptureScreen } from '../screens/scans/ScanCaptureScreen';
+import { AskForChangesScreen } from '../screens/scans/changes/AskForChangesScreen';
+import { ChangeMessageScreen } from '../screens/scans/changes/ChangeMessageScreen';
+import { RevisionScreen } from '../screens/scans/changes/RevisionScreen';
+import { ContractReaderScreen } from '../screens/scans/reader/ContractReaderScreen';
+import { ScanResultScreen } from '../screens/scans/result/ScanResultScreen';
 import { HomeTabs } from './HomeTabs';
 import { STACK_OPTIONS, type SignedInRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
 export const SignedInStack = () => {
+  useAutoSync();
+  useReminders();
+
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
@@ -18,6 +33,24 @@ export const SignedInStack = () => {
       />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="ScanCapture" component={ScanCaptureScreen} />
+      <Stack.Screen name="ScanResult" component={ScanResultScreen} />
+      <Stack.Screen name="ContractReader" component={ContractReaderScreen} />
+      <Stack.Screen name="AskForChanges" component={AskForChangesScreen} />
+      <Stack.Screen name="ChangeMessage" component={ChangeMessageScreen} />
+      <Stack.Screen name="Revision" component={RevisionScreen} />
+      <Stack.Screen name="PaperCapture" component={PaperCaptureScreen} />
+      <Stack.Screen name="PaperResult" component={PaperResultScreen} />
+      <Stack.Screen
+        name="PageCamera"
+        component={PageCameraScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen
+        name="PageEditor"
+        component={PageEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 };

@@ -8,7 +8,11 @@ export const feeTiers = (...tiers: [fee: number, upTo?: number][]): Fee['tiers']
 
 export const flatFee = (amount: number): Fee => ({ tiers: feeTiers([amount]) });
 
-export const link = (label: string, url: string): PrepAction => ({ type: 'link', label, url });
+export const link = (label: string, url: string): Extract<PrepAction, { type: 'link' }> => ({
+  type: 'link',
+  label,
+  url,
+});
 
 export const DEFENDANTS: PrepPack['kind'][] = ['debt_defendant', 'small_claims_defendant'];
 export const DEBT_DEFENDANTS: PrepPack['kind'][] = ['debt_defendant'];

@@ -1,7 +1,93 @@
-import { DisclaimerNotice, HeroHeader, Screen } from '../../components';
+import { useId } from 'react';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  HeroHeader,
+  ListScreen,
+  OfflineNotice,
+  QueryState,
+  Section,
+} from '../../components';
+import { useAppNavigation, type TabOrPushedProps } from '../../navigation/routes';
+import { DraftEditor } from '../capture/DraftEditor';
+import { useDraft } from '../capture/useDraft';
+import { AllowancePanel } from './AllowancePanel';
+import { AnalyzeFooter } from './AnalyzeFooter';
+import { SAMPLE_CONTRACT } from './sampleContract';
+import { ScanRow } from './ScanRow';
+import { useAnalysis } from './useAnalysis';
+import { useScans } from './useScans';
 
-export const ScanCaptureScreen = () => (
-  <Screen hero={<HeroHeader title="Scan" />}>
-    <DisclaimerNotice />
-  </Screen>
-);
+const NEW_CONTRACT = {
+  title: 'Scan a contract',
+  subtitle: 'See the risky clauses before you sign.',
+};
+const NEW_VERSION = {
+  title: 'Check the revision',
+  subtitle: 'Add the whole new version to see what changed.',
+};
+
+export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) => {
+  const navigation = useAppNavigation();
+  const ownDraftId = useId();
+  const { draftId = ownDraftId, ...options } = route.params ?? {};
+  const draft = useDraft(draftId);
+  const analysis = useAnalysis(draft, options);
+  const scans = useScans();
+
+  const isTab = route.name === 'Scan';
+  const showsHistory = isTab && draft.isEmpty;
+  const history = (showsHistory && scans.data) || [];
+  const { title, subtitle } = options.revisionOf ? NEW_VERSION : NEW_CONTRACT;
+
+  return (
+    <ListScreen
+      hero={
+        <HeroHeader
+          title={title}
+          subtitle={draft.isEmpty ? subtitle : undefined}
+          onBack={isTab ? undefined : () => navigation.goBack()}
+        >
+          {draft.pages.length === 0 && <AllowancePanel />}
+        </HeroHeader>
+      }
+      footer={!draft.isEmpty && <AnalyzeFooter draft={draft} analysis={analysis} />}
+      items={history}
+      renderItem={(scan) => <ScanRow scan={scan} />}
+      empty={showsHistory && !scans.data && !scans.isPaused && <QueryState query={scans} />}
+      after={
+        history.length > 0 && (
+          <ErrorNotice
+            error={scans.error}
+            onRetry={scans.isFetchNextPageError ? scans.fetchNextPage : scans.refetch}
+          />
+        )
+      }
+      onRefresh={isTab ? scans.refetch : undefined}
+      onEndReached={() => {
+        if (showsHistory && scans.hasNextPage && !scans.isFetchingNextPage)
+          void scans.fetchNextPage();
+      }}
+    >
+      <Column>
+        <OfflineNotice message="You can add pages now, and analyze them when you are back online." />
+        <DraftEditor
+          takesWord
+          draft={draft}
+          locked={analysis.sending.isPending}
+          onUseServer={() => analysis.analyze('server')}
+        />
+        {draft.isEmpty && !options.revisionOf && (
+          <Button
+            label="Try a sample contract"
+            kind="tint"
+            icon="flask-outline"
+            onPress={() => draft.attach(SAMPLE_CONTRACT)}
+          />
+        )}
+      </Column>
+      {history.length > 0 && <Section title="Past scans" />}
+    </ListScreen>
+  );
+};

@@ -1,0 +1,16 @@
+import { isSevere, type RiskBand } from '@evenhand/api';
+import type { Tone } from './palettes';
+
+export type Rating = { label: string; tone: Tone };
+
+export const RISK_BANDS: Record<RiskBand, Rating> = {
+  low: { label: 'Low', tone: 'green' },
+  medium: { label: 'Medium', tone: 'amber' },
+  high: { label: 'High', tone: 'red' },
+};
+
+export const severityOf = ({ severity }: { severity: number }): Rating => {
+  if (isSevere({ severity })) return { label: 'Severe', tone: 'red' };
+  if (severity === 3) return { label: 'Serious', tone: 'amber' };
+  return { label: severity === 2 ? 'Moderate' : 'Routine', tone: 'blue' };
+};

@@ -1,0 +1,39 @@
+import { AppText, Button, ErrorNotice } from '../../components';
+import { useAppNavigation } from '../../navigation/routes';
+import { useServiceInfo } from '../account/useServiceInfo';
+import { SendButton } from '../capture/SendButton';
+import type { Draft } from '../capture/useDraft';
+import type { Analysis } from './useAnalysis';
+
+export const AnalyzeFooter = ({ draft, analysis }: { draft: Draft; analysis: Analysis }) => {
+  const navigation = useAppNavigation();
+  const usesLanguageModel = useServiceInfo().data?.usesLanguageModel;
+  const { sending, scanUnderWay, analyze } = analysis;
+
+  if (scanUnderWay) {
+    return (
+      <Button
+        label="See the review's progress"
+        kind="outline"
+        onPress={() => navigation.navigate('ScanResult', { scanId: scanUnderWay.id })}
+      />
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={sending.error} />
+      {usesLanguageModel !== false && (
+        <AppText variant="caption" color="soft" align="center">
+          {usesLanguageModel ? 'The text will' : 'The text may'} be sent to an AI language model for
+          review.
+        </AppText>
+      )}
+      <SendButton
+        label="Analyze"
+        draft={draft}
+        sending={sending}
+        onPress={() => analyze('phone')}
+      />
+    </>
+  );
+};

@@ -1,0 +1,49 @@
+import type { ErrorCode, ScanSummary } from '@evenhand/api';
+import { format, parseISO } from 'date-fns';
+import { Badge, IconButton, RowCard } from '../../components';
+import type { Rating } from '../../constants/risk';
+import { useAppNavigation } from '../../navigation/routes';
+import { countOf } from '../../utils/words';
+import { useDeleteScan } from './useDeleteScan';
+import { isUnderWay } from './useScan';
+import { verdictOf } from './verdict';
+
+const NOT_CONTRACTS: Partial<Record<ErrorCode, Rating>> = {
+  court_paper: { label: 'Court paper', tone: 'amber' },
+  urgent_court_paper: { label: 'Urgent court paper', tone: 'red' },
+  collection_letter: { label: 'Collection letter', tone: 'blue' },
+};
+
+const statusOf = (scan: ScanSummary): Rating => {
+  if (isUnderWay(scan)) return { label: 'In progress', tone: 'blue' };
+  if (scan.status === 'done') return verdictOf(scan);
+  return (scan.errorCode && NOT_CONTRACTS[scan.errorCode]) ?? { label: 'Failed', tone: 'neutral' };
+};
+
+export const describeScan = ({ createdAt, pageCount }: ScanSummary) =>
+  `${format(parseISO(createdAt), 'MMM d, yyyy')} · ${countOf(pageCount, 'page')}`;
+
+export const ScanRow = ({ scan }: { scan: ScanSummary }) => {
+  const navigation = useAppNavigation();
+  const deleteScan = useDeleteScan(scan);
+  const { label, tone } = statusOf(scan);
+  return (
+    <RowCard
+      stripe={tone}
+      title={scan.title}
+      caption={
+        describeScan(scan) + (scan.riskScore === null ? '' : ` · Score\u00A0${scan.riskScore}`)
+      }
+      badges={<Badge label={label} tone={tone} />}
+      actions={
+        <IconButton
+          icon="trash-outline"
+          kind="bare"
+          label={`Delete ${scan.title}`}
+          onPress={deleteScan}
+        />
+      }
+      onPress={() => navigation.navigate('ScanResult', { scanId: scan.id })}
+    />
+  );
+};

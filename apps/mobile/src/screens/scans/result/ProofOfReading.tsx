@@ -1,0 +1,39 @@
+import type { Scan } from '@evenhand/api';
+import { AppText, Notice } from '../../../components';
+import { countOf, namePages } from '../../../utils/words';
+
+const numbered = (pageIndexes: number[]) => namePages(pageIndexes.map((index) => index + 1));
+
+export const ProofOfReading = ({ scan }: { scan: Scan }) => {
+  const { pageCount, clauseCount, unreadPages, missingPages, duplicatePages } = scan;
+  return (
+    <>
+      <AppText variant="caption" color="soft" align="center">
+        {pageCount - unreadPages.length} of {countOf(pageCount, 'page')} read,{' '}
+        {countOf(clauseCount, 'clause')} checked
+      </AppText>
+      {unreadPages.length > 0 && (
+        <Notice
+          tone="amber"
+          title={`${numbered(unreadPages)} could not be read`}
+          message="Nothing there was checked, so the real risk may be higher. Read that part yourself, or scan a clearer copy."
+        />
+      )}
+      {missingPages.length > 0 && (
+        <Notice
+          tone="amber"
+          title={`${namePages(missingPages)} may be missing`}
+          message="The printed page numbers skip. Make sure you have the whole contract before you sign."
+        />
+      )}
+      {duplicatePages.length > 0 && (
+        <Notice
+          tone="neutral"
+          icon="copy-outline"
+          title={`${numbered(duplicatePages)} repeated an earlier page`}
+          message="A page sent twice counts only once."
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,58 @@
+import { ERRORS, type Scan } from '@evenhand/api';
+import {
+  Button,
+  DisclaimerNotice,
+  EmptyState,
+  ErrorNotice,
+  OfflineNotice,
+} from '../../../components';
+import { useAppNavigation } from '../../../navigation/routes';
+import { usePageDraftStore } from '../../../stores/pageDraftStore';
+import { useScanMutation } from '../useScan';
+import { useScanAllowance } from '../useScanAllowance';
+
+export const ScanFailure = ({ scan }: { scan: Scan }) => {
+  const navigation = useAppNavigation();
+  const { spend } = useScanAllowance();
+  const retry = useScanMutation((scans) => scans.retry(scan.id));
+  const pagesAreKept = usePageDraftStore((drafts) =>
+    Object.values(drafts).some(({ sentAs }) => sentAs === scan.id),
+  );
+
+  const [httpStatus, usualMessage] = ERRORS[scan.errorCode ?? 'review_failed'];
+  const isOurFault = httpStatus >= 500;
+  const cause = scan.errorMessage ?? usualMessage;
+
+  const addAgain = () =>
+    pagesAreKept
+      ? navigation.goBack()
+      : navigation.replace('ScanCapture', {
+          caseId: scan.caseId ?? undefined,
+          revisionOf: scan.revisionOf ?? undefined,
+        });
+
+  return (
+    <>
+      <OfflineNotice />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="red"
+        title="This scan failed"
+        message={`${cause} ${isOurFault ? 'The fault is on our side, so try again.' : 'No scan was used.'}`}
+      >
+        <ErrorNotice error={retry.error} />
+        {!isOurFault && (
+          <Button label={pagesAreKept ? 'Back to your pages' : 'Add it again'} onPress={addAgain} />
+        )}
+        <Button
+          label="Retry"
+          icon="refresh"
+          kind={isOurFault ? 'brand' : 'outline'}
+          busy={retry.isPending}
+          onPress={() => spend((callbacks) => retry.mutate(undefined, callbacks))}
+        />
+      </EmptyState>
+      <DisclaimerNotice />
+    </>
+  );
+};

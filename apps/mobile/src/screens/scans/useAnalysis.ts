@@ -1,0 +1,48 @@
+import { LIMITS, type ScanOptions } from '@evenhand/api';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { dropRoutes } from '../../navigation/dropRoutes';
+import { useAppNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/useServices';
+import { useDiscardGuard } from '../../utils/useDiscardGuard';
+import type { Draft } from '../capture/useDraft';
+import { useSendDraft, type Reader } from '../capture/useSendDraft';
+import { isUnderWay, useScan } from './useScan';
+import { useScanAllowance } from './useScanAllowance';
+
+/** Sends a draft for review. Its pages stay until the review is done, so a failure loses none. */
+export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 'revisionOf'>) => {
+  const { api, sync } = useServices();
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  const { spend } = useScanAllowance();
+  const sent = useScan(draft.sentAs).data;
+  const isPushed = route.name === 'ScanCapture';
+  const allowLeaving = useDiscardGuard(isPushed && draft.pages.length > 0 && !draft.sentAs);
+
+  const sending = useSendDraft(draft, async (request) => {
+    if (options.caseId) await sync.flush();
+    const title = draft.attachment?.name.slice(0, LIMITS.titleCharacters).trim();
+    const { id } = await api.scans.start({ ...request, fields: { ...options, title } });
+    draft.markSent(id);
+    navigation.navigate('ScanResult', { scanId: id });
+  });
+
+  const finish = useEffectEvent(() => {
+    draft.clear();
+    allowLeaving();
+    if (isPushed) navigation.dispatch(dropRoutes(({ key }) => key === route.key));
+  });
+  const isFinished = sent?.status === 'done' || Boolean(sent?.paper);
+  useEffect(() => {
+    if (isFinished) finish();
+  }, [isFinished]);
+
+  return {
+    sending,
+    scanUnderWay: sent && isUnderWay(sent) ? sent : undefined,
+    analyze: (reader: Reader) => spend((callbacks) => sending.send(reader, callbacks)),
+  };
+};
+
+export type Analysis = ReturnType<typeof useAnalysis>;
