@@ -15,7 +15,7 @@ const RATE = new RegExp(
   String.raw`^(?: more| extra)?(?:(?: ?/ ?(?:per )?|,? per )(${MODIFIER}(?:${PERIOD}|(?!the\b|our\b|this\b)[a-z]{2,15}))| (an?|(?:for )?(?:each|every)) (${MODIFIER}(?:${PERIOD}|${OCCASION}))| (hourly|daily|weekly|monthly|quarterly|yearly|annual(?:ly)?))\b(?!')`,
 );
 const LEADING_PERIOD =
-  /\b(hourly|daily|weekly|monthly|quarterly|yearly|annual) (?:[a-z-]{2,20} ){0,3}?(?:fees?|charge|dues|rent|rental|rate|payments?|salary|assessment|surcharge|tuition|installments|price)(?: of| is| are| will be| shall be|:)?[ .]{1,40}$/;
+  /(?<![\w-])(hourly|daily|weekly|monthly|quarterly|yearly|annual) (?:(?!an? |the |and |plus )[a-z-]{2,20} ){0,3}?(?:fees?|charge|dues|rent|rental|rate|payments?|salary|assessment|surcharge|tuition|installments|price)(?: of| is| are| will be| shall be|:)?[ .]{1,40}$/;
 
 const PERIOD_NAMES: Record<string, string> = {
   min: 'minute',
@@ -37,6 +37,9 @@ const PERIOD_NAMES: Record<string, string> = {
   kwh: 'kWh',
 };
 
+const WHAT_IS_OWED =
+  /^what(?:(?: is|'s) (?:left|owed|due|unpaid)| remains| you (?:still )?(?:owe|paid))\b/;
+
 const limitOf = (before: string): string => {
   if (CEILING.test(before)) return 'up to ';
   return FLOOR.test(before) ? 'at least ' : '';
@@ -51,7 +54,9 @@ const baseOf = ({
     kind === 'percent' || kind === 'multiple'
       ? /^ (?:of |(?=the |your |my |rent|price))/.exec(after)?.[0]
       : undefined;
-  const name = lead && openingName(after.slice(lead.length));
+  const name =
+    lead &&
+    (WHAT_IS_OWED.exec(after.slice(lead.length))?.[0] ?? openingName(after.slice(lead.length)));
   if (!name) return { base: '', rest: after };
   const lastWord = name.slice(name.lastIndexOf(' ') + 1).toLowerCase();
   const rest = after.slice(after.indexOf(lastWord) + lastWord.length);

@@ -1,3 +1,4 @@
+import { openingName } from './phrases';
 import type { Amount } from './read-amounts';
 
 /** "Orders over $100" and "a balance below $500" say when a term applies, not what it costs. */
@@ -33,8 +34,18 @@ export const labelAmount = (amount: Amount): string => {
 
 /** A price, a total or a sum that comes back to the user is not the charge itself. */
 const OTHER_ROLE =
-  /\b(?:(?:rent|dues|price|salary|tuition|balance|loan|limit)(?: of| is| are)|becomes|(?:rises?|increases?d?|goes(?: up)?|jumps?|reverts?|reduced|drops?) to|from|instead of|(?:refund|credit)(?:s|ed)?(?: of| only| you)?|gets? back|receives?(?: only)?(?: an?)?) $/;
+  /\b(?:(?:rent|dues|price|salary|tuition|board|balance|loan|limit|(?:monthly|weekly) payment)(?: of| is| are)|becomes|(?:rises?|increases?d?|goes(?: up)?|jumps?|reverts?|reduced|drops?) to|from|worth|(?<=^|[,;] )of (?:the|your|my)|instead of|(?:refund|credit)(?:s|ed)?(?: of| only| you)?|gets? back|receives?(?: only)?(?: an?)?) $/;
 const REFUNDED = /^(?: (?:is|will be))? (?:refund(?:ed)?|credit|discount|back|off(?! the top))\b/;
 
-export const isCharge = (amount: Amount) =>
-  !isThreshold(amount) && !OTHER_ROLE.test(amount.before) && !REFUNDED.test(amount.after);
+/** In "the $89 plan" or "your $1,200 payment" the sum describes something that isn't a charge. */
+export const describesSomethingElse = ({ name, before, after }: Amount): boolean =>
+  !name &&
+  /\b(?:the|your|my|this|each|\w+'s) $/.test(before) &&
+  /^[a-z]/.test(openingName(after)) &&
+  !/^ \w+ed\b/.test(after);
+
+export const isCharge = (amount: Amount): boolean =>
+  !isThreshold(amount) &&
+  !OTHER_ROLE.test(amount.before) &&
+  !REFUNDED.test(amount.after) &&
+  !describesSomethingElse(amount);

@@ -1,4 +1,10 @@
-export { isCharge, isThreshold, labelAmount, specificNameOf } from './amount-roles';
+export {
+  describesSomethingElse,
+  isCharge,
+  isThreshold,
+  labelAmount,
+  specificNameOf,
+} from './amount-roles';
 export { isDuration, isNotice, readNoticeDeadline, readNoticeMethods } from './notice';
 export { countOf } from './numbers';
 export { capitalize, listOf, openingName, restoreAcronyms } from './phrases';

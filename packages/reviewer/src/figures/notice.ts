@@ -1,12 +1,12 @@
 import type { Figure } from './read-figures';
 
 const NOTICE_FOLLOWS =
-  /^(?:'s|'|s)?(?: of)?(?: (?!after|from|following|before|to |of |with|and |or )[a-z-]{3,12},?){0,3} (?:notice|notification|warning|word|heads[- ]up)\b/;
+  /^(?:'s|'|s)?(?: of)?(?: (?!after|from|following|before|with|unless|until|upon|when|term|period|(?:to|of|and|but|the|for) )[a-z-]{3,12},?){0,3} (?:notice|notification|warning|word|heads[- ]up)\b/;
 const AHEAD = /^'?(?: or more)?,? (?:before|prior|ahead|in advance|early|beforehand|preceding)\b/;
 const NOTICE_OF = /\bnotice(?: period)?(?: of| is|:)(?: at least| not? less than)? $/;
 const PAID_AHEAD = /(?:pa(?:y|id|yable)|billed|charged) $/;
 const TELLING =
-  /noti[cf]|cancel|terminat|\b(?:tell|told|hear|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object|word|speak|declin)/;
+  /noti[cf]|cancel|terminat|\b(?:tell|told|hear|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object|word|speak|reach|silen|declin)/;
 
 export const isDuration = (figure: Figure): boolean => figure.kind === 'duration';
 
@@ -28,9 +28,17 @@ const METHODS: [string, RegExp][] = [
   ['online', /\bcancel[a-z ]{0,30} online\b|\baccount (?:settings|page)\b/],
 ];
 
+const REFUSED =
+  /(?:\bnot|n't) (?:be )?(?:accept|valid|effective|sufficient|enough|count|honor|allowed)|insufficient|ineffective|\b(?:cannot|can't|may not) (?:be )?cancel(?![^.]{0,40}except)/;
+
 /** The ways of giving notice that lower-case text names, such as "by certified mail". */
 export const readNoticeMethods = (text: string): string[] => {
-  const methods = METHODS.filter(([, pattern]) => pattern.test(text)).map(([name]) => name);
+  const allowed = text
+    .split(/[.;] /)
+    .filter((part) => !REFUSED.test(part))
+    .join('. ')
+    .replace(/\b(?:not|never) (?:by|via|in) [a-z -]{1,30}/g, '');
+  const methods = METHODS.filter(([, pattern]) => pattern.test(allowed)).map(([name]) => name);
   if (methods.length > 0) return methods;
   return /\bwritten (?:\w+ )?(?:noti|request|cancel)|\bin writing\b|\bwrites? to\b/.test(text)
     ? ['in writing']

@@ -25,6 +25,8 @@ const RANGE_END = new RegExp(
   String.raw`^(?:-(?=\d)| (?:to|or|and|nor|but)(?: not?)?(?: (?:more|less|later|earlier|fewer) than)? )${NUMBER}(?:${ECHO})?(?=[ -]?(?:%|percent|(?:business )?days|weeks|months|years|hours|miles))`,
 );
 
+const LABEL = /(?:day|week|month|year|section|paragraph|item) $/;
+
 const COUNT = new RegExp(
   String.raw`(?:(\$|\bus(?:d?\s?\$|d))\s?|(?:\b(?=\w)|(?=\.\d))(?<![\w/]|\d[.,]))(?:(${NUMBER})|${IDIOM}|${IMPLIED_ONE})(?:${ECHO})?`,
   'g',
@@ -44,7 +46,8 @@ const measure = (count: RegExpExecArray, following: string): [Quantity, number] 
     return [dollars(suffix === 'k' ? value * 1000 : value), suffix.length];
   }
 
-  const range = RANGE_END.exec(following);
+  const isLabel = LABEL.test(count.input.slice(Math.max(0, count.index - 12), count.index));
+  const range = isLabel ? null : RANGE_END.exec(following);
   const rest = following.slice(range?.[0].length).replace(/^[- ]{1,3}/, '');
   for (const [pattern, quantify] of UNITS) {
     const unit = pattern.exec(rest);

@@ -8,11 +8,24 @@ const NAMED_MONTHS = new RegExp(
 /** In "on top of monthly dues" the period belongs to the price. */
 const PERIOD_OF_PRICE = /\b(?:monthly|weekly) (?:rent|dues|payments?|tuition|rate|price|fees?)/g;
 
+const OTHER_SCHEDULES = [
+  {
+    cue: /twice (?:a|each|per) year|semi-?annual|every (?:six|6) months/,
+    words: ' twice a year',
+    timesAYear: 2,
+  },
+  {
+    cue: /bi-?weekly|every (?:two|2) weeks|every other week/,
+    words: ' every 2 weeks',
+    timesAYear: 26,
+  },
+];
+
 /** How often a sum falls due, by its own words or else those around it. */
 export const periodOf = ({ text, before, after }: Amount): string | undefined =>
   /.*\b(?:per|an?|each|every) (.+)$/.exec(text)?.[1] ??
   /^[^$;]{0,60}?\b(?:each|every|per) (?:calendar )?(week|month|quarter)\b/.exec(after)?.[1] ??
-  /\b(month|week)ly\b[^,;$]{0,50}$/.exec(before)?.[1] ??
+  /(?<![\w-])(month|week)ly\b[^,;$]{0,50}$/.exec(before)?.[1] ??
   /\b(?:each|every) (?:calendar )?(week|month|quarter)\b[^;$]*$/.exec(before)?.[1];
 
 export const TIMES_A_YEAR: ReadonlyMap<string | undefined, number> = new Map([
@@ -35,6 +48,15 @@ export const namedMonthsOf = ({ text, before, after }: Amount): string => {
 export const scheduleOf = (fee: Amount): { words: string; timesAYear?: number } => {
   const months = namedMonthsOf(fee);
   if (months) return { words: months, timesAYear: months.split(/,? and |, /).length };
+
+  const uneven = OTHER_SCHEDULES.find(({ cue }) =>
+    cue.test(`${fee.before} ${fee.text}${fee.after}`),
+  );
+  if (uneven)
+    return {
+      words: uneven.cue.test(`${fee.text} ${fee.name}`) ? '' : uneven.words,
+      timesAYear: uneven.timesAYear,
+    };
 
   const period = periodOf({ ...fee, before: fee.before.replace(PERIOD_OF_PRICE, '') });
   const timesAYear = TIMES_A_YEAR.get(period);

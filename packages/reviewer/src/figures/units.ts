@@ -103,10 +103,12 @@ export const UNITS: Unit[] = [
   ],
   [
     new RegExp(
-      String.raw`^(?:an? )?${FILLER}(business |working |banking )?(minute|min|hour|hr|day|week|wk|month|mo|billing cycle|semester|season|year|yr)s?\b(?![- ](?:old|of age|or older))`,
+      String.raw`^(?:an? )?${FILLER}(business |working |banking )?(minute|min|hour|hr|day|week|wk|month|mo|billing cycle|semester|season|year|yr)s?\b(?![- ](?:old|of age|or older))( and a half)?`,
     ),
-    (count, [words, business, unit = '']) =>
-      /^an? /.test(words) && count >= 1 ? null : duration(count, unit, Boolean(business)),
+    (count, [words, business, unit = '', andAHalf]) =>
+      /^an? /.test(words) && count >= 1
+        ? null
+        : duration(andAHalf ? count + 0.5 : count, unit, Boolean(business)),
   ],
   [
     /^(?:(?:air|driving|road|statute) )?miles?\b/,

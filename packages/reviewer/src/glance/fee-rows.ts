@@ -9,12 +9,9 @@ const NOT_A_FEE =
 export const readFeeRows = (paragraphs: Paragraph[]): Map<Amount, string> => {
   const tables: { words: string; rows: [Amount, string][]; lastIndex: number }[] = [];
 
-  paragraphs.forEach(({ text, amounts: [amount] }, index) => {
+  paragraphs.forEach(({ lead, amounts: [amount] }, index) => {
     if (!amount) return;
-    const { start } = amount.figures[0];
-    const label = rowLabelOf(
-      start > 0 ? text.slice(0, start) : (paragraphs[index - 1]?.text ?? ''),
-    );
+    const label = rowLabelOf(lead || (paragraphs[index - 1]?.text ?? ''));
     if (!label) return;
 
     let table = tables.at(-1);

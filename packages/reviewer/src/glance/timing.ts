@@ -10,7 +10,7 @@ import {
   readNoticeMethods,
   tidyText,
 } from '../figures';
-import type { Paragraph } from './paragraphs';
+import { sentencesWith, type Paragraph } from './paragraphs';
 
 const DEAL =
   '(?:agreement|lease|contract|membership|tenancy|plan|subscription|enrollment|program|loan|engagement|rental|deal)';
@@ -27,7 +27,7 @@ const TERM_AFTER = new RegExp(
 const NOT_THE_TERM =
   /renew|extend|extension|successive|additional|surviv|\b(?:after|following|if|within|warranty|confidential\w*|compet\w+|solicit\w*|option|example|any)\b/;
 const HAS_TIME =
-  /(?:[\d)]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|teen|ty|\ba)[- ](?:full |calendar |consecutive ){0,2}(?:day|week|month|year|season|semester)|\d{4}|month[- ]to/i;
+  /(?:[\d)]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|teen|ty|\ba)[- ](?:full |calendar |consecutive |business ){0,2}(?:day|week|month|year|season|semester)|\d{4}|month[- ]to/i;
 const COUNTS_FROM_THE_END = /^,? (?:after|following|thereafter|beyond|before|prior|or\b|if\b)/;
 
 const DATE = String.raw`(?:[A-Z][a-z]{2,8}\.? \d{1,2}(?:st|nd|rd|th)?,? \d{4}|\d{1,2}/\d{1,2}/\d{4}|\d{4}-\d\d-\d\d)`;
@@ -41,13 +41,10 @@ const MONTH_TO_MONTH = new RegExp(
 );
 
 const sentencesMatching = function* (paragraphs: Paragraph[], cue: RegExp) {
-  for (const { text } of paragraphs) {
-    if (cue.test(text))
-      yield* text
-        .split(/(?<=[a-z)]{3}\.) (?=[A-Z])/)
-        .filter((sentence) => cue.test(sentence))
-        .map(tidyText);
-  }
+  for (const { text } of paragraphs)
+    yield* sentencesWith(cue, text)
+      .filter((sentence) => HAS_TIME.test(sentence))
+      .map(tidyText);
 };
 
 const termBetweenDates = (sentence: string) => {
@@ -70,7 +67,6 @@ export const readTerm = (
   paragraphs: Paragraph[],
 ): { text: string; months: number | null } | null => {
   for (const sentence of sentencesMatching(paragraphs, ABOUT_TERM)) {
-    if (!HAS_TIME.test(sentence)) continue;
     const length = readFigures(sentence).find(
       (figure) =>
         isDuration(figure) &&

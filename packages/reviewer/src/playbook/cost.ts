@@ -20,6 +20,11 @@ const followUpAmounts = ({ text, section }: Clause): Amount[] => {
   return sentence ? readAmounts(readFigures(sentence[0])) : [];
 };
 
+const ADDED = /\b(?:adds?|additional|extra|another|plus) $/;
+
+const ownWordsOf = ({ name, purpose, before }: Amount): string =>
+  `${name ?? (purpose ? '' : before.split(/[,;]| and /).at(-1))} ${purpose ?? ''}`.toLowerCase();
+
 /** The one amount that is surely what the clause charges. `cue` picks among several by name. */
 export const costOf = (clause: Clause, cue?: RegExp): Amount | undefined => {
   const amounts = clause.amounts.length > 0 ? clause.amounts : followUpAmounts(clause);
@@ -27,10 +32,12 @@ export const costOf = (clause: Clause, cue?: RegExp): Amount | undefined => {
   const distinct = new Set(stated.map(({ figures }) => figures[0].text));
   if (distinct.size === 1) return stated.find(isCharge);
 
-  const named = stated.filter(
-    (amount) => isCharge(amount) && cue?.test(`${amount.name} ${amount.purpose}`.toLowerCase()),
-  );
-  return named.length === 1 ? named[0] : undefined;
+  const charges = stated.filter(isCharge);
+  const named = charges.filter((amount) => cue?.test(ownWordsOf(amount)));
+  if (named.length === 1) return named[0];
+  return charges.length === 1
+    ? charges.find(({ before, after }) => ADDED.test(before) || /^ (?:more|extra)/.test(after))
+    : undefined;
 };
 
 const figuresIn = (clause: Clause, cost: Amount | undefined): Figure[] =>

@@ -5,7 +5,7 @@ import { reminderAfter } from './reminders';
 const REACH = 450;
 
 const MENTION =
-  /\bopt(?:s|ing)?[- ]{0,2}out\b|\b(?:reject|decline|refuse|withdraw from|get out of|say no to|turn down|be excluded from|exclude yourself from) (?:this|these|the|it\b|arbitration)|\bturn (?:this|it) down|\brejection notice|\b(?:do not|don't) (?:want|wish) (?:this|to be bound)/g;
+  /\bopt(?:s|ing)?[- ]{0,2}out\b|\b(?:reject|decline|refuse|withdraw from|get out of|say no to|turn down|be excluded from|exclude yourself from) (?:this|these|the|it\b|arbitration)|\bturn (?:this|it) down|\brejection notice|\bif you(?:'d| would)? (?:rather|prefer|want to|wish to) (?:not|(?:to )?(?:keep|go to court|preserve))|\b(?:do not|don't) (?:want|wish) (?:this|to be bound)/g;
 const DENIED =
   /\b(?:no|not|cannot|can't|never|without|shall|agrees?)\b(?: (?:right|option|way|ability|be able|be allowed|to|an?|any)){0,3} $/;
 const CONDITIONAL = /\b(?:if|who|unless)\b[^.,]{0,30}\b(?:do|does|did) not $/;

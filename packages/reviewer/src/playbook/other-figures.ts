@@ -71,7 +71,7 @@ export const describeOtherFigures = (clause: Clause, explanation: string): Sente
     ...amounts.map(phraseOtherAmount),
     ...others.filter((figure) => !times.includes(figure)).map(({ text }) => text),
   ];
-  const also = clause.figures.every(isLeftOut) ? '' : 'also ';
+  const also = amounts.length < clause.amounts.length ? 'also ' : '';
 
   return [
     listed.length > 0 && `The clause ${also}mentions ${listOf(distinct(listed, MOST_AMOUNTS))}.`,

@@ -4,7 +4,7 @@ export const NO_NOTICE =
   /\bwithout (?:(?:any|prior|advance|further|previous|written|giving|you|cause|liability|demand|or|and),? ){0,5}(?:notic|notif|warning|telling)|\bno (?:prior |advance )?(?:notice|warning|heads.up)|\b(?:need not|not (?:have|need|required|obligated) to|n'?t (?:have|need) to|no (?:obligation|duty) to) (?:tell|notify|warn|give (?:\w+ )?notice|call|knock)|unannounced/;
 
 export const ANY_REASON =
-  /\b(?:any|no|whatever) reason|without (?:\w+ ){0,2}(?:cause|reason)|(?:sole|absolute|its|our) discretion|for convenience|whenever|at will\b/;
+  /\b(?:any|no|whatever) reason|without (?:\w+ ){0,2}(?:cause|reason)|(?:sole|absolute|its|our) discretion|for convenience|at any time(?![^.]{0,40}\b(?:if|for|upon|when)\b)|whenever|at will\b/;
 
 export const FOREVER = /perpetu|forever|for good|permanent|indefinite|no end date|for all time/;
 
@@ -53,9 +53,15 @@ export const coversTheirFault = ({ text, user, other }: Clause): boolean => {
 
 /** " with 10 days of notice", " without telling you first", or nothing. */
 export const warningOf = (clause: Clause): string => {
-  if (clause.notice)
+  const { notice, user } = clause;
+  const userName = user.name.toLowerCase().replace(/^the /, '');
+  const isOwedByUser = ['must', 'shall', 'may'].some((verb) =>
+    notice?.before.includes(`${userName} ${verb} `),
+  );
+  if (notice && !isOwedByUser) {
     return clause.has(NO_NOTICE)
       ? ', in some cases with no notice'
-      : ` with ${clause.notice.text} of notice`;
+      : ` with ${notice.text} of notice`;
+  }
   return clause.has(NO_NOTICE) ? ' without telling you first' : '';
 };

@@ -25,6 +25,15 @@ const otherSidePicks = ({ text, other }: Clause): boolean =>
       ),
   );
 
+const BEARS_COSTS =
+  /^ (?:shall |will |must |agrees? to )?(?:pay|bear|cover)s? (?:for )?(?:all|the (?:entire|full))(?: of)?(?: the)? (?:(?:costs?|fees|expenses)[a-z ]{0,20} of (?:the )?arbitrat|arbitrat)/;
+
+const userBearsCosts = ({ section, user }: Clause): boolean =>
+  section
+    .split(user.name.toLowerCase())
+    .slice(1)
+    .some((part) => BEARS_COSTS.test(part));
+
 const binding_arbitration: Entry = {
   title: 'Disputes go to arbitration, not court',
   alsoCalled:
@@ -34,13 +43,15 @@ const binding_arbitration: Entry = {
   read: (clause) => {
     const barsGroups = GROUP_CLAIMS_BARRED.test(clause.section);
     const theyPick = otherSidePicks(clause);
+    const userPays = userBearsCosts(clause);
     const keepsSmallClaims =
       SMALL_CLAIMS_KEPT.test(clause.section) && !SMALL_CLAIMS_BARRED.test(clause.section);
     return {
-      severity: barsGroups || theyPick ? 4 : 3,
+      severity: barsGroups || theyPick || userPays ? 4 : 3,
       says: [
         `A dispute with ${clause.them} goes to a private decision maker, called an arbitrator, instead of a court.`,
         theyPick && `${clause.them} picks who decides.`,
+        userPays && 'You pay the costs of the arbitration.',
         barsGroups && 'You also cannot join with others in a class action.',
         keepsSmallClaims && 'There is an exception for small claims court.',
       ],

@@ -1,11 +1,11 @@
 import { formatCents } from '@evenhand/api';
-import { monthsOf } from '../../figures';
+import { isCharge, monthsOf } from '../../figures';
 import { figureWith } from '../clause';
 import { costFigures, costOf, sizeOf } from '../cost';
 import type { Entry } from '../entry';
 
 const REST_OF_TERM =
-  /\b(?:remaining|unexpired|remainder|rest of|balance of the (?:\w+ )?(?:term|contract|lease|year)|what'?s left|(?:months?|payments?) left|(?:through|until) the end of)/;
+  /\b(?:remaining|unexpired|remainder|rest of|balance of the (?:\w+ )?(?:term|contract|lease|year)|what(?:'?s| is) left|(?:months?|payments?) left|(?:through|until) the end of)/;
 
 const early_termination_fee: Entry = {
   title: 'Fee for leaving early',
@@ -14,7 +14,7 @@ const early_termination_fee: Entry = {
   read: (clause) => {
     const cost = costOf(clause, /terminat|cancel|break|buy|early/);
     const { cents, months, percent } = sizeOf(clause, cost);
-    const owesRest = clause.has(REST_OF_TERM) && (clause.amounts.length === 0 || percent >= 75);
+    const owesRest = clause.has(REST_OF_TERM) && (!clause.amounts.some(isCharge) || percent >= 75);
     const isLarge =
       owesRest ||
       (months > 2 && (cents === 0 || cents > 1000_00)) ||

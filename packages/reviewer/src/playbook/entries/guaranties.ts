@@ -4,6 +4,8 @@ import type { Entry, Reading } from '../entry';
 
 const CAP =
   /\b(?:up to|not (?:to )?exceed|limited to|capped at|maximum(?: \w+){0,2} (?:of|is)|no more than)(?: the sum of| a total of)? $/;
+const LIMITS_SOMETHING_ELSE =
+  /\b(?:fees?|interest|costs|line|loan|credit)(?: of| at)? (?:up to|not to exceed) $|not limited to $/;
 const UNLIMITED =
   /unlimited|without (?:any )?limit\b|no (?:dollar )?(?:limit|cap|ceiling)\b|without limitation as to amount/;
 const EVERYTHING =
@@ -14,10 +16,10 @@ const OUTLASTS =
   /\b(?:includ\w+|all|any|every|through)\b[^.]{0,25}\b(?:renewals?|extensions?(?! of credit))\b/;
 
 const readGuaranty = (clause: Clause, opening: string, usualSeverity: number): Reading => {
-  const cap = clause.amounts.find(
-    ({ before }) => CAP.test(before) && !/not limited to $/.test(before),
-  );
-  const isUnlimited = !cap && clause.has(UNLIMITED);
+  const isUnlimited = clause.has(UNLIMITED);
+  const cap = isUnlimited
+    ? undefined
+    : clause.amounts.find(({ before }) => CAP.test(before) && !LIMITS_SOMETHING_ELSE.test(before));
   return {
     severity: cap ? 3 : isUnlimited ? 5 : usualSeverity,
     says: [

@@ -1,4 +1,4 @@
-import { TIMES_A_YEAR, type Amount } from '../../figures';
+import { describesSomethingElse, periodOf, TIMES_A_YEAR, type Amount } from '../../figures';
 import { figureWith, type Clause } from '../clause';
 import { costFigures, costOf, levelOf, sizeOf } from '../cost';
 import type { Entry } from '../entry';
@@ -76,6 +76,12 @@ const returned_payment_fee: Entry = {
 
 const ADDED = /\b(?:by|plus|additional|extra|adds?|rises?|goes up|jumps?) $/;
 
+const isInterestRate = (amount: Amount): boolean => {
+  const isOneTimeFee = /late|fee/.test(amount.name ?? '') && !periodOf(amount);
+  const isPercent = amount.figures.some(({ kind, value }) => kind === 'percent' && value > 0);
+  return isPercent && !isOneTimeFee && !describesSomethingElse(amount);
+};
+
 const isAddedRate = ({ before, after, text }: Amount) =>
   !/(?:day|week|month)$/.test(text) &&
   (ADDED.test(before) ||
@@ -114,9 +120,7 @@ const penalty_rate: Entry = {
   alsoCalled: 'default rate, penalty APR, deferred interest, finance charge, usury',
   why: 'That makes a debt grow faster once you fall behind.',
   read: (clause) => {
-    const rates = clause.amounts.filter(({ figures }) =>
-      figures.some(({ kind, value }) => kind === 'percent' && value > 0),
-    );
+    const rates = clause.amounts.filter(isInterestRate);
     const [highest] = rates.sort((a, b) => yearlyRateOf(b) - yearlyRateOf(a));
     const { sentence, yearly } = highest
       ? describeRate(highest)

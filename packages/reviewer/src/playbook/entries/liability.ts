@@ -5,12 +5,16 @@ import { coversTheirFault } from '../wording-cues';
 
 const CAPPED =
   /exceed|limited to|maximum|the most\b|\bcap(?:ped)?\b|more than|at most|tops out|ceiling|greater of|lesser of|up to/;
+const NOT_THE_CAP = /\b(?:worth|valued?|deductible|first)\b[^,]{0,25}$/;
 const FEES_PAID = /\b(?:amounts?|fees?|charges|price|sums?|what)\b[^.]{0,40}\bpaid\b/;
 
 const describeCap = (clause: Clause): string | null => {
   if (!clause.has(CAPPED)) return null;
+  const [amount, ...others] = clause.amounts;
   const cap =
-    clause.amounts.length === 1 ? clause.amounts[0]?.text.replace('up to ', '') : undefined;
+    amount && others.length === 0 && !NOT_THE_CAP.test(amount.before)
+      ? amount.text.replace('up to ', '')
+      : undefined;
   if (!clause.has(FEES_PAID) || (cap && !cap.startsWith('$')))
     return cap ? `The most you can get is ${cap}.` : null;
 

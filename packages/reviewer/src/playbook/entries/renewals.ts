@@ -31,9 +31,7 @@ const readRenewal = (clause: Clause): { action: string; months?: number } => {
     figureWith(clause.periods, RENEWAL_TERM) ??
     clause.periods.find((period) => isRenewalTerm(clause, period));
   if (stated) {
-    const length = stated.text.startsWith('1 ')
-      ? stated.text.replace(' ', ' more ')
-      : `another ${stated.text}`;
+    const length = stated.text.startsWith('1 ') ? stated.text : `another ${stated.text}`;
     return { action: `renews for ${length}`, months: monthsOf(stated) };
   }
   if (clause.has(MONTH_TO_MONTH)) return { action: 'continues month to month', months: 1 };

@@ -1,5 +1,5 @@
 import { monthsOf } from '../../figures';
-import type { Clause } from '../clause';
+import { figureWith, type Clause } from '../clause';
 import type { Entry } from '../entry';
 
 /** "Customers served in the last two years" looks back; it isn't how long the ban lasts. */
@@ -22,7 +22,11 @@ const readRestraint = (clause: Clause) => {
   const spans = clause.periods.filter(
     ({ before, after, value }) => value >= 28 && !LOOKS_BACK.test(before) && !LEADS_UP.test(after),
   );
-  const [length] = spans;
+  const length =
+    figureWith(spans, {
+      before: /\b(?:for|until|during)(?: the| a period of)? $/,
+      after: AFTERWARD,
+    }) ?? spans.find(({ after }) => !after.startsWith(' of '));
   const radius = clause.figures.find(({ kind }) => kind === 'distance');
   const [wideArea] = clause.which(WIDE_AREAS);
   const area = radius ? `within ${radius.text}` : wideArea;
