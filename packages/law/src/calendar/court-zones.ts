@@ -47,14 +47,14 @@ const COUNTIES_APART: Partial<Record<StateCode, { zone: string; counties: string
   TX: { zone: MOUNTAIN, counties: 'El Paso, Hudspeth' },
 };
 
-const lettersOf = (name: string) => name.toLowerCase().replace(/county of|[^a-z]/g, '');
+const lettersOf = (name: string) =>
+  name.toLowerCase().replace(/county of|\b(county|co)\b.*|,.*|[^a-z]/g, '');
 
 /** The IANA zone of a court. The county may be typed any way, such as "el paso co., TX". */
 export const courtZoneOf = (state: StateCode, county?: string | null): string => {
   const apart = COUNTIES_APART[state];
   const typed = lettersOf(county ?? '');
-  if (apart?.counties.split(',').some((name) => typed.startsWith(lettersOf(name))))
-    return apart.zone;
+  if (apart?.counties.split(',').some((name) => lettersOf(name) === typed)) return apart.zone;
   return ZONES.find(({ states }) => states.includes(state))?.zone ?? EASTERN;
 };
 

@@ -9,18 +9,20 @@ export const onDate = (name: string, month: number, date: number): Holiday => ({
   dayIn: (year) => `${pad(year, 4)}-${pad(month)}-${pad(date)}`,
 });
 
-const onWeekdayFrom = (earliest: Holiday, weekday: number): Holiday => ({
-  name: earliest.name,
-  dayIn: (year) => weekdayOnOrAfter(earliest.dayIn(year), weekday),
-});
+/** Keeps each year's day, since every roll of every date asks for it again. */
+const movable = (name: string, find: Holiday['dayIn']): Holiday => {
+  const days: Record<number, string> = {};
+  return { name, dayIn: (year) => (days[year] ??= find(year)) };
+};
+
+const onWeekdayFrom = (earliest: Holiday, weekday: number): Holiday =>
+  movable(earliest.name, (year) => weekdayOnOrAfter(earliest.dayIn(year), weekday));
 
 export const onNthWeekday = (name: string, nth: number, weekday: number, month: number): Holiday =>
   onWeekdayFrom(onDate(name, month, nth * 7 - 6), weekday);
 
-const dayAfter = (name: string, holiday: Holiday): Holiday => ({
-  name,
-  dayIn: (year) => plusDays(holiday.dayIn(year), 1),
-});
+const dayAfter = (name: string, holiday: Holiday): Holiday =>
+  movable(name, (year) => plusDays(holiday.dayIn(year), 1));
 
 /** In an odd year this gives the year before's day, which matches no day of that year. */
 export const inEvenYears = ({ name, dayIn }: Holiday): Holiday => ({
@@ -39,7 +41,7 @@ const NEW_YEARS_DAY = onDate("New Year's Day", 1, 1);
 export const KING_DAY = onNthWeekday('Martin Luther King Jr. Day', 3, MONDAY, 1);
 export const LINCOLNS_BIRTHDAY = onDate("Lincoln's Birthday", 2, 12);
 export const PRESIDENTS_DAY = onNthWeekday("Presidents' Day", 3, MONDAY, 2);
-export const GOOD_FRIDAY: Holiday = { name: 'Good Friday', dayIn: goodFridayIn };
+export const GOOD_FRIDAY = movable('Good Friday', goodFridayIn);
 const MEMORIAL_DAY = onWeekdayFrom(onDate('Memorial Day', 5, 25), MONDAY);
 export const JUNETEENTH = onDate('Juneteenth', 6, 19);
 const INDEPENDENCE_DAY = onDate('Independence Day', 7, 4);

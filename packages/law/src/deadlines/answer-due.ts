@@ -1,7 +1,7 @@
 import type { AnswerDue, ProposedDeadline } from '@evenhand/api';
 import { courtZoneOf } from '../calendar/court-zones';
 import { formatDay } from '../calendar/days';
-import { courtFor, isDefending, type CaseFacts } from './case-facts';
+import { courtFor, isDefending, withPlausibleDays, type CaseFacts } from './case-facts';
 import { countAnswerDays } from './count-answer-days';
 import { proposeDeadline } from './propose-deadline';
 
@@ -26,7 +26,8 @@ export const warnOfEarlierCount = (facts: CaseFacts): string | null => {
 };
 
 /** When a defendant must answer or appear. Null when neither a count nor a printed date says. */
-export const answerDueFor = (facts: CaseFacts): AnswerDue | null => {
+export const answerDueFor = (given: CaseFacts): AnswerDue | null => {
+  const facts = withPlausibleDays(given);
   if (!isDefending(facts)) return null;
   if (!facts.appearOn) return countAnswerDays(facts);
   return {

@@ -17,9 +17,26 @@ export const isDefending = (facts: CaseFacts): boolean => packKindOf(facts).ends
 /** The court whose rules govern the case. A key that the state lacks counts as "I'm not sure". */
 export const courtFor = (facts: CaseFacts): Court => {
   const { courts, unknownCourt, smallClaimsCourt } = lawOf(facts.state);
-  const named = courts.find(({ key }) => key === facts.court);
-  if (!isDefending(facts)) return named?.smallClaimsPart ?? smallClaimsCourt;
-  return (
-    (facts.type === 'small_claims' ? named?.smallClaimsPart : undefined) ?? named ?? unknownCourt
-  );
+  const named = courts.find(({ key }) => key === facts.court) ?? unknownCourt;
+  if (!isDefending(facts)) return named.smallClaimsPart ?? smallClaimsCourt;
+  return (facts.type === 'small_claims' && named.smallClaimsPart) || named;
+};
+
+/** Whether the summons itself calls a defendant to court. */
+export const mustAttend = ({ response }: Court): boolean =>
+  response.value === 'appear' || response.value === 'both';
+
+const DAY_FIELDS = [
+  'servedOn',
+  'appearOn',
+  'hearingOn',
+  'filedOn',
+  'aroseOn',
+  'judgmentOn',
+] as const;
+
+/** A day in the year 26 or 9999 is a slip of the hand, so it is asked for again and not counted from. */
+export const withPlausibleDays = (facts: CaseFacts): CaseFacts => {
+  const slips = DAY_FIELDS.filter((field) => !/^(19|2)/.test(facts[field] ?? ''));
+  return { ...facts, ...Object.fromEntries(slips.map((field) => [field, null])) };
 };

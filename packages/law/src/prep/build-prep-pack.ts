@@ -1,4 +1,5 @@
 import { STATE_NAMES, type PrepPack } from '@evenhand/api';
+import { withPlausibleDays } from '../deadlines/case-facts';
 import { LAW_AS_OF } from '../sources';
 import { checkCase } from './checks/check-case';
 import { findNextStep } from './next-step';
@@ -23,7 +24,7 @@ const subtitleOf = ({ facts, law, court, kind }: Situation) => {
 };
 
 export const buildPrepPack = (input: PackInput): PrepPack => {
-  const situation = situationOf(input);
+  const situation = situationOf({ ...input, case: withPlausibleDays(input.case) });
   const sections = buildSections(situation);
   const timeline = buildTimeline(situation);
   const { points, exhibits } = listEvidence(situation);

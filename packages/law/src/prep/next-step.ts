@@ -1,4 +1,4 @@
-import type { PrepPack, PrepSection, TimelineEvent } from '@evenhand/api';
+import type { PrepItem, PrepPack, PrepSection, TimelineEvent } from '@evenhand/api';
 import { daysBetween } from '../calendar/days';
 import type { Situation } from './situation';
 
@@ -13,14 +13,9 @@ const TO_SETTLE = [
 ];
 const TO_SUE = ['send-demand', 'write-claim', 'file-claim'];
 const TO_SERVE = ['serve-claim', 'prove-claim-served'];
-const TO_RESPOND = [
-  'find-date',
-  'write-answer',
-  'file-appearance',
-  'file-answer',
-  'plan-to-attend',
-];
+const TO_RESPOND = ['write-answer', 'file-appearance', 'file-answer'];
 const TO_PREPARE = [
+  'plan-to-attend',
   'hearing-date',
   'list-exhibits',
   'watch-for-notice',
@@ -30,25 +25,43 @@ const TO_PREPARE = [
 ];
 const AFTER_JUDGMENT = ['appeal', 'collect'];
 
-const milestonesOf = (
-  { kind, facts, court, defending, hearing, today, acted, late }: Situation,
-  sections: PrepSection[],
-) => {
+/** What must be filed and sent before anything else matters. */
+const openingOf = ({ defending, acted, court }: Situation) => {
+  if (!defending) return acted ? TO_SERVE : [...TO_SUE, ...TO_SERVE];
+  const duty = court.response.value;
+  const serving = duty !== 'appear' || court.answerFee ? ['serve-answer'] : [];
+  if (acted) return serving;
+  return ['find-date', ...(duty === 'unsure' ? ['find-court'] : []), ...TO_RESPOND, ...serving];
+};
+
+const milestonesOf = (situation: Situation) => {
+  const { kind, facts, court, defending, acted, hearing, today, judgment } = situation;
   if (kind === 'settle_first') return TO_SETTLE;
+  if (facts.judgmentOn || judgment === 'entered') return AFTER_JUDGMENT;
 
-  const urgent = sections.find(({ key }) => key === 'late')?.items.map(({ id }) => id) ?? [];
   const daysToHearing = hearing ? daysBetween(today, hearing.on) : Infinity;
-  if (facts.judgmentOn || (late && facts.judgment === 'entered'))
-    return [...urgent, ...AFTER_JUDGMENT];
+  const unanswered = defending && !acted && court.response.value !== 'appear' ? TO_RESPOND : [];
+  const closing = ['get-judgment', ...AFTER_JUDGMENT];
+  if (daysToHearing < 0) return [...unanswered, ...closing];
+  if (daysToHearing <= 1) return ['attend', ...unanswered, ...closing];
+  return [...openingOf(situation), ...TO_PREPARE, ...closing];
+};
 
-  const answers = court.response.value !== 'appear';
-  const opening = acted ? [] : defending ? TO_RESPOND : TO_SUE;
-  const unfiled = defending && answers ? opening : [];
-  if (daysToHearing < 0) return [...urgent, ...unfiled, 'get-judgment', ...AFTER_JUDGMENT];
-  if (daysToHearing <= 1) return [...urgent, 'attend', ...unfiled, 'get-judgment'];
-
-  const serving = defending ? (answers ? ['serve-answer'] : []) : TO_SERVE;
-  return [...urgent, ...opening, ...serving, ...TO_PREPARE];
+/** The countdown to the item's own date. A later date's countdown would give false comfort. */
+const nearnessFor = (
+  { id }: PrepItem,
+  isLate: boolean,
+  { facts }: Situation,
+  timeline: TimelineEvent[],
+) => {
+  const governs = (event: TimelineEvent) => {
+    if (isLate && facts.judgmentOn) return event.id === 'set-aside' || event.id === 'appeal';
+    if (isLate || id === 'find-court' || TO_RESPOND.includes(id)) return event.id === 'response';
+    if (TO_PREPARE.includes(id)) return ['hearing', 'response'].includes(event.id);
+    return event.id.startsWith(id);
+  };
+  const countdowns = timeline.filter(governs).flatMap(({ nearness }) => nearness ?? []);
+  return countdowns.find(({ status }) => status !== 'passed') ?? countdowns.at(-1) ?? null;
 };
 
 export const findNextStep = (
@@ -56,23 +69,26 @@ export const findNextStep = (
   sections: PrepSection[],
   timeline: TimelineEvent[],
 ): PrepPack['nextStep'] => {
-  if (situation.facts.status === 'closed') return null;
-  const open = sections.flatMap(({ items }) => items).filter(({ done }) => !done);
-  const milestones = milestonesOf(situation, sections).flatMap((itemId) =>
+  const { facts, hearing, today } = situation;
+  const items = sections.flatMap((section) => section.items);
+  if (facts.status === 'closed' || items.every(({ done }) => done)) return null;
+
+  // A tick from the first court date must not hide a second one.
+  const hearingAhead = hearing !== null && hearing.on > today;
+  const open = items.filter(({ id, done }) => !done || (id === 'attend' && hearingAhead));
+  const urgent = sections.find(({ key }) => key === 'late')?.items.find(({ done }) => !done);
+  const [milestone] = milestonesOf(situation).flatMap((itemId) =>
     open.filter(({ id }) => id === itemId),
   );
-  const item = milestones[0] ?? open[0];
+  const item = urgent ?? milestone ?? open[0];
   if (!item) return null;
 
-  const pressingIds = situation.facts.judgmentOn
-    ? ['set-aside', 'appeal']
-    : ['response', 'hearing'];
-  const pressing = timeline.flatMap(
-    ({ id, nearness }) => (pressingIds.includes(id) && nearness) || [],
-  );
-  const nearness =
-    (situation.facts.judgmentOn
-      ? pressing.find(({ status }) => status !== 'passed')
-      : pressing[0]) ?? null;
-  return { itemId: item.id, text: item.text, reason: item.reason, action: item.action, nearness };
+  const { id, text, reason, action } = item;
+  return {
+    itemId: id,
+    text,
+    reason,
+    action,
+    nearness: nearnessFor(item, item === urgent, situation, timeline),
+  };
 };

@@ -10,7 +10,7 @@ import { plaintiffSections } from './steps/plaintiff';
 import { settleFirstSections } from './steps/settle-first';
 import { fillNames } from './wording';
 
-const TIP = 'Practical tip, not a court rule';
+const UNSOURCED = 'General guidance';
 
 const planSections = (situation: Situation) => {
   if (situation.kind === 'settle_first') return settleFirstSections(situation);
@@ -25,7 +25,7 @@ const toItem = ({ id, text, reason, source, action }: Step, situation: Situation
     text: fillNames(text, situation),
     reason,
     done: tick?.done ?? false,
-    citation: TIP,
+    citation: UNSOURCED,
     ...cite(source),
     action: action ?? null,
     own: false,

@@ -34,7 +34,9 @@ export type Situation = Omit<PackInput, 'case'> & {
   acted: boolean;
   /** The day to answer or appear, once it has gone by with nothing done. */
   missedOn: string | null;
+  /** That day was missed, or there is a judgment against the user. */
   late: boolean;
+  judgment: NonNullable<CaseFacts['judgment']>;
 };
 
 const findHearing = (
@@ -84,6 +86,7 @@ const findAnswerDue = ({ case: facts, deadlines }: PackInput, zone: string): Ans
 const hasActed = (
   { case: facts, entries, deadlines }: PackInput,
   hearing: Situation['hearing'],
+  today: string,
 ) => {
   if (!isDefending(facts))
     return (
@@ -97,7 +100,9 @@ const hasActed = (
   // A status of "filed" can mean that the other side filed, so it never hides a missed deadline.
   const answered =
     Boolean(facts.filedOn) || isTicked(entries, 'file-answer') || isDone('answer_due');
-  const hasLaterDate = Boolean(hearing && facts.appearOn && hearing.on > facts.appearOn);
+  const hasLaterDate = Boolean(
+    hearing && facts.appearOn && facts.appearOn < today && hearing.on > facts.appearOn,
+  );
   const appeared = isTicked(entries, 'attend') || isDone('hearing');
   return {
     answer: answered,
@@ -114,7 +119,7 @@ export const situationOf = (input: PackInput): Situation => {
   const court = courtFor(facts);
   const defending = isDefending(facts);
   const hearing = findHearing(input, zone, today);
-  const acted = hasActed(input, hearing);
+  const acted = hasActed(input, hearing, today);
 
   const due = findAnswerDue(input, zone);
   const deadline = due && toResponseDeadline(due, facts);
@@ -142,5 +147,6 @@ export const situationOf = (input: PackInput): Situation => {
     acted,
     missedOn,
     late,
+    judgment: facts.judgment ?? (facts.judgmentOn ? 'entered' : 'unknown'),
   };
 };

@@ -106,7 +106,7 @@ export type Step = Conditions & {
   id: string;
   text: string;
   reason: string;
-  /** Absent for a practical tip. */
+  /** Absent for general guidance that states no law. */
   source?: Source;
   action?: PrepAction;
 };

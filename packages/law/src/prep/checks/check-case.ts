@@ -2,11 +2,18 @@ import type { CaseCheck } from '@evenhand/api';
 import { cite } from '../../sources';
 import type { Situation } from '../situation';
 import { checkAge, checkAmount, checkDemand, checkDeposit } from './claim-checks';
-import { checkDeadline, checkPastHearing, checkPrintedDate, checkServiceDay } from './date-checks';
+import {
+  checkDeadline,
+  checkPastHearing,
+  checkPrintedDate,
+  checkServiceDay,
+  checkUnknownCourt,
+} from './date-checks';
 
 const CHECKS = {
   deadline: checkDeadline,
   'printed-date': checkPrintedDate,
+  'unknown-court': checkUnknownCourt,
   'service-day': checkServiceDay,
   'past-hearing': checkPastHearing,
   demand: checkDemand,

@@ -8,7 +8,8 @@ import type { Check } from './finding';
 
 const SHORT_OF_TIME_DAYS = 90;
 
-export const checkAmount: Check = ({ facts, court: { limit }, defending, kind }) => {
+export const checkAmount: Check = ({ facts, law, court, defending, kind }) => {
+  const { limit } = court;
   if (!limit) return null;
   const sources = [limit];
   if (!facts.amountCents) {
@@ -23,6 +24,22 @@ export const checkAmount: Check = ({ facts, court: { limit }, defending, kind })
       : null;
   }
   const amount = formatCents(facts.amountCents);
+  const lowestLimit = Math.min(
+    ...law.courts.map(({ smallClaimsPart }) => smallClaimsPart?.limit?.value ?? Infinity),
+  );
+  if (
+    court === law.smallClaimsCourt &&
+    facts.amountCents > lowestLimit &&
+    facts.amountCents <= limit.value
+  ) {
+    return {
+      tone: 'warning',
+      title: `${amount} is over the limit of some small claims courts`,
+      text: limit.text,
+      sources,
+      action: editCase('court', 'Choose the court'),
+    };
+  }
   if (facts.amountCents <= limit.value)
     return {
       tone: 'ok',
@@ -84,13 +101,13 @@ export const checkAge: Check = (situation) => {
   const text = `${periods} Counted from ${formatDay(facts.aroseOn, 'long')}, the time ends ${range}.`;
   if (suedOn > ends.earliest) {
     const revival = defending ? law.rules?.revival : undefined;
-    const advice = defending
+    const meaning = defending
       ? `What counts is the day the case was filed. The judge will not check this for you: you must raise it. ${revival?.text ?? 'Paying or promising to pay can restart the time.'}`
       : 'Some events pause or restart the time. Legal aid can tell you whether one applies.';
     return {
       tone: 'warning',
       title: `This ${kind === 'debt_defendant' ? 'debt' : 'claim'} may be too old to sue on`,
-      text: `${text} ${advice}`,
+      text: `${text} ${meaning}`,
       sources: [...limitations, revival],
     };
   }

@@ -6,13 +6,13 @@ import type { Check } from './finding';
 const AFTER_MISSING = {
   unknown:
     'Is there a judgment against you? The clerk can tell you, and your next step depends on it. If you already responded, tick that step in your pack.',
-  none: 'You said there is no judgment yet. That can change any day, so act today.',
+  none: 'You said there is no judgment yet. That can change any day, so act today. Once you have responded, tick that step in your pack.',
   entered:
     'You said there is a judgment. You can ask the judge to undo it, but the time to ask is short.',
 };
 
 export const checkDeadline: Check = ({
-  facts,
+  judgment,
   court,
   defending,
   response,
@@ -32,7 +32,7 @@ export const checkDeadline: Check = ({
     return {
       tone: 'urgent',
       title,
-      text: AFTER_MISSING[facts.judgment ?? 'unknown'],
+      text: AFTER_MISSING[judgment],
       sources,
       action: editCase('judgment', 'Say whether there is a judgment'),
     };
@@ -67,6 +67,17 @@ export const checkPrintedDate: Check = ({ facts, court, defending, acted }) => {
     : null;
 };
 
+export const checkUnknownCourt: Check = ({ court, response, acted, late }) =>
+  court.response.value === 'unsure' && response?.due.estimate && !acted && !late
+    ? {
+        tone: 'warning',
+        title: 'Your papers may print a sooner date',
+        text: `${court.howToTell.text} If you find a date to come to court, add it.`,
+        sources: [court.howToTell],
+        action: ADD_DATE.printed,
+      }
+    : null;
+
 export const checkServiceDay: Check = ({ facts: { servedOn }, law, defending, acted, today }) => {
   if (!defending || !servedOn) return null;
   const action = editCase('servedOn', 'Check the date');
@@ -82,7 +93,7 @@ export const checkServiceDay: Check = ({ facts: { servedOn }, law, defending, ac
   return {
     tone: 'info',
     title: 'You were served on a Sunday',
-    text: `${rule.text} We still count your deadline from that day.`,
+    text: `${rule.text} Your deadline still stands.`,
     sources: [rule],
     action,
   };

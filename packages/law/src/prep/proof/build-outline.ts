@@ -56,6 +56,7 @@ export const buildOutline = (situation: Situation, exhibits: Exhibit[]): PrepPac
     kind === 'small_claims_plaintiff' && facts.amountCents
       ? `I ask the court to award me ${formatCents(facts.amountCents)} and my court costs.`
       : null;
+  const story = proofFor(situation).story.map((line) => ({ ...line, text: null }));
   const lines = [
     {
       id: 'opening',
@@ -63,8 +64,9 @@ export const buildOutline = (situation: Situation, exhibits: Exhibit[]): PrepPac
       hint: 'Who the case is between, and what it is about.',
       text: openingOf(situation),
     },
+    ...story.slice(0, 1),
     ...depositDatesOf(situation),
-    ...proofFor(situation).story.map((line) => ({ ...line, text: null })),
+    ...story.slice(1),
     {
       id: 'proof',
       prompt: 'Your proof',

@@ -43,15 +43,17 @@ const feeSteps = ({ law, facts }: Situation, fee: Fact<Fee> | undefined): Step[]
   ];
 };
 
+export const redactStep = ({ law }: Situation): Step => ({
+  id: 'redact',
+  text: 'Black out private numbers on anything you give the court.',
+  ...because(law.rules?.redaction ?? USUALLY.redaction),
+});
+
 /** What anyone who files a paper needs, whichever side they are on. */
 export const clerkSteps = (situation: Situation, fee: Fact<Fee> | undefined): PlannedStep[] => {
   const { rules } = situation.law;
   return [
-    {
-      id: 'redact',
-      text: 'Black out private numbers on everything you file.',
-      ...because(rules?.redaction ?? USUALLY.redaction),
-    },
+    redactStep(situation),
     ...feeSteps(situation, fee),
     rules && {
       id: 'e-filing',

@@ -1,14 +1,16 @@
 import { STATE_NAMES } from '@evenhand/api';
+import { mustAttend } from '../../deadlines/case-facts';
 import { PRACTICE, recalled } from '../../sources';
 import { ADD_DATE, WRITE_ANSWER, editCase } from '../actions';
 import type { Situation } from '../situation';
 import { atWhen, because, formatWhen } from '../wording';
-import { clerkOf, clerkSteps } from './at-the-clerk';
+import { clerkOf, clerkSteps, redactStep } from './at-the-clerk';
 import { COPY_EXHIBITS, towardHearing } from './hearing';
 import { stateSteps, type PlannedSection, type PlannedStep } from './plan';
 
-const byWhen = ({ response, acted }: Situation) => {
-  if (!response) return 'within the time that your papers give';
+const byWhen = ({ response, acted, late, judgment }: Situation) => {
+  if (late && judgment === 'entered') return 'when you ask to undo the judgment';
+  if (!response) return 'by the deadline on your papers';
   if (response.nearness.status === 'passed' && !acted) return 'right away';
   return `by ${formatWhen(response.due.dueOn, response.due.dueTime)}`;
 };
@@ -30,14 +32,30 @@ const findDateStep = ({ law, court, facts, response, hearing }: Situation): Plan
     reason: law.rules
       ? 'In this court there is no day count. The papers print the date, and it can be soon.'
       : `We do not count deadlines for ${STATE_NAMES[facts.state]}. If the papers give a number of days, call the clerk and ask for the exact date.`,
+    source: court.response,
     action: ADD_DATE.printed,
   };
 };
 
+const planToAttendStep = ({ court, response, hearing, today }: Situation): PlannedStep => {
+  const printed = response && { on: response.due.dueOn, time: response.due.dueTime };
+  const known = [printed, hearing]
+    .filter((date) => date !== null)
+    .sort((a, b) => a.on.localeCompare(b.on));
+  const next = known.find(({ on }) => on >= today);
+  if (!mustAttend(court) || (known.length > 0 && !next)) return null;
+  return {
+    id: 'plan-to-attend',
+    text: `Plan to be in court ${next ? atWhen(next.on, next.time) : 'on the date on your papers'}.`,
+    ...because(court.response),
+  };
+};
+
 const filingSteps = (situation: Situation): PlannedStep[] => {
-  const { law, court, hearing } = situation;
+  const { law, court } = situation;
   const duty = court.response.value;
   const answers = duty !== 'appear';
+
   const ifAsked = duty === 'unsure' ? ', if your papers ask for one' : '';
   return [
     findDateStep(situation),
@@ -48,11 +66,7 @@ const filingSteps = (situation: Situation): PlannedStep[] => {
         ...because(court.howToTell),
         action: editCase('court', 'Choose the court'),
       },
-    (duty === 'appear' || duty === 'both') && {
-      id: 'plan-to-attend',
-      text: `Plan to be in court ${hearing ? atWhen(hearing.on, hearing.time) : 'on the date on your papers'}.`,
-      ...because(court.response),
-    },
+    planToAttendStep(situation),
     answers && {
       id: 'write-answer',
       text: `Write your answer${ifAsked}. The court must have it ${byWhen(situation)}.`,
@@ -67,12 +81,15 @@ const filingSteps = (situation: Situation): PlannedStep[] => {
         'Reply to each numbered claim, and list each defense that is true for you. In many courts, what you do not deny counts as true, and a defense you leave out is lost.',
       source: recalled(PRACTICE),
     },
-    ...(answers || court.answerFee ? clerkSteps(situation, court.answerFee) : []),
+    ...(answers || court.answerFee
+      ? clerkSteps(situation, court.answerFee)
+      : [redactStep(situation)]),
     answers && {
       id: 'file-answer',
-      text: `File your answer with ${clerkOf(situation)} ${byWhen(situation)}.`,
+      text: `File ${duty === 'unsure' ? 'any' : 'your'} answer with ${clerkOf(situation)} ${byWhen(situation)}.`,
       reason:
-        'Going in person is surest. Go before the office closes, take your copies, and have the clerk stamp yours. A call or letter to the other side is not an answer.',
+        'First read the next two sections, on copies and sending one. In person, go before the office closes and have your copy stamped. Online, check that it was accepted. A call or letter to the other side is not an answer.',
+      source: court.response,
     },
   ];
 };

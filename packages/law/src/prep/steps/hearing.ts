@@ -1,8 +1,9 @@
+import { mustAttend } from '../../deadlines/case-facts';
 import { PRACTICE, recalled } from '../../sources';
 import { FEDERAL_FACTS } from '../../states/federal';
-import { DEBT_DEFENDANTS, PLAINTIFFS } from '../../states/shorthand';
+import { DEBT_DEFENDANTS, PLAINTIFFS, link } from '../../states/shorthand';
 import type { Step } from '../../states/types';
-import { ADD_DATE, WRITE_VALIDATION } from '../actions';
+import { ADD_DATE, WRITE_VALIDATION, editCase } from '../actions';
 import { proofFor } from '../proof/proof-for';
 import type { Situation } from '../situation';
 import { NOT_SET, atWhen, because, formatWhen } from '../wording';
@@ -23,7 +24,11 @@ const USUAL_INTERPRETER = {
 };
 
 const deadlineSteps = (situation: Situation): PlannedStep[] => {
-  const { response, hearing, court } = situation;
+  const { response, hearing, court, defending } = situation;
+  const whereToLook =
+    defending && mustAttend(court)
+      ? 'Look for it on your papers, and watch for any notice from the court.'
+      : "Watch your mail and email for the court's notice.";
   return [
     response && {
       id: 'confirm-deadline',
@@ -40,9 +45,9 @@ const deadlineSteps = (situation: Situation): PlannedStep[] => {
         }
       : {
           id: 'watch-for-notice',
-          text: `Hearing date: ${NOT_SET}. Watch your mail and email for the court's notice.`,
+          text: `Hearing date: ${NOT_SET}. ${whereToLook}`,
           reason:
-            'When it comes, add the date and your timeline fills in. If you hear nothing for a few weeks, call the clerk.',
+            'Once you have the date, add it and your timeline fills in. If you hear nothing for a few weeks, call the clerk.',
           action: ADD_DATE.hearing,
         },
     ...stateSteps(situation, 'deadlines'),
@@ -56,7 +61,12 @@ const deadlineSteps = (situation: Situation): PlannedStep[] => {
 };
 
 const evidenceSteps = (situation: Situation): PlannedStep[] => {
-  const { rules } = situation.law;
+  const {
+    law: { rules },
+    facts,
+    kind,
+  } = situation;
+  const claimUnknown = kind !== 'debt_defendant' && !facts.claimKind;
   return [
     rules && {
       id: 'check-their-proof',
@@ -68,6 +78,7 @@ const evidenceSteps = (situation: Situation): PlannedStep[] => {
       id: 'list-exhibits',
       text: 'Gather your proof, and add each piece to your exhibit list.',
       reason: `${proofFor(situation).gather} Write each exhibit's number on it.`,
+      ...(claimUnknown && { action: editCase('claimKind', 'Say what the claim is about') }),
     },
     ...stateSteps(situation, 'evidence'),
     {
@@ -126,7 +137,7 @@ const hearingSteps = (situation: Situation): PlannedStep[] => {
       packs: PLAINTIFFS,
       text: 'Find out whether the person you are suing is in the military.',
       ...because(FEDERAL_FACTS.militaryStatement),
-      action: { type: 'link', label: 'Check military status', url: 'https://scra.dmdc.osd.mil' },
+      action: link('Check military status', 'https://scra.dmdc.osd.mil'),
     },
     {
       id: 'attend',

@@ -53,8 +53,8 @@ const firstOf = (steps: Step[], question: string) =>
   steps.slice(0, 1).map((step) => ({ ...step, text: `${question} ${step.text}` }));
 
 const pathOf = (situation: Situation): Step[] => {
-  const { facts, missedOn } = situation;
-  if (facts.judgment === 'entered' || !missedOn) {
+  const { facts, missedOn, judgment } = situation;
+  if (judgment === 'entered' || !missedOn) {
     return [
       {
         id: 'get-default-papers',
@@ -66,13 +66,13 @@ const pathOf = (situation: Situation): Step[] => {
       ...judgmentSteps(situation),
     ];
   }
-  if (facts.judgment === 'none') return noJudgmentSteps(situation);
+  if (judgment === 'none') return noJudgmentSteps(situation);
   return [
     {
       id: 'ask-about-judgment',
       text: `${formatDay(missedOn, 'long')} has passed. Call the clerk today and ask: is there a judgment against me?`,
       reason:
-        'Have your case number ready. If there is one, ask for its date. Either way, there is still something you can do.',
+        'Have your case number ready. If there is one, ask for its date. Either way, there may still be something you can do.',
       action: editCase('judgment', 'Say what the clerk told me'),
     },
     ...firstOf(noJudgmentSteps(situation), 'No judgment yet?'),

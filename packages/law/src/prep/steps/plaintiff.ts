@@ -39,7 +39,7 @@ const beforeSteps = (situation: Situation): PlannedStep[] => {
     penalty && {
       id: 'deposit-penalty',
       claims: ['deposit'],
-      text: 'See what the law adds to the deposit itself.',
+      text: 'Check whether you can ask for more than the deposit.',
       ...because(penalty),
     },
     {
@@ -60,6 +60,7 @@ const beforeSteps = (situation: Situation): PlannedStep[] => {
 
 export const plaintiffSections = (situation: Situation): PlannedSection[] => {
   const { law, court, facts } = situation;
+  const limit = court.limit ?? law.facts.smallClaimsLimit;
   return [
     { key: 'before', title: 'Before you sue', steps: beforeSteps(situation) },
     {
@@ -77,8 +78,8 @@ export const plaintiffSections = (situation: Situation): PlannedSection[] => {
           text: facts.amountCents
             ? `Write your claim for ${formatCents(facts.amountCents)}.`
             : 'Write your claim.',
-          reason:
-            'Say who owes you, how much, why, and when it happened. A few plain sentences are enough. Save your proof for the hearing.',
+          reason: `Say who owes you, how much, why, and when it happened. A few plain sentences are enough. ${limit.text}`,
+          source: limit,
           ...(law.rules && { action: WRITE_CLAIM }),
         },
         ...stateSteps(situation, 'filing'),

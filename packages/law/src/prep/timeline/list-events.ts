@@ -2,6 +2,7 @@ import type { Deadline, PrepAction } from '@evenhand/api';
 import { plusCourtDays, rollToCourtDay, withEveryClosure } from '../../calendar/court-days';
 import { formatDay, plusDays } from '../../calendar/days';
 import { RESPONSE_DEADLINES } from '../../deadlines/answer-due';
+import { mustAttend } from '../../deadlines/case-facts';
 import { cite } from '../../sources';
 import type { DateRule } from '../../states/types';
 import { ADD_DATE } from '../actions';
@@ -88,7 +89,9 @@ const responseEvents = ({ defending, response, court, acted, hearing }: Situatio
   }
   const { dueOn, dueTime, steps, ...basis } = response.due;
   const stillToAttend =
-    hearing?.on === dueOn && duty !== 'answer' && response.nearness.status !== 'passed';
+    (mustAttend(court) || hearing?.on === dueOn) &&
+    duty !== 'answer' &&
+    response.nearness.status !== 'passed';
   return [
     {
       id: 'response',
@@ -153,9 +156,7 @@ const hearingEvents = ({
   const duty = court.response.value;
   const shownAsResponse =
     defending &&
-    (hearing
-      ? duty !== 'answer' && hearing.on === response?.due.dueOn
-      : duty === 'appear' || duty === 'both');
+    (hearing ? duty !== 'answer' && hearing.on === response?.due.dueOn : mustAttend(court));
   if (shownAsResponse || (!hearing && kind === 'settle_first')) return [];
   const event = { id: 'hearing', title: 'Hearing' };
   if (!hearing)

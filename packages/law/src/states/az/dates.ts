@@ -37,7 +37,7 @@ export const dates: DateRule[] = [
     source: read(civilRule('26.1(f)')),
   },
   {
-    id: 'file-proof',
+    id: 'prove-claim-served',
     packs: PLAINTIFFS,
     doneWith: 'prove-claim-served',
     title: 'File the proof of service',

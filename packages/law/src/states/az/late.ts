@@ -8,7 +8,7 @@ export const late: StateLaw['late'] = {
       id: 'late-answer',
       text: 'File your answer today, even though it is late.',
       reason:
-        'The other side must first file an "application for default." An answer filed within 10 business days after that stops the default. Ask the clerk whether one was filed, and when.',
+        'The other side must first file an "application for default." An answer filed within 10 business days after that stops the default. Ask the clerk whether one was filed, and when. Answering can give up an objection to how you were served.',
       source: read(justiceRule('140(d)'), civilRule('55(a)')),
     },
   ],

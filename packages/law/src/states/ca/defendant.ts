@@ -11,7 +11,7 @@ export const defendant: Steps = {
       courts: SUPERIOR,
       text: 'Check the last pages of the complaint for a sworn "verification."',
       reason:
-        'If there is none, one general denial is allowed. If there is one, and the debt was passed to a collector or is over $35,000, you must answer each paragraph. Over $35,000, you must also swear to your answer.',
+        'If there is none, one general denial is allowed. If there is one, and the debt was sold, was passed to a collector or is over $35,000, you must answer each paragraph. Over $35,000, you must also swear to your answer.',
       source: read(procedureCode('92(b), 431.30(d), 446')),
     },
     {

@@ -39,7 +39,7 @@ export const facts: StateFacts = {
       ...read(procedureCode('337'), commercialCode('3118')),
     },
     medical: {
-      value: { years: 2, atMost: 4 },
+      value: { years: 4, atLeast: 2 },
       text: 'California normally allows 4 years to sue on a medical bill, or 2 if there is no writing or account.',
       ...recalled(procedureCode('337, 339')),
     },
@@ -95,7 +95,7 @@ export const rules: StateRules = {
     ...read('California Evidence Code § 756', governmentCode('68092.1'), form('SC-100')),
   },
   debtProof: {
-    text: "A debt buyer's complaint must give the balance when the account was written off, later interest and fees, the date of default or last payment, and each owner of the debt. It must attach the contract or a stand-in. It cannot win without sworn records.",
+    text: "A debt buyer's complaint must give the balance when the account was written off, later interest and fees, the date of default or last payment, and each owner of the debt. It must attach the contract or a record that takes its place. It cannot win without sworn records.",
     ...read(civilCode('1788.58, 1788.60')),
   },
   revival: {

@@ -40,7 +40,7 @@ export const plaintiff: Steps = {
   filing: [
     {
       id: 'free-form',
-      text: "Put your claim on the court's own form, SC-100. It is free.",
+      text: "Put your claim on the court's own free form, SC-100.",
       reason:
         'The clerk will not take a typed look-alike. Add form SC-100A if you need room for more names.',
       source: read(procedureCode('116.320'), courtRule('1.31')),
@@ -73,7 +73,7 @@ export const plaintiff: Steps = {
       id: 'serve-in-time',
       text: 'Get that done at least 15 days before the hearing.',
       reason:
-        'It is 20 days if they live outside the county. If the papers are left with someone else, a copy must also be mailed, 10 days sooner still.',
+        'It is 20 days if they live outside the county. If the papers are left with someone else, a copy must also be mailed, 25 days before (30 outside the county).',
       source: read(procedureCode('116.340(b), (d)')),
     },
     {

@@ -17,7 +17,7 @@ const ROWS: Record<OtherState, StateRow> = { ...A_TO_K, ...L_TO_N, ...O_TO_W };
 const factsFrom = (name: string, row: StateRow): StateFacts => {
   const { code, court, limit, years, deposit } = row;
   const ruleFrom = ([, section, mark, note]: Cell<unknown>, sentence: string) => ({
-    text: [sentence, note].filter(Boolean).join(' '),
+    text: [sentence, note, 'Confirm with the court or the statute.'].filter(Boolean).join(' '),
     citation: section.startsWith('§') ? `${code} ${section}` : section,
     asOf: LAW_AS_OF,
     mark,
@@ -69,16 +69,17 @@ export const generalLawOf = (state: OtherState): GeneralLaw => {
       ...recalled(PRACTICE),
     },
   };
+  const smallClaimsCourt = {
+    ...unknownCourt,
+    key: 'small_claims',
+    name: facts.smallClaimsCourt.value,
+    limit: facts.smallClaimsLimit,
+  };
   return {
     calendar: FEDERAL_CALENDAR,
     courts: [],
-    unknownCourt,
-    smallClaimsCourt: {
-      ...unknownCourt,
-      key: 'small_claims',
-      name: facts.smallClaimsCourt.value,
-      limit: facts.smallClaimsLimit,
-    },
+    unknownCourt: { ...unknownCourt, smallClaimsPart: smallClaimsCourt },
+    smallClaimsCourt,
     service: {
       substituted: {
         label: 'Left with someone else or at my door',

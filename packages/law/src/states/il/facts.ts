@@ -32,7 +32,7 @@ export const facts: StateFacts = {
       ...recalled(procedureCode('13-205', '13-206')),
     },
     consumerLoan: {
-      value: { years: 4, atMost: 10 },
+      value: { years: 10, atLeast: 4 },
       text: 'Illinois allows 10 years to sue on a written loan, but only 4 on what is left owing after a car is bought on credit and taken back.',
       ...recalled(procedureCode('13-206'), statute('810 ILCS 5/2-725')),
     },

@@ -8,7 +8,7 @@ export const late: StateLaw['late'] = {
       id: 'late-answer',
       text: 'File your Appearance and answer today, with a motion that asks for more time.',
       reason:
-        'The judge can allow a late paper for a good reason, and can lift a default before there is a judgment.',
+        'The judge can allow a late paper for a good reason, and can lift a default before there is a judgment. If you were never properly served, ask legal aid first: answering gives up that objection.',
       source: read(courtRule('183'), procedureCode('2-1301(e)')),
     },
   ],

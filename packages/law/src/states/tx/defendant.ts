@@ -77,6 +77,7 @@ export const defendant: Steps = {
     },
     {
       id: 'file-by-mail',
+      late: false,
       courts: JUSTICE,
       text: 'If you cannot get to the court, you can mail your answer.',
       reason:
