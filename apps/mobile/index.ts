@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { createApp } from './App';
 import { createCheckoutBilling } from './src/services/checkoutBilling';
 import { deviceServices } from './src/services/device';
+import { createDevicePush } from './src/services/device/devicePush';
 
 const apiUrl = z
   .url("Set API_URL to the server's address when building the app.")
@@ -14,6 +15,7 @@ registerRootComponent(
   createApp({
     ...deviceServices,
     apiUrl,
+    push: createDevicePush(),
     createBilling: (http) => createCheckoutBilling(http, (url) => Linking.openURL(url)),
   }),
 );

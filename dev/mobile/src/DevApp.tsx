@@ -7,6 +7,7 @@ import { createFakeBilling } from './billing/fakeBilling';
 import { FakeCheckoutSheet } from './billing/FakeCheckoutSheet';
 import { browserServices } from './browser';
 import { DevSignInAid } from './DevSignInAid';
+import { fakePush } from './push/fakePush';
 
 // Already on for phones. In a browser it takes idle tabs out of the page and the tab order.
 enableScreens();
@@ -16,6 +17,7 @@ const App = createApp({
   ...(Platform.OS === 'web' && browserServices),
   apiUrl,
   createBilling: createFakeBilling,
+  push: fakePush,
   SignInAid: DevSignInAid,
 });
 

@@ -2,7 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { ProfileEditorScreen } from '../screens/account/ProfileEditorScreen';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
+import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
+import { CaseEditorScreen } from '../screens/cases/CaseEditorScreen';
+import { DeadlineEditorScreen } from '../screens/deadlines/DeadlineEditorScreen';
 import { useReminders } from '../screens/deadlines/useReminders';
+import { PrepPackScreen } from '../screens/prep/PrepPackScreen';
 import { useAutoSync } from '../services/sync/useRecords';
 import { PageCameraScreen } from '../screens/capture/PageCameraScreen';
 import { PageEditorScreen } from '../screens/capture/PageEditorScreen';
@@ -26,6 +30,10 @@ export const SignedInStack = () => {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="CaseEditor" component={CaseEditorScreen} />
+      <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+      <Stack.Screen name="PrepPack" component={PrepPackScreen} />
+      <Stack.Screen name="DeadlineEditor" component={DeadlineEditorScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}

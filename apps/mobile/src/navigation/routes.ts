@@ -1,4 +1,4 @@
-import type { DeadlineInput, Paper } from '@evenhand/api';
+import type { CaseInput, DeadlineInput, Paper } from '@evenhand/api';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -20,11 +20,14 @@ export type TabRoutes = {
 
 export type PaywallReason = 'scan' | 'document' | 'account';
 
+export type PackView = 'checklist' | 'timeline' | 'evidence' | 'outline';
+
 export type SignedInRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
-  CaseEditor: { caseId?: string; paper?: Paper } | undefined;
+  /** `field` narrows the editor to the questions around that one. */
+  CaseEditor: { caseId?: string; paper?: Paper; field?: keyof CaseInput } | undefined;
   CaseDetail: { caseId: string };
-  PrepPack: { caseId: string };
+  PrepPack: { caseId: string; view?: PackView };
   DeadlineEditor: {
     caseId: string;
     deadlineId?: string;

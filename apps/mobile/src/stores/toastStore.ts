@@ -13,5 +13,6 @@ const show = (toast: Toast) => {
 
 export const showToast = (message: string) => show({ message, failed: false });
 
-export const showErrorToast = (error: unknown) =>
-  show({ message: describeError(error), failed: true });
+export const showFailureToast = (message: string) => show({ message, failed: true });
+
+export const showErrorToast = (error: unknown) => showFailureToast(describeError(error));

@@ -3,6 +3,7 @@ import { AppText, MenuGroup, MenuRow, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
 import { useEntitlement } from '../billing/useEntitlement';
+import { NotificationsDeniedNotice, NotificationSwitch } from '../deadlines/NotificationSettings';
 import { AccountHeader } from './AccountHeader';
 import { AppearanceRow } from './AppearanceRow';
 import { DataMenu } from './DataMenu';
@@ -22,6 +23,7 @@ export const AccountScreen = () => {
       hero={profile.data && <AccountHeader profile={profile.data} />}
       onRefresh={() => Promise.all([profile.refetch(), entitlement.refetch()])}
     >
+      <NotificationsDeniedNotice />
       <MenuGroup title="Profile and plan">
         <MenuRow
           icon="person-outline"
@@ -32,6 +34,7 @@ export const AccountScreen = () => {
         <PlanRow profile={profile.data} entitlement={entitlement.data} />
       </MenuGroup>
       <MenuGroup title="Preferences">
+        <NotificationSwitch />
         <AppearanceRow />
       </MenuGroup>
       <DataMenu />

@@ -1,16 +1,20 @@
 import { Button } from '../../components';
 import { RADIUS, SPACE } from '../../constants/theme';
+import { useOutbox } from '../../services/sync/useRecords';
 import { askToConfirm } from '../../stores/dialogStore';
+import { countOf } from '../../utils/words';
 import { useSignOut } from './useSignOut';
 
 export const SignOutButton = () => {
   const signOut = useSignOut();
+  const unsent = useOutbox().queue.length;
 
   const confirmSignOut = async () => {
     const confirmed = await askToConfirm({
-      title: 'Sign out?',
-      message:
-        'Your cases, documents and reminders are removed from this phone. They stay in your account, except for edits that have not synced yet.',
+      title: unsent ? `Sign out and lose ${countOf(unsent, 'edit')}?` : 'Sign out?',
+      message: unsent
+        ? 'Edits that have not reached your account are only on this phone. To keep them, connect to the internet first.'
+        : 'Your cases and documents leave this phone and stay in your account. Their reminders and calendar events are removed.',
       confirmLabel: 'Sign out',
       destructive: true,
     });

@@ -1,4 +1,4 @@
-import { profileSchema, type ProfileInput } from '@evenhand/api';
+import { profileSchema, type ProfileInput, type PushRegistration } from '@evenhand/api';
 import { z } from 'zod';
 import type { Http } from './http';
 
@@ -7,6 +7,6 @@ export const createProfileApi = (http: Http) => ({
   readWithToken: (token: string) =>
     http.get('/profile', profileSchema, { headers: { Authorization: `Bearer ${token}` } }),
   save: (input: ProfileInput) => http.put('/profile', profileSchema, input),
-  savePushToken: (pushToken: string | null) =>
-    http.put('/profile/push-token', z.unknown(), { pushToken }),
+  registerForPush: (registration: PushRegistration) =>
+    http.put('/profile/push-token', z.unknown(), registration),
 });

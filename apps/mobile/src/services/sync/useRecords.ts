@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { KEPT_OFFLINE } from '../queryCache';
 import { useServices } from '../useServices';
+import { allFiles, fileOf, newestCases, soonestDeadlines } from './caseFiles';
 import { RECORDS_KEY, type Sync } from './createSync';
 import { withEdits, type Records } from './records';
 
@@ -29,7 +30,7 @@ export const useAutoSync = () => {
 };
 
 /** Shaped like a query, for `QueryState`. `select` must keep its identity between renders. */
-export const useRecords = <Selected>(select: (records: Records) => Selected) => {
+const useRecords = <Selected>(select: (records: Records) => Selected) => {
   const { data: known, error, isPaused, refetch } = useQuery(recordsQuery(useServices().sync));
   const { queue, isRestored } = useOutbox();
   const data = useMemo(
@@ -39,26 +40,9 @@ export const useRecords = <Selected>(select: (records: Records) => Selected) => 
   return { data, error, isPaused, refetch };
 };
 
-const newestCases = ({ cases }: Records) =>
-  [...cases].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-
-const soonestDeadlines = ({ deadlines }: Records) =>
-  [...deadlines].sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
-
-export const fileOf = (records: Records, caseId?: string) => {
-  const found = records.cases.find(({ id }) => id === caseId);
-  if (!found) return null;
-  return {
-    case: found,
-    deadlines: soonestDeadlines(records).filter((deadline) => deadline.caseId === caseId),
-    entries: records.prepEntries.filter((entry) => entry.caseId === caseId),
-  };
-};
-
-/** A case with its deadlines, soonest first, and its prep entries. */
-export type CaseFile = NonNullable<ReturnType<typeof fileOf>>;
-
 export const useCases = () => useRecords(newestCases);
+
+export const useCaseFiles = () => useRecords(allFiles);
 
 export const useDeadlines = () => useRecords(soonestDeadlines);
 

@@ -1,0 +1,24 @@
+import type { Case } from '@evenhand/api';
+import { useServices } from '../../services/useServices';
+import { askToConfirm } from '../../stores/dialogStore';
+import { showToast } from '../../stores/toastStore';
+
+/** Asks first, and resolves to whether the case was deleted. */
+export const useDeleteCase = () => {
+  const { sync, haptics } = useServices();
+
+  return async ({ id, title }: Case) => {
+    const confirmed = await askToConfirm({
+      title: 'Delete this case?',
+      message: `"${title}" is deleted with its documents, scans, deadlines, reminders and chat. The court's deadlines still apply.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (confirmed) {
+      sync.remove('cases', id);
+      haptics.removed();
+      showToast('Case deleted');
+    }
+    return confirmed;
+  };
+};

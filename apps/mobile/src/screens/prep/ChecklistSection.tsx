@@ -1,0 +1,72 @@
+import type { PrepItem, PrepSection } from '@evenhand/api';
+import { useState } from 'react';
+import { Button, type IconName } from '../../components';
+import { ChecklistItem } from './ChecklistItem';
+import { EntrySheet } from './EntrySheet';
+import { FoldingGroup } from './FoldingGroup';
+import { usePack } from './PackProvider';
+import { usePackEdits } from './usePackEdits';
+
+const ICONS: Record<PrepSection['key'], IconName> = {
+  late: 'alert-circle-outline',
+  before: 'mail-outline',
+  filing: 'document-text-outline',
+  copies: 'copy-outline',
+  service: 'paper-plane-outline',
+  deadlines: 'calendar-outline',
+  evidence: 'folder-open-outline',
+  hearing: 'mic-outline',
+  afterwards: 'flag-outline',
+};
+
+const NEW_ITEM: Pick<PrepItem, 'entryId' | 'text'> = { entryId: null, text: '' };
+
+export const ChecklistSection = ({ section: { key, title, items } }: { section: PrepSection }) => {
+  const { pack } = usePack();
+  const { write, confirmRemoval } = usePackEdits();
+  const [edited, setEdited] = useState<typeof NEW_ITEM>();
+  const entryId = edited?.entryId ?? null;
+  const doneCount = items.filter(({ done }) => done).length;
+  const isDone = doneCount === items.length;
+  const tone = key === 'late' ? 'red' : 'brand';
+
+  return (
+    <>
+      <FoldingGroup
+        icon={isDone ? 'checkmark' : ICONS[key]}
+        tone={isDone ? 'green' : tone}
+        title={title}
+        caption={`${doneCount} of ${items.length} done`}
+        startsOpen={items.some(({ id }) => id === pack.nextStep?.itemId)}
+      >
+        {items.map((item) => (
+          <ChecklistItem key={item.id} item={item} onEdit={() => setEdited(item)} />
+        ))}
+        <Button
+          label="Add my own step"
+          icon="add"
+          kind="text"
+          onPress={() => setEdited(NEW_ITEM)}
+        />
+      </FoldingGroup>
+      {edited && (
+        <EntrySheet
+          title="Your own step"
+          label="What you need to do"
+          text={edited.text}
+          onSave={(text) => write(entryId, { kind: 'item', target: key, text })}
+          onRemove={
+            entryId
+              ? () =>
+                  confirmRemoval(entryId, {
+                    title: 'Remove this step?',
+                    message: 'It is taken off your checklist.',
+                  })
+              : undefined
+          }
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,69 @@
+import type { OutlineLine } from '@evenhand/api';
+import { useState } from 'react';
+import { AppText, Card, MenuGroup, ProgressBar } from '../../components';
+import { EntrySheet } from './EntrySheet';
+import { NumberedRow } from './NumberedRow';
+import { usePack } from './PackProvider';
+import { usePackEdits } from './usePackEdits';
+
+const TARGET_SECONDS = 120;
+
+const REMOVAL = { title: 'Remove your words?', message: 'This line goes back to how it started.' };
+
+const asClock = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+export const OutlineView = () => {
+  const { lines, speakingSeconds } = usePack().pack.outline;
+  const { write, confirmRemoval } = usePackEdits();
+  const [edited, setEdited] = useState<OutlineLine>();
+  const entryId = edited?.entryId ?? null;
+  const isLong = speakingSeconds > TARGET_SECONDS;
+
+  return (
+    <>
+      <Card>
+        <AppText variant="cardTitle">
+          About {asClock(speakingSeconds)} of your {asClock(TARGET_SECONDS)}
+        </AppText>
+        <ProgressBar
+          label="Speaking time"
+          value={speakingSeconds}
+          max={TARGET_SECONDS}
+          tone={isLong ? 'amber' : 'brand'}
+        />
+        <AppText color="soft">
+          {isLong
+            ? 'This runs past two minutes. Cut whatever is not a date, an amount or an exhibit.'
+            : 'This is what you will say when it is your turn. Tap a line to put it in your own words.'}
+        </AppText>
+      </Card>
+      <MenuGroup>
+        {lines.map((line, index) => (
+          <NumberedRow
+            key={line.id}
+            number={index + 1}
+            label={`${line.prompt}: ${line.text ?? line.hint}`}
+            onPress={() => setEdited(line)}
+          >
+            <AppText variant="rowTitle">{line.prompt}</AppText>
+            <AppText variant={line.text ? 'lead' : 'caption'} color={line.text ? 'ink' : 'faint'}>
+              {line.text ?? line.hint}
+            </AppText>
+          </NumberedRow>
+        ))}
+      </MenuGroup>
+      {edited && (
+        <EntrySheet
+          title={edited.prompt}
+          label="In your own words"
+          hint={edited.hint}
+          text={edited.text}
+          onSave={(text) => write(entryId, { kind: 'outline', target: edited.id, text })}
+          onRemove={entryId ? () => confirmRemoval(entryId, REMOVAL) : undefined}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+type NotificationState = {
+  /** The switch on Account. */
+  isWanted: boolean;
+  /** Ours to remember, since Android reports "denied" before the user has been asked. */
+  hasAsked: boolean;
+  /** The in-app alerts that the user has opened. */
+  seenReminders: string[];
+};
+
+export const useNotificationStore = create(
+  persist<NotificationState>(() => ({ isWanted: true, hasAsked: false, seenReminders: [] }), {
+    name: 'evenhand.notifications',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
