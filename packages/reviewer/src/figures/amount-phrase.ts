@@ -12,7 +12,7 @@ const MODIFIER =
 const OCCASION =
   'time|visit|load|occurrence|item|person|guest|gallon|page|session|lesson|class|bag|trip|paycheck|statement|head|piece';
 const RATE = new RegExp(
-  String.raw`^(?: more| extra)?(?:(?: ?/ ?(?:per )?|,? per )(${MODIFIER}(?:${PERIOD}|(?!the\b|our\b|this\b)[a-z]{2,15}))| (an?|(?:for )?(?:each|every)) (${MODIFIER}(?:${PERIOD}|${OCCASION}))| (hourly|daily|weekly|monthly|quarterly|yearly|annual(?:ly)?))\b(?!')`,
+  String.raw`^(?: more| extra)?(?:(?: ?/ ?(?:per )?|,? per )(${MODIFIER}(?:${PERIOD}|(?!the\b|our\b|this\b)[a-z]{2,15}))| (an?|(?:for )?(?:each|every)) (${MODIFIER}(?:${PERIOD}|${OCCASION}))| (hourly|daily|weekly|monthly|quarterly|yearly|annual(?:ly)?))\b(?!'| (?:later|ahead|early|earlier)\b)`,
 );
 const LEADING_PERIOD =
   /(?<![\w-])(hourly|daily|weekly|monthly|quarterly|yearly|annual) (?:(?!an? |the |and |plus )[a-z-]{2,20} ){0,3}?(?:fees?|charge|dues|rent|rental|rate|payments?|salary|assessment|surcharge|tuition|installments|price)(?: of| is| are| will be| shall be|:)?[ .]{1,40}$/;
@@ -58,7 +58,7 @@ const baseOf = ({
     lead &&
     (WHAT_IS_OWED.exec(after.slice(lead.length))?.[0] ?? openingName(after.slice(lead.length)));
   if (!name) return { base: '', rest: after };
-  const lastWord = name.slice(name.lastIndexOf(' ') + 1).toLowerCase();
+  const lastWord = ` ${name.split(' ').at(-1)}`.toLowerCase();
   const rest = after.slice(after.indexOf(lastWord) + lastWord.length);
   // "Of the amount" says little without "of each transfer".
   const further = name === 'the amount' ? baseOf({ kind, after: rest }) : { base: '', rest };

@@ -23,11 +23,13 @@ export const labelAmount = (amount: Amount): string => {
   const { text, purpose } = amount;
   const name = specificNameOf(amount);
   if (!name) return purpose ? `${text} for ${purpose}` : text;
-  if (!/(?:fee|charge|deposit|penalty|fine|assessment|premium|retainer|bonus)$/.test(name))
+  if (
+    !/(?:fee|charge|deposit|penalty|fine|assessment|premium|retainer|bonus|prepayment)$/.test(name)
+  )
     return `${text} (${name})`;
 
   const noun = / per (?:week|month|year)$/.test(text)
-    ? name.replace(/\b(?:weekly|monthly|annual|yearly) /, '')
+    ? name.replace(/\b(?:weekly|monthly|annual|yearly) (?=\S+ )/, '')
     : name;
   return `${/^(?:[aei]|o(?!ne)|u(?![st]|ni)|[AEFHILMNORSX][A-Z])/.test(noun) ? 'an' : 'a'} ${noun} of ${text}`;
 };

@@ -6,7 +6,7 @@ const AHEAD = /^'?(?: or more)?,? (?:before|prior|ahead|in advance|early|beforeh
 const NOTICE_OF = /\bnotice(?: period)?(?: of| is|:)(?: at least| not? less than)? $/;
 const PAID_AHEAD = /(?:pa(?:y|id|yable)|billed|charged) $/;
 const TELLING =
-  /noti[cf]|cancel|terminat|\b(?:tell|told|hear|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object|word|speak|reach|silen|declin)/;
+  /noti[cf]|cancel|terminat|\b(?:tell|told|hear|writ|e-?mail|mail|call|letter|let us know|say|opt|inform|object|word|request|speak|reach|silen|declin)/;
 
 export const isDuration = (figure: Figure): boolean => figure.kind === 'duration';
 

@@ -21,7 +21,7 @@ const PARTS: Record<string, number> = {
 };
 
 const anyOf = (words: string[]) => String.raw`(?:${words.join('|')})\b`;
-const BELOW_100 = String.raw`(?:${anyOf(TENS)}(?:[-\s]{1,3}${anyOf(ONES)})?|${anyOf([...TEENS, ...ONES])})`;
+const BELOW_100 = String.raw`(?:${anyOf(TENS)}(?!-(?:first|second|third|[a-z]{3,5}th))(?:[-\s]{1,3}${anyOf(ONES)})?|${anyOf([...TEENS, ...ONES])})`;
 const BELOW_1000 = String.raw`(?:${BELOW_100}|a(?=\s(?:hundred|thousand)))(?:[-\s]hundred\b(?:[-\s](?:and\s)?${BELOW_100})?)?`;
 const WHOLE_IN_WORDS = String.raw`${BELOW_1000}(?:\s(?:thousand|million)\b(?:,?\s(?:and\s)?${BELOW_1000})?){0,2}`;
 const FRACTION_IN_WORDS = String.raw`(?:(?:a|one|two|three)[-\s]{1,2}(?:half|thirds?|quarters?|fourths?)|one-(?:fifth|sixth|tenth|twelfth)|half)\b`;

@@ -19,7 +19,7 @@ export interface Amount {
 const AMOUNT_KINDS: Figure['kind'][] = ['money', 'percent', 'multiple', 'payments'];
 
 const CHARGE =
-  '(?:fees?|charges?|surcharges?|deposit|penalty|fine|assessment|premium|dues|retainer|bonus)';
+  '(?:fees?|charges?|surcharges?|deposit|penalty|fine|assessment|premium|dues|retainer|bonus|prepayment)';
 const CHARGE_NAME = new RegExp(String.raw`^(?:\S+ ){0,3}?(?:deposit |penalty )?${CHARGE}\b`);
 const NAMED_BEFORE = new RegExp(
   String.raw`\b(${CHARGE})(?: ?\([^()]{1,30}\))?((?: (?:of|is|are|(?:will|shall) be(?: (?:charged|assessed))?|equal(?:s| to)?|equivalent to|in (?:the|an) (?:amount|sum)|at|the rate|currently|either|up to|not to exceed|at least|(?:the )?(?:greater|lesser))){0,4}[ .:=|(,-]{1,60})(?:us)?$`,

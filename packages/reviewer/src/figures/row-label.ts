@@ -4,14 +4,14 @@ import { restoreAcronyms } from './phrases';
 const LONGEST_LABEL = 70;
 
 const SENTENCE_LIKE =
-  /\b(?:is|are|be|will|shall|may|must|you|we|i|pays?|agrees?|costs|runs|adds|has|have)\b|\b(?:of|a|an|the|to|at|than|and|or|by|for|plus|under|over|exceeds|additional|extra|another)$|^(?:if|an?|the|for|any|when|disputes?)\b|\. |[$%]/i;
+  /\b(?:is|are|be|will|shall|may|must|you|we|i|pays?|agrees?|costs|runs|adds|has|have)\b|\b(?:of|a|an|the|to|at|than|and|or|by|for|plus|under|over|exceeds|additional|extra|another)$|^(?:if|an?|the|for|at|in |any|when|disputes?)\b|\. |[$%;]/i;
 
 /** The name in a table row's first cell, or null if the words are the start of a sentence. */
 export const rowLabelOf = (cell: string): string | null => {
   if (cell.length > 3 * LONGEST_LABEL) return null;
   const label = cell
     .slice(listMarkerOf(cell).length)
-    .replace(/^[\s|•-]+|(?:up to |at least )$/gi, '')
+    .replace(/^[\s|•-]+|(?:up to |at least |either )$/gi, '')
     .replace(/[\s.:=|…_—(-]+$/, '');
   if (!/^\p{L}.{2}/u.test(label) || label.length > LONGEST_LABEL || SENTENCE_LIKE.test(label))
     return null;

@@ -97,7 +97,7 @@ export const UNITS: Unit[] = [
   ],
   [
     new RegExp(
-      String.raw`^${FILLER}monthly (?:rental (?=pay))?(payment|installment|rental|fee|charge)s?\b`,
+      String.raw`^${FILLER}(?:monthly|base) (?:rental (?=pay))?(payment|installment|rental|fee|charge)s?\b`,
     ),
     (value, [, noun]) => ({ kind: 'payments', value, text: countOf(value, `monthly ${noun}`) }),
   ],

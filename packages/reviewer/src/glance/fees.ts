@@ -31,23 +31,33 @@ const OCCASIONS: [string, RegExp][] = [
 const CHARGING =
   /\b(?:pay|pays|charged?|billed|fees?|costs?|owes?|assessed|adds?|added|carry|carries|grows|hands over|deposit|interest|extra)\b/;
 const NOT_A_COST =
-  /\b(?:liab\w+|insurance (?:of|with|in)|coverage|limits?|arbitrat\w+|example|e\.g|reimburse you|pay you|award\w*|salary|bonus|severance|discount|refund of|credit of|per share|prison|minimum payment)\b/;
+  /\b(?:liab\w+|insurance (?:of|with|in)|coverage|limits?|arbitrat\w+|example|e\.g|reimburse you|pay you|award\w*|salary|bonus|severance|discount|refund of|credit of|per share|prison|(?:may|shall) not (?:demand|exceed (?:two|three|one))|minimum payment)\b/;
+/** "1.5% a month (18% a year)" is one charge. */
+const RESTATED = /%[^%]{0,30}(?:\(|\bor |which is )$/;
 const EARNINGS =
   /consult|advis|retainer|bonus|monthly|annual|hourly|service|director|success|referral|finder|cash|base|project/;
 
 const labelOf = (amount: Amount, isPaidWork: boolean): string | null => {
-  const sentence = `${amount.before} ${amount.after}`;
+  const sentence = `${amount.before}${amount.text}${amount.after}`;
   if (!isCharge(amount) || NOT_A_COST.test(sentence)) return null;
   const name = specificNameOf(amount);
   if (name) return isPaidWork && EARNINGS.test(name) ? null : name;
-  if (isPaidWork || !CHARGING.test(sentence) || amount.figures[0].kind === 'multiple') return null;
+  if (
+    isPaidWork ||
+    RESTATED.test(amount.before) ||
+    !CHARGING.test(sentence) ||
+    amount.figures[0].kind === 'multiple'
+  )
+    return null;
 
   const occasion = OCCASIONS.find(([, cue]) => cue.test(sentence))?.[0];
   const purpose =
     amount.figures[0].kind === 'money'
-      ? amount.purpose?.replace(/^(?:the|an?|your|any) /, '')
+      ? amount.purpose
+          ?.replace(/^(?:the|an?|your|any) /, '')
+          .replace(/^(?=each |every )/, 'charge for ')
       : null;
-  const task = /^ to (?!the |you|us)([a-z]+ [^,;(]{3,45})(?:[,;.]|$)/.exec(amount.after)?.[1];
+  const task = /^ to (?!the |you|us)([a-z]+ [^,;.(]{3,45})(?:[,;.]|$)/.exec(amount.after)?.[1];
   const unnamed = task ? `Fee to ${task}` : 'Other fee';
   return occasion ?? purpose ?? (amount.name ? unnamed : null);
 };
@@ -65,7 +75,7 @@ export const readFees = (
   for (const amount of paragraphs.flatMap(({ amounts }) => amounts)) {
     if (amount === price || amount.figures[0].value === 0) continue;
     const label = rowLabels.get(amount) ?? labelOf(amount, isPaidWork);
-    const key = `${label?.toLowerCase()} ${amount.figures[0].text}`;
+    const key = `${label?.toLowerCase().replace(/^(?:monthly|annual|additional|one-time) /, '')} ${amount.figures[0].text}`;
     if (label && !fees.has(key))
       fees.set(key, {
         label: capitalize(label),

@@ -13,12 +13,16 @@ export interface Paragraph {
 const HAS_AMOUNT =
   /[$%¢]|dollars|cent(?:s|um)?\b|bucks|usd|months?['’]?s?['’]? (?:of )?(?:rent|dues)/i;
 
-export const sentencesWith = (cue: RegExp, paragraph: string): string[] =>
-  cue.test(paragraph)
-    ? splitSentences(paragraph, 0)
-        .map((span) => cut(paragraph, span))
-        .filter((sentence) => cue.test(sentence))
-    : [];
+/** A paragraph this short may be a table row, whose dots and abbreviations end no sentence. */
+const LONGEST_ROW = 100;
+
+export const sentencesWith = (cue: RegExp, paragraph: string): string[] => {
+  if (!cue.test(paragraph)) return [];
+  if (paragraph.length <= LONGEST_ROW && !paragraph.endsWith('.')) return [paragraph];
+  return splitSentences(paragraph, 0)
+    .map((span) => cut(paragraph, span))
+    .filter((sentence) => cue.test(sentence));
+};
 
 /** Only the sentences that may hold a sum are read closely, which keeps a long contract quick. */
 export const readParagraphs = (contract: string): Paragraph[] =>

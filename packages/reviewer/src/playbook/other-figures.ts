@@ -1,4 +1,5 @@
 import {
+  describesSomethingElse,
   isNotice,
   isThreshold,
   labelAmount,
@@ -14,7 +15,7 @@ const MOST_AMOUNTS = 4;
 const MOST_TIMES = 3;
 
 const TIME_LEAD =
-  /\b(?:(?:within|inside(?: of)?|for(?: a period of)?|after|before|until|by|on|during|in|over|every|each|with) )?(?:(?:not? )?(?:more|less|fewer|later|earlier) than |at least |up to |under |(?:the |your )(?:first|last|final|next|past|prior|preceding|previous|initial) )?$/;
+  /\b(?:(?:within|past|beyond|inside(?: of)?|for(?: a period of)?|after|before|until|by|on|during|in|over|every|each|with) )?(?:(?:not? )?(?:more|less|fewer|later|earlier) than |at least |up to |under |(?:the |your )(?:first|last|final|next|past|prior|preceding|previous|initial) )?$/;
 const DATE_LEAD = /\b((?:after|by|on|before|until|through|from|prior to|no later than) )(?:the )?$/;
 const TIME_TAIL =
   /^'?s? (?:or (?:more|less|fewer) )?(?:(late|overdue|past due|behind|delinquent|ahead|in advance)\b|(of|after|before|from|following|prior to) )/;
@@ -29,8 +30,24 @@ const mentions = (explanation: string, { text }: Figure): boolean =>
         !/^[.,]?\d/.test(parts[index + 1] ?? ''),
     );
 
-const phraseOtherAmount = (amount: Amount): string =>
-  isThreshold(amount) ? `a cutoff of ${amount.text}` : labelAmount(amount);
+/** The noun that a figure describes. A last word in "s" may be the verb, as in "the $5 plan starts". */
+const describedBy = (after: string): string => openingName(after).replace(/ \w+s\b.*/, '');
+
+const phraseOtherAmount = (amount: Amount): string => {
+  const {
+    text,
+    figures: [figure],
+    before,
+    after,
+  } = amount;
+  if (isThreshold(amount)) return `a cutoff of ${text}`;
+  if (before.endsWith('the first ')) {
+    const whole = after.startsWith(' of ') && openingName(after.slice(4));
+    return `the first ${text}${whole ? ` of ${whole}` : ''}`;
+  }
+  const described = describesSomethingElse(amount) && describedBy(figure.after);
+  return described ? `the ${figure.text} ${described}` : labelAmount(amount);
+};
 
 const tailOf = (after: string): string => {
   const [whole = '', state] = TIME_TAIL.exec(after) ?? [];
@@ -50,7 +67,7 @@ const phraseTime = (figure: Figure): string => {
   if (isNotice(figure) && !tailOf(after)) return `${text} of notice`;
 
   const article = /\b(?:an?|the|your|my|this|each) $/.test(before);
-  const described = article && openingName(after);
+  const described = article && describedBy(after);
   if (described) return `the ${text.replace(' ', '-').replace(/s$/, '')} ${described}`;
   return (article ? '' : (TIME_LEAD.exec(before)?.[0] ?? '')) + text + tailOf(after);
 };

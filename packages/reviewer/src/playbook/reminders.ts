@@ -20,10 +20,11 @@ export const reminderBefore = (
 ): Flag['reminder'] => {
   const lead = notice?.text.includes('business')
     ? { value: notice.value + 2 * Math.ceil(notice.value / 5) + 1 }
-    : (notice ?? { value: 1 });
+    : (notice ?? { value: 0 });
   if (lead.value >= span.value) return null;
 
   const end = offsetOf(span);
   const ahead = offsetOf(lead);
-  return { title, months: end.months - ahead.months, days: Math.floor(end.days - ahead.days) };
+  // A year that starts on February 1 ends on January 31, and notice counts back from that day.
+  return { title, months: end.months - ahead.months, days: Math.floor(end.days - 1 - ahead.days) };
 };

@@ -16,7 +16,7 @@ const RELATED_WORDING = 0.3;
 const SAME_WORDING = 0.7;
 
 const FILLER = new Set(
-  'the and any for shall will may must pay with that this you your our tenant member customer fee charge'.split(
+  'the and any for shall will may must pay with that this you your our tenant member customer fee charge per each every month monthly year'.split(
     ' ',
   ),
 );

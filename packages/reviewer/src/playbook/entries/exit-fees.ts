@@ -5,7 +5,7 @@ import { costFigures, costOf, sizeOf } from '../cost';
 import type { Entry } from '../entry';
 
 const REST_OF_TERM =
-  /\b(?:remaining|unexpired|remainder|rest of|balance of the (?:\w+ )?(?:term|contract|lease|year)|what(?:'?s| is) left|(?:months?|payments?) left|(?:through|until) the end of)/;
+  /\b(?:remaining|unexpired|remainder|rest of|(?:full|whole|entire) (?:year|term|season)|balance of the (?:\w+ )?(?:term|contract|lease|year)|what(?:'?s| is) left|(?:months?|payments?) left|(?:through|until) the end of)/;
 
 const early_termination_fee: Entry = {
   title: 'Fee for leaving early',

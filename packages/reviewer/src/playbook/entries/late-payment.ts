@@ -37,9 +37,9 @@ const late_fee: Entry = {
       /\b(?:per|a|each|every)(?: \w+)? day\b/.test(text),
     );
     const isSteep =
-      (percent > 10 && !clause.has(/per (?:annum|year)|annual/)) ||
+      (percent > 10 && !clause.has(/per (?:annum|year)|annual|capped at/)) ||
       (cents > 50_00 && (months > 0 ? months > 0.1 : cents > 150_00));
-    const isSmall = cents > 0 && cents <= 25_00 && percent <= 5 && !growsDaily;
+    const isSmall = cents > 0 && cents <= 25_00 && percent <= (cost ? 5 : 0) && !growsDaily;
     return {
       severity: 2 - Number(isSmall) + Number(isSteep) + Number(growsDaily && cents >= 20_00),
       says: [`Paying ${when} costs you ${cost?.text ?? 'extra'}.`],

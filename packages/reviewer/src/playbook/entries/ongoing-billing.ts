@@ -41,7 +41,7 @@ const trial_conversion: Entry = {
   read: (clause) => {
     const trial = figureWith(clause.periods, {
       before:
-        /\b(?:first|(?:free|on the house|on us|no (?:cost|charge)) for|trial(?: period)? (?:of|lasts|is|runs)(?: for)?|free|complimentary|introductory) $/,
+        /\b(?:first|(?:free|complimentary|on the house|on us|no (?:cost|charge)) for|trial(?: period)? (?:of|lasts|is|runs)(?: for)?|free|complimentary|introductory) $/,
       after:
         /^ (?:free|trial|intro|promo|complimentary|pass|taster|starter|preview|are free|is free)/,
     });
