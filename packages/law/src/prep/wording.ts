@@ -12,7 +12,7 @@ export const formatWhen = (on: string, time: string | null): string =>
 export const atWhen = (on: string, time: string | null): string =>
   `${time ? 'at' : 'on'} ${formatWhen(on, time)}`;
 
-export const opponentOf = ({ facts }: Situation): string => facts.opposingParty || 'the other side';
+const opponentOf = ({ facts }: Situation): string => facts.opposingParty || 'the other side';
 
 /** Puts in the other side's name, without doubling the period of "Acme, Inc." */
 export const fillNames = (text: string, situation: Situation): string => {
