@@ -14,3 +14,6 @@ export const VERSUS_LINE = loose(
   /^(\d{1,2} )?[- ]{0,3}(vs?|versus|against)(?=[.\t)§|:-]|$| [)§|:-])/,
   /^(\d{1,2} )?vs\b/,
 );
+
+export const INLINE_VERSUS =
+  /,? (?:[Pp]laintiffs?,? |PLAINTIFFS?,? )?(?:v[s.,]\.?|V[Ss5]\.?|v|versus|-against-)\s/;

@@ -1,22 +1,49 @@
-import { endOfLast, has, loose, upTo } from './loose';
+import { loose, upTo } from './loose';
+
+// A cover sheet lists every type of case, evictions and judgments among them.
+const LIST_OF_CASE_TYPES = loose(/case type that best describes|case fits more than one type/);
+
+const LINE_NUMBER = /^[12]?\d(\s|$)/gm;
+
+const withoutLineNumbers = (text: string) => {
+  const isPleadingPaper = (text.match(LINE_NUMBER)?.length ?? 0) >= 5;
+  return isPleadingPaper ? text.replace(LINE_NUMBER, '') : text;
+};
 
 /** The start of the pages as trimmed lines, with a tab wherever a wide gap may part two columns. */
-export const openingOf = (pages: string[], length: number): string =>
-  pages
-    .reduce((text, page) => (text.length < length ? `${text}\n${page.slice(0, length)}` : text), '')
-    .slice(0, length)
-    .normalize('NFKC')
-    .replace(/[‘’`]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/\s{2,}|[^\S \n]/g, (gap) => (/[\n\r\f]/.test(gap) ? '\n' : '\t'))
-    .trim();
+export const openingOf = (pages: string[], length: number): string => {
+  let text = '';
+  for (const page of pages) {
+    if (text.length >= length) break;
+    text += `${upTo(page.trimStart().slice(0, length - text.length), LIST_OF_CASE_TYPES)}\n`;
+  }
+  return withoutLineNumbers(
+    text
+      .normalize('NFKC')
+      .slice(0, length)
+      .replace(/[‘’`]/g, "'")
+      .replace(/[‐-―−]/g, '-')
+      .replace(/\s{2,}|[^\S \n]/g, (gap) => {
+        if (/[\n\r\f]/.test(gap)) return '\n';
+        return gap === '  ' ? ' ' : '\t';
+      })
+      .trim(),
+  );
+};
+
+const MOST_LINES = 250;
+const LONGEST_LINE = 600;
+
+export const linesOf = (text: string): string[] =>
+  text.split('\n', MOST_LINES).map((line) => line.slice(0, LONGEST_LINE));
+
+const MOST_MENTIONS = 200;
 
 export type Mention = { match: RegExpExecArray; before: string; after: string };
 
 /** Each match with the words on either side, on one line, stopping at the neighboring matches. */
 export const mentionsOf = (text: string, pattern: RegExp, reach: number): Mention[] =>
-  [...text.matchAll(pattern)].map((match, position, matches) => {
+  [...text.matchAll(pattern)].slice(0, MOST_MENTIONS).map((match, position, matches) => {
     const previous = matches[position - 1];
     const from = Math.max(previous ? previous.index + previous[0].length : 0, match.index - reach);
     const end = match.index + match[0].length;
@@ -27,26 +54,3 @@ export const mentionsOf = (text: string, pattern: RegExp, reach: number): Mentio
       after: text.slice(end, to).replace(/[\s_]+/g, ' '),
     };
   });
-
-const HEADING_REACH = 70;
-const PHRASE_EDGE = /[\n\t.:!|§()]/g;
-const LOWERCASE_WORD = /^[a-km-z]|\s[a-km-z][a-z]{5}/;
-const SENTENCE_WORD =
-  /\b(shall|will|may|must|can|could|be|is|are|was|has|have|if|you|your|agrees?|waives?)\b/i;
-const LEADS_IN = /(\b(an|the|any|of|to|or|in|for|by|as|avoid|use)|[a-z]{2} a)\s$/i;
-const RUNS_ON = /^,?\s(may|will|can|could|shall|being|or|cases|against you)\b/i;
-const EMPTY_BOX = /(\[\s?\]|\(\s?\)|[☐□❑])\s?$/;
-const LETTERED_PART = loose(/(division|part|dept|department|room|exhibit|suite) a\s$/);
-
-const isHeading = (text: string, { index, 0: words }: RegExpExecArray) => {
-  const before = text.slice(Math.max(0, index - HEADING_REACH), index);
-  const after = text.slice(index + words.length, index + words.length + HEADING_REACH);
-  const phrase = `${before.slice(endOfLast(before, PHRASE_EDGE))} ${upTo(after, PHRASE_EDGE)}`;
-  const isLedIn = LEADS_IN.test(before) && !has(before, LETTERED_PART);
-  const isInSentence = isLedIn || SENTENCE_WORD.test(phrase) || RUNS_ON.test(after);
-  return !isInSentence && !LOWERCASE_WORD.test(words) && !EMPTY_BOX.test(before);
-};
-
-/** Whether the words stand as a title or in a caption, rather than in a sentence or by an empty box. */
-export const hasHeading = (text: string, pattern: RegExp): boolean =>
-  has(text, pattern) && [...text.matchAll(pattern)].some((match) => isHeading(text, match));

@@ -1,39 +1,52 @@
 import { CASE_NUMBER_LABEL } from './caption';
-import { has, loose, upTo } from './loose';
+import { endOfLast, has, loose, upTo } from './loose';
 
-const COLUMN_EDGE = /[\t§|}*]|(?<!\([^()]{0,40})\)|\s[:(\][]|\sS$|[-_=]{4}/;
+const COLUMN_EDGE = /[\t§|}*]|(?<!\([^()]{0,40})\)|\s[:(\][]|[-_=]{4}/;
 const OTHER_COLUMN = loose(
-  /\bin the\b|(small claims |civil |alias |eviction |verified )?(summons|citation|complaint)\b|for court use|electronically/,
+  /\bin the\b|(small claims |civil |alias |eviction |verified )?(summons|citation|complaint)\b|(for )?court use|electronically|(small claims|court) case|\b(division|dept|precinct|calendar) \w{1,3}$/,
+  /\b(?!court)\w{2,12}:|(street|mailing) address|(our )?(file|receipt|account|reference|filing) (no\b|number|#)|name of|^by\b|\bby [A-Z]\.|\bclerk\b|executive officer/,
   /\b(no|division|div|judge|dept|precinct|calendar|phone|telephone|address|date( \w{4,9})?|amount( claimed)?|(return|filing|hearing) date|filed)( \d|[.]?:|\. \w*\d)/,
   /\b(plaintiff|petitioner|claimant|defendant|judgment creditor)|\b(notice|writ|motion|request) (of|to|for)\b|(default|final) judgment/,
   /\b(vs?|versus)\.?\s(?<![A-Z]\w+ V\. (?=\w+,?$))|-against|\S{0,12}\d{5}|\d\d?\/\d\d?\/\d\d/,
 );
 const DESCRIPTION = loose(
-  /[,.;] \ban?\b(?![.&])|\b(as )?(assignee|successor)|\b(AS|individually|et al|DBA|AKA|FKA)\b|\b[ADF]\/[BKSA]\/[AO]\b|doing business|, (by|its)\b/,
+  /[,.;] \ban?\b(?![.&])|\b(as )?(an? )?(assignee|successor|subrogee)|(, as|\bas trustee|\bas agent)\b|\b(individually|et al|DBA|AKA|FKA)\b|\b[ADF]\/[BKSA]\/[AO]\b|doing business|, (by|its)\b/,
 );
 const COMPANY_ENDING =
-  /\b(L\.?L\.?[CP]|P?LLC|L\.?P|[Il]nc|Corp(oration)?|Ltd|N\.A|P\.C|FSB|Credit Union)\b\.?/gi;
+  /\b(L\.?L\.?[CP]|P?LLC|L\.?P|[Il]nc|Corp(oration)?|Ltd|N\.A|P\.[AC]|FSB|Credit Union)\b\.?(,? (Inc|LLC)\b\.?| of( \w{2,12}){1,2}| [IVX]{1,4}\b(?!\.))?/gi;
 const NAME_RUN =
   /(?:[\p{Lu}\d]|l(?=\p{Lu}))[\p{L}\d.,'&/!-]{0,40}(?: (?:(?:of|and|the|de|la|del|van|von|at|&) ){0,2}(?:[\p{Lu}\d]|l(?=\p{Lu}))[\p{L}\d.,'&/!-]{0,40}){0,11}(?: (?:of|and|&)$)?/gu;
 const NOT_A_NAME = loose(
-  /\bcourts?\b(?! (apartments|LLC|LP|holdings))|county( of|,|$)|^(the )?(state|commonwealth) of|judicial|\b(division|precinct|department|district|part \w{1,3})\b/,
-  /^(name|instructions|enter|the|you|your|to|and|first|notice|page|form|attorneys?)\W*$|consumer credit transaction|attorneys? for|\bESQ\b|\byou\b/,
+  /\bcourt(s|of|in|at)?\b|county( of|[,.]|$)|^(the )?(state|commonwealth) of|judicial|division|\b(precinct|department|district|dist|conference|part \w{1,3})\b/,
+  /^((name|instructions|the|your|to|and|first|notice|page|form|attorneys?|civil|small|claims?|action|case|number|law|filed|copy|original|service|debt|limited|seal|styled?|plaintiffs?|endorsed|conformed|received)\W{0,3}){1,4}$|consumer credit transaction|attorneys? for|\bESQ\b|\byou\b/,
 );
+const TRADE = loose(/\b(bank|apartments|hospital|association|company|trust)\b/);
+const TWO_PEOPLE = /^(\S{2,20} (?:\w\. )?\S{3,30}) \S{2,20} (?:\w\. )?\S{3,30}$/;
 const KEPT_IN_CAPITALS = /^([^AEIOUY]+|USA?|NA|II+|IV|VI*|[A-Z]?FCU|HOA)$/;
 const ABBREVIATED = /^(ST|MR|MRS|DR|JR|SR|LTD|MC)$/;
 
-/** A caption line without its margin number and whatever the next column adds. */
+const MARGIN_TITLE = loose(/^instructions\b/);
+const SENTENCE_START =
+  /(?<=^|\. )\p{Lu}\p{Ll}{1,12} (?!(of|and|at|de|la|del|van|von) )(?=\p{Ll}{2})/gu;
+
+/** A caption line without its margin and whatever the next column adds. */
 export const leftColumnOf = (line: string): string =>
   [COLUMN_EDGE, CASE_NUMBER_LABEL, OTHER_COLUMN]
-    .reduce(upTo, line.replace(/^\d{1,2}(\s|$)/, ''))
-    .trim();
+    .map((edge) => upTo(line.replace(MARGIN_TITLE, ''), edge).trim())
+    .reduce((shortest, column) => (column.length < shortest.length ? column : shortest));
+
+/** A name ends where the next column's other style of capitals begins. */
+const ownWordsOf = (words: string) =>
+  words
+    .replace(/^(\P{Ll}{10,}) \p{Lu}\p{Ll}{2}.*/u, '$1')
+    .replace(/(?<=\p{Ll}{3}) (?!COU)\p{Lu}{5}.*/u, '');
 
 export const isHeadingOrLabel = (words: string): boolean =>
-  has(words, NOT_A_NAME) && !has(words, COMPANY_ENDING);
+  has(ownWordsOf(words), NOT_A_NAME) && !has(words, COMPANY_ENDING) && !has(words, TRADE);
 
 /** The longest run of capitalized words, which leaves out a form's margin notes. */
 export const capitalizedRunOf = (words: string): string =>
-  (words.match(NAME_RUN) ?? []).reduce(
+  (words.replace(SENTENCE_START, '').match(NAME_RUN) ?? []).reduce(
     (longest, run) => (run.length > longest.length ? run : longest),
     '',
   );
@@ -44,6 +57,17 @@ export const withoutDescription = (words: string): string => upTo(words, DESCRIP
 export const companyAtStart = (words: string): string => {
   const [ending] = words.matchAll(COMPANY_ENDING);
   return ending ? words.slice(0, ending.index + ending[0].length) : '';
+};
+
+/** Where two parties stand side by side, the first, if anything shows where it ends. */
+export const firstOfTwo = (line: string): string => {
+  const column = leftColumnOf(line);
+  if (column !== line) return column;
+  return (
+    companyAtStart(line) ||
+    line.slice(0, endOfLast(line, TRADE)) ||
+    (TWO_PEOPLE.exec(line)?.[1] ?? '')
+  );
 };
 
 const repairWord = (word: string) => {
@@ -64,9 +88,11 @@ const inOrdinaryCapitals = (word: string, index: number) => {
 
 /** The name as a person would type it, or null if the words aren't one. */
 export const tidyName = (words: string): string | null => {
-  const name = capitalizedRunOf(withoutDescription(words))
-    .replace(/[\p{L}\d]+/gu, repairWord)
-    .replace(/( (of|and|&)|[,/-]{1,3}|(?<!\b(inc|corp|co|ltd|jr|sr|\w))\.)$/i, '');
-  if (!/\p{L}{3}/u.test(name) || isHeadingOrLabel(name)) return null;
-  return /\p{Ll}{3}/u.test(name) ? name : name.replace(/\p{L}+('S\b)?/gu, inOrdinaryCapitals);
+  const run = capitalizedRunOf(withoutDescription(words)).replace(/[\p{L}\d]+/gu, repairWord);
+  const name = (companyAtStart(run) || ownWordsOf(run))
+    .replace(/\b(inc|corp|ltd|N\.A)$/i, '$&.')
+    .replace(/( (of|and|&)|, \d{1,5}|[,/-]{1,3}|(?<!\b(inc|corp|co|ltd|jr|sr|\w))\.)$/i, '');
+  if (!/\p{L}{3}/u.test(name) || isHeadingOrLabel(name) || /^\d+\.|, 20\d\d\b/.test(name))
+    return null;
+  return /\p{Ll}{3}/u.test(name) ? name : name.replace(/\p{L}+(?:'S\b)?/gu, inOrdinaryCapitals);
 };

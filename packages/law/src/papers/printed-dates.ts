@@ -42,6 +42,7 @@ const twoDigits = (digits: string) =>
   repairDigits(digits).replace(' ', '').slice(-2).padStart(2, '0');
 
 const dayOf = ({ match, before }: Mention) => {
+  // Each of the four spellings has its own three groups.
   const part = (...groups: number[]) => groups.map((group) => match[group]).find(Boolean) ?? '';
   const [month, date, year] = [part(1, 5, 7, 11), part(2, 4, 8, 12), part(3, 6, 9, 10)];
   const monthNumber = MONTHS.findIndex((names) => has(month, names)) + 1 || month;

@@ -36,7 +36,7 @@ export const readPaper = (pages: string[]): Paper => {
     state: readState(text),
     caseNumber: readCaseNumber(text),
     amountCents,
-    appearOn: readAppearance(text),
+    appearOn: readAppearance(text, kind),
   };
   // Court keys select the deadlines of debt suits, which never apply to an eviction.
   const court =

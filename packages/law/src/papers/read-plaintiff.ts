@@ -1,8 +1,10 @@
-import { VERSUS_LINE } from './caption';
+import { INLINE_VERSUS, VERSUS_LINE } from './caption';
 import { endOfLast, has, loose, upTo } from './loose';
+import { linesOf } from './paper-text';
 import {
   capitalizedRunOf,
   companyAtStart,
+  firstOfTwo,
   isHeadingOrLabel,
   leftColumnOf,
   tidyName,
@@ -12,35 +14,42 @@ import {
 const ROLE = '(plaintiff|petitioner|claimant|judgment creditor)(s| \\(s\\))?';
 const LABEL_BEFORE = loose(
   new RegExp(
-    `(?<!(for|of|to) (the )?)${ROLE}( / [a-z ()]{6,20}| s name| name| \\(name\\))?[ ]?[:;]( /s/)?`,
+    `(?<!(for|of|to) (the )?)${ROLE}( / [a-z]{6,12}( or in re)?| s name| name)?( \\([^)]{1,70}\\))?[ ]?[:;]( /s/)?`,
   ),
-  new RegExp(`name of ${ROLE}:|sued by plaintiff|that is suing\\) is:?`),
+  new RegExp(`name of ${ROLE}:|sued by plaintiff|plaintiff being|that is suing\\) is:?`),
 );
 const LABEL_ALONE = loose(
   new RegExp(
-    `(?<!(for|of|to|as|by|the|named) )${ROLE}(?=[,.]?($|\\t| ?[)§|:(/-])|, (vs?\\b|case|index)|,? (name|case|index|civil|vs?\\b|defendant))`,
+    `(?<!(for|(?<!name )of|to|as|by|the|named) )${ROLE}(?=[,.]?($|\\t| ?[)§|:(/-])|, (vs?\\b|case|index)|,? (name|case|index|civil|vs?\\b|defendant))`,
   ),
 );
 const DEFENDANT_LABEL = loose(/defendant|respondent/);
-const FIELD_NOTE = loose(/^\s?\([^)]{0,60}\):?|^\s?name:/);
+const DEFENDANT_LINE = loose(/^(defendant|respondent)/);
+const FIELD_NOTE = loose(/^\([^)]{0,60}\)[:;.]?|^name[:;]/);
 const ADDRESS = loose(
-  /^(\d{1,6}(-\d+)?[ ](?!.*\b(LLC|LP|INC|CORP)\b)\w|P O box|C\/O\b|\(\d{3}\))|, [A-Z]{2}$/,
+  /^(\d{1,6}(-\d+)?[ ](?!.*\b(LLC|LP|INC|CORP)\b)\w|P O box|C\/O\b|\(\d{3}\))|, (?!LP|NA|PC|PA|CO)[A-Z]{2}$/,
 );
 const RULE = /^[-_= ]{6}|^[xX]$/;
-const INLINE_VERSUS =
-  /,? (?:[Pp]laintiffs?,? |PLAINTIFFS?,? )?(?:vs?\.?|V[Ss]\.?|versus|-against-)\s/;
+const IS_PLAINTIFF = loose(/\b(is|as) (the )?plaintiff\b(?!\.)/);
 const IN_SENTENCE = loose(new RegExp(`${ROLE},?[ ](is[ ])?`));
+// Columns may be parted by colons, or by section marks or brackets that were read as letters.
+const ODD_DIVIDER = /^(?:plaintiffs?(?! :),?|-?vs?\.?-?|- ?against ?-) ([S$8IJl15:])(?: |$)/im;
+const MIXED_CASE = /^\P{Ll}{0,9}\p{Ll}{2}/u;
 const BLOCK_LINES = 7;
 
-/** Where two parties stand side by side, only a company's ending or a wide gap shows where the first ends. */
-const firstOfTwo = (line: string) =>
-  line.includes('\t') ? leftColumnOf(line) : companyAtStart(line);
-
-const nameIn = (block: string[], sideBySide: boolean) => {
+const nameIn = (lines: string[], sideBySide: boolean) => {
+  // An address above the name is the court's.
+  const first = lines.findIndex((line) => !has(leftColumnOf(line), ADDRESS));
+  const block = first < 0 ? [] : lines.slice(first);
   if (sideBySide) return tidyName(firstOfTwo(block[0] ?? ''));
   const columns = block.map(leftColumnOf).filter(Boolean).join('\n');
   const runs = withoutDescription(upTo(columns, ADDRESS)).split('\n').map(capitalizedRunOf);
-  return tidyName(runs.filter((run) => run && !isHeadingOrLabel(run)).join(' '));
+  const parts = runs.filter((run) => run && !isHeadingOrLabel(run));
+  // A name that wraps keeps one style of capitals, which tells its lines from their neighbors.
+  const surest = parts.find((part) => companyAtStart(part).length > 8) ?? parts[0] ?? '';
+  const isOwn = (part: string) =>
+    part.length < 6 || MIXED_CASE.test(part) === MIXED_CASE.test(surest);
+  return tidyName(parts.filter(isOwn).join(' '));
 };
 
 const blockAbove = (lines: string[], at: number) => {
@@ -60,9 +69,11 @@ const blockAbove = (lines: string[], at: number) => {
 };
 
 const blockBelow = (lines: string[]) => {
-  const [first = '', second = ''] = lines
+  const [first = '', second = ''] = [VERSUS_LINE, DEFENDANT_LINE]
+    .reduce(upTo, lines.join('\n'))
+    .split('\n')
     .map((line) => line.replace(FIELD_NOTE, '').trim())
-    .filter(leftColumnOf);
+    .filter((line) => tidyName(leftColumnOf(line)));
   const wraps =
     !companyAtStart(first) && !second.includes(':') && companyAtStart(leftColumnOf(second));
   return wraps ? [first, second] : [first];
@@ -73,22 +84,22 @@ const afterLabel = (line: string, at: number, lines: string[]) => {
   if (end === 0) return null;
   const rest = line.slice(end).replace(/^[:\s]+/, '');
   const sideBySide = !leftColumnOf(rest) && has(rest, DEFENDANT_LABEL);
-  return nameIn(blockBelow([rest, ...lines.slice(at + 1, at + 4)]), sideBySide);
+  return nameIn(blockBelow([sideBySide ? '' : rest, ...lines.slice(at + 1, at + 4)]), sideBySide);
 };
 
 const aboveLabel = (line: string, at: number, lines: string[]) => {
   if (!has(line, LABEL_ALONE) && !has(line, VERSUS_LINE)) return null;
-  const sideBySide =
-    has(line, DEFENDANT_LABEL) && !INLINE_VERSUS.test(line) && !has(line, VERSUS_LINE);
-  const above = nameIn(blockAbove(lines, has(line, VERSUS_LINE) ? at - 1 : at), sideBySide);
-  if (above || has(line, VERSUS_LINE)) return above;
-  const below = upTo(upTo(lines.slice(at + 1, at + 3).join('\n'), VERSUS_LINE), DEFENDANT_LABEL);
-  return nameIn(blockBelow(below.split('\n')), sideBySide);
+  if (has(line, VERSUS_LINE)) return nameIn(blockAbove(lines, at - 1), false);
+  const sideBySide = !leftColumnOf(line) && has(line, DEFENDANT_LABEL);
+  return (
+    nameIn(blockAbove(lines, at), sideBySide) ??
+    nameIn(blockBelow(lines.slice(at + 1, at + 3)), sideBySide)
+  );
 };
 
 const beforeVersus = (line: string) => {
-  if (!INLINE_VERSUS.test(line)) return null;
-  const lead = upTo(line, INLINE_VERSUS);
+  const lead = [INLINE_VERSUS, IS_PLAINTIFF].reduce(upTo, line);
+  if (lead === line) return null;
   return tidyName(lead.slice(endOfLast(lead, /[:\t]|\b(?!of|and)[a-z]{2,20}\b/g)));
 };
 
@@ -103,9 +114,16 @@ const inSentence = (line: string) => {
 
 /** Tries each way that papers name a plaintiff, the surest first. */
 export const readPlaintiff = (text: string): string | null => {
-  const lines = text.split('\n').map((line) => line.slice(0, 300));
-  const [name] = [afterLabel, aboveLabel, beforeVersus, inSentence].flatMap((read) =>
-    lines.flatMap((line, at) => read(line, at, lines) ?? []),
+  const divider = ODD_DIVIDER.exec(text)?.[1];
+  const lines = linesOf(text).map((line) =>
+    line
+      .split(' ')
+      .map((word) => (word === divider ? '|' : word))
+      .join(' '),
   );
-  return name ?? null;
+  for (const read of [afterLabel, aboveLabel, beforeVersus, inSentence]) {
+    const name = lines.map(read).find(Boolean);
+    if (name) return name;
+  }
+  return null;
 };

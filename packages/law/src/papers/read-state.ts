@@ -1,14 +1,20 @@
 import { STATE_CODES, STATE_NAMES, type StateCode } from '@evenhand/api';
 import { COURT_NAME } from './caption';
+import { hasHeading } from './headings';
 import { has, loose, upTo } from './loose';
-import { hasHeading } from './paper-text';
+import { linesOf } from './paper-text';
 import { STATE_SIGNS } from './state-signs';
 import { winnerOf } from './votes';
 
 const NOT_THE_STATE = '(?! (county|city|corp|limited|bank|LLC|inc\\b|street|ave|credit))';
 
-const STATES = STATE_CODES.map((state) => {
-  const name = `(?<!west |\\bAR)${STATE_NAMES[state].toLowerCase()}`;
+const nameOf = (state: StateCode) => STATE_NAMES[state].toLowerCase();
+
+const isMentioned = (text: string, state: StateCode) =>
+  text.includes(` ${state} `) || has(text, loose(new RegExp(nameOf(state))));
+
+const patternsOf = (state: StateCode) => {
+  const name = `(?<!west |\\bAR)${nameOf(state)}`;
   const alone = `${name}(?=$|[,.\\t]|${NOT_THE_STATE})`;
   return {
     state,
@@ -19,20 +25,21 @@ const STATES = STATE_CODES.map((state) => {
     ),
     inAddress: loose(new RegExp(`(\\b${state}|${name}) \\d{5}|, ${name}$`)),
   };
-});
+};
 
 const PARTY_OR_LAWYER = loose(/plaintiff|defendant|attorney|\b(LLC|LLP|INC|ESQ|BANK)\b/);
 
 /** Parties, lawyers and notaries are often in other states, so what stands by the court's name counts most. */
 export const readState = (text: string): StateCode | null => {
-  const lines = text.split('\n');
+  const lines = linesOf(text);
   const at = lines.findIndex((line) => hasHeading(line, COURT_NAME));
   const linesFrom = (start: number) =>
     at < 0 ? '' : lines.slice(Math.max(0, start), at + 3).join('\n');
   const [caption, courtAddress] = [linesFrom(at - 2), upTo(linesFrom(at), PARTY_OR_LAWYER)];
+  const mentioned = STATE_CODES.filter((state) => isMentioned(text, state)).map(patternsOf);
 
   return winnerOf([
-    ...STATES.flatMap(({ state: value, ofCourt, asPlace, inAddress }) => [
+    ...mentioned.flatMap(({ state: value, ofCourt, asPlace, inAddress }) => [
       { value, weight: has(caption, ofCourt) || has(caption, asPlace) ? 8 : 0 },
       { value, weight: hasHeading(text, ofCourt) ? 3 : 0 },
       { value, weight: has(text, asPlace) ? 2 : 0 },

@@ -1,15 +1,11 @@
 import { SUPPORTED_STATES } from '@evenhand/api';
-import * as AZ from '../states/az/paper-signs';
-import * as CA from '../states/ca/paper-signs';
-import * as FL from '../states/fl/paper-signs';
-import * as IL from '../states/il/paper-signs';
-import * as NY from '../states/ny/paper-signs';
-import * as TX from '../states/tx/paper-signs';
+import { lawOf } from '../states';
 import { loose } from './loose';
 
 /** Each covered state's signs, loosened once. */
 export const STATE_SIGNS = SUPPORTED_STATES.flatMap((state) => {
-  const law = { AZ, CA, FL, IL, NY, TX }[state];
+  const law = lawOf(state);
+  if (!('paperSigns' in law)) return [];
   const { marks, counties, courts } = law.paperSigns;
   return {
     state,

@@ -1,5 +1,5 @@
 export type CourtSigns = {
-  /** Null for a court whose rules we lack, listed so that it isn't taken for another. */
+  /** Null for a court that is left for the user to choose, listed so that it isn't taken for another. */
   key: string | null;
   /** As the caption has it. */
   name: RegExp;

@@ -17,7 +17,7 @@ export const paperSigns: PaperSigns = {
     {
       key: 'small_claims',
       name: /superior court|small claims court/,
-      title: /small claims/,
+      title: /small claims(?! advis)/,
       wording: /go to small claims|\bsc-[1Il][03O][0O]|small claims case/,
       printsDate: true,
       caseNumber: /SC(?![A-Z])|^SC[A-Z]{2}\d|^CSM/,

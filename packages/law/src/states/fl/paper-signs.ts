@@ -12,12 +12,10 @@ export const paperSigns: PaperSigns = {
       key: 'small_claims',
       name: COUNTY_COURT,
       title: /small claims|notice to appear/,
-      wording: /for (a )?pre trial (conference|mediation)|not bring witnesses/,
+      wording: /for (a )?pre trial (conference|mediation)|not bring witnesses|statement of claim/,
       printsDate: true,
-      caseNumber: /(?<![A-Z])(SC|SP|CC)(?![A-Z])/,
-      claims: { overCents: 0, upToCents: 800_000 },
+      caseNumber: /(?<![A-Z])S[CP](?![A-Z])/,
     },
-    // Some counties number their small claims CC too, so those letters rule out only the circuit court.
     {
       key: 'county',
       name: COUNTY_COURT,

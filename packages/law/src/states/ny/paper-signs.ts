@@ -5,7 +5,10 @@ export const paperSigns: PaperSigns = {
   counties: /bronx|queens|westchester|onondaga|rockland|dutchess|schenectady|rensselaer/,
   courts: [
     { key: 'nyc_civil', name: /(new york city |NYC )?civil court/ },
-    { key: 'city_or_district', name: /(?<!york )city court|district court/ },
+    {
+      key: 'city_or_district',
+      name: /(?<!(?<!state of )new york )city court|(?<!civil )court of the city of (?! new york)|district court/,
+    },
     // A County Court follows the Supreme Court's time limits.
     { key: 'supreme', name: /supreme court|^county court|county court of the state/ },
     { key: null, name: /(justice|town|village) court/ },

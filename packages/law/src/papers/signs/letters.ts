@@ -1,0 +1,68 @@
+import { ENOUGH, ifAbout, title, words } from './sign';
+
+/** A letter or notice is dated or sent to someone. A clause about such letters is neither. */
+export const asAddressed = words(
+  ENOUGH,
+  /^(to|from|re|attn|dated?|(to )?(tenant|resident)s?(\(s\))?)[ ]?:|^dear\b|^sincerely|take notice|you are (hereby )?notified|in possession/,
+  /\b[A-Z]{2}[ ]\d{5}\b|\d, 2[0O]\d\d\b|\d\/\d\d?\/\d\d|(account|reference|file) (no|number|#|ending)|(creditor|balance|due|owed?)[ ]?:|P O box/,
+);
+
+export const asLandlordNotice = ifAbout(/\brent\b|tenan(t|cy)|landlord|evict|vacate|\bquit/, [
+  title(
+    3,
+    /notice to (pay|quit|vacate|cure|perform|terminate tenancy)|pay (rent )?or (quit|vacate|move)|eviction notice|notice of eviction/,
+    /days? (written |rent )?(notice|demand)|demand for (rent|possession|payment of rent)|termination of tenancy/,
+  ),
+  words(
+    1.5,
+    /you are (hereby |further )?(notified|required to (pay|vacate|quit))|take notice|demand is (hereby )?made|(I|we) (hereby )?demand/,
+  ),
+  words(
+    1.5,
+    /(tenants?|others|\(s\)) in possession|all other occupants|^to (the )?(tenant|resident)s?(\(s\))?:/,
+  ),
+  words(
+    1.5,
+    /(deliver|surrender|give) (up )?(the )?possession|or possession of the premises|(vacate|quit) (and \w{4,9} )?the (premises|property|unit)|(or|must) (quit|vacate|move out)/,
+  ),
+  words(
+    1.5,
+    /(legal|summary|eviction|detainer) (proceedings?|action|suit|lawsuit|case) (will|may|against you|to recover)|your (lease|tenancy|rental agreement|right\D{0,20}) (\D{0,25} )?((is|will)( be| hereby)? )?(terminate|end)|evict you|be evicted|(file|begin|start) (for |an )?eviction/,
+  ),
+  words(
+    1,
+    /you (owe|are indebted|have failed to pay)|there is now due|rent (now )?(due and )?(unpaid|owed)|(past due|unpaid|delinquent|non payment of) rent/,
+  ),
+]);
+
+export const asCollectionLetter = ifAbout(
+  /debt|creditor|past due|overdue|delinquent|unpaid|balance|deuda/,
+  [
+    words(2.5, /(is|from|are) a (debt collector|(debt )?collection agency)|cobrador de deudas/),
+    words(2.5, /(attempt|attempting|trying) to collect (a|this|the) debt|cobrar una deuda/),
+    words(2, /dispute the (validity|debt)|verification of the debt|assume (this|the) debt/),
+    words(
+      2,
+      /(has been|was) (placed|referred|assigned|sold|turned over) (with|to)|(been retained|retained (us|this|our))|(has|have) (purchased|acquired) your/,
+    ),
+    words(
+      2,
+      /your (\w{3,9} )?(account|balance|payment|debt|bill) (of \S{2,12} |with \D{3,40} )?(is|remains) (now |seriously |still )?(\w{2,6} days )?(past due|overdue|delinquent|unpaid)(?<!if your.{0,60})/,
+    ),
+    words(1.5, /(original|current) creditor|^creditor:/),
+    words(
+      1.5,
+      /settle (this|your) (account|debt|balance)|settlement offer|resolve (this|your) (account|debt|balance)/,
+    ),
+    title(
+      1.5,
+      /(final|collection|past due|validation) (notice|demand)|demand for payment|notice of (intent|debt|collection)|pre legal/,
+    ),
+    words(
+      1,
+      /legal action|(for|to|into|a) collection|collections? (agency|department)|(remit|send|receive) (your )?payment|pay(ment)? in full/,
+    ),
+    words(1, /^dear\b|^sincerely/),
+    words(0.5, /(balance|amount|total) (now )?(due|owed)|current balance|you owe/),
+  ],
+);
