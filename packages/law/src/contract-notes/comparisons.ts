@@ -18,8 +18,10 @@ export const depositAgainst =
   ({ figures: { amountCents }, glance: { monthlyPriceCents } }: NotedClause): string | false => {
     if (!amountCents || !monthlyPriceCents) return false;
     const cap = Math.round(monthlyPriceCents * capMonths);
-    const opening = `At your rent the usual limit is ${formatCents(cap)}. This deposit is ${formatCents(amountCents)},`;
-    if (amountCents <= cap) return `${opening} which is within it.`;
+    const limit = `At your rent the usual limit is ${formatCents(cap)}.`;
+    // A smaller sum may be only part of the deposit, so it is never called lawful.
+    if (amountCents <= cap) return limit;
+    const opening = `${limit} This deposit is ${formatCents(amountCents)},`;
     return amountCents > monthlyPriceCents * exceptionalMonths
       ? `${opening} ${OVER_LIMIT}`
       : `${opening} so it may not be enforceable unless the exception applies.`;

@@ -1,7 +1,7 @@
 import { read } from '../sources';
 import { regulations, usCode } from '../states/federal';
 import type { ContractRule } from './contract-rule';
-import { ARBITRATION, CONSUMER, LENDING, RENEWALS, WORK } from './scopes';
+import { ARBITRATION, CONSUMER, LENDING, LOAN_COSIGNER, RENEWALS, WORK } from './scopes';
 
 const CREDIT_RULE_REACH =
   'The rule does not cover business debts, or banks directly. Where it applies, this clause may not be enforceable.';
@@ -60,15 +60,15 @@ export const FEDERAL_RULES: ContractRule[] = [
     ...read(regulations(16, '444.2')),
   },
   {
-    topics: ['cosigner_liability'],
-    kinds: LENDING,
+    ...LOAN_COSIGNER,
     text: 'Under a federal rule, most consumer lenders other than banks must give a co-signer a separate notice before signing. It warns that the co-signer may owe the whole debt and may be pursued first.',
     ...read(regulations(16, '444.3')),
   },
   {
     topics: ['prepayment_penalty', 'penalty_rate'],
     kinds: LENDING,
-    when: ({ quote, figures }) => (figures.percent ?? 0) > 36 || /prepa|early/i.test(quote),
+    when: ({ quote, figures }) =>
+      (figures.percent ?? 0) > 36 || /prepay|\bearly|ahead of/i.test(quote),
     text: 'For active-duty servicemembers and their dependents, federal law caps most consumer loans at 36% a year and bars prepayment penalties.',
     ...read(usCode(10, '987(b), (e)')),
   },

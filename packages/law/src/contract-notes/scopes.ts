@@ -38,6 +38,37 @@ export const RENEWALS: Scope = {
   kinds: SALES,
 };
 
+export const TENANT_WAIVERS: Scope = {
+  topics: [
+    'rights_waiver',
+    'liability_limit',
+    'injury_release',
+    'self_help_seizure',
+    'one_way_indemnity',
+  ],
+  kinds: HOME_LEASES,
+};
+
+export const WORKER_RESTRAINTS: Scope = {
+  topics: ['non_competition', 'customer_non_solicit'],
+  kinds: WORK,
+};
+
+export const BROADCAST_NON_COMPETE: Scope = {
+  topics: ['non_competition'],
+  kinds: WORK,
+  wording: /broadcast|on-air|\bradio\b|television/i,
+};
+
+export const LOAN_COSIGNER: Scope = { topics: ['cosigner_liability'], kinds: LENDING };
+
+export const PLAN_PRICE_RISE: Scope = {
+  topics: ['price_escalator'],
+  kinds: ['subscription', 'membership'],
+};
+
+export const REQUIRED_FEES: Scope = { topics: ['admin_fee', 'recurring_fee'], kinds: SALES };
+
 export const FAULT_WORDING = /negligen|careless|\bfault\b|any cause|however caused|injur/i;
 
 /** A term of a year or more that renews for at least `months`. A length that isn't stated may be either. */

@@ -42,7 +42,7 @@ const IDIOMS: [source: string, (written: string) => Quantity][] = [
     (written) => dayOfMonth(rankOf(written)),
   ],
   [
-    String.raw`${ORDINAL} day(?= (?:before|preceding|prior|after|following)\b)`,
+    String.raw`(?!first|1st)${ORDINAL} day(?= (?:before|preceding|prior|after|following)\b)`,
     (written) => duration(rankOf(written), 'day'),
   ],
   [

@@ -11,7 +11,7 @@ export interface Figure extends Quantity {
 }
 
 const REACH = 130;
-const SENTENCE_BREAK = /(?<![.\s]|\b[a-z]|\binc|\bno)[.!?]["')]?\s|\n ?\n/;
+const SENTENCE_BREAK = /[.!?](?<![.\s].|\b[a-z].|\binc.|\bno.)["')]?\s|\n ?\n/;
 
 /** "A" counts as one in "for a year" and "a month's rent", but not in "$5 a month". */
 const IMPLIED_ONE = String.raw`another\b|an(?=\s(?:extra|additional)\s)|a(?=\s(?:(?:week|month|year)(?:'?s\s|\sat\sa\stime)|full\s|further\s|whole\s))|a(?=\s(?:week|month|year)\b)(?<=\b(?:for|within|after|runs|lasts|least|than|until|and|over|give|us|have)\sa)`;
@@ -59,7 +59,7 @@ const measure = (count: RegExpExecArray, following: string): [Quantity, number] 
   return whole.includes('%') ? [percent(value), 0] : null;
 };
 
-const fold = (text = '') => text.replace(/\s+/g, ' ');
+const fold = (text = '') => text.replace(/ ?\n ?/g, ' ');
 
 /** Every sum, rate, length of time and distance in tidied text, in order. */
 export const readFigures = (text: string): Figure[] => {

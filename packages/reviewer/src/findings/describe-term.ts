@@ -35,7 +35,8 @@ const contextOf = (text: string, main: Hit): string => {
     .split(PARAGRAPH_BREAK)
     .filter(
       (paragraph) =>
-        /\bopt(?:ing)?[ -]?out|\breject/i.test(paragraph) && /arbitrat/i.test(paragraph),
+        /\bopt(?:ing)?[ -]?out|\breject/i.test(paragraph) &&
+        /arbitrat|dispute resolution/i.test(paragraph),
     )
     .slice(0, 4)
     .map((paragraph) => paragraph.slice(0, CONTEXT_AFTER));
@@ -55,7 +56,6 @@ export const describeTerm = (
     ...passage,
     ...describeClause({ topic, quote: passage.quote, context, viewpoint, glance }),
     category: CATEGORY_OF_TOPIC[topic],
-    topic,
     heading: main.clause.heading,
     repeats: repeats.map((repeat) => passageAt(contract, repeat)),
     stateNote: null,

@@ -17,7 +17,7 @@ export interface ClauseSource {
   /** The whole clause or section around the quote. */
   context: string;
   viewpoint: Viewpoint;
-  glance: Pick<Glance, 'monthlyPriceCents' | 'termMonths'>;
+  glance: Pick<Glance, 'monthlyPriceCents' | 'termMonths' | 'noticePeriod'>;
 }
 
 export interface Clause {
@@ -39,6 +39,8 @@ export interface Clause {
   them: string;
 }
 
+const MOST_FIGURES = 60;
+
 const oneLine = (text: string) => tidyText(text).replace(/\s+/g, ' ').trim();
 
 /** A row of a fee table, such as "Lost key ..... $45", takes its first cell as its name. */
@@ -54,7 +56,7 @@ export const readClause = ({ quote, context, viewpoint, glance }: ClauseSource):
   const written = oneLine(quote);
   const surroundings = oneLine(context) || written;
   const text = written.toLowerCase();
-  const figures = readFigures(written);
+  const figures = readFigures(written).slice(0, MOST_FIGURES);
 
   return {
     text,

@@ -5,7 +5,7 @@ import { describeClause } from './describe-clause';
 const explain = (
   topic,
   quote,
-  { context = quote, rent = null, termMonths = null, ...sides } = {},
+  { context = quote, rent = null, termMonths = null, noticePeriod = null, ...sides } = {},
 ) =>
   describeClause({
     topic,
@@ -18,7 +18,7 @@ const explain = (
       partyChoices: [],
       ...sides,
     },
-    glance: { monthlyPriceCents: rent, termMonths },
+    glance: { monthlyPriceCents: rent, termMonths, noticePeriod },
   });
 
 describe('an explanation', () => {
@@ -126,6 +126,17 @@ describe('an explanation', () => {
     expect(explain(topic, quote).explanation).not.toContain(words);
   });
 
+  it.each([
+    ['admin_fee', 'A late fee of $50 applies.', 'late_fee'],
+    [
+      'end_of_term_fee',
+      'Tenant hands over $900 against damage, which Landlord keeps.',
+      'non_refundable_payment',
+    ],
+  ])('follows the words of a fee that was taken for %s: %s', (topic, quote, settled) => {
+    expect(explain(topic, quote).topic).toBe(settled);
+  });
+
   it('weighs a sum against the rent', () => {
     const kept = explain('non_refundable_payment', 'The $5,400 deposit is non-refundable.', {
       rent: 1800_00,
@@ -182,6 +193,14 @@ describe('a reminder', () => {
     expect(
       explain('term_renewal', quote, { context: `${quote} ${notice}`, termMonths: 24 }).reminder,
     ).toMatchObject(reminder);
+  });
+
+  it('allows for a notice period that stands elsewhere in the contract', () => {
+    const glance = { termMonths: 12, noticePeriod: '30 days, in writing' };
+    expect(explain('term_renewal', 'This renews yearly.', glance).reminder).toMatchObject({
+      months: 12,
+      days: -31,
+    });
   });
 
   it.each([

@@ -10,7 +10,7 @@ const DENIED =
   /\b(?:no|not|cannot|can't|never|without|shall|agrees?)\b(?: (?:right|option|way|ability|be able|be allowed|to|an?|any)){0,3} $/;
 const CONDITIONAL = /\b(?:if|who|unless)\b[^.,]{0,30}\b(?:do|does|did) not $/;
 const ABOUT_SOMETHING_ELSE =
-  /^[^.]{0,30}\b(?:change|amendment|modification|revision|offer|settlement|text messages|e-?mails)/;
+  /^[^.]{0,30}\b(?:change|amendment|modification|revision|offer|settlement|renewal|cookies|text messages|e-?mails)/;
 const WINDOW =
   /\b(?:within|no later than|have|has|first|during|inside|up to)(?: the| a| a period of)? $/;
 

@@ -14,7 +14,7 @@ export const TOPIC_GUIDES = TOPICS.map((topic) => {
       otherParty: 'the other side',
       partyChoices: [],
     },
-    glance: { monthlyPriceCents: null, termMonths: null },
+    glance: { monthlyPriceCents: null, termMonths: null, noticePeriod: null },
   });
   const { alsoCalled } = PLAYBOOK[topic];
   return {

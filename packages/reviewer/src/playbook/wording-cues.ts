@@ -1,7 +1,7 @@
 import type { Clause } from './clause';
 
 export const NO_NOTICE =
-  /\bwithout (?:(?:any|prior|advance|further|previous|written|giving|you|cause|liability|demand|or|and),? ){0,5}(?:notic|notif|warning|telling)|\bno (?:prior |advance )?(?:notice|warning|heads.up)|\b(?:need not|not (?:have|need|required|obligated) to|n'?t (?:have|need) to|no (?:obligation|duty) to) (?:tell|notify|warn|give (?:\w+ )?notice|call|knock)|unannounced/;
+  /\bwithout (?:(?:any|prior|advance|further|previous|written|giving|you|cause|liability|demand|or|and),? ){0,5}(?:notic|notif|warning|telling)|\bno (?:prior |advance )?(?:notice|warning|heads.up)|\b(?:need not|not (?:have|need|required|obligated) to|(?:do|does|wo)n'?t (?:have|need) to|no (?:obligation|duty) to) (?:tell|notify|warn|give (?:\w+ )?notice|call|knock)|unannounced/;
 
 export const ANY_REASON =
   /\b(?:any|no|whatever) reason|without (?:\w+ ){0,2}(?:cause|reason)|(?:sole|absolute|its|our) discretion|for convenience|at any time(?![^.]{0,40}\b(?:if|for|upon|when)\b)|whenever|at will\b/;

@@ -7,29 +7,28 @@ import {
 import type { ContractRule } from '../../contract-notes/contract-rule';
 import {
   ARBITRATION,
+  BROADCAST_NON_COMPETE,
   GUARANTY,
   GYM_EXIT,
   HABITABILITY,
   HOME_DEPOSIT,
   HOME_LEASES,
   KEPT_HOME_DEPOSIT,
-  WORK,
+  TENANT_WAIVERS,
+  WORKER_RESTRAINTS,
 } from '../../contract-notes/scopes';
 import { read, recalled, secondary } from '../../sources';
 import { statute } from './citations';
 
 export const contractRules: ContractRule[] = [
   {
-    topics: ['non_competition'],
-    kinds: WORK,
-    wording: /broadcast|on-air|\bradio\b|television/i,
+    ...BROADCAST_NON_COMPETE,
     text: 'Arizona bars broadcasters from requiring a non-compete of their employees.',
     comparison: 'If that is your job, this clause may not be enforceable.',
     ...read(statute('23-494')),
   },
   {
-    topics: ['non_competition', 'customer_non_solicit'],
-    kinds: WORK,
+    ...WORKER_RESTRAINTS,
     text: 'Arizona courts enforce a non-compete only if it is reasonable and no broader than a real business interest needs. They may strike words from one, but may not rewrite it.',
     ...recalled('Valley Medical Specialists v. Farber, 194 Ariz. 363 (1999)'),
   },
@@ -91,14 +90,7 @@ export const contractRules: ContractRule[] = [
     ...read(statute('33-1315')),
   },
   {
-    topics: [
-      'rights_waiver',
-      'liability_limit',
-      'injury_release',
-      'self_help_seizure',
-      'one_way_indemnity',
-    ],
-    kinds: HOME_LEASES,
+    ...TENANT_WAIVERS,
     text: "An Arizona home lease cannot waive your rights under the state's tenant law, or limit the landlord's legal liability.",
     comparison: DOUBTFUL_IN_PART,
     ...read(statute('33-1315')),

@@ -18,9 +18,12 @@ import {
   HOME_DEPOSIT,
   HOME_LEASES,
   KEPT_HOME_DEPOSIT,
-  LENDING,
+  LOAN_COSIGNER,
+  PLAN_PRICE_RISE,
   RENEWALS,
+  REQUIRED_FEES,
   SALES,
+  TENANT_WAIVERS,
   WORK,
 } from '../../contract-notes/scopes';
 import { CASE_LAW, read, recalled, secondary, sectionsOf } from '../../sources';
@@ -65,8 +68,7 @@ export const contractRules: ContractRule[] = [
     ...read(businessCode('17602, 17603')),
   },
   {
-    topics: ['price_escalator'],
-    kinds: ['subscription', 'membership'],
+    ...PLAN_PRICE_RISE,
     text: 'For a renewing consumer plan agreed from July 1, 2025, California requires notice 7 to 30 days before a fee changes.',
     ...read(businessCode('17602')),
   },
@@ -78,8 +80,7 @@ export const contractRules: ContractRule[] = [
     ...read(procedureCode('1281'), civilCode('1799.208, 1799.209'), usCode(9, '2')),
   },
   {
-    topics: ['cosigner_liability'],
-    kinds: LENDING,
+    ...LOAN_COSIGNER,
     text: 'In California, a co-signer on consumer credit must be given a set notice before signing.',
     comparison: 'Without that notice, this clause may not be enforceable against the co-signer.',
     ...read(civilCode('1799.91, 1799.95')),
@@ -125,8 +126,7 @@ export const contractRules: ContractRule[] = [
     ...read(civilCode('1947.3(b)')),
   },
   {
-    topics: ['admin_fee', 'recurring_fee'],
-    kinds: SALES,
+    ...REQUIRED_FEES,
     text: 'In California, a price advertised to consumers must include every required fee, apart from government charges and shipping. Some industries have their own rules.',
     ...read(civilCode('1770(a)(29)')),
   },
@@ -147,15 +147,7 @@ export const contractRules: ContractRule[] = [
     ...secondary(civilCode('1941, 1942.1')),
   },
   {
-    topics: [
-      'rights_waiver',
-      'jury_waiver',
-      'class_waiver',
-      'liability_limit',
-      'injury_release',
-      'one_way_indemnity',
-      'self_help_seizure',
-    ],
+    topics: [...TENANT_WAIVERS.topics, 'jury_waiver', 'class_waiver'],
     kinds: HOME_LEASES,
     text: "A California home lease cannot make you give up future claims, legal notices or hearings, your rights in a lawsuit, or the landlord's duty to take care.",
     comparison: DOUBTFUL_IN_PART,

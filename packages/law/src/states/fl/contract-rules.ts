@@ -13,15 +13,15 @@ import {
   HOME_LEASES,
   isLongRenewal,
   RENEWALS,
-  WORK,
+  TENANT_WAIVERS,
+  WORKER_RESTRAINTS,
 } from '../../contract-notes/scopes';
 import { read, secondary } from '../../sources';
 import { statute } from './citations';
 
 export const contractRules: ContractRule[] = [
   {
-    topics: ['non_competition', 'customer_non_solicit'],
-    kinds: WORK,
+    ...WORKER_RESTRAINTS,
     text: 'For workers, Florida presumes that a non-compete of 6 months or less is reasonable, and that one of over 2 years is not. Some high earners can be bound for up to 4 years.',
     comparison: ({ figures: { termMonths } }) => {
       if (termMonths === undefined) return false;
@@ -95,14 +95,7 @@ export const contractRules: ContractRule[] = [
     ...secondary(statute('83.47, 83.51')),
   },
   {
-    topics: [
-      'rights_waiver',
-      'liability_limit',
-      'injury_release',
-      'self_help_seizure',
-      'one_way_indemnity',
-    ],
-    kinds: HOME_LEASES,
+    ...TENANT_WAIVERS,
     text: "A Florida home lease cannot waive your rights under the state's tenant law, or limit the landlord's legal liability to you.",
     comparison: DOUBTFUL_IN_PART,
     ...read(statute('83.47')),

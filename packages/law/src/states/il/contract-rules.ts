@@ -13,6 +13,7 @@ import {
   HOME_LEASES,
   isLongRenewal,
   RENEWALS,
+  REQUIRED_FEES,
   SALES,
 } from '../../contract-notes/scopes';
 import { read } from '../../sources';
@@ -93,8 +94,7 @@ export const contractRules: ContractRule[] = [
     ...read(statute('765 ILCS 705/35')),
   },
   {
-    topics: ['admin_fee', 'recurring_fee'],
-    kinds: SALES,
+    ...REQUIRED_FEES,
     text: 'A 2026 Illinois law bars advertising a price that leaves out required fees, with exceptions. It states no start date, so confirm that it is in force.',
     ...read(statute('815 ILCS 505/2MMMM')),
   },

@@ -11,6 +11,7 @@ import type { ContractRule } from '../../contract-notes/contract-rule';
 import {
   ALL_LEASES,
   ARBITRATION,
+  BROADCAST_NON_COMPETE,
   CONSUMER,
   FAULT_WORDING,
   GUARANTY,
@@ -20,10 +21,11 @@ import {
   HOME_LEASES,
   isLongRenewal,
   KEPT_HOME_DEPOSIT,
-  LENDING,
+  LOAN_COSIGNER,
+  PLAN_PRICE_RISE,
   RENEWALS,
   SALES,
-  WORK,
+  WORKER_RESTRAINTS,
 } from '../../contract-notes/scopes';
 import { CASE_LAW, read, recalled, sectionsOf } from '../../sources';
 import { usCode } from '../federal';
@@ -35,16 +37,13 @@ const laborLaw = sectionsOf('New York Labor Law');
 
 export const contractRules: ContractRule[] = [
   {
-    topics: ['non_competition'],
-    kinds: WORK,
-    wording: /broadcast|on-air|\bradio\b|television/i,
+    ...BROADCAST_NON_COMPETE,
     text: 'New York bars non-competes for broadcast employees.',
     comparison: 'If that is your job, this clause may not be enforceable.',
     ...read(laborLaw('202-k')),
   },
   {
-    topics: ['non_competition', 'customer_non_solicit'],
-    kinds: WORK,
+    ...WORKER_RESTRAINTS,
     text: 'New York courts enforce a non-compete only as far as needed to protect a real business interest, without undue hardship to the worker or harm to the public.',
     ...recalled('BDO Seidman v. Hirshberg, 93 N.Y.2d 382 (1999)'),
   },
@@ -76,8 +75,7 @@ export const contractRules: ContractRule[] = [
     ...read(businessLaw('527-a')),
   },
   {
-    topics: ['price_escalator'],
-    kinds: ['subscription', 'membership'],
+    ...PLAN_PRICE_RISE,
     text: 'New York requires advance notice before the price of a renewing consumer plan goes up.',
     ...read(businessLaw('527-a')),
   },
@@ -89,8 +87,7 @@ export const contractRules: ContractRule[] = [
     ...read(businessLaw('399-c'), usCode(9, '2')),
   },
   {
-    topics: ['cosigner_liability'],
-    kinds: LENDING,
+    ...LOAN_COSIGNER,
     text: 'In New York, a co-signer on consumer credit must be given a set notice.',
     comparison:
       'Without that notice, this clause may not be enforceable as a guarantee of payment.',

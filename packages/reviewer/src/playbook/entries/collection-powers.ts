@@ -14,7 +14,7 @@ const acceleration: Entry = {
         ? 4
         : 3,
     says: [
-      `${clause.has(/default|breach|miss|\blate\b|fail|behind|overdue|skip/) ? 'If you fall behind or break the contract, ' : ''}${clause.them} can demand everything that is left to pay, all at once${warningOf(clause)}.`,
+      `${clause.has(/default|breach|\bmiss|\blate\b|fail|behind|overdue|skip/) ? 'If you fall behind or break the contract, ' : ''}${clause.them} can demand everything that is left to pay, all at once${warningOf(clause)}.`,
     ],
     ask: 'Ask for written notice and 30 days to catch up before the full amount comes due.',
     replacement: [
@@ -31,7 +31,8 @@ const self_help_seizure: Entry = {
   read: (clause) => {
     const powers = clause.which({
       'lock you out': /\block(?:s|ed|out)?\b|padlock|overlock|deny[^.]{0,20}access/,
-      'take property': /repossess|seize|\btake|\btow|remove|retake|distrain/,
+      'take property':
+        /repossess|seize|\btake(?! (?:any|such|legal|effect))|\btow(?:s|ed|ing)?\b|remove|retake|distrain/,
       'shut things off':
         /disabl|disconnect|(?:shut|turn|cut|switch)[^.]{0,20}\boff\b|immobiliz|inoperable/,
       'sell or get rid of property': /\bsell\b|\bsold\b|auction|dispose|discard|throw/,

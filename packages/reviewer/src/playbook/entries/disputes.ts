@@ -69,7 +69,6 @@ const jury_waiver: Entry = {
   title: 'No jury trial',
   alsoCalled: 'jury waiver, waiver of trial by jury, bench trial',
   why: 'A judge alone would decide the case.',
-  optOutOf: 'the jury waiver',
   read: ({ them }) => ({
     severity: 3,
     says: [`You give up the right to a jury in a dispute with ${them}.`],

@@ -12,7 +12,7 @@ const early_termination_fee: Entry = {
   alsoCalled: 'early termination fee, breaking a lease, buyout, liquidated damages',
   why: 'That makes it costly to get out if your plans change.',
   read: (clause) => {
-    const cost = costOf(clause, /terminat|cancel|break|buy|early/);
+    const cost = costOf(clause, /terminat|cancel|break|buy|\bearly/);
     const { cents, months, percent } = sizeOf(clause, cost);
     const owesRest = clause.has(REST_OF_TERM) && (!clause.amounts.some(isCharge) || percent >= 75);
     const isLarge =
@@ -101,7 +101,8 @@ const repayment_clawback: Entry = {
   read: (clause) => {
     const cost = clause.amounts.length === 1 ? clause.amounts[0] : undefined;
     const [benefit = 'money or a benefit you were given'] = clause.which({
-      'training costs': /training|tuition|instruction|certif|course/,
+      'training costs':
+        /training|tuition|of instruction|certification|me certified|\bcourse (?:fee|cost)/,
       'moving costs': /relocat|moving (?:cost|expense)/,
       'a bonus': /bonus/,
       'a discount': /discount|concession|rebate|free (?:month|rent)|waived/,

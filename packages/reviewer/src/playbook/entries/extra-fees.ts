@@ -100,7 +100,7 @@ const usage_fee: Entry = {
   read: (clause) => {
     const { price, severity, figures } = readFee(
       clause,
-      /over|excess|mile|advance|foreign|surcharge|transaction/,
+      /\bover|excess|mile|advance|foreign|surcharge|transaction/,
       [10_00, 250_00],
     );
     return {
@@ -128,7 +128,7 @@ const end_of_term_fee: Entry = {
     const [occasion = ''] = clause.which({
       'If you return an item, ': /restock/,
       'If something is not returned, ':
-        /unreturned|(?:\bnot|n'?t|fail\w* to) (?:\w+ )?(?:return|hand|bring|brought|sen[dt]|back)/,
+        /unreturned|(?:\bnot|n't|\b(?:do|does|did|is|wo)nt|fail\w* to) (?:\w+ )?(?:return|hand|bring|brought|sen[dt]|back)/,
       'When you move out, ': /mov(?:e|es|ing)[- ]out|vacat/,
       'When this ends, ': /\bend|\bleav|expir|terminat|conclusion|depart|clos(?:e|ing)/,
     });
@@ -151,7 +151,7 @@ const rule_fine: Entry = {
   read: (clause) => {
     const { price, severity, figures } = readFee(
       clause,
-      /fine|penalty|violat|lock/,
+      /\bfine|penalty|violat|lock/,
       [25_00, 200_00, 2500_00],
     );
     return {

@@ -11,7 +11,7 @@ const UNLIMITED =
 const EVERYTHING =
   /\b(?:all|every|any and all|everything|whatever|anything|full)\b|unconditional|continuing/;
 const PURSUED_FIRST =
-  /without (?:first|having to|being required|requiring)|(?:need not|not (?:be )?(?:have|need|required|obligated) to|n'?t (?:have|need) to)[^.]{0,60}\b(?:first|before)\b|not (?:merely |just )?of collection|primary obligor/;
+  /without (?:first|having to|being required|requiring)|(?:need not|not (?:be )?(?:have|need|required|obligated) to|n't|\b(?:do|does|did|is|wo)nt (?:have|need) to)[^.]{0,60}\b(?:first|before)\b|not (?:merely |just )?of collection|primary obligor/;
 const OUTLASTS =
   /\b(?:includ\w+|all|any|every|through)\b[^.]{0,25}\b(?:renewals?|extensions?(?! of credit))\b/;
 

@@ -8,7 +8,9 @@ const GRACE = {
   after:
     /^(?: or more)? (?:late|overdue|past|behind|delinquent|in arrears|grace|(?:after|of|from|following) (?:\w+ ){0,4}due)/,
 };
-const CUTOFF_DAY = { before: /\bafter the $|(?:\bnot|n'?t)\b[^,]{0,60}\bby the $/ };
+const CUTOFF_DAY = {
+  before: /\bafter the $|(?:\bnot|n't|\b(?:do|does|did|is|wo)nt)\b[^,]{0,60}\bby the $/,
+};
 
 const readLateness = (clause: Clause) => {
   const grace = figureWith(clause.periods, GRACE);
@@ -30,7 +32,7 @@ const late_fee: Entry = {
   alsoCalled: 'late charge, delinquency charge, grace period',
   why: 'This comes on top of the payment itself.',
   read: (clause) => {
-    const cost = costOf(clause, /late|delinq/);
+    const cost = costOf(clause, /\blate\b|delinq/);
     const { cents, months, percent } = sizeOf(clause, cost);
     const { when, graceDays } = readLateness(clause);
     const growsDaily = clause.amounts.some(({ text }) =>
@@ -77,7 +79,7 @@ const returned_payment_fee: Entry = {
 const ADDED = /\b(?:by|plus|additional|extra|adds?|rises?|goes up|jumps?) $/;
 
 const isInterestRate = (amount: Amount): boolean => {
-  const isOneTimeFee = /late|fee/.test(amount.name ?? '') && !periodOf(amount);
+  const isOneTimeFee = /\blate|fee/.test(amount.name ?? '') && !periodOf(amount);
   const isPercent = amount.figures.some(({ kind, value }) => kind === 'percent' && value > 0);
   return isPercent && !isOneTimeFee && !describesSomethingElse(amount);
 };

@@ -137,7 +137,7 @@ const one_way_attorney_fees: Entry = {
     const isTheirBill =
       cost &&
       !/\b(?:month|year)$/.test(cost.text) &&
-      !/late|interest/.test(cost.name ?? cost.before.slice(-25));
+      !/\blate\b|interest/.test(cost.name ?? cost.before.slice(-25));
     return {
       severity: 3,
       says: [

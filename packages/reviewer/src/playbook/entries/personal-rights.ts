@@ -65,7 +65,7 @@ const gag_clause: Entry = {
   alsoCalled: 'gag clause, non-disparagement, ban on reviews',
   why: 'Even an honest complaint could lead to a dispute.',
   read: ({ them, has, user, amounts }) => ({
-    severity: 2 + Number(has(/\breviews?\b|rating/)) + Number(amounts.length > 0),
+    severity: 2 + Number(has(/\breviews?\b|\brating/)) + Number(amounts.length > 0),
     says: [
       `This limits what you can say about ${them}${has(/\breviews?\b|\brating/) ? ', including in reviews' : ''}.`,
     ],

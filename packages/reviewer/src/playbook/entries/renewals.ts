@@ -1,4 +1,4 @@
-import { monthsOf, type Figure } from '../../figures';
+import { monthsOf, readFigures, type Figure } from '../../figures';
 import { readCancellation } from '../cancellation';
 import { figureWith, type Clause } from '../clause';
 import type { Entry } from '../entry';
@@ -15,7 +15,7 @@ const FIRST_TERM = {
   after: /^ (?:initial term|commitment|is up|are up)/,
 };
 const MONTH_TO_MONTH =
-  /month[- ]{1,2}(?:to|by)[- ]{1,2}month|monthly (?:basis|tenancy)|(?:on|renews?|continues?) monthly/;
+  /month[- ]{1,2}(?:to|by)[- ]{1,2}month|monthly (?:basis|tenancy)|(?:on|renews?|continues?) (?:monthly|(?:each|every) month)(?! or|,)|(?:your|the|my) monthly (?:plan|subscription|membership) (?:will|renews)/;
 const YEAR_TO_YEAR =
   /year[- ](?:to|after)[- ]year|renew\w* (?:automatically )?(?:annually|yearly|each year|every year)|(?:successive|additional) (?:annual|yearly)|(?:next|following) (?:school |calendar )?year/;
 const SAME_LENGTH =
@@ -27,9 +27,9 @@ const isRenewalTerm = (clause: Clause, period: Figure) =>
   );
 
 const readRenewal = (clause: Clause): { action: string; months?: number } => {
+  const periods = clause.periods.filter(({ before }) => !/pa(?:y|id) (?:for )?$/.test(before));
   const stated =
-    figureWith(clause.periods, RENEWAL_TERM) ??
-    clause.periods.find((period) => isRenewalTerm(clause, period));
+    figureWith(periods, RENEWAL_TERM) ?? periods.find((period) => isRenewalTerm(clause, period));
   if (stated) {
     const length = stated.text.startsWith('1 ') ? stated.text : `another ${stated.text}`;
     return { action: `renews for ${length}`, months: monthsOf(stated) };
@@ -66,7 +66,12 @@ const renewalReminder = (
       monthsOf(figure) !== renewalMonths &&
       monthsOf(figure) < (firstTerm.months ?? 0));
   if (!notice && clause.figures.some(mayBeDeadline)) return null;
-  return reminderBefore('Last day to cancel before it renews', firstTerm, notice);
+  const [noticeElsewhere] = readFigures(clause.glance.noticePeriod ?? '');
+  return reminderBefore(
+    'Last day to cancel before it renews',
+    firstTerm,
+    notice ?? noticeElsewhere,
+  );
 };
 
 const term_renewal: Entry = {

@@ -85,7 +85,7 @@ const holdover_charge: Entry = {
   alsoCalled: 'holdover rent, overstay, late return, overtime charge',
   why: 'Even a short delay can be costly.',
   read: (clause) => {
-    const cost = costOf(clause, /hold|over|late/);
+    const cost = costOf(clause, /\b(?:hold|over|late\b)/);
     const multiple = clause.figures.find(({ kind }) => kind === 'multiple');
     const percent = multiple ? multiple.value * 100 : sizeOf(clause, cost).percent;
     return {
