@@ -1,4 +1,4 @@
-import { NUMBER } from './numbers';
+import { NUMBER_WORD } from './numbers';
 import { openingName } from './phrases';
 import type { Figure } from './read-figures';
 
@@ -6,7 +6,7 @@ const CEILING =
   /\b(?:(?<!(?:goes|go|steps?|moves?|jumps?) )up to|(?:not|never) (?:to )?(?:exceed(?:ing)?|be more than)|not? more than|(?:maximum|max|cap)(?: \w+)? of|capped at|as (?:much|high) as|at most) $/;
 const FLOOR = /\b(?:at least|not? less than|minimum(?: of)?) $/;
 
-const PERIOD = String.raw`(?:(?:${NUMBER}|other)[- ])?(?:minute|min|hour|hr|day|night|week|wk|month|mo|quarter|semester|season|year|yr|annum|diem|mile)s?`;
+const PERIOD = String.raw`(?:(?:\d{1,4}|${NUMBER_WORD}|other)[- ])?(?:minute|min|hour|hr|day|night|week|wk|month|mo|quarter|semester|season|year|yr|annum|diem|mile)s?`;
 const MODIFIER =
   '(?:(?:additional|extra|following|further|subsequent|calendar|business|billing|pay|rentable|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
 const OCCASION =

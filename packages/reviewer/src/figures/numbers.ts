@@ -21,9 +21,10 @@ const PARTS: Record<string, number> = {
 };
 
 const anyOf = (words: string[]) => String.raw`(?:${words.join('|')})\b`;
-const BELOW_100 = String.raw`(?:${anyOf(TENS)}(?!-(?:first|second|third|[a-z]{3,5}th))(?:[-\s]{1,3}${anyOf(ONES)})?|${anyOf([...TEENS, ...ONES])})`;
-const BELOW_1000 = String.raw`(?:${BELOW_100}|a(?=\s(?:hundred|thousand)))(?:[-\s]hundred\b(?:[-\s](?:and\s)?${BELOW_100})?)?`;
-const WHOLE_IN_WORDS = String.raw`${BELOW_1000}(?:\s(?:thousand|million)\b(?:,?\s(?:and\s)?${BELOW_1000})?){0,2}`;
+export const NUMBER_WORD = `${anyOf([...TENS, ...TEENS, ...ONES])}(?!(?<=ty)-(?:first|second|third|[a-z]{3,5}th))`;
+// A flat run of words: nesting hundreds inside thousands makes the pattern slow to compile.
+const NEXT_WORD = String.raw`[-\s](?:hundred|thousand|million)\b|(?<=ty)[-\s]{1,4}${anyOf(ONES)}|(?<=hundred|thousand|million),?[-\s](?:and\s)?${NUMBER_WORD}`;
+const WHOLE_IN_WORDS = String.raw`(?:${NUMBER_WORD}|a(?=\s(?:hundred|thousand)))(?:${NEXT_WORD}){0,12}`;
 const FRACTION_IN_WORDS = String.raw`(?:(?:a|one|two|three)[-\s]{1,2}(?:half|thirds?|quarters?|fourths?)|one-(?:fifth|sixth|tenth|twelfth)|half)\b`;
 const FRACTION_IN_DIGITS = String.raw`[1-3]/[2-4](?![\d/])`;
 

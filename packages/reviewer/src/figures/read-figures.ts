@@ -1,5 +1,5 @@
 import { IDIOM, quantifyIdiom } from './idioms';
-import { NUMBER, parseNumber } from './numbers';
+import { NUMBER, NUMBER_WORD, parseNumber } from './numbers';
 import { dollars, percent, UNITS, type Quantity } from './units';
 
 export interface Figure extends Quantity {
@@ -17,7 +17,7 @@ const SENTENCE_BREAK = /[.!?](?<![.\s].|\b[a-z].|\binc.|\bno.)["')]?\s|\n ?\n/;
 const IMPLIED_ONE = String.raw`another\b|an(?=\s(?:extra|additional)\s)|a(?=\s(?:(?:week|month|year)(?:'?s\s|\sat\sa\stime)|full\s|further\s|whole\s))|a(?=\s(?:week|month|year)\b)(?<=\b(?:for|within|after|runs|lasts|least|than|until|and|over|give|us|have)\sa)`;
 
 /** The repeat in "thirty (30) days" and "five percent (5%)". */
-const ECHO = String.raw`\s{0,2}\(\s?(?:us\s?)?\$?\s?${NUMBER}\s?(?:%|dollars|percent)?\s?\)`;
+const ECHO = String.raw`\s{0,2}\((?:(?<=\d\s?\()${NUMBER_WORD}[a-z -]{0,50}|\s?(?:us\s?)?\$?\s?[\d.][\d,./ -]{0,16}(?:%|dollars|percent)?\s?)\)`;
 const LEADING_ECHO = new RegExp(`^${ECHO}`);
 
 /** In "30 to 60 days" the first number borrows the unit of the second. */
