@@ -4,6 +4,7 @@ import { authRoutes } from './features/auth/routes';
 import { billingEventRoutes, billingRoutes } from './features/billing/routes';
 import { caseRoutes } from './features/cases/routes';
 import { deadlineRoutes } from './features/deadlines/routes';
+import { documentRoutes } from './features/documents/routes';
 import { paperRoutes } from './features/papers/routes';
 import { prepRoutes } from './features/prep/routes';
 import { scanRoutes } from './features/scans/routes';
@@ -25,6 +26,7 @@ const SIGNED_IN_ROUTES = [
   caseRoutes,
   deadlineRoutes,
   prepRoutes,
+  documentRoutes,
 ];
 
 export const createApp = (services: Services) => {

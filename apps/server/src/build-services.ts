@@ -1,4 +1,5 @@
 import { createIntake } from '@evenhand/intake';
+import { findCourtForms } from './adapters/court-forms';
 import { createEncryptedFileStore } from './adapters/file-store';
 import { createLanguageModel } from './adapters/language-model';
 import { createLog } from './adapters/log';
@@ -8,6 +9,7 @@ import { createRateLimits } from './adapters/rate-limits';
 import { createVault } from './adapters/vault';
 import { connectDatabase } from './db/connect';
 import { callerAddress } from './http/caller-address';
+import { createPrinter } from './pdf/printer';
 import { createReviewer } from './review/reviewer';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -23,6 +25,8 @@ export const buildServices = (settings: Settings): Services => {
     files: createEncryptedFileStore(settings.FILES_DIR, vault),
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     rateLimits: createRateLimits(db, vault),
+    courtForms: findCourtForms(settings.COURT_FORMS_DIR),
+    printer: createPrinter(),
     intake: createIntake(),
     reviewer: createReviewer(languageModel),
     languageModel,
@@ -43,6 +47,6 @@ export const buildServices = (settings: Settings): Services => {
   };
 };
 
-export const closeServices = async ({ db, intake, reviewer }: Services) => {
-  await Promise.all([db.$client.end(), intake.close(), reviewer.close()]);
+export const closeServices = async ({ db, intake, reviewer, printer }: Services) => {
+  await Promise.all([db.$client.end(), intake.close(), reviewer.close(), printer.close()]);
 };

@@ -1,6 +1,7 @@
 import type { ProductId } from '@evenhand/api';
 import type { Intake } from '@evenhand/intake';
 import type { Context } from 'hono';
+import type { CourtForms } from './adapters/court-forms';
 import type { FileStore } from './adapters/file-store';
 import type { LanguageModel } from './adapters/language-model';
 import type { Log } from './adapters/log';
@@ -9,6 +10,7 @@ import type { PushRelay } from './adapters/push-relay';
 import type { RateLimits } from './adapters/rate-limits';
 import type { Vault } from './adapters/vault';
 import type { Database } from './db/connect';
+import type { Printer } from './pdf/printer';
 import type { Reviewer } from './review/reviewer';
 
 /** Everything that routes and jobs are handed by an entry point. */
@@ -20,6 +22,8 @@ export interface Services {
   rateLimits: RateLimits;
   intake: Intake;
   reviewer: Reviewer;
+  printer: Printer;
+  courtForms: CourtForms;
   languageModel: LanguageModel | null;
   pushRelay: PushRelay | null;
   billing: { secret: string; checkoutUrl?: string; priceCents: Record<ProductId, number> };

@@ -1,4 +1,5 @@
-import { codeRequestSchema, offerSchema } from '@evenhand/api';
+import { AppError, codeRequestSchema, offerSchema } from '@evenhand/api';
+import { findVersion } from '@evenhand/law';
 import { requireSession } from '@evenhand/server/http/require-session';
 import type { Services } from '@evenhand/server/services';
 import { Hono } from 'hono';
@@ -10,6 +11,11 @@ import { buy, signInWithoutCode, TEST_LOGINS } from './test-logins';
 export const devRoutes = (services: Services, outbox: Outbox, reviewerModes: ReviewerModes) =>
   new Hono()
     .get('/mail', (c) => c.json(outbox.mailTo(c.req.query('to'))))
+    .get('/examples/:templateCode', (c) => {
+      const template = findVersion(c.req.param('templateCode'));
+      if (!template) throw new AppError('not_found');
+      return c.json(template.examples.usual);
+    })
     .get('/logins', (c) => c.json(TEST_LOGINS))
     .post('/logins', async (c) => {
       const { email } = codeRequestSchema.parse(await c.req.json());

@@ -41,6 +41,10 @@ export const ERRORS = {
     422,
     'This is a letter from a debt collector, not a contract. You can ask them to prove the debt.',
   ],
+  new_document_needed: [
+    422,
+    'Another case, template or opposing party needs a new document. Corrections to this one are free.',
+  ],
   wrong_state: [422, 'That cannot be done right now. Refresh and try again.'],
   too_often: [429, 'Too many tries. Wait a few minutes and try again.'],
   monthly_cap_reached: [
@@ -48,6 +52,7 @@ export const ERRORS = {
     `You have reached Pro's limit of ${LIMITS.proScansPerMonth} scans this month. It resets on the 1st.`,
   ],
   internal: [500, 'Something went wrong on our side. Try again.'],
+  document_failed: [500, 'The document could not be made. Nothing was charged. Try again.'],
   review_failed: [502, 'The review could not be finished. No scan was used.'],
   chat_failed: [502, "Couldn't answer, try again"],
   mail_failed: [503, 'The code could not be sent. Try again in a moment.'],

@@ -6,6 +6,7 @@ import type { Services } from '../../services';
 import { getEntitlement } from '../billing/get-entitlement';
 import { listCases } from '../cases/read-cases';
 import { listDeadlines } from '../deadlines/read-deadlines';
+import { exportDocuments } from '../documents/export-documents';
 import { listPrepEntries } from '../prep/prep-entries';
 import { exportScans } from '../scans/export-scans';
 import { type ExportEntry, jsonEntry } from './export-entry';
@@ -34,8 +35,9 @@ export const exportAccount = async (
     jsonEntry('deadlines.json', () => listDeadlines(services, { userId })),
     jsonEntry('prep-entries.json', () => listPrepEntries(services, { userId })),
     ...(await exportScans(services, userId)),
+    ...(await exportDocuments(services, userId)),
   ];
   const zip = new JSZip();
   for (const entry of entries) zip.file(entry.path, lazyStream(entry));
-  return Readable.toWeb(new Readable().wrap(zip.generateNodeStream()));
+  return Readable.toWeb(new Readable().wrap(zip.generateNodeStream())) as ReadableStream;
 };

@@ -1,0 +1,60 @@
+import { AppError, type Case, type DocumentRequest, type Template } from '@evenhand/api';
+import {
+  checkAnswers,
+  courtZoneOf,
+  findVersion,
+  readGiven,
+  templateOf,
+  toCourtTime,
+} from '@evenhand/law';
+import type { DocumentRow } from '../../db/schema/documents';
+import type { Services } from '../../services';
+import { getCase } from '../cases/read-cases';
+import { getPrepPack } from '../prep/get-prep-pack';
+
+export type DocumentOrder = DocumentRequest & { userId: string };
+
+/** A document keeps its version. It follows the case to another state only if its template can. */
+const chooseTemplate = (order: DocumentOrder, facts: Case, earlier?: DocumentRow) => {
+  const { templateCode, templateVersion } = earlier ?? order;
+  const version = findVersion(templateCode, templateVersion);
+  const state = earlier && !version?.states.includes(facts.state) ? earlier.state : facts.state;
+  const template = templateOf({ templateCode, templateVersion, state }, facts);
+  if (!version || !template) throw new AppError('invalid_input', 'There is no such template.');
+  if (!template.available && !earlier)
+    throw new AppError('wrong_state', template.note ?? undefined);
+  return { version, template, state };
+};
+
+const requireGoodAnswers = (template: Template, order: DocumentOrder, today: string) => {
+  const { answers, errors } = checkAnswers(template, order.answers, today);
+  const faulty = template.fields.find(({ key }) => key in errors);
+  if (!faulty) return answers;
+  const label = faulty.label.replace(/\??$/, (mark) => mark || ':');
+  throw new AppError('invalid_input', `${label} ${errors[faulty.key]} (answers.${faulty.key})`);
+};
+
+/** Checks the answers, and words the document. */
+export const writeDocument = async (
+  services: Services,
+  order: DocumentOrder,
+  earlier?: DocumentRow,
+) => {
+  const ofCase = { userId: order.userId, id: order.caseId };
+  const [facts, pack] = await Promise.all([
+    getCase(services, ofCase),
+    getPrepPack(services, ofCase),
+  ]);
+  const { version, template, state } = chooseTemplate(order, facts, earlier);
+  const today = toCourtTime(new Date(), courtZoneOf(state, facts.county)).day;
+  const answers = requireGoodAnswers(template, order, today);
+  const given = readGiven(answers);
+  const content = version.write(given, { state, today, case: facts, pack });
+  return {
+    version,
+    state,
+    answers,
+    content,
+    party: given.text('opposingParty') || facts.opposingParty,
+  };
+};

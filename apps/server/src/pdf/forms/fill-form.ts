@@ -1,0 +1,67 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import type { Block, FormFill } from '@evenhand/law';
+import type { Content, ContentSection } from 'pdfmake/interfaces';
+import { draftMarks, INCH, LETTER_SIZE, line } from '../page';
+import { paperSection, typeset } from '../typeset';
+import { type Box, openBlank } from './blank';
+import { fitText } from './fit-text';
+
+const cross = ({ x, y, width, height }: Box): Content => ({
+  canvas: [line([1, 1], [width - 1, height - 1]), line([1, height - 1], [width - 1, 1])].map(
+    (stroke) => ({ ...stroke, lineWidth: 1.2 }),
+  ),
+  absolutePosition: { x, y },
+});
+
+/** Typesets the answers on clear pages and lays those over the court's own, which stay as they are. */
+export const fillForm = async (
+  blankPath: string,
+  form: FormFill,
+  draft: boolean,
+): Promise<Uint8Array> => {
+  const { source, boxOf } = await openBlank(blankPath);
+  const overlays = source.getPages().map((): Content[] => [' ']);
+  const continued = new Map<string, string>();
+
+  for (const box of form.ticks.map(boxOf)) overlays[box.pageIndex]?.push(cross(box));
+  for (const { field, text, item } of form.entries) {
+    const box = boxOf(field);
+    const { lines, fontSize, leading, rest } = fitText(text, box);
+    lines.forEach((words, row) =>
+      overlays[box.pageIndex]?.push({
+        text: words,
+        fontSize,
+        noWrap: true,
+        absolutePosition: { x: box.x + 2, y: box.y + (row + 1) * leading - fontSize - 1.5 },
+      }),
+    );
+    if (rest) continued.set(item, rest);
+  }
+
+  const sections = overlays.map((section): ContentSection => ({
+    ...draftMarks(draft),
+    pageMargins: [0, INCH / 2, 0, 0],
+    section,
+  }));
+  const blocks = [...continued].flatMap(([item, rest]): Block[] => [
+    { type: 'heading', text: item },
+    ...rest.split('\n').map((text): Block => ({ type: 'paragraph', text })),
+  ]);
+  if (blocks.length > 0)
+    sections.push(
+      paperSection(
+        { footer: form.attachmentFooter, blocks },
+        { style: 'letter', fontSize: 12 },
+        draft,
+      ),
+    );
+
+  // Saving the decrypted blank itself gives a faulty file, so its pages are copied to a new one.
+  const filled = await PDFDocument.create();
+  filled.setTitle(form.title);
+  const pages = await filled.copyPages(source, source.getPageIndices());
+  const typed = await PDFDocument.load(await typeset(form.title, sections));
+  for (const [index, overlay] of (await filled.embedPages(typed.getPages())).entries())
+    filled.addPage(pages[index] ?? [LETTER_SIZE.width, LETTER_SIZE.height]).drawPage(overlay);
+  return filled.save({ objectsPerTick: Infinity });
+};

@@ -1,0 +1,34 @@
+import type { PageFormat, Paper } from '@evenhand/law';
+import pdfmake from 'pdfmake';
+import type { ContentSection } from 'pdfmake/interfaces';
+import { drawBlocks } from './blocks';
+import { draftMarks, LETTER_SIZE, measurePage, pageFurniture } from './page';
+import { FACES, spaced } from './typeface';
+
+pdfmake.setFonts({ Tinos: FACES });
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((path) => Object.values(FACES).includes(path));
+
+export const paperSection = (
+  { footer, blocks }: Paper,
+  format: PageFormat,
+  draft: boolean,
+): ContentSection => {
+  const page = measurePage(format);
+  return {
+    ...pageFurniture(footer, page),
+    ...draftMarks(draft),
+    section: { stack: drawBlocks(blocks, page), ...spaced(page.fontSize, page.leading) },
+  };
+};
+
+export const typeset = (title: string, sections: ContentSection[]): Promise<Uint8Array> =>
+  pdfmake
+    .createPdf({
+      info: { title, creator: 'Evenhand' },
+      language: 'en-US',
+      pageSize: LETTER_SIZE,
+      defaultStyle: { font: 'Tinos' },
+      content: sections,
+    })
+    .getBuffer();

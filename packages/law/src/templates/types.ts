@@ -1,0 +1,28 @@
+import type { PrepPack, StateCode, Template, TemplateField, TemplateStep } from '@evenhand/api';
+import type { CaseFacts } from '../deadlines/case-facts';
+import type { DocumentContent } from './writing/content';
+import type { Given } from './writing/given';
+
+export type Question = Omit<TemplateField, 'step'>;
+
+export type QuestionStep = TemplateStep & { questions: Question[] };
+
+/** What a document is written from, besides its answers. */
+export type Background = { state: StateCode; today: string; case: CaseFacts; pack: PrepPack };
+
+/** As a person would type them. */
+export type Example = Record<string, unknown>;
+
+/** One version of one template. Once released, its printed wording never changes. */
+export type TemplateVersion = Pick<
+  Template,
+  'code' | 'version' | 'kind' | 'states' | 'nextSteps'
+> & {
+  steps: (state: StateCode) => QuestionStep[];
+  /** Set where the court insists on its own form. Without that form's blank, we give a worksheet. */
+  courtForm?: { blank?: string; note: string };
+  /** Keys of the state's courts that take no such paper. */
+  closedCourts?: string[];
+  examples: { usual: Example } & Record<string, Example>;
+  write: (given: Given, background: Background) => DocumentContent;
+};
