@@ -6,11 +6,11 @@ const CEILING =
   /\b(?:(?<!(?:goes|go|steps?|moves?|jumps?) )up to|(?:not|never) (?:to )?(?:exceed(?:ing)?|be more than)|not? more than|(?:maximum|max|cap)(?: \w+)? of|capped at|as (?:much|high) as|at most) $/;
 const FLOOR = /\b(?:at least|not? less than|minimum(?: of)?) $/;
 
-const PERIOD = String.raw`(?:(?:\d{1,4}|${NUMBER_WORD}|other)[- ])?(?:minute|min|hour|hr|day|night|week|wk|month|mo|quarter|semester|season|year|yr|annum|diem|mile)s?`;
+const PERIOD = String.raw`(?:(?:\d{1,4}|${NUMBER_WORD}|other)[- ])?(?:minute|min|hour|hr|day|night|week|wk|month|mo|quarter|semester|season|year|yr|annum|diem|mile)s?(?: left| remaining)?`;
 const MODIFIER =
-  '(?:(?:additional|extra|following|further|subsequent|calendar|business|billing|pay|rentable|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
+  '(?:(?:additional|extra|remaining|following|further|subsequent|calendar|business|billing|pay|rentable|square|late|lost|missing|[a-z]{3,12}ed) ){0,2}';
 const OCCASION =
-  'time|visit|load|occurrence|item|person|guest|gallon|page|session|lesson|class|bag|trip|paycheck|statement|head|piece';
+  'time|visit|load|occurrence|item|person|guest|gallon|pound|page|session|lesson|class|bag|trip|paycheck|statement|head|piece';
 const RATE = new RegExp(
   String.raw`^(?: more| extra)?(?:(?: ?/ ?(?:per )?|,? per )(${MODIFIER}(?:${PERIOD}|(?!the\b|our\b|this\b)[a-z]{2,15}))| (an?|(?:for )?(?:each|every)) (${MODIFIER}(?:${PERIOD}|${OCCASION}))| (hourly|daily|weekly|monthly|quarterly|yearly|annual(?:ly)?))\b(?!'| (?:later|ahead|early|earlier)\b)`,
 );

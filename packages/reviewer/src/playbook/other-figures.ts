@@ -63,7 +63,8 @@ const tailOf = (after: string): string => {
 /** A time with the words that place it, such as "within 30 days of delivery". */
 const phraseTime = (figure: Figure): string => {
   const { kind, text, before, after } = figure;
-  if (kind === 'date') return (DATE_LEAD.exec(before)?.[1] ?? '') + text;
+  if (kind === 'date')
+    return (DATE_LEAD.exec(before)?.[1] ?? '') + text + tailOf(after.replace(/^ day/, ''));
   if (isNotice(figure) && !tailOf(after)) return `${text} of notice`;
 
   const article = /\b(?:an?|the|your|my|this|each) $/.test(before);

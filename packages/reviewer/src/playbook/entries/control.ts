@@ -33,7 +33,9 @@ const unilateral_change: Entry = {
   alsoCalled: 'unilateral changes, modification, amendment, change in terms',
   why: 'The deal you sign may not be the deal you end up with.',
   read: (clause) => {
-    const changesTerms = clause.has(/\bterms?\b|agreement|contract|lease|conditions|\brules\b/);
+    const changesTerms = clause.has(
+      /\bterms?\b|agreement|contract|lease|conditions|document|version|\brules\b/,
+    );
     const isAnnounced = !clause.has(NO_NOTICE) && clause.notice !== undefined;
     const canLeave = /\b(?:may|can|right to|free to) (?:cancel|terminate|reject)/.test(clause.text);
     return {

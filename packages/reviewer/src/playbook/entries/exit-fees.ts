@@ -19,7 +19,8 @@ const early_termination_fee: Entry = {
       owesRest ||
       (months > 2 && (cents === 0 || cents > 1000_00)) ||
       (months === 0 && cents > 3000_00);
-    const isSmall = cents > 0 ? cents <= 100_00 : months > 0 && months <= 1;
+    const isSmall =
+      cents > 0 ? cents <= 100_00 && !clause.has(REST_OF_TERM) : months > 0 && months <= 1;
     const inDollars =
       cost?.figures.length === 1 && cost.figures[0].kind === 'payments' && cents > 0;
     return {

@@ -115,7 +115,8 @@ const exclusivity: Entry = {
   why: 'You could have to turn down a better offer.',
   read: (clause) => {
     const { reach, figures } = readRestraint(clause);
-    const isWork = clause.kind === 'employment' || clause.kind === 'contractor';
+    const isWork =
+      ['employment', 'contractor'].includes(clause.kind) && !clause.has(/\bbuy|purchase/);
     return {
       severity: clause.kind === 'employment' ? 2 : 3,
       says: [
