@@ -1,5 +1,5 @@
 const UNCOMPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nanoid|@shopify/flash-list';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nanoid';
 
 module.exports = {
   testTimeout: 240_000,

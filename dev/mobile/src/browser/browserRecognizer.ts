@@ -14,7 +14,7 @@ const startWorker = async () => {
     workerBlobURL: false,
     cacheMethod: 'none',
   });
-  await started.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+  await started.setParameters({ tessedit_pageseg_mode: PSM.AUTO, user_defined_dpi: '230' });
   return started;
 };
 

@@ -81,7 +81,9 @@ export const DraftEditor = ({
       }
     >
       <ErrorNotice error={sources.error} />
-      {!locked && <ReadingNotice pages={pages} onRetake={sources.openCamera} />}
+      {!locked && (
+        <ReadingNotice pages={pages} onRetake={sources.openCamera} onUseServer={onUseServer} />
+      )}
       <PageGrid draft={draft} locked={locked} />
       <AppText variant="caption" color="faint">
         Tap a page to crop or turn it. Hold and drag to reorder. Up to {LIMITS.scanPages} pages.
@@ -106,13 +108,15 @@ export const DraftEditor = ({
           onPress={() => sources.pick('Photos')}
         />
       </Row>
-      <Notice
-        tone="neutral"
-        icon="lock-closed-outline"
-        title="Your photos stay on this phone"
-        message="Only their text is sent. If the phone struggles to read them, the server can try."
-        action={locked ? undefined : { label: 'Analyze on server', onPress: onUseServer }}
-      />
+      {pages.every(({ reading }) => reading !== 'unrecognized') && !locked && (
+        <Notice
+          tone="neutral"
+          icon="lock-closed-outline"
+          title="Your photos stay on this phone"
+          message="Only their text is sent. If the phone struggles to read them, the server can try."
+          action={{ label: 'Analyze on server', onPress: onUseServer }}
+        />
+      )}
     </Section>
   );
 };

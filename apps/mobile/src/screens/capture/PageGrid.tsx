@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Row } from '../../components';
 import { SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/routes';
+import { askToConfirm } from '../../stores/dialogStore';
 import { clamp } from './crop';
 import { Draggable } from './Draggable';
 import { PageThumbnail } from './PageThumbnail';
@@ -27,6 +28,15 @@ export const PageGrid = ({ draft, locked }: { draft: Draft; locked: boolean }) =
     if (to !== from) draft.move(from, to);
   };
 
+  const remove = async (id: string, number: number) => {
+    const question = {
+      title: `Remove page ${number}?`,
+      message: 'It will not be read or checked.',
+    };
+    if (await askToConfirm({ ...question, confirmLabel: 'Remove', destructive: true }))
+      draft.remove(id);
+  };
+
   return (
     <Row
       wrap
@@ -50,7 +60,7 @@ export const PageGrid = ({ draft, locked }: { draft: Draft; locked: boolean }) =
                 navigation.navigate('PageEditor', { draftId: draft.id, pageId: page.id })
               }
               onMove={(places) => draft.move(index, index + places)}
-              onRemove={() => draft.remove(page.id)}
+              onRemove={() => remove(page.id, index + 1)}
             />
           </Draggable>
         ))}

@@ -3,17 +3,22 @@ import type { DraftPage } from '../../stores/pageDraftStore';
 import { namePages } from '../../utils/words';
 import { pageNumbersWhere } from './draftActions';
 
-type ReadingNoticeProps = { pages: DraftPage[]; onRetake: (pageId: string) => void };
+type ReadingNoticeProps = {
+  pages: DraftPage[];
+  onRetake: (pageId: string) => void;
+  onUseServer: () => void;
+};
 
 /** Names the pages that the phone could not read. Draws nothing when there are none. */
-export const ReadingNotice = ({ pages, onRetake }: ReadingNoticeProps) => {
+export const ReadingNotice = ({ pages, onRetake, onUseServer }: ReadingNoticeProps) => {
   const unrecognized = pageNumbersWhere(pages, 'unrecognized');
   if (unrecognized.length > 0) {
     return (
       <Notice
         tone="amber"
         title={`This phone can't read ${unrecognized.length === pages.length ? 'these photos' : namePages(unrecognized).toLowerCase()}`}
-        message="You can analyze on server instead. We ask before any photo is sent."
+        message="Evenhand's server can try instead. We ask before any photo is sent."
+        action={{ label: 'Analyze on server', onPress: onUseServer }}
       />
     );
   }

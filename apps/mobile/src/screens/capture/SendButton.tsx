@@ -9,18 +9,31 @@ type SendButtonProps = { label: string; draft: Draft; sending: Sending; onPress:
 /** Once pressed, it gives way to the progress of the reading and then of the upload. */
 export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendButtonProps) => {
   const isOnline = useIsOnline();
-  if (!sending.isPending)
-    return <Button label={label} icon="sparkles" disabled={!isOnline} onPress={onPress} />;
-
   const read = pages.length - pageNumbersWhere(pages, 'waiting').length;
+  const isAskingUser = sending.uploadedShare === null && read === pages.length;
+  if (!sending.isPending || isAskingUser) {
+    return (
+      <Button
+        label={isOnline ? label : 'Needs connection'}
+        icon={isOnline ? 'sparkles' : 'cloud-offline'}
+        disabled={!isOnline || sending.isPending}
+        onPress={onPress}
+      />
+    );
+  }
+
   const step =
-    read < pages.length
+    sending.uploadedShare === null
       ? {
           label: `Reading page ${read + 1} of ${pages.length} on this phone`,
-          value: read,
+          value: read + 0.5,
           max: pages.length,
         }
-      : { label: 'Sending', value: sending.uploadedShare, max: 1 };
+      : {
+          label: sending.uploadedShare < 1 ? 'Sending' : 'Sent. Opening it now',
+          value: sending.uploadedShare,
+          max: 1,
+        };
   return (
     <Column gap="sm" style={{ minHeight: 48 }}>
       <AppText aria-live="polite" variant="rowTitle" align="center">

@@ -21,6 +21,13 @@ const oneAtATime = () => {
 const queueEdit = oneAtATime();
 const queueReading = oneAtATime();
 
+// A recognizer that never answers must not hold up the pages behind it for good.
+const withinTimeLimit = (reading: Promise<string>) =>
+  new Promise<string>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Recognition timed out')), LIMITS.scanStepMs);
+    reading.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
 const filesIn = ({ pages, attachment }: PageDraft) => [
   ...pages.flatMap(({ original, photo }) => (photo ? [original, photo.uri] : [original])),
   ...(attachment && 'files' in attachment.source
@@ -48,8 +55,8 @@ export const createDraftActions = (
   const savePages = (pages: DraftPage[]) => save({ pages, attachment: null });
 
   const amend = (id: string, change: Partial<DraftPage>) => {
-    if (pageWith(id))
-      savePages(current().pages.map((page) => (page.id === id ? { ...page, ...change } : page)));
+    const pages = current().pages.map((page) => (page.id === id ? { ...page, ...change } : page));
+    if (pageWith(id)) save({ ...current(), pages });
   };
 
   const prepare = async ({ id, original }: DraftPage, edit: PhotoEdit) => {
@@ -63,7 +70,7 @@ export const createDraftActions = (
       await queueReading(async () => {
         const photo = pageWith(id)?.photo;
         if (!photo) return;
-        const text = await capture.recognizeText(photo.uri);
+        const text = await withinTimeLimit(capture.recognizeText(photo.uri));
         amend(id, { text, reading: isLegible(text) ? 'read' : 'unclear' });
       });
     } catch {
@@ -103,11 +110,10 @@ export const createDraftActions = (
     attach: (attachment: Attachment) => save({ pages: [], attachment }),
     markSent: (scanId: string) => save({ ...current(), sentAs: scanId }),
     clear: () => save(EMPTY_DRAFT),
-    /** The draft, once no page is waiting to be read. */
-    whenRead: () =>
+    whenEveryPage: (isReady: (page: DraftPage) => boolean) =>
       new Promise<PageDraft>((resolve) => {
         const check = () => {
-          if (current().pages.some(({ reading }) => reading === 'waiting')) return;
+          if (!current().pages.every(isReady)) return;
           stopWatching();
           resolve(current());
         };
@@ -117,5 +123,5 @@ export const createDraftActions = (
   };
 };
 
-export const pageNumbersWhere = (pages: DraftPage[], reading: DraftPage['reading']) =>
-  pages.flatMap((page, index) => (page.reading === reading ? [index + 1] : []));
+export const pageNumbersWhere = (pages: DraftPage[], ...readings: DraftPage['reading'][]) =>
+  pages.flatMap(({ reading }, index) => (readings.includes(reading) ? [index + 1] : []));

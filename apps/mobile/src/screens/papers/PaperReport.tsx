@@ -77,8 +77,8 @@ export const PaperReport = ({ paper, header, note, draftId }: PaperReportProps) 
         ) : null}
         <AppText color="soft">{meaning}</AppText>
       </Card>
-      {note ? <Notice message={note} /> : null}
       {!isContract && <PaperFields paper={paper} />}
+      {note ? <Notice message={note} /> : null}
       <DisclaimerNotice />
     </Screen>
   );

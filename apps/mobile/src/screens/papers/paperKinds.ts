@@ -24,7 +24,7 @@ export const PAPER_KINDS: Record<Paper['kind'], PaperKind> = {
     tone: 'red',
     title: 'An eviction paper',
     meaning:
-      'Evictions move much faster than other cases, and you may have only days. Evenhand does not estimate this deadline: go by your papers and the clerk.',
+      'Evictions move fast, and you may have only days. Evenhand does not estimate this deadline.',
     askTheClerk: 'Ask whether a case is filed, and the last day to answer or appear.',
   },
   default: {

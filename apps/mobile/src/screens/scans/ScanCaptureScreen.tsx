@@ -18,6 +18,7 @@ import { SAMPLE_CONTRACT } from './sampleContract';
 import { ScanRow } from './ScanRow';
 import { useAnalysis } from './useAnalysis';
 import { useScans } from './useScans';
+import { WhatWeCheck } from './WhatWeCheck';
 
 const NEW_CONTRACT = {
   title: 'Scan a contract',
@@ -86,7 +87,15 @@ export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) =>
             onPress={() => draft.attach(SAMPLE_CONTRACT)}
           />
         )}
+        {showsHistory && (
+          <Button
+            label="Got court papers? Check them free"
+            kind="text"
+            onPress={() => navigation.navigate('PaperCapture')}
+          />
+        )}
       </Column>
+      {draft.attachment && <WhatWeCheck title="Every clause will be checked for:" />}
       {history.length > 0 && <Section title="Past scans" />}
     </ListScreen>
   );

@@ -1,6 +1,6 @@
 import type { ErrorCode, ScanSummary } from '@evenhand/api';
 import { format, parseISO } from 'date-fns';
-import { Badge, IconButton, RowCard } from '../../components';
+import { AppText, IconButton, RowCard } from '../../components';
 import type { Rating } from '../../constants/risk';
 import { useAppNavigation } from '../../navigation/routes';
 import { countOf } from '../../utils/words';
@@ -34,7 +34,11 @@ export const ScanRow = ({ scan }: { scan: ScanSummary }) => {
       caption={
         describeScan(scan) + (scan.riskScore === null ? '' : ` · Score\u00A0${scan.riskScore}`)
       }
-      badges={<Badge label={label} tone={tone} />}
+      badges={
+        <AppText variant="label" color={tone}>
+          {label}
+        </AppText>
+      }
       actions={
         <IconButton
           icon="trash-outline"

@@ -4,9 +4,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { dropRoutes } from '../../navigation/dropRoutes';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
+import { showToast } from '../../stores/toastStore';
 import { useDiscardGuard } from '../../utils/useDiscardGuard';
+import type { Reader } from '../capture/sourceOf';
 import type { Draft } from '../capture/useDraft';
-import { useSendDraft, type Reader } from '../capture/useSendDraft';
+import { useSendDraft } from '../capture/useSendDraft';
 import { isUnderWay, useScan } from './useScan';
 import { useScanAllowance } from './useScanAllowance';
 
@@ -25,7 +27,8 @@ export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 
     const title = draft.attachment?.name.slice(0, LIMITS.titleCharacters).trim();
     const { id } = await api.scans.start({ ...request, fields: { ...options, title } });
     draft.markSent(id);
-    navigation.navigate('ScanResult', { scanId: id });
+    if (navigation.isFocused()) navigation.navigate('ScanResult', { scanId: id });
+    else showToast('Sent. The review will be under Past scans.');
   });
 
   const finish = useEffectEvent(() => {

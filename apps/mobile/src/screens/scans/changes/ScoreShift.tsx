@@ -1,4 +1,4 @@
-import { AppText, Badge, Column, Icon, Row } from '../../../components';
+import { AppText, Column, Icon, Row } from '../../../components';
 import type { Verdict } from '../verdict';
 
 type ScoreShiftProps = { caption: string; from: number; to: Verdict };
@@ -9,7 +9,9 @@ export const ScoreShift = ({ caption, from, to }: ScoreShiftProps) => (
       <AppText variant="caption" color="soft">
         {caption}
       </AppText>
-      <Badge label={to.label} tone={to.tone} />
+      <AppText variant="rowTitle" color={to.tone}>
+        {to.label}
+      </AppText>
     </Column>
     <Row gap="xs">
       <AppText variant="section" color="faint">

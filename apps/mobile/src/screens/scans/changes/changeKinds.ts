@@ -22,5 +22,5 @@ export type ChangeGroup = ReturnType<typeof groupChanges>[number];
 /** "1 new, 2 softened, 3 removed". */
 export const tallyOf = (all: FlagChange[]) =>
   groupChanges(all)
-    .map(({ badge, changes }) => `${changes.length} ${badge.label.toLowerCase()}`)
+    .map(({ badge, changes }) => `${changes.length}\u00A0${badge.label.toLowerCase()}`)
     .join(', ') || 'Neither version has a flagged clause';

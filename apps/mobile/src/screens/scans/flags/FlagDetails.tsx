@@ -66,7 +66,7 @@ export const FlagDetails = ({ scan, flag, onLeave }: FlagDetailsProps) => {
         <Callout
           icon="library-outline"
           tone="amber"
-          title={`${scan.state ? STATE_NAMES[scan.state] : 'State'} note`}
+          title={scan.state ? `The law in ${STATE_NAMES[scan.state]}` : 'The law'}
           text={stateNote.text}
           source={stateNote.citation}
         />

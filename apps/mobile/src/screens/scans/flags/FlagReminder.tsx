@@ -1,110 +1,69 @@
-import { daySchema, REMINDER_OFFSETS, type Case, type Flag, type Scan } from '@evenhand/api';
-import { CLERK_HOUR, courtZoneOf, formatDay, fromCourtTime } from '@evenhand/law';
-import { add, parseISO } from 'date-fns';
+import { REMINDER_OFFSETS, type Scan } from '@evenhand/api';
+import { CLERK_HOUR, formatDay, fromCourtTime, toCourtTime } from '@evenhand/law';
 import { useState } from 'react';
-import { Button, DateField, ErrorNotice, Notice } from '../../../components';
+import { Button, ErrorNotice, Notice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useCaseFile } from '../../../services/sync/useRecords';
 import { useServices } from '../../../services/useServices';
-import { dayOf } from '../../../utils/dates';
+import { zoneOf } from '../../deadlines/courtDates';
 import { useSaveToCase } from '../useSaveToCase';
+import { ReminderForm, type Reminder } from './ReminderForm';
 
-type FlagReminderProps = {
-  scan: Scan;
-  reminder: NonNullable<Flag['reminder']>;
-  onLeave?: () => void;
-};
+type FlagReminderProps = { scan: Scan; reminder: Reminder; onLeave?: () => void };
 
-/** Counts a clause's last day from the contract's start, and saves it as a deadline. */
-export const FlagReminder = ({
-  scan,
-  reminder: { title, ...offset },
-  onLeave,
-}: FlagReminderProps) => {
+/** Saves a clause's last day as a deadline, in the scan's case or in one made for it. */
+export const FlagReminder = ({ scan, reminder, onLeave }: FlagReminderProps) => {
   const navigation = useAppNavigation();
   const { sync } = useServices();
   const { makeCase, moving } = useSaveToCase(scan);
   const file = useCaseFile(scan.caseId ?? moving.variables?.id).data;
-  const [isOpen, setIsOpen] = useState(false);
-  const [startsOn, setStartsOn] = useState<string | null>(null);
-
-  if (!isOpen)
-    return (
-      <Button
-        label="Remind me in time"
-        kind="outline"
-        size="small"
-        icon="alarm-outline"
-        onPress={() => setIsOpen(true)}
-      />
-    );
-
-  const start = daySchema.safeParse(startsOn).data;
-  const dueOn = start && dayOf(add(parseISO(start), offset));
-  const dueAtIn = ({ state, county }: Case, day: string) =>
-    fromCourtTime(day, CLERK_HOUR, courtZoneOf(state, county));
+  const [isCounting, setIsCounting] = useState(false);
   const saved =
-    dueOn &&
-    file?.deadlines.find(
-      (deadline) => deadline.title === title && deadline.dueAt === dueAtIn(file.case, dueOn),
-    );
+    file?.deadlines.filter(({ title, done }) => title === reminder.title && !done) ?? [];
 
   const save = (day: string) => {
     const itsCase = file?.case ?? makeCase();
-    sync.save('deadlines', {
-      caseId: itsCase.id,
-      title,
-      kind: 'other',
-      dueAt: dueAtIn(itsCase, day),
-      reminderOffsets: [...REMINDER_OFFSETS],
-    });
+    const dueAt = fromCourtTime(day, CLERK_HOUR, zoneOf(itsCase));
+    if (!saved.some((deadline) => deadline.dueAt === dueAt)) {
+      sync.save('deadlines', {
+        caseId: itsCase.id,
+        title: reminder.title,
+        kind: 'other',
+        dueAt,
+        reminderOffsets: [...REMINDER_OFFSETS],
+      });
+    }
     if (itsCase.id !== scan.caseId) moving.mutate(itsCase);
+    setIsCounting(false);
   };
 
-  if (saved && file) {
-    const openCase = () => {
-      onLeave?.();
-      navigation.navigate('CaseDetail', { caseId: saved.caseId });
-    };
-    return (
-      <>
-        <Notice
-          tone="green"
-          title={`Deadline saved: ${formatDay(dueOn)}`}
-          message={`It is in your case “${file.case.title}”, with reminders.`}
-          action={{ label: 'Open the case', onPress: openCase }}
-        />
-        <ErrorNotice error={moving.error} onRetry={() => moving.mutate(file.case)} />
-      </>
-    );
-  }
+  const openCase = (caseId: string) => {
+    onLeave?.();
+    navigation.navigate('CaseDetail', { caseId });
+  };
 
-  const hasPassed = Boolean(dueOn && dueOn < dayOf(new Date()));
+  if (isCounting)
+    return <ReminderForm reminder={reminder} onSave={save} onCancel={() => setIsCounting(false)} />;
   return (
     <>
-      <DateField
-        label="Start date"
-        hint="The day that the clause counts from: the start of the term, or the day you sign."
-        value={startsOn}
-        onChange={setStartsOn}
-      />
-      {dueOn ? (
-        <Notice
-          tone={hasPassed ? 'amber' : 'brand'}
-          icon="alarm-outline"
-          title={`${title}: ${formatDay(dueOn)}`}
-          message={
-            hasPassed
-              ? 'That day has passed. If the contract has renewed, enter the start of the current term.'
-              : 'Check it against the clause, and leave time for your notice to arrive.'
-          }
-        />
-      ) : null}
+      {file &&
+        saved.map(({ id, caseId, dueAt }) => (
+          <Notice
+            key={id}
+            tone="green"
+            title={`Deadline saved: ${formatDay(toCourtTime(dueAt, zoneOf(file.case)).day)}`}
+            message={`It is in your case “${file.case.title}”.`}
+            action={{ label: 'Open the case', onPress: () => openCase(caseId) }}
+          />
+        ))}
+      <ErrorNotice error={moving.error} onRetry={() => moving.mutate(file?.case ?? null)} />
       <Button
-        label="Save deadline"
+        label={saved.length > 0 ? 'Add another date' : 'Remind me in time'}
+        kind="outline"
         size="small"
-        disabled={!dueOn || hasPassed || file === undefined}
-        onPress={() => dueOn && save(dueOn)}
+        icon="alarm-outline"
+        disabled={file === undefined}
+        onPress={() => setIsCounting(true)}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText, Column, Icon, Row, Touchable } from '../../../components';
 import { makeStyles, RADIUS, SPACE, usePalette, type Tone } from '../../../constants/theme';
 
-const PREVIEW_LINES = 5;
+const PREVIEW_LINES = 8;
 
 type QuoteProps = { caption: string; text: string; tone: Tone; onRead?: () => void };
 

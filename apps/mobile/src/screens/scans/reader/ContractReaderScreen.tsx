@@ -20,7 +20,7 @@ export const ContractReaderScreen = ({ route, navigation }: ScreenProps<'Contrac
       scan={scan.data}
       contract={contract.data}
       header={header}
-      place={route.params}
+      start={route.params.start}
       onJump={(start) => navigation.setParams({ start })}
     />
   );

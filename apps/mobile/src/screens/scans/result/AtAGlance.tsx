@@ -43,7 +43,7 @@ export const AtAGlance = ({ scan }: { scan: Scan }) => {
         title={CONTRACT_KIND_LABELS[viewpoint.contractKind]}
         caption={
           viewpoint.userParty
-            ? `Your side: ${viewpoint.userParty}`
+            ? `Your side: “${viewpoint.userParty}”`
             : 'Your side is not clear from the text'
         }
         actions={

@@ -11,6 +11,7 @@ import {
   Row,
   Section,
 } from '../../../components';
+import { SPACE } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CheckRevisionCard } from '../changes/CheckRevisionCard';
 import { RevisionLink } from '../changes/RevisionLink';
@@ -60,7 +61,7 @@ export const Review = ({ scan, header }: { scan: Scan; header: ReactNode }) => {
       }
       items={filter ? flagsIn(filter) : flags}
       renderItem={(flag) => (
-        <Card aria-label={flag.title}>
+        <Card aria-label={flag.title} style={{ paddingBottom: SPACE.sm }}>
           <AppText role="heading" variant="cardTitle">
             {flag.title}
           </AppText>

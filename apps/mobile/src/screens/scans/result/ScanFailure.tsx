@@ -42,7 +42,10 @@ export const ScanFailure = ({ scan }: { scan: Scan }) => {
       >
         <ErrorNotice error={retry.error} />
         {!isOurFault && (
-          <Button label={pagesAreKept ? 'Back to your pages' : 'Add it again'} onPress={addAgain} />
+          <Button
+            label={pagesAreKept ? 'Back to your pages' : 'Scan another copy'}
+            onPress={addAgain}
+          />
         )}
         <Button
           label="Retry"

@@ -45,7 +45,7 @@ export const ScanHeader = ({ scan }: { scan: Scan }) => {
               {scan.status === 'done' && (
                 <MenuRow
                   icon="git-compare-outline"
-                  label="Check a revision"
+                  label="Check the revision"
                   caption="Compare a new version with this one"
                   onPress={closeAnd(() =>
                     navigation.navigate('ScanCapture', revisionParamsOf(scan)),

@@ -12,24 +12,14 @@ import {
   Section,
   TitleBlock,
   Touchable,
-  type IconName,
 } from '../../../components';
-import { severityOf } from '../../../constants/risk';
+import { CATEGORY_ICONS, severityOf } from '../../../constants/risk';
 import { SPACE } from '../../../constants/theme';
 import { FlagSheet } from '../flags/FlagSheet';
 import { hasGaps } from '../verdict';
+import { WhatWeCheck } from '../WhatWeCheck';
 
 const SHOWN = 3;
-
-const CATEGORY_ICONS: Record<Flag['category'], IconName> = {
-  auto_renewal: 'repeat',
-  arbitration: 'hammer-outline',
-  non_compete: 'briefcase-outline',
-  personal_guarantee: 'wallet-outline',
-  hidden_fee: 'cash-outline',
-  one_sided: 'hand-left-outline',
-  other: 'flag-outline',
-};
 
 const NoFlags = ({ scan }: { scan: Scan }) => (
   <Card>
@@ -41,10 +31,7 @@ const NoFlags = ({ scan }: { scan: Scan }) => (
         caption={hasGaps(scan) ? 'In the pages that were read' : null}
       />
     </Row>
-    <AppText color="soft">
-      We looked for automatic renewals, arbitration, non-competes, personal guarantees, hidden fees
-      and one-sided terms.
-    </AppText>
+    <WhatWeCheck title="We looked for these and found none:" />
   </Card>
 );
 

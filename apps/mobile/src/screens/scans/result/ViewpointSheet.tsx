@@ -7,7 +7,7 @@ import { useScanMutation } from '../useScan';
 
 const KINDS = contractKindSchema.options.map((value) => ({
   value,
-  label: CONTRACT_KIND_LABELS[value],
+  label: value === 'other' ? 'Something else' : CONTRACT_KIND_LABELS[value],
 }));
 
 type ViewpointSheetProps = { scanId: string; viewpoint: Viewpoint; onClose: () => void };
