@@ -27,11 +27,18 @@ export const createApp = (handed: Services) => {
   onlineManager.setEventListener(services.watchConnection);
   focusManager.setEventListener(watchForeground);
 
+  // The stored cache can lag behind the last changes made before the app was ended.
+  const markCacheStale = () => services.queryClient.invalidateQueries();
+
   const App = ({ children }: PropsWithChildren) => (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <PersistQueryClientProvider client={services.queryClient} persistOptions={persistOptions}>
+          <PersistQueryClientProvider
+            client={services.queryClient}
+            persistOptions={persistOptions}
+            onSuccess={markCacheStale}
+          >
             <AppShell />
             {children}
           </PersistQueryClientProvider>

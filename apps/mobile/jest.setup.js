@@ -9,3 +9,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => (props) => props.children);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// Jest has no XMLHttpRequest, so calls to a loopback server go through Node's build of axios.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios/dist/node/axios.cjs');
+  axios.defaults.proxy = false;
+  return axios;
+});

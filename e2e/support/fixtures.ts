@@ -53,10 +53,8 @@ export const test = base.extend<Fixtures>({
   },
 
   openApp: async ({ page, user: { token, userId } }, provide) => {
-    await page.addInitScript(
-      ({ key, session }) => localStorage.setItem(key, localStorage.getItem(key) ?? session),
-      { key: 'evenhand.session', session: JSON.stringify({ token, userId }) },
-    );
+    const session = JSON.stringify({ token, userId });
+    await page.addInitScript(`localStorage['evenhand.session'] ??= ${JSON.stringify(session)}`);
     await provide(async (tab = 'Cases') => {
       await page.goto('/');
       await page.getByRole('tab', { name: tab, exact: true }).click();

@@ -1,20 +1,21 @@
-import { once } from 'node:events';
 import { join } from 'node:path';
 import { createScratchDatabase } from '@evenhand/dev-server/databases';
 import { startDevServer } from '@evenhand/dev-server/dev-server';
+import { runProcess } from '@evenhand/server/run-process';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { proxy } from 'hono/proxy';
 
-// 'disconnect' comes when the test run itself has died.
-const runEnded = Promise.race(
-  ['SIGINT', 'SIGTERM', 'disconnect'].map((name) => once(process, name)),
-);
+// The test run has ended without stopping this process.
+process.once('disconnect', () => process.kill(process.pid));
 
-const database = await createScratchDatabase();
-try {
-  const api = await startDevServer({ databaseUrl: database.url, port: 0 });
+await runProcess(async () => {
+  const database = await createScratchDatabase();
+  const api = await startDevServer({ databaseUrl: database.url }).catch(async (error: unknown) => {
+    await database.drop();
+    throw error;
+  });
 
   // Behind a fixed path, the API's changing port stays out of the bundle, which can then be cached.
   const site = new Hono()
@@ -22,15 +23,16 @@ try {
       const { pathname, search } = new URL(request.url);
       return proxy(api.url + pathname + search, { raw: request });
     })
-    .use(serveStatic({ root: join(import.meta.dirname, '../../dev/mobile/dist') }));
+    .use(
+      serveStatic({
+        root: join(import.meta.dirname, '../../dev/mobile'),
+        rewriteRequestPath: (path) => `/dist${path}`,
+      }),
+    );
 
   serve({ fetch: site.fetch, hostname: '127.0.0.1', port: 0 }, ({ port }) => {
     process.send?.({ E2E_APP_URL: `http://127.0.0.1:${port}`, E2E_API_URL: api.url });
   });
 
-  await runEnded;
-  await api.stop();
-} finally {
-  await database.drop();
-}
-process.exit();
+  return { stop: () => api.stop().finally(database.drop) };
+});

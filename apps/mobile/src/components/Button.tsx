@@ -9,6 +9,7 @@ type Look = { ink: ColorName; fill?: ColorName; border?: ColorName };
 const KINDS = {
   brand: { ink: 'onFill', fill: 'brandFill' },
   amber: { ink: 'onAmber', fill: 'amberFill' },
+  glass: { ink: 'onFill', fill: 'glassOutline' },
   pro: { ink: 'onFill', fill: 'proFill' },
   destructive: { ink: 'onFill', fill: 'destructiveFill' },
   destructiveTint: { ink: 'red', fill: 'redTint' },

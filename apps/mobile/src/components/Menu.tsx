@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { ActivityIndicator, Switch, View } from 'react-native';
+import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
 import { makeStyles, RADIUS, SHADOW, SPACE, usePalette, type Tone } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -50,18 +50,28 @@ export const MenuRow = ({ label, caption, icon, tone, busy, disabled, onPress }:
 export const SwitchRow = ({ label, caption, icon, value, disabled, onChange }: SwitchRowProps) => {
   const styles = useStyles();
   const palette = usePalette();
+  // React Native for Web has a second prop for the thumb of a switch that is on.
+  const thumb = { thumbColor: palette.onFill, activeThumbColor: palette.onFill };
   return (
-    <View style={styles.row}>
-      {icon && <IconTile icon={icon} size={36} />}
-      <TitleBlock title={label} caption={caption} />
+    <View style={styles.switchRow}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => void onChange(!value)}
+        style={[styles.row, styles.switchLabel]}
+      >
+        {icon && <IconTile icon={icon} size={36} />}
+        <TitleBlock title={label} caption={caption} />
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}
         disabled={disabled}
         onValueChange={(on) => void onChange(on)}
-        hitSlop={SPACE.md}
+        style={styles.switch}
         trackColor={{ false: palette.outline, true: palette.brand }}
-        thumbColor={palette.onFill}
+        {...thumb}
       />
     </View>
   );
@@ -78,5 +88,8 @@ const useStyles = makeStyles((palette) => ({
   // Lifts the first row's divider out of sight.
   rows: { marginTop: -1 },
   divided: { borderTopWidth: 1, borderTopColor: palette.well },
+  switchRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.lg },
+  switchLabel: { flex: 1 },
+  switch: { alignSelf: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.lg },
 }));

@@ -6,6 +6,8 @@ import { Column, Row } from './Layout';
 import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
+const WASH_ALPHA = '0D';
+
 type OptionCardProps = {
   title: string;
   caption?: string | null;
@@ -40,7 +42,7 @@ export const OptionCard = ({
       onPress={onPress}
       style={[
         styles.card,
-        selected && [styles.selected, { borderColor: palette[tone] }],
+        selected && { borderColor: palette[tone], backgroundColor: palette[tone] + WASH_ALPHA },
         disabled && styles.disabled,
       ]}
     >
@@ -71,6 +73,5 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.card,
   },
-  selected: { backgroundColor: palette.brandTint },
   disabled: { opacity: 1, backgroundColor: palette.canvas },
 }));

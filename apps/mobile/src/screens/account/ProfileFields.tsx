@@ -1,8 +1,9 @@
 import { SUPPORTED_STATES } from '@evenhand/api';
 import { FormField, StatePicker, TextField } from '../../components';
+import { listOf } from '../../utils/words';
 import type { useProfileForm } from './useProfileForm';
 
-const STATE_HINT = `Contract review and letters work in every state. Answer forms and deadline estimates cover ${SUPPORTED_STATES.join(', ')}.`;
+const STATE_HINT = `Contract review and letters work in every state. Answer forms and deadline estimates cover ${listOf(SUPPORTED_STATES)}.`;
 
 export const ProfileFields = ({ control }: Pick<ReturnType<typeof useProfileForm>, 'control'>) => (
   <>

@@ -66,5 +66,12 @@ const useStyles = makeStyles((palette) => ({
   next: { borderWidth: 2.5, borderColor: palette.brand },
   invalid: { borderColor: palette.red },
   // iOS sends no touches to a view that is fully transparent.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.02,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

@@ -12,7 +12,7 @@ export const ProfileSetupScreen = () => {
     <SignInLayout backLabel="Use another email" onBack={signOut.mutate}>
       <SignInTitle
         title="About you"
-        subtitle="Deadlines and court rules depend on where you live. You can change both of these later."
+        subtitle="The rules differ from state to state. You can change your answers later."
       />
       <ProfileFields control={control} />
       <ErrorNotice error={saving.error} />

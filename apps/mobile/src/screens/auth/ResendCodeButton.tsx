@@ -2,7 +2,8 @@ import { LIMITS } from '@evenhand/api';
 import { useMutation } from '@tanstack/react-query';
 import { differenceInSeconds } from 'date-fns';
 import { useEffect, useState } from 'react';
-import { Button } from '../../components';
+import { AppText, Button } from '../../components';
+import { SPACE } from '../../constants/theme';
 import { useServices } from '../../services/useServices';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 
@@ -28,11 +29,17 @@ export const ResendCodeButton = ({ email, onSent }: { email: string; onSent: () 
     onError: showErrorToast,
   });
 
+  if (secondsLeft > 0) {
+    return (
+      <AppText color="faint" align="center" style={{ padding: SPACE.md }}>
+        You can ask for a new code in {secondsLeft} s
+      </AppText>
+    );
+  }
   return (
     <Button
-      label={secondsLeft > 0 ? `Send a new code in ${secondsLeft} s` : 'Send a new code'}
+      label="Send a new code"
       kind="text"
-      disabled={secondsLeft > 0}
       busy={resend.isPending}
       onPress={() => resend.mutate(email)}
     />

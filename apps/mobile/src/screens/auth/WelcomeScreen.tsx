@@ -27,17 +27,17 @@ const BENEFITS = [
   {
     icon: 'scan-outline',
     title: 'Check before you sign',
-    caption: 'Risky clauses, explained in plain words',
+    caption: 'Risky clauses, in plain words',
   },
   {
     icon: 'briefcase-outline',
     title: 'Get ready for court',
-    caption: 'Steps, answers and letters for your case',
+    caption: 'Steps and papers for your case',
   },
   {
     icon: 'alarm-outline',
     title: 'Keep every deadline',
-    caption: 'Reminders before the dates that matter',
+    caption: 'Reminders before each due date',
   },
 ] as const;
 
@@ -106,7 +106,7 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
             </Card>
             <Button
               label="Sign in with email"
-              kind="amber"
+              kind={disclaimerAcceptedAt ? 'amber' : 'glass'}
               size="large"
               disabled={!disclaimerAcceptedAt}
               onPress={() =>

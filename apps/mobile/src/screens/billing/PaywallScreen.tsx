@@ -1,4 +1,4 @@
-import { ERRORS, type Offer } from '@evenhand/api';
+import { ERRORS, type ProductId } from '@evenhand/api';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Column, ErrorNotice, QueryState, Screen } from '../../components';
@@ -23,13 +23,14 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>) => 
   const { billing } = useServices();
   const offers = useQuery({ queryKey: ['offers'], queryFn: billing.getOffers });
   const purchase = usePurchase(reason);
-  const [picked, setPicked] = useState<Offer>();
+  const [picked, setPicked] = useState<ProductId>(
+    reason === 'document' ? 'document' : 'pro_monthly',
+  );
 
   const { entitlement } = purchase;
-  const helps = (offer: Offer) => reason !== 'scan' || offer.productId !== 'document';
-  // Nobody is steered into a subscription: the cheapest offer that helps starts out chosen.
-  const cheapest = offers.data?.filter(helps).sort((a, b) => a.priceCents - b.priceCents)[0];
-  const chosen = entitlement?.pro ? undefined : (picked ?? cheapest);
+  const chosen = entitlement?.pro
+    ? undefined
+    : offers.data?.find(({ productId }) => productId === picked);
 
   return (
     <Screen
@@ -52,9 +53,9 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>) => 
               key={offer.productId}
               offer={offer}
               percentSaved={percentSavedBy(offer, all)}
-              selected={offer.productId === chosen.productId}
-              disabled={!helps(offer)}
-              onPress={() => setPicked(offer)}
+              selected={offer === chosen}
+              disabled={reason === 'scan' && offer.productId === 'document'}
+              onPress={() => setPicked(offer.productId)}
             />
           ))}
         </Column>

@@ -1,5 +1,6 @@
 import { formatCents, type Entitlement, type Offer } from '@evenhand/api';
-import { formatDay } from '../../utils/dates';
+import { formatDay } from '@evenhand/law';
+import { dayOf } from '../../utils/dates';
 
 /** "$9.99 a month", or the bare price of a single purchase. */
 export const describePrice = ({ priceCents, period }: Offer): string =>
@@ -11,7 +12,7 @@ export const describeTerms = (offer: Offer): string =>
     : 'One payment. Nothing renews.';
 
 export const describeProPeriod = ({ expiresAt }: Entitlement): string =>
-  expiresAt ? `Paid through ${formatDay(expiresAt)}` : 'Active';
+  expiresAt ? `Paid through ${formatDay(dayOf(new Date(expiresAt)), 'long')}` : 'Active';
 
 /** Rounded down, so that the saving is never overstated. */
 export const percentSavedBy = (offer: Offer, offers: readonly Offer[]): number => {

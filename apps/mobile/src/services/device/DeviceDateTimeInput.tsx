@@ -1,3 +1,4 @@
+import { formatDay, formatTime } from '@evenhand/law';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { usePalette, useScheme } from '../../constants/theme';
-import { dayOf, formatDay, formatTime, parseTime, timeOf } from '../../utils/dates';
+import { dayOf, parseTime, timeOf } from '../../utils/dates';
 import type { DateTimeInputProps } from '../services';
 
 const MODES = {

@@ -1,0 +1,81 @@
+import { AppError } from '@evenhand/api';
+import { profileOf, startLoopbackServer } from '../../test/loopbackServer';
+import { NO_SESSION, useSessionStore } from '../stores/sessionStore';
+import { createApi } from './api';
+import { createHttp } from './api/http';
+import { createSession } from './session';
+
+let server, api, session, tokensAtWipe;
+
+const signedInAs = () => useSessionStore.getState().token;
+
+beforeEach(async () => {
+  server = await startLoopbackServer({
+    'GET /profile': ({ token }) => profileOf(token.split('-')[0]),
+    'DELETE /account': () => new AppError('no_session'),
+  });
+  let saved = null;
+  api = createApi(
+    createHttp({
+      baseUrl: server.url,
+      getToken: signedInAs,
+      onSessionExpired: () => session.expire(),
+    }),
+  );
+  session = createSession({
+    api,
+    queryClient: { setQueryData: jest.fn() },
+    tokenStore: { read: () => saved, write: (value) => (saved = value) },
+    wipe: async () => tokensAtWipe?.push(signedInAs()),
+  });
+  session.restore();
+  await session.start('ana-1');
+  tokensAtWipe = [];
+});
+
+afterEach(() => server.stop());
+
+const restart = () => {
+  useSessionStore.setState(NO_SESSION);
+  session.restore();
+};
+
+const expire = async () => {
+  await expect(api.account.remove()).rejects.toMatchObject({ code: 'no_session' });
+  restart();
+  expect(signedInAs()).toBeNull();
+};
+
+test('a restart restores the session with no server', () => {
+  server.stop();
+  restart();
+  expect(signedInAs()).toBe('ana-1');
+});
+
+test('an expired session keeps the data for the same user', async () => {
+  await expire();
+  await session.start('ana-2');
+  expect(signedInAs()).toBe('ana-2');
+  expect(tokensAtWipe).toEqual([]);
+});
+
+test("the data is wiped before another user's token can be used", async () => {
+  await expire();
+  await session.start('ben-1');
+  expect(signedInAs()).toBe('ben-1');
+  expect(tokensAtWipe).toEqual([null]);
+});
+
+test('signing out wipes the data and outlasts a restart', async () => {
+  await session.end();
+  restart();
+  expect(useSessionStore.getState()).toEqual(NO_SESSION);
+  expect(tokensAtWipe).toEqual([null]);
+});
+
+test('a late refusal of an old token leaves the new session alone', async () => {
+  const refusal = api.account.remove();
+  useSessionStore.setState({ token: 'ana-2' });
+  await expect(refusal).rejects.toMatchObject({ code: 'no_session' });
+  expect(signedInAs()).toBe('ana-2');
+});
