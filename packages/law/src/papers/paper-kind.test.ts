@@ -15,6 +15,11 @@ test.each([
   ['WRIT OF GARNISHMENT\nTo the garnishee: hold all wages that are not exempt.', 'default'],
   ['SUMMONS\nYou have been sued.', 'summons'],
   ['SUMMONS - EVICTION', 'eviction'],
+  ['NOTICE TO JUDGMENT DEBTOR\nYour money may have been taken or held.', 'default'],
+  [
+    'Dear Mr. Li:\nWe represent Pinyon Bank. You have defaulted, and the amount due is $900.',
+    'collection_letter',
+  ],
   ['NOTICE TO QUIT\nTo: Jo Park\nYou must vacate the premises within 14 days.', 'eviction'],
   ['', 'unknown'],
 ])('names the short page %j as %s', (text, kind) => {

@@ -1,5 +1,6 @@
 import type { Paper } from '@evenhand/api';
 import { rightColumnOf } from './headings';
+import { upTo } from './loose';
 import { openingOf } from './paper-text';
 import { asContract } from './signs/contract';
 import {
@@ -15,6 +16,8 @@ import { ENOUGH } from './signs/sign';
 
 // A paper says what it is at the top. What follows may be an exhibit of another kind.
 const OPENING_LENGTH = 5000;
+const TOP_LENGTH = 400;
+const ATTACHED_EXHIBIT = /\nexhibit ?\w\n(?<=.{200})/is;
 // More than a letter earns by quoting a case's name, number and court.
 const FULL_CAPTION = 7.5;
 
@@ -26,18 +29,23 @@ const courtPaperKindOf = (text: string): Paper['kind'] => {
   return defaultWeight > asNewSuit(text) ? 'default' : 'summons';
 };
 
+// Contracts speak of suits, evictions and collectors too, so their own voice raises the bar.
+const barFor = (contractWeight: number) => ENOUGH + 0.6 * contractWeight;
+
 export const paperKindOf = (pages: string[]): Paper['kind'] => {
-  const opening = openingOf(pages, OPENING_LENGTH);
+  const opening = upTo(openingOf(pages, OPENING_LENGTH), ATTACHED_EXHIBIT);
   const text = `${opening}\n${rightColumnOf(opening)}`;
   const [contractWeight, courtWeight] = [asContract(text), asCourtPaper(text)];
-  // Contracts speak of suits, evictions and collectors too, so their own voice raises the bar.
-  const bar = ENOUGH + 0.6 * contractWeight;
+  const bar = barFor(contractWeight);
 
-  if (courtWeight < Math.max(bar, FULL_CAPTION) && asAddressed(text) >= ENOUGH) {
+  if (courtWeight < FULL_CAPTION && asAddressed(text) >= ENOUGH) {
     const letterBar = Math.max(bar, courtWeight);
     if (asLandlordNotice(text) >= letterBar) return 'eviction';
     if (asCollectionLetter(text) >= letterBar) return 'collection_letter';
   }
-  if (courtWeight >= bar) return courtPaperKindOf(text);
+  // A complaint may go on to quote the contract that it sues on.
+  const top = text.slice(0, TOP_LENGTH);
+  const opensAsCourtPaper = courtWeight >= ENOUGH && asCourtPaper(top) > barFor(asContract(top));
+  if (courtWeight >= bar || opensAsCourtPaper) return courtPaperKindOf(text);
   return contractWeight >= ENOUGH / 2 ? 'contract' : 'unknown';
 };

@@ -38,7 +38,7 @@ export const readCourt = (text: string, fields: Fields): CourtSigns | null => {
     courts.filter(({ title }) => title && hasHeading(text, title)),
     courts.filter(
       ({ wording, printsDate }) =>
-        (wording && has(text, wording)) || (printsDate && fields.appearOn),
+        wording && (has(text, wording) || (printsDate && fields.appearOn)),
     ),
     byNumber,
   ].filter((pointedTo) => pointedTo.length > 0);

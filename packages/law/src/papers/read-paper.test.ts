@@ -23,7 +23,7 @@ describe.each([
 });
 
 test.each(SUPPORTED_STATES)("%s's signs name only its own courts", (state) => {
-  const keys = [null, ...courtsOf(state).map(({ key }) => key)];
+  const keys = courtsOf(state).map(({ key }) => key);
   for (const { key } of lawOf(state).paperSigns.courts) expect(keys).toContain(key);
 });
 

@@ -48,7 +48,7 @@ export const readPaper = (pages: string[]): Paper => {
         );
   // A printed date replaces the estimate, so a later hearing must not hide an answer that is due first.
   const answerComesFirst =
-    kind === 'summons' && court?.key && !court.printsDate && has(text, DAYS_TO_ANSWER);
+    kind === 'summons' && court && !court.printsDate && has(text, DAYS_TO_ANSWER);
   return {
     kind,
     ...fields,

@@ -11,7 +11,7 @@ const NOT_THE_STATE = '(?! (county|city|corp|limited|bank|LLC|inc\\b|street|ave|
 const nameOf = (state: StateCode) => STATE_NAMES[state].toLowerCase();
 
 const isMentioned = (text: string, state: StateCode) =>
-  text.includes(` ${state} `) || has(text, loose(new RegExp(nameOf(state))));
+  has(text, new RegExp(`\\b${state}\\b`)) || has(text, loose(new RegExp(nameOf(state))));
 
 const patternsOf = (state: StateCode) => {
   const name = `(?<!west |\\bAR)${nameOf(state)}`;
@@ -42,7 +42,10 @@ export const readState = (text: string): StateCode | null => {
     ...mentioned.flatMap(({ state: value, ofCourt, asPlace, inAddress }) => [
       { value, weight: has(caption, ofCourt) || has(caption, asPlace) ? 8 : 0 },
       { value, weight: hasHeading(text, ofCourt) ? 3 : 0 },
-      { value, weight: has(text, asPlace) ? 2 : 0 },
+      {
+        value,
+        weight: has(text, asPlace) || has(text, new RegExp(`(COUNTY|County), ${value}\\b`)) ? 2 : 0,
+      },
       { value, weight: has(courtAddress, inAddress) ? 2 : 0 },
     ]),
     ...STATE_SIGNS.flatMap(({ state: value, marks, counties }) => [

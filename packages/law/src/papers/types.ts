@@ -1,6 +1,5 @@
 export type CourtSigns = {
-  /** Null for a court that is left for the user to choose, listed so that it isn't taken for another. */
-  key: string | null;
+  key: string;
   /** As the caption has it. */
   name: RegExp;
   /** A heading that only this court's papers carry. */

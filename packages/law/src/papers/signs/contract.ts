@@ -21,5 +21,5 @@ export const asContract = allOf([
     1,
     /by and between|entered into|governed by|entire agreement|in consideration of|agree as follows/,
   ),
-  words(1, /\bshall\b|\bwe (may|can)\b|\bagree|hereunder|\bwaive[sd ]|consents? to/),
+  words(1, /\bshall\b|\bwe (may|can)\b|\bagrees?\b|hereunder|\bwaive[sd ]|consents? to/),
 ]);

@@ -7,7 +7,7 @@ const DEFAULT_TITLE = title(
   ENOUGH,
   /(request|application|motion|affidavit) (and affidavit )?(for|to enter) (\W?X\W? )?(an? )?(clerk s )?((entry|order) of )?(final )?(judgment by )?default/,
   /notice of entry of (default|judgment)|entry of default|clerk s (default|judgment)|abstract of judgment/,
-  /earnings withholding order|wage deduction (summons|notice|order)|income execution/,
+  /earnings withholding order|wage deduction (summons|notice|order)|income execution|notice to judgment debtor/,
   /citation to discover assets|information subpoena|garnishment summons|notice of default judgment/,
 );
 
@@ -113,8 +113,10 @@ export const asDefault = allOf([
 export const asEvictionSuit = allOf([
   times(2, EVICTION_TITLE),
   times(2, POSSESSION_TITLE),
+  title(3, /notice to vacate|\bsum-[1Il]3[0O]|\bUD-[1Il]/),
+  words(2, /writ of possession|(must|to) vacate the/),
   title(
-    3,
+    ENOUGH,
     /eviction|(unlawful|forcible|special) (entry (and|&) )?detainer|desalojo|summary (process|ejectment|proceeding)/,
   ),
   title(
@@ -134,7 +136,8 @@ export const asEvictionSuit = allOf([
     -2,
     /credit card|debt claim|moved out|vacated the|money only|not (an eviction|seek possession)/,
   ),
-  title(-1, /small claim/),
+  words(-2, /([23][0O]|twenty|thirty)\)? (calendar )?days after|[1]4 th day after|monday next/),
+  title(-1.5, /small claim/),
 ]);
 
 /** Papers with a court's caption that start no suit. */

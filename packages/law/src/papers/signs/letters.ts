@@ -36,14 +36,14 @@ export const asLandlordNotice = ifAbout(/\brent\b|tenan(t|cy)|landlord|evict|vac
 ]);
 
 export const asCollectionLetter = ifAbout(
-  /debt|creditor|past due|overdue|delinquent|unpaid|balance|deuda/,
+  /debt|creditor|past due|overdue|delinquent|unpaid|balance|amount (due|owed)|deuda/,
   [
     words(2.5, /(is|from|are) a (debt collector|(debt )?collection agency)|cobrador de deudas/),
     words(2.5, /(attempt|attempting|trying) to collect (a|this|the) debt|cobrar una deuda/),
     words(2, /dispute the (validity|debt)|verification of the debt|assume (this|the) debt/),
     words(
       2,
-      /(has been|was) (placed|referred|assigned|sold|turned over) (with|to)|(been retained|retained (us|this|our))|(has|have) (purchased|acquired) your/,
+      /(has been|was) (placed|referred|assigned|sold|turned over) (with|to)|((we|firm|office) represents? (?! (that|and))|been retained|retained (us|this|our))|(has|have) (purchased|acquired) your/,
     ),
     words(
       2,
@@ -60,9 +60,21 @@ export const asCollectionLetter = ifAbout(
     ),
     words(
       1,
-      /legal action|(for|to|into|a) collection|collections? (agency|department)|(remit|send|receive) (your )?payment|pay(ment)? in full/,
+      /legal action|file (a law)?suit|(for|to|into|a) collection|collections? (agency|department)|(remit|send|receive) (your )?payment|pay(ment)? in full/,
     ),
+    words(
+      2,
+      /(?<!(if|when|while|once) )(you (are in default|have defaulted)|your account (has been|was|is) (now )?(charged off|in default|in collection))/,
+    ),
+    words(
+      1,
+      /arrange (a )?payment|payment (arrangement|options)|(refer|forward) (your|this|the) account/,
+    ),
+    words(0.5, /(call|contact) (us|our|this)\b/),
     words(1, /^dear\b|^sincerely/),
-    words(0.5, /(balance|amount|total) (now )?(due|owed)|current balance|you owe/),
+    words(
+      0.5,
+      /(balance|amount|total) (now )?(due|owed)|(current|full|outstanding) balance|you owe/,
+    ),
   ],
 );

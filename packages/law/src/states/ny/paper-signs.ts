@@ -11,6 +11,6 @@ export const paperSigns: PaperSigns = {
     },
     // A County Court follows the Supreme Court's time limits.
     { key: 'supreme', name: /supreme court|^county court|county court of the state/ },
-    { key: null, name: /(justice|town|village) court/ },
+    { key: 'town_or_village', name: /(justice|town|village) court/, printsDate: true },
   ],
 };

@@ -8,7 +8,7 @@ export const paperSigns: PaperSigns = {
   courts: [
     {
       key: 'justice',
-      name: /justice court|justice of the peace|small claims court/,
+      name: /(justice|\bJ P) court|justice of the peace|small claims court/,
       wording: /([1Il]4 th|fourteenth) day after/,
     },
     { key: 'county', name: /county (civil )?court/, wording: MONDAY_RULE },
