@@ -46,6 +46,8 @@ export const scanSummarySchema = z.object({
   severeCount: z.int(),
   /** Zero-based, like `pageIndex`. */
   unreadPages: z.array(z.int()),
+  /** Printed page numbers that the upload skips. */
+  missingPages: z.array(z.int()),
 });
 
 export const scanSchema = scanSummarySchema.extend({
@@ -56,8 +58,6 @@ export const scanSchema = scanSummarySchema.extend({
   pagesDone: z.int(),
   /** Zero-based pages that repeat an earlier one, and were left out. */
   duplicatePages: z.array(z.int()),
-  /** Printed page numbers that the upload skips. */
-  missingPages: z.array(z.int()),
   clauseCount: z.int(),
   reviewer: z.enum(['built_in', 'language_model']).nullable(),
   viewpoint: viewpointSchema.nullable(),

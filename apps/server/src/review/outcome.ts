@@ -6,7 +6,7 @@ export type ScanReport = Pick<Scan, keyof typeof EMPTY_REPORT>;
 /** How a review ended. */
 export interface Outcome extends Pick<
   Scan,
-  'errorCode' | 'riskScore' | 'riskBand' | 'severeCount' | 'unreadPages'
+  'errorCode' | 'riskScore' | 'riskBand' | 'severeCount' | 'unreadPages' | 'missingPages'
 > {
   status: 'done' | 'failed';
   report: ScanReport;
@@ -16,7 +16,6 @@ export interface Outcome extends Pick<
 export const EMPTY_REPORT = {
   errorMessage: null,
   duplicatePages: [],
-  missingPages: [],
   clauseCount: 0,
   reviewer: null,
   viewpoint: null,
@@ -35,6 +34,7 @@ export const failedOutcome = (
   riskBand: null,
   severeCount: 0,
   unreadPages: [],
+  missingPages: [],
   report: { ...EMPTY_REPORT, errorMessage: message, paper },
   contract: null,
 });

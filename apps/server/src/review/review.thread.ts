@@ -49,10 +49,10 @@ const review = ({ reading, state, choice, leads }: Review): Outcome => {
     ...scored,
     severeCount: findings.filter(isSevere).length,
     unreadPages,
+    missingPages,
     report: {
       ...EMPTY_REPORT,
       duplicatePages,
-      missingPages,
       clauseCount,
       reviewer: leads ? 'language_model' : 'built_in',
       viewpoint,

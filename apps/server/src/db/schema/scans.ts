@@ -34,6 +34,7 @@ export const scans = pgTable(
     riskBand: text().$type<RiskBand>(),
     severeCount: integer().notNull().default(0),
     unreadPages: integer().array().notNull().default([]),
+    missingPages: integer().array().notNull().default([]),
     report: sealed<ScanReport>(),
     contract: sealed<ContractText>(),
     /** Where it holds a place while in progress, and what it spends when done. */

@@ -32,6 +32,7 @@ const toSummary = (
   riskBand: row.riskBand,
   severeCount: row.severeCount,
   unreadPages: row.unreadPages,
+  missingPages: row.missingPages,
 });
 
 export const listScans = async ({ db, vault }: Services, query: PageQuery & { userId: string }) => {

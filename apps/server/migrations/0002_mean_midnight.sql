@@ -1,0 +1,1 @@
+ALTER TABLE "scans" ADD COLUMN "missing_pages" integer[] DEFAULT '{}' NOT NULL;
