@@ -53,7 +53,7 @@ const availabilityOf = (
   };
   return {
     available: true,
-    note: (isDefending(facts) && whenSued[kind]) || version.courtForm?.note || null,
+    note: (isDefending(facts) && whenSued[kind]) || version.note || null,
   };
 };
 

@@ -9,9 +9,9 @@ export type {
   Caption,
   DocumentContent,
   Entry,
-  FormEntry,
   FormFill,
   PageFormat,
   Paper,
 } from './writing/content';
 export { readGiven } from './writing/given';
+export { requirePrintable } from './writing/printable-content';

@@ -18,9 +18,10 @@ export type TemplateVersion = Pick<
   Template,
   'code' | 'version' | 'kind' | 'states' | 'nextSteps'
 > & {
+  note?: string;
   steps: (state: StateCode) => QuestionStep[];
   /** Set where the court insists on its own form. Without that form's blank, we give a worksheet. */
-  courtForm?: { blank?: string; note: string };
+  courtForm?: { blank?: string };
   /** Keys of the state's courts that take no such paper. */
   closedCourts?: string[];
   examples: { usual: Example } & Record<string, Example>;

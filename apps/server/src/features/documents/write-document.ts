@@ -4,6 +4,7 @@ import {
   courtZoneOf,
   findVersion,
   readGiven,
+  requirePrintable,
   templateOf,
   toCourtTime,
 } from '@evenhand/law';
@@ -49,7 +50,7 @@ export const writeDocument = async (
   const today = toCourtTime(new Date(), courtZoneOf(state, facts.county)).day;
   const answers = requireGoodAnswers(template, order, today);
   const given = readGiven(answers);
-  const content = version.write(given, { state, today, case: facts, pack });
+  const content = requirePrintable(version.write(given, { state, today, case: facts, pack }));
   return {
     version,
     state,

@@ -22,9 +22,9 @@ export const fillForm = async (
   const { source, boxOf } = await openBlank(blankPath);
   const overlays = source.getPages().map((): Content[] => [' ']);
   const continued = new Map<string, string>();
+  const ticks = new Set(form.ticks);
 
-  for (const box of form.ticks.map(boxOf)) overlays[box.pageIndex]?.push(cross(box));
-  for (const { field, text, item } of form.entries) {
+  for (const { field, text, item, tickIfContinued } of form.entries) {
     const box = boxOf(field);
     const { lines, fontSize, leading, rest } = fitText(text, box);
     lines.forEach((words, row) =>
@@ -36,7 +36,9 @@ export const fillForm = async (
       }),
     );
     if (rest) continued.set(item, rest);
+    if (rest && tickIfContinued) ticks.add(tickIfContinued);
   }
+  for (const box of [...ticks].map(boxOf)) overlays[box.pageIndex]?.push(cross(box));
 
   const sections = overlays.map((section): ContentSection => ({
     ...draftMarks(draft),

@@ -80,7 +80,7 @@ export const plaintiffSections = (situation: Situation): PlannedSection[] => {
             : 'Write your claim.',
           reason: `Say who owes you, how much, why, and when it happened. A few plain sentences are enough. ${limit.text}`,
           source: limit,
-          ...(law.rules && { action: WRITE_CLAIM }),
+          action: WRITE_CLAIM,
         },
         ...stateSteps(situation, 'filing'),
         {

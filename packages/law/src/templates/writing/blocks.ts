@@ -48,9 +48,6 @@ export const paper = (footer: string, blocks: (Maybe<Block> | Maybe<Block>[])[])
   blocks: present(blocks.flat()),
 });
 
-/** Ends a sentence without doubling the period of "Acme, Inc." */
-export const sentence = (text: string): string => (text.endsWith('.') ? text : `${text}.`);
-
 /** What the user wrote, a block for each of their paragraphs. */
 export const ownWords = (text: string, toBlock: (text: string) => Block): Block[] =>
   present(text.split('\n')).map((part) => toBlock(part));

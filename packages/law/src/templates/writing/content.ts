@@ -39,6 +39,8 @@ export type FormEntry = {
   text: string;
   /** The heading under which the text goes on, if its box is too small. */
   item: string;
+  /** The form's own box for saying that it does go on. */
+  tickIfContinued?: string;
 };
 
 export type FormFill = {

@@ -1,0 +1,69 @@
+import { read } from '../../../sources';
+import { smallClaimsRule, statute } from '../../../states/az/citations';
+import { smallClaimsCourt } from '../../../states/az/courts';
+import { filerStep } from '../../questions/common';
+import { county } from '../../questions/court';
+import { warn } from '../../questions/kinds';
+import {
+  agent,
+  claimStep,
+  defendantStep,
+  exampleClaim,
+  overLimit,
+  secondDefendant,
+  venueStep,
+} from '../../small-claims/claim-questions';
+import { FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
+import type { TemplateVersion } from '../../types';
+import { bold, datedSignature, paper } from '../../writing/blocks';
+import { caption, justiceCourt } from './court';
+
+// Arizona Revised Statutes § 22-504(B) requires these exact words, in bold.
+const NO_APPEAL =
+  'Warning - you do not have the right to appeal the decision of the hearing officer or the justice of the peace in a small claims court. If you wish to preserve your right to appeal, you may have your case transferred to the justice court pursuant to section 22-504, subsection A, Arizona Revised Statutes, if you request such transfer at least ten days prior to the day of the scheduled hearing.';
+
+export const arizonaClaimV1: TemplateVersion = {
+  code: 'small_claims_az',
+  version: 1,
+  kind: 'small_claims',
+  states: ['AZ'],
+  steps: () => [
+    venueStep('AZ', ...justiceCourt, county),
+    defendantStep(...agent, ...secondDefendant),
+    claimStep({
+      refusals: [overLimit(smallClaimsCourt.limit)],
+      warnings: [
+        warn(
+          'Check the names and the amount. The complaint cannot be changed once it is filed, and the decision cannot be appealed.',
+          read(smallClaimsRule('4'), statute('22-519')),
+        ),
+      ],
+    }),
+    filerStep(),
+  ],
+  nextSteps: [
+    ...FILING_STEPS,
+    'The clerk gives you the summons and notice to serve with it. Some courts prefer their own complaint form, so ask.',
+    'File proof of service within 45 days, or the case is dismissed.',
+  ],
+  examples: {
+    usual: {
+      ...exampleClaim('AZ'),
+      courtName: 'Encanto Justice Court',
+      courtAddress: '100 Courthouse Square, Phoenix, AZ 85003',
+      county: 'Maricopa',
+    },
+  },
+  write: (given) => ({
+    title: 'Small claims complaint',
+    format: { style: 'pleading' },
+    papers: [
+      paper('Small Claims Complaint', [
+        caption(given, 'Plaintiff', 'Small Claims Complaint'),
+        bold(NO_APPEAL),
+        writeClaim(given),
+        datedSignature([given.text('yourName'), 'Plaintiff, self-represented']),
+      ]),
+    ],
+  }),
+};
