@@ -1,11 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSessionStore } from '../stores/sessionStore';
 import { createApi } from './api';
 import { createHttp } from './api/http';
+import { createPdfLibrary } from './pdf/pdfLibrary';
 import { createQueryClient } from './queryCache';
 import type { Services } from './services';
 import { createSession } from './session';
 import { createSync } from './sync/createSync';
+import { recordStorage } from './sync/recordStorage';
 import { wipeUserData } from './wipeUserData';
 
 /** Adds what the app builds for itself to what its entry point handed in. */
@@ -19,18 +20,30 @@ export const connectServices = (services: Services) => {
   const api = createApi(http, services.capture);
   const sync = createSync({
     api: api.records,
-    queryClient,
-    storage: AsyncStorage,
+    storage: recordStorage,
     ids: services.ids,
+  });
+  const pdfs = createPdfLibrary({
+    shelf: services.pdfShelf,
+    sharing: services.sharing,
+    fetchPdf: api.documents.readPdf,
   });
   const session = createSession({
     api,
     queryClient,
     tokenStore: services.tokenStore,
-    wipe: () => wipeUserData({ ...services, queryClient, sync }),
+    wipe: () => wipeUserData({ ...services, queryClient, sync, pdfs }),
   });
 
-  return { ...services, api, queryClient, session, sync, billing: services.createBilling(http) };
+  return {
+    ...services,
+    api,
+    queryClient,
+    session,
+    sync,
+    pdfs,
+    billing: services.createBilling(http),
+  };
 };
 
 export type ConnectedServices = ReturnType<typeof connectServices>;

@@ -1,13 +1,13 @@
 import { Button } from '../../components';
 import { RADIUS, SPACE } from '../../constants/theme';
-import { useOutbox } from '../../services/sync/useRecords';
+import { useSyncState } from '../../services/sync/useRecords';
 import { askToConfirm } from '../../stores/dialogStore';
 import { countOf } from '../../utils/words';
 import { useSignOut } from './useSignOut';
 
 export const SignOutButton = () => {
   const signOut = useSignOut();
-  const unsent = useOutbox().queue.length;
+  const unsent = useSyncState().queue.length;
 
   const confirmSignOut = async () => {
     const confirmed = await askToConfirm({

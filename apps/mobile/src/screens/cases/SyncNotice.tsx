@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AppText, Button, Column, Notice, Row, Sheet, TitleBlock } from '../../components';
-import type { Refusal } from '../../services/sync/outbox';
-import { useCases, useOutbox } from '../../services/sync/useRecords';
+import type { Refusal } from '../../services/sync/recordStore';
+import { useLastSyncFailed, useSyncState } from '../../services/sync/useRecords';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { countOf } from '../../utils/words';
@@ -48,9 +48,9 @@ const RefusedEdits = ({ refusals }: { refusals: Refusal[] }) => {
 
 /** Draws nothing while edits reach the server as they are made. */
 export const SyncNotice = () => {
-  const { queue, refusals } = useOutbox();
-  const { error } = useCases();
-  const isCutOff = !useIsOnline() || error !== null;
+  const { queue, refusals } = useSyncState();
+  const hasFailed = useLastSyncFailed();
+  const isCutOff = !useIsOnline() || hasFailed;
   return (
     <>
       {refusals.length > 0 && <RefusedEdits refusals={refusals} />}

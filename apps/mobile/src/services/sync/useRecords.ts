@@ -1,43 +1,50 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { KEPT_OFFLINE } from '../queryCache';
 import { useServices } from '../useServices';
 import { allFiles, fileOf, newestCases, soonestDeadlines } from './caseFiles';
-import { RECORDS_KEY, type Sync } from './createSync';
+import type { Sync } from './createSync';
 import { withEdits, type Records } from './records';
 
 const RETRY_MS = 10_000;
 
-const recordsQuery = (sync: Sync) => ({
-  queryKey: RECORDS_KEY,
-  queryFn: sync.refresh,
-  ...KEPT_OFFLINE,
+/** The query decides when to sync and reports how it went. The records land beside the queue. */
+const syncQuery = (sync: Sync) => ({
+  queryKey: ['sync'],
+  queryFn: () => sync.refresh().then(() => null),
 });
 
-export const useOutbox = () => useStore(useServices().sync.outbox);
+export const useSyncState = () => useStore(useServices().sync.store);
 
 /** Syncs at sign-in, on reconnecting, on coming to the front, and for as long as edits wait. */
 export const useAutoSync = () => {
   const { sync } = useServices();
-  const hasUnsent = useStore(sync.outbox, ({ queue }) => queue.length > 0);
+  const hasUnsent = useStore(sync.store, ({ queue }) => queue.length > 0);
   useQuery({
-    ...recordsQuery(sync),
-    staleTime: 0,
-    refetchInterval: hasUnsent && RETRY_MS,
+    ...syncQuery(sync),
+    refetchOnMount: 'always',
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
+    refetchInterval: ({ state }) => (hasUnsent || state.status === 'error') && RETRY_MS,
     notifyOnChangeProps: [],
   });
 };
 
 /** Shaped like a query, for `QueryState`. `select` must keep its identity between renders. */
 const useRecords = <Selected>(select: (records: Records) => Selected) => {
-  const { data: known, error, isPaused, refetch } = useQuery(recordsQuery(useServices().sync));
-  const { queue, isRestored } = useOutbox();
+  const { error, isPaused, refetch } = useQuery(syncQuery(useServices().sync));
+  const { known, queue } = useSyncState();
   const data = useMemo(
-    () => (known && isRestored ? select(withEdits(known, queue)) : undefined),
-    [known, isRestored, queue, select],
+    () => (known ? select(withEdits(known, queue)) : undefined),
+    [known, queue, select],
   );
   return { data, error, isPaused, refetch };
+};
+
+/** Stays true during a retry, when the query's own error is cleared. */
+export const useLastSyncFailed = (): boolean => {
+  const { errorUpdatedAt, dataUpdatedAt } = useQuery(syncQuery(useServices().sync));
+  return errorUpdatedAt > dataUpdatedAt;
 };
 
 export const useCases = () => useRecords(newestCases);
