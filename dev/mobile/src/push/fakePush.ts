@@ -6,6 +6,8 @@ const tapListeners = new Set<(caseId: string) => void>();
 /** The global `fakePush`, for the debugger's console and the browser tests. */
 const phone = {
   isAllowed: true,
+  /** The case whose reminder was tapped to open the app. */
+  openedFor: null as string | null,
   calls: [] as string[],
   scheduled: [] as Reminder[],
   tap: (caseId: string) => tapListeners.forEach((listener) => listener(caseId)),
@@ -35,6 +37,8 @@ export const fakePush: PushGateway = {
   },
 
   watchTaps: (onTap) => {
+    if (phone.openedFor) onTap(phone.openedFor);
+    phone.openedFor = null;
     tapListeners.add(onTap);
     return () => void tapListeners.delete(onTap);
   },

@@ -9,12 +9,11 @@ import {
 } from '../../constants/cases';
 import type { CaseFile } from '../../services/sync/caseFiles';
 import { NearnessBadge } from '../deadlines/DeadlineBadges';
-import { mostPressing, openDeadlinesOf } from './nextDeadline';
+import { hasPassed, mostPressing, openDeadlinesOf, type OpenDeadline } from './nextDeadline';
 
 type CaseCardProps = { file: CaseFile; now: Date; onPress: () => void };
 
-const NextDeadline = ({ file, now }: Omit<CaseCardProps, 'onPress'>) => {
-  const next = mostPressing(openDeadlinesOf(file, now));
+const NextDeadline = ({ file, next }: { file: CaseFile; next?: OpenDeadline }) => {
   if (next) {
     return (
       <Row gap="sm">
@@ -42,6 +41,8 @@ const NextDeadline = ({ file, now }: Omit<CaseCardProps, 'onPress'>) => {
 
 export const CaseCard = ({ file, now, onPress }: CaseCardProps) => {
   const { title, type, state, status, opposingParty, caseNumber } = file.case;
+  const open = openDeadlinesOf(file, now);
+  const next = mostPressing(open);
   return (
     <Card onPress={onPress}>
       <Row>
@@ -57,9 +58,12 @@ export const CaseCard = ({ file, now, onPress }: CaseCardProps) => {
         <Badge label={CASE_STATUS_LABELS[status]} tone={CASE_STATUS_TONES[status]} />
         <Badge label={CASE_TYPE_LABELS[type]} />
         <Badge label={STATE_NAMES[state]} />
+        {next && !hasPassed(next) && open.some(hasPassed) && (
+          <Badge label="Deadline passed" tone="red" />
+        )}
       </Row>
       <Divider />
-      <NextDeadline file={file} now={now} />
+      <NextDeadline file={file} next={next} />
     </Card>
   );
 };

@@ -30,7 +30,7 @@ const CaseHeader = ({ file }: { file: CaseFile }) => {
           <IconButton
             icon="trash-outline"
             label="Delete case"
-            onPress={async () => (await deleteCase(file.case)) && navigation.popToTop()}
+            onPress={() => deleteCase(file.case, () => navigation.popToTop())}
           />
         </>
       }

@@ -28,7 +28,7 @@ const CaseEditor = ({ existing, paper, field }: CaseEditorProps) => {
   const navigation = useAppNavigation();
   const homeState = useProfile().data?.state ?? undefined;
   const start = existing ?? (paper ? caseFromPaper(paper, homeState) : { state: homeState });
-  const { form, save } = useCaseEditor(start, existing);
+  const { form, save } = useCaseEditor(start, existing, field);
   const { control } = form;
   const [soughtField, setSoughtField] = useState(field);
   const facts = factsSoFar(form.watch());
@@ -37,7 +37,10 @@ const CaseEditor = ({ existing, paper, field }: CaseEditorProps) => {
   const sought = groups.find(({ fields }) => soughtField && fields.includes(soughtField));
   const shown = sought
     ? [sought]
-    : groups.filter(({ isNeeded, fields }) => isNeeded || fields.some((name) => start[name]));
+    : groups.filter(
+        ({ isNeeded, fields }) =>
+          isNeeded || fields.some((name) => name !== 'court' && start[name]),
+      );
   const questions =
     facts &&
     shown.map(({ Questions, fields }) => (

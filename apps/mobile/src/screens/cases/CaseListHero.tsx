@@ -3,14 +3,14 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { CaseFile } from '../../services/sync/caseFiles';
 import { countOf } from '../../utils/words';
 import { useProfile } from '../account/useProfile';
-import { mostPressing, openDeadlinesOf } from './nextDeadline';
+import { hasPassed, mostPressing, openDeadlinesOf } from './nextDeadline';
 
 export const CaseListHero = ({ files, now }: { files: CaseFile[]; now: Date }) => {
   const navigation = useAppNavigation();
   const name = useProfile().data?.displayName?.split(' ')[0];
   const open = files.flatMap((file) => openDeadlinesOf(file, now));
   const next = mostPressing(open);
-  const missed = open.filter(({ nearness }) => nearness.status === 'passed').length;
+  const missed = open.filter(hasPassed).length;
   const calm =
     files.length > 0 ? 'Here is where your cases stand.' : "Let's take this one step at a time.";
 

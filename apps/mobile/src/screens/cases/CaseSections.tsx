@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Column, SectionTabs } from '../../components';
 import type { CaseFile } from '../../services/sync/caseFiles';
 import { CaseDeadlines } from '../deadlines/CaseDeadlines';
+import { CaseDocuments } from '../documents/CaseDocuments';
 import { CaseScans } from './CaseScans';
 
 const TABS = [
@@ -20,6 +21,7 @@ export const CaseSections = ({ file }: { file: CaseFile }) => {
   return (
     <Column>
       <SectionTabs tabs={TABS} value={tab} onChange={setTab} />
+      {tab === 'documents' && <CaseDocuments file={file} />}
       {tab === 'scans' && <CaseScans caseId={caseId} />}
       {tab === 'deadlines' && <CaseDeadlines file={file} />}
     </Column>

@@ -20,7 +20,8 @@ export const SwipeableCase = ({ file, now }: { file: CaseFile; now: Date }) => {
   };
 
   const confirmDeletion = async () => {
-    if (!(await deleteCase(file.case))) swipeable.current?.close();
+    await deleteCase(file.case);
+    swipeable.current?.close();
   };
 
   return (

@@ -1,5 +1,10 @@
-import { REMINDER_OFFSETS, type ProposedDeadline, type TimelineEvent } from '@evenhand/api';
-import { answerDeadlineFor, buildPrepPack } from '@evenhand/law';
+import {
+  REMINDER_OFFSETS,
+  type Case,
+  type ProposedDeadline,
+  type TimelineEvent,
+} from '@evenhand/api';
+import { answerDeadlineFor, buildPrepPack, isDefending } from '@evenhand/law';
 import { shallow } from 'zustand/shallow';
 import { fileOf, type CaseFile } from '../../services/sync/caseFiles';
 import type { Sync } from '../../services/sync/createSync';
@@ -21,6 +26,7 @@ export const saveProposed = (
     reminderOffsets: [...REMINDER_OFFSETS],
     ...file.deadlines.find(({ id }) => id === event?.savedDeadlineId),
     ...proposed,
+    done: false,
     followsCase: event?.id === 'response',
   });
 
@@ -48,28 +54,35 @@ const followAnswerDate: Follower = (sync, before, after) => {
     saveProposed(sync, after, proposed, { id: 'response', savedDeadlineId: null });
 };
 
-const followHearing: Follower = (sync, before, after) => {
-  const { hearingOn, hearingTime } = after.case;
-  const was = before?.case ?? { hearingOn: null, hearingTime: null };
-  if (hearingOn === was.hearingOn && (!hearingOn || hearingTime === was.hearingTime)) return;
-
-  const event = timelineOf(hearingOn ? after : before).find(({ id }) => id === 'hearing');
-  if (!hearingOn && event?.savedDeadlineId) sync.remove('deadlines', event.savedDeadlineId);
-  if (hearingOn && event?.action?.type === 'save_deadline')
-    saveProposed(sync, after, event.action.deadline, event);
+/** For someone who owes no answer, as in an eviction, a date printed on the papers is the hearing. */
+const hearingOf = (facts?: Case) => {
+  if (facts?.hearingOn) return [facts.hearingOn, facts.hearingTime];
+  return facts?.appearOn && !isDefending(facts) ? [facts.appearOn, facts.appearTime] : null;
 };
 
-/** A date saved from the timeline moves with the one it is counted from, unless the user changed it. */
+const followHearing: Follower = (sync, before, after) => {
+  if (shallow(hearingOf(before?.case), hearingOf(after.case))) return;
+  const eventIn = (file: CaseFile | null) => timelineOf(file).find(({ id }) => id === 'hearing');
+  const savedDeadlineId =
+    eventIn(after)?.savedDeadlineId ?? eventIn(before)?.savedDeadlineId ?? null;
+  const action = eventIn({ ...after, deadlines: [] })?.action;
+
+  if (action?.type === 'save_deadline')
+    saveProposed(sync, after, action.deadline, { id: 'hearing', savedDeadlineId });
+  else if (savedDeadlineId && !hearingOf(after.case)) sync.remove('deadlines', savedDeadlineId);
+};
+
+/** A date saved from the timeline goes with the one it is counted from, until the user changes it. */
 export const followCountedDates: Follower = (sync, before, after) => {
-  const untouched = timelineOf(before).flatMap(({ id, action, savedDeadlineId }) =>
-    id !== 'response' && savedDeadlineId && !action ? savedDeadlineId : [],
-  );
-  for (const event of timelineOf(after)) {
-    if (
-      event.action?.type === 'save_deadline' &&
-      untouched.some((id) => id === event.savedDeadlineId)
-    )
-      saveProposed(sync, after, event.action.deadline, event);
+  const earlier = timelineOf(before);
+  for (const { id, on, action } of timelineOf(after)) {
+    const savedDeadlineId = earlier.find((event) => event.id === id)?.savedDeadlineId ?? null;
+    const saved = after.deadlines.find((deadline) => deadline.id === savedDeadlineId);
+    if (!saved?.estimate || saved.done || id === 'response') continue;
+
+    if (!on) sync.remove('deadlines', saved.id);
+    if (action?.type === 'save_deadline')
+      saveProposed(sync, after, action.deadline, { id, savedDeadlineId });
   }
 };
 

@@ -9,10 +9,10 @@ import { SourceLine } from './SourceLine';
 import { usePackAction } from './usePackAction';
 
 const LOOKS = {
-  urgent: { icon: 'alert-circle', tone: 'red', word: 'urgent' },
-  warning: { icon: 'warning', tone: 'amber', word: 'to look at' },
-  info: { icon: 'information-circle', tone: 'blue', word: 'to know about' },
-  ok: { icon: 'checkmark-circle', tone: 'green', word: 'passed' },
+  urgent: { icon: 'alert-circle', tone: 'red' },
+  warning: { icon: 'warning', tone: 'amber' },
+  info: { icon: 'information-circle', tone: 'blue' },
+  ok: { icon: 'checkmark-circle', tone: 'green' },
 } as const;
 
 const CheckRow = ({ check }: { check: CaseCheck }) => (
@@ -27,19 +27,20 @@ const CheckRow = ({ check }: { check: CaseCheck }) => (
   </Row>
 );
 
-/** The urgent checks, less the one that the countdown already gives. */
+/** The urgent checks, less the one that the countdown or the next step already gives. */
 export const UrgentChecks = () => {
   const { pack } = usePack();
   const buttonFor = usePackAction();
+  const isTold = pack.nextStep?.nearness ?? (pack.asksJudgment && pack.nextStep);
   return pack.checks
-    .filter(({ id, tone }) => tone === 'urgent' && !(id === 'deadline' && pack.nextStep?.nearness))
+    .filter(({ id, tone }) => tone === 'urgent' && !(id === 'deadline' && isTold))
     .map((check) => (
       <Notice
         key={check.id}
         tone="red"
         title={check.title}
         message={check.text}
-        action={buttonFor(check)}
+        action={check.action?.label === pack.nextStep?.action?.label ? undefined : buttonFor(check)}
       />
     ));
 };
@@ -49,18 +50,16 @@ export const CaseChecks = () => {
   const [worst] = checks;
   if (!worst) return null;
 
-  const counts = Object.entries(LOOKS).flatMap(([tone, { word }]) => {
-    const { length } = checks.filter((check) => check.tone === tone);
-    return length > 0 ? `${length} ${word}` : [];
-  });
+  const pressing = checks.filter(({ tone }) => tone === 'urgent' || tone === 'warning');
+  const named = (pressing.length > 0 ? pressing : [worst]).map(({ title }) => title);
+  const others = checks.length - named.length;
 
   return (
     <FoldingGroup
       icon="shield-checkmark-outline"
       tone={LOOKS[worst.tone].tone}
       title="Checks on your case"
-      caption={counts.join(' · ')}
-      startsOpen={checks.some(({ tone }) => tone === 'warning')}
+      caption={[...named, ...(others > 0 ? [`${others} more`] : [])].join(' · ')}
     >
       {checks.map((check) => (
         <CheckRow key={check.id} check={check} />

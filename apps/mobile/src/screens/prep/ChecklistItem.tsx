@@ -8,24 +8,28 @@ import { usePack } from './PackProvider';
 import { SourceLine } from './SourceLine';
 import { usePackEdits } from './usePackEdits';
 
-type ChecklistItemProps = { item: PrepItem; onEdit: () => void };
+type ChecklistItemProps = {
+  item: PrepItem;
+  /** The first in its section still to do. It opens by itself, so that ticking walks down the list. */
+  isUpNext: boolean;
+  onEdit: () => void;
+};
 
-/** Shows the start of its reason, and opens to the rest and its source. The next step starts open. */
-export const ChecklistItem = ({ item, onEdit }: ChecklistItemProps) => {
+export const ChecklistItem = ({ item, isUpNext, onEdit }: ChecklistItemProps) => {
   const { tick } = usePackEdits();
-  const isNext = usePack().pack.nextStep?.itemId === item.id;
+  const isNextStep = usePack().pack.nextStep?.itemId === item.id;
   const [wasOpened, setWasOpened] = useState<boolean>();
-  const isOpen = wasOpened ?? isNext;
+  const isOpen = !item.own && (wasOpened ?? (isUpNext || isNextStep));
   const fold = isOpen ? 'chevron-up' : 'chevron-down';
+
+  const setDone = (done: boolean) => {
+    setWasOpened(undefined);
+    void tick(item, done);
+  };
 
   return (
     <View style={styles.item}>
-      <TickBox
-        labelHidden
-        label={item.text}
-        value={item.done}
-        onChange={(done) => tick(item, done)}
-      />
+      <TickBox labelHidden label={item.text} value={item.done} onChange={setDone} />
       <View style={styles.content}>
         <Touchable
           aria-expanded={item.own ? undefined : isOpen}
@@ -33,7 +37,7 @@ export const ChecklistItem = ({ item, onEdit }: ChecklistItemProps) => {
           style={styles.summary}
         >
           <Column gap="xs" fill>
-            {isNext && (
+            {isNextStep && (
               <AppText variant="overline" color="brand">
                 Next step
               </AppText>
@@ -41,19 +45,17 @@ export const ChecklistItem = ({ item, onEdit }: ChecklistItemProps) => {
             <AppText variant="rowTitle" color={item.done ? 'faint' : 'ink'}>
               {item.text}
             </AppText>
-            {item.reason && (isOpen || !item.done) ? (
-              <AppText color="soft" numberOfLines={isOpen ? undefined : 2}>
-                {item.reason}
-              </AppText>
-            ) : null}
-            <SourceLine
-              citation={isOpen ? item.citation : undefined}
-              confirmWithClerk={item.confirmWithClerk && (isOpen || !item.done)}
-            />
+            {!isOpen && !item.done && <SourceLine confirmWithClerk={item.confirmWithClerk} />}
           </Column>
           <Icon name={item.own ? 'create-outline' : fold} size={18} color="faint" />
         </Touchable>
-        {(isOpen || !item.done) && <ActionButton of={item} />}
+        {isOpen && (
+          <Column gap="sm" style={styles.details}>
+            <AppText color="soft">{item.reason}</AppText>
+            <SourceLine {...item} />
+            <ActionButton of={item} />
+          </Column>
+        )}
       </View>
     </View>
   );
@@ -64,9 +66,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.sm,
+    paddingVertical: SPACE.xs,
   },
   content: { flex: 1 },
   summary: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.md },
+  details: { marginTop: -SPACE.xs, paddingBottom: SPACE.md },
 });

@@ -27,20 +27,25 @@ export const ChecklistSection = ({ section: { key, title, items } }: { section: 
   const [edited, setEdited] = useState<typeof NEW_ITEM>();
   const entryId = edited?.entryId ?? null;
   const doneCount = items.filter(({ done }) => done).length;
-  const isDone = doneCount === items.length;
+  const upNext = items.find(({ done }) => !done);
   const tone = key === 'late' ? 'red' : 'brand';
 
   return (
     <>
       <FoldingGroup
-        icon={isDone ? 'checkmark' : ICONS[key]}
-        tone={isDone ? 'green' : tone}
+        icon={upNext ? ICONS[key] : 'checkmark'}
+        tone={upNext ? tone : 'green'}
         title={title}
         caption={`${doneCount} of ${items.length} done`}
         startsOpen={items.some(({ id }) => id === pack.nextStep?.itemId)}
       >
         {items.map((item) => (
-          <ChecklistItem key={item.id} item={item} onEdit={() => setEdited(item)} />
+          <ChecklistItem
+            key={item.id}
+            item={item}
+            isUpNext={item === upNext}
+            onEdit={() => setEdited(item)}
+          />
         ))}
         <Button
           label="Add my own step"

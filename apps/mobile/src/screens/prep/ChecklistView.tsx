@@ -1,16 +1,16 @@
 import { formatDay } from '@evenhand/law';
 import { AppText, Button, Card, DisclaimerNotice, Notice, Row, TitleBlock } from '../../components';
-import { useAppNavigation } from '../../navigation/routes';
 import { CaseChecks, UrgentChecks } from './CaseChecks';
 import { ChecklistSection } from './ChecklistSection';
 import { JudgmentQuestion } from './JudgmentQuestion';
 import { PackCountdown } from './PackCountdown';
 import { PackProgress } from './PackProgress';
 import { usePack } from './PackProvider';
+import { usePrintButton } from './usePackAction';
 
 export const ChecklistView = () => {
-  const navigation = useAppNavigation();
   const { file, pack } = usePack();
+  const print = usePrintButton(file.case.id);
 
   return (
     <>
@@ -34,14 +34,7 @@ export const ChecklistView = () => {
       {pack.sections.map((section) => (
         <ChecklistSection key={section.key} section={section} />
       ))}
-      <Button
-        label="Print as PDF"
-        icon="print-outline"
-        kind="outline"
-        onPress={() =>
-          navigation.navigate('DocumentWizard', { caseId: file.case.id, templateKind: 'prep_pack' })
-        }
-      />
+      <Button kind="outline" {...print} />
       <DisclaimerNotice />
       <AppText variant="caption" color="faint" align="center">
         The law here is as of {formatDay(pack.lawAsOf, 'long')}.

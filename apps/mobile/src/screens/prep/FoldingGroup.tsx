@@ -8,12 +8,18 @@ type FoldingGroupProps = {
   tone: Tone;
   title: string;
   caption: string;
-  startsOpen: boolean;
+  startsOpen?: boolean;
   /** The rows under the heading. */
   children: ReactNode;
 };
 
-export const FoldingGroup = ({ icon, tone, startsOpen, children, ...text }: FoldingGroupProps) => {
+export const FoldingGroup = ({
+  icon,
+  tone,
+  startsOpen = false,
+  children,
+  ...text
+}: FoldingGroupProps) => {
   const [isOpen, setIsOpen] = useState(startsOpen);
   return (
     <MenuGroup>

@@ -47,16 +47,14 @@ export const NextStepCard = () => {
           <AppText variant="cardTitle">{step.text}</AppText>
           {step.reason ? <AppText color="soft">{step.reason}</AppText> : null}
         </Column>
-        {!isAskedHere && (
-          <Column gap="xs">
-            {button && <Button {...button} />}
-            <Button
-              label="I have done this"
-              icon="checkmark"
-              kind={button ? 'text' : 'tint'}
-              onPress={() => tick(step, true)}
-            />
-          </Column>
+        {button && <Button {...button} />}
+        {step.action?.type !== 'edit_case' && (
+          <Button
+            label="I have done this"
+            icon="checkmark"
+            kind="tint"
+            onPress={() => tick(step, true)}
+          />
         )}
         {pack.asksJudgment && (
           <>

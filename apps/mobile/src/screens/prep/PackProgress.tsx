@@ -1,5 +1,6 @@
 import {
   AppText,
+  Badge,
   Card,
   Column,
   Icon,
@@ -39,6 +40,10 @@ export const PackCard = () => {
         <Icon name="chevron-forward" size={18} color="faint" />
       </Row>
       <PackProgress />
+      {pack.checks.map(
+        ({ id, tone, title }) =>
+          tone === 'warning' && <Badge key={id} label={title} tone="amber" icon="warning" />,
+      )}
     </Card>
   );
 };

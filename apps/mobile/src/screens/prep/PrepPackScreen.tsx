@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PlainHeader, Screen, SectionTabs } from '../../components';
+import { Divider, IconButton, PlainHeader, Screen, SectionTabs } from '../../components';
 import { makeStyles } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
 import { SyncNotice } from '../cases/SyncNotice';
@@ -9,6 +9,7 @@ import { EvidenceView } from './EvidenceView';
 import { OutlineView } from './OutlineView';
 import { PackProvider } from './PackProvider';
 import { TimelineView } from './TimelineView';
+import { usePrintButton } from './usePackAction';
 
 const TABS = [
   { value: 'checklist', label: 'Checklist', icon: 'checkbox-outline' },
@@ -27,18 +28,24 @@ const VIEWS = {
 export const PrepPackScreen = ({ route, navigation }: ScreenProps<'PrepPack'>) => {
   const styles = useStyles();
   const { caseId, view = 'checklist' } = route.params;
+  const print = usePrintButton(caseId);
   const CurrentView = VIEWS[view];
 
   return (
     <WithCase caseId={caseId} title="Prep pack">
       {(file, refresh) => (
         <View style={styles.screen}>
-          <PlainHeader title="Prep pack" caption={file.case.title} />
+          <PlainHeader
+            title="Prep pack"
+            caption={file.case.title}
+            actions={<IconButton {...print} />}
+          />
           <SectionTabs
             tabs={TABS}
             value={view}
             onChange={(chosen) => navigation.setParams({ view: chosen })}
           />
+          <Divider />
           <Screen key={view} onRefresh={refresh}>
             <SyncNotice />
             <PackProvider file={file}>

@@ -66,3 +66,12 @@ export const usePackAction = () => {
     );
   };
 };
+
+export const usePrintButton = (caseId: string) => {
+  const navigation = useAppNavigation();
+  return {
+    label: 'Print as PDF',
+    icon: 'print-outline',
+    onPress: () => navigation.navigate('DocumentWizard', { caseId, templateKind: 'prep_pack' }),
+  } as const;
+};

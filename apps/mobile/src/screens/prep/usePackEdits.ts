@@ -6,6 +6,18 @@ import { usePack } from './PackProvider';
 
 type EntryChange = Pick<PrepEntry, 'kind' | 'target'> & Partial<Pick<PrepEntry, 'text' | 'done'>>;
 
+/** Ticks that can end a deadline's reminders, which a stray tap must not do. */
+const WEIGHTY_TICKS: Partial<Record<string, { title: string; confirmLabel: string }>> = {
+  'file-answer': { title: 'Does the court have your answer?', confirmLabel: 'Yes, it is filed' },
+  attend: { title: 'Have you been to court?', confirmLabel: 'Yes, I went' },
+};
+
+const confirmTick = ({ id }: PrepItem) => {
+  const question = WEIGHTY_TICKS[id];
+  const message = 'Tick this only once it has happened. We then treat that deadline as met.';
+  return !question || askToConfirm({ ...question, message, cancelLabel: 'Not yet' });
+};
+
 export const usePackEdits = () => {
   const { sync, haptics } = useServices();
   const { file } = usePack();
@@ -19,8 +31,9 @@ export const usePackEdits = () => {
   return {
     write,
 
-    tick: ({ id, entryId }: PrepItem, done: boolean) => {
-      write(entryId, { kind: 'tick', target: id, ...entryWith(entryId), done });
+    tick: async (item: PrepItem, done: boolean) => {
+      if (done && !(await confirmTick(item))) return;
+      write(item.entryId, { kind: 'tick', target: item.id, ...entryWith(item.entryId), done });
       followCase(sync, caseId, file);
       haptics.tap();
     },

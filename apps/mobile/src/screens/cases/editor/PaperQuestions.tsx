@@ -38,7 +38,7 @@ const ServiceQuestions = ({ control, facts }: QuestionsProps) => {
         label="Served on"
         hint={
           methods.find(({ key }) => key === facts.service)?.dateHelp ??
-          'The day the papers came. If you are not sure, use the earliest it could be.'
+          'The day the first papers came. If you are not sure, use the earliest it could be.'
         }
       />
       {facts.servedOn && facts.servedOn > courtToday(facts) ? (

@@ -86,7 +86,7 @@ export const toCaseForm = ({ id, createdAt, updatedAt, ...start }: Partial<Case>
   ...start,
   title: start.title ?? '',
   amountCents: typeof start.amountCents === 'number' ? formatCents(start.amountCents) : '',
-  printsDate: start.appearOn || id ? Boolean(start.appearOn) : null,
+  printsDate: start.appearOn ? true : null,
 });
 
 /** The facts to count from while the form is being filled in. Null until it has a type and state. */

@@ -20,7 +20,8 @@ export const questionGroupsFor = (facts: CaseFacts, isNew: boolean): Group[] => 
   const papers: Group = {
     Questions: PaperQuestions,
     fields: served ? ['court', 'service', 'servedOn', 'appearOn'] : ['appearOn'],
-    isNeeded: true,
+    // A case begun from a default paper has no time left to count, whenever that paper came.
+    isNeeded: !(isNew && served && facts.judgment),
   };
   return [
     ...(mayPrintDate(facts) ? [papers] : []),

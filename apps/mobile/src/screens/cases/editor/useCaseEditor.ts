@@ -1,4 +1,4 @@
-import type { Case } from '@evenhand/api';
+import { caseInputSchema, type Case } from '@evenhand/api';
 import { isDefending, formatDay } from '@evenhand/law';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
@@ -25,20 +25,27 @@ const confirmFutureService = (servedOn: string) =>
     cancelLabel: 'Check the date',
   });
 
-export const useCaseEditor = (start: Partial<Case>, existing?: Case) => {
+/** The fields left alone here, as they are now: another phone may have changed them meanwhile. */
+const keptFrom = (current: Case, opened: Case, draft: Partial<Case>): Partial<Case> => {
+  const untouched = caseInputSchema.keyof().options.filter((name) => draft[name] === opened[name]);
+  return Object.fromEntries(untouched.map((name) => [name, current[name]]));
+};
+
+export const useCaseEditor = (start: Partial<Case>, existing?: Case, field?: keyof Case) => {
   const navigation = useAppNavigation();
   const { sync, ids } = useServices();
   // Named now, so that a second tap on Save cannot make a second case.
   const [id] = useState(() => existing?.id ?? ids.uuid());
+  const [opened] = useState(existing);
   const side =
     existing?.type === 'small_claims' && (isDefending(existing) ? 'defendant' : 'plaintiff');
-  const startValues = toCaseForm({ ...start, ...(side && { role: side }) });
+  const startValues = {
+    ...toCaseForm({ ...start, ...(side && { role: side }) }),
+    ...(field === 'appearOn' && { printsDate: true }),
+  };
   const form = useForm<CaseFormInput, unknown, CaseFormOutput>({
     resolver: zodResolver(caseFormSchema),
     defaultValues: startValues,
-    // Another phone's edit, synced while this form is open, fills the fields not touched here.
-    values: existing && { ...startValues, type: existing.type, state: existing.state },
-    resetOptions: { keepDirtyValues: true },
   });
   const { watch, setValue, formState } = form;
   const allowLeaving = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
@@ -57,13 +64,16 @@ export const useCaseEditor = (start: Partial<Case>, existing?: Case) => {
 
   const save = (onInvalid: () => void) =>
     form.handleSubmit(async (values) => {
-      const draft = fromCaseForm(values, existing);
+      const draft = fromCaseForm(values, opened);
       const { servedOn } = draft;
-      const isDoubtful =
-        servedOn && servedOn !== existing?.servedOn && servedOn > courtToday(draft);
+      const isDoubtful = servedOn && servedOn !== opened?.servedOn && servedOn > courtToday(draft);
       if (isDoubtful && !(await confirmFutureService(servedOn))) return;
 
-      saveCase(sync, { ...draft, id });
+      saveCase(sync, {
+        ...draft,
+        ...(opened && existing && keptFrom(existing, opened, draft)),
+        id,
+      });
       allowLeaving();
       if (!navigation.isFocused()) return;
       if (existing) navigation.goBack();
