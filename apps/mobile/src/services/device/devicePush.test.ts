@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { deadlineSchema } from '@evenhand/api';
+import { EventEmitter } from 'expo-modules-core';
+import { Platform } from 'react-native';
+import { provideNativeModules } from '../../../test/nativeModules';
+import { holdReminders } from '../reminders/holdReminders';
+
+const HOUR = 3_600_000;
+const isAndroid = Platform.OS === 'android';
+
+const pending = new Map();
+let channels, lastTap, permission;
+
+const nativeEmitter = (members) =>
+  Object.assign(new EventEmitter(), { __expo_module_name__: 'StandIn' }, members);
+const taps = nativeEmitter({
+  getLastNotificationResponse: () => lastTap,
+  clearLastNotificationResponse: () => (lastTap = null),
+});
+
+// Android hands a notification's data back as a string.
+const asReturned = ({ data, ...content }) => ({
+  ...content,
+  ...(isAndroid ? { dataString: JSON.stringify(data) } : { data }),
+});
+
+provideNativeModules({
+  ExpoNotificationsEmitter: taps,
+  ExpoPushTokenManager: nativeEmitter({ getDevicePushTokenAsync: async () => 'platform-token' }),
+  NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async (id) => channels.add(id) },
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: async () => permission,
+    requestPermissionsAsync: async () => ({
+      status: isAndroid && channels.size === 0 ? 'denied' : 'granted',
+    }),
+  },
+  ExpoNotificationScheduler: {
+    scheduleNotificationAsync: async (identifier, content, trigger) =>
+      pending.set(identifier, { identifier, content: asReturned(content), trigger }),
+    getAllScheduledNotificationsAsync: async () => [...pending.values()],
+    cancelScheduledNotificationAsync: async (identifier) => pending.delete(identifier),
+  },
+});
+const push = require('./devicePush').createDevicePush();
+
+const START = Date.now();
+const dueIn = (hours, changes = {}) =>
+  deadlineSchema.parse({
+    id: randomUUID(),
+    caseId: randomUUID(),
+    title: 'Answer Midland about $3,210',
+    kind: 'answer_due',
+    reminderOffsets: [10_080, 1_440, 120],
+    updatedAt: '2027-01-04T10:00:00Z',
+    ...changes,
+    dueAt: new Date(START + hours * HOUR).toISOString(),
+  });
+
+const hoursToEach = () =>
+  [...pending.values()]
+    .map(({ trigger }) => (trigger.timestamp - START) / HOUR)
+    .sort((a, b) => a - b);
+
+beforeEach(() => {
+  pending.clear();
+  channels = new Set();
+  lastTap = null;
+});
+
+test('each reminder still to come is set for its time, and names no party or amount', async () => {
+  await holdReminders(push, [dueIn(72)]);
+
+  expect(hoursToEach()).toEqual([48, 70]);
+  for (const { trigger, content } of pending.values()) {
+    expect(trigger.type).toBe('date');
+    expect(channels.has(trigger.channelId)).toBe(isAndroid);
+    expect(JSON.stringify(content)).not.toMatch(/Midland|3,210/);
+  }
+});
+
+test('a time that has passed is skipped', async () => {
+  await push.schedule(randomUUID(), '2020-01-01T00:00:00Z', {
+    id: 'late',
+    caseId: randomUUID(),
+    title: 'Late',
+    body: '',
+  });
+  expect(pending.size).toBe(0);
+});
+
+test("changing, finishing or deleting a deadline leaves another's reminders alone", async () => {
+  const [deadline, other] = [dueIn(72), dueIn(10)];
+  await holdReminders(push, [deadline, other]);
+
+  await holdReminders(push, [dueIn(96, deadline), other]);
+  expect(hoursToEach()).toEqual([8, 72, 94]);
+  await holdReminders(push, [dueIn(96, { ...deadline, kind: 'hearing' }), other]);
+  expect([...pending.values()].at(-1).content.title).toBe('Your hearing is in 2 hours');
+  await holdReminders(push, [{ ...deadline, done: true }, other]);
+  expect(hoursToEach()).toEqual([8]);
+  await holdReminders(push, []);
+  expect(hoursToEach()).toEqual([]);
+});
+
+test('iOS is given the soonest 60, and only those are reported as held', async () => {
+  const deadlines = Array.from({ length: 70 }, (_, index) =>
+    dueIn(72 - index, { reminderOffsets: [120] }),
+  );
+  const held = await holdReminders(push, deadlines);
+
+  expect(hoursToEach()).toEqual(
+    Array.from({ length: isAndroid ? 70 : 60 }, (_, index) => index + 1),
+  );
+  expect(new Set(held)).toEqual(new Set(pending.keys()));
+});
+
+test('a reminder just shown still counts as held, so that a late push does not repeat it', async () => {
+  const deadline = dueIn(3);
+  const [id] = (await holdReminders(push, [deadline])).filter((held) => pending.has(held));
+  pending.clear();
+
+  expect(await holdReminders(push, [deadline], new Date(START + 1.5 * HOUR))).toEqual([id]);
+  expect(pending.size).toBe(0);
+});
+
+test('the tap that opened the app is reported once, and so is each later one', () => {
+  const tapOn = (data) => ({ notification: { request: { content: asReturned({ data }) } } });
+  const [first, second] = [randomUUID(), randomUUID()];
+  const onTap = jest.fn();
+  lastTap = tapOn({ caseId: first });
+
+  push.watchTaps(onTap)();
+  const stop = push.watchTaps(onTap);
+  taps.emit('onDidReceiveNotificationResponse', tapOn({ caseId: second }));
+  taps.emit('onDidReceiveNotificationResponse', tapOn({ about: 'something else' }));
+  stop();
+
+  expect(onTap.mock.calls).toEqual([[first], [second]]);
+});
+
+test('permission is asked for, read as the user left it, and followed by a token', async () => {
+  expect(await push.askPermission()).toBe(true);
+  expect(await push.register()).toBe('platform-token');
+  permission = { status: 'denied', granted: isAndroid };
+  expect(await push.isAllowed()).toBe(false);
+});

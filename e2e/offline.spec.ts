@@ -1,0 +1,134 @@
+import {
+  answerDialog,
+  inDays,
+  onServer,
+  press,
+  seedCase,
+  seedDeadline,
+  shown,
+} from './support/cases';
+import { expect, test } from './support/fixtures';
+
+const THE_API = `${process.env.E2E_API_URL}/**`;
+
+const writeNotes = async (page, notes) => {
+  await press(page, 'Edit case');
+  await page.getByLabel('Notes').fill(notes);
+  await press(page, 'Save');
+};
+
+test('notes edited offline show at once and sync on reconnecting', async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  await seedCase(api);
+  await openApp();
+  await press(page, /^Card suit/);
+  await context.setOffline(true);
+
+  await writeNotes(page, 'The clerk said Monday');
+  await expect(shown(page, 'The clerk said Monday')).toBeVisible();
+  await expect(shown(page, '1 edit will sync later')).toBeVisible();
+  expect(await onServer(api, '/cases')()).toMatchObject([{ notes: null }]);
+
+  await context.setOffline(false);
+  await expect.poll(onServer(api, '/cases')).toMatchObject([{ notes: 'The clerk said Monday' }]);
+});
+
+test('weeks later and with no server, a case opens and its edits outlast a restart', async ({
+  page,
+  api,
+  openApp,
+}) => {
+  const caseId = await seedCase(api, { type: 'contract' });
+  await seedDeadline(api, { caseId, dueAt: inDays(60) });
+  await openApp();
+  await page.waitForFunction(() =>
+    localStorage.getItem('evenhand.records')?.includes('Mail the copies'),
+  );
+
+  await page.route(THE_API, (route) => route.abort());
+  await page.clock.setSystemTime(inDays(45));
+  await page.reload();
+  await press(page, /^Card suit/);
+  await expect(page.getByRole('button', { name: /^Mail the copies/ })).toBeVisible();
+  await press(page, /^Prep pack/);
+  await page.getByRole('checkbox').first().check();
+
+  await page.reload();
+  await press(page, /^Card suit/);
+  await expect(shown(page, /^1 of \d+ steps done/)).toBeVisible();
+  await expect(shown(page, '1 edit will sync later')).toBeVisible();
+
+  await page.unroute(THE_API);
+  await expect.poll(onServer(api, '/prep-entries')).toMatchObject([{ kind: 'tick', done: true }]);
+});
+
+test('an edit to a case that another phone deleted is shown, with its text', async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  const caseId = await seedCase(api);
+  await openApp();
+  await press(page, /^Card suit/);
+  await context.setOffline(true);
+  await writeNotes(page, 'The clerk said Monday');
+  await api.delete(`/cases/${caseId}`);
+  await context.setOffline(false);
+
+  await press(page, 'Go to my cases');
+  await press(page, 'See why');
+  await expect(page.getByRole('dialog')).toContainText(
+    /deleted on another phone.*The clerk said Monday/,
+  );
+  await answerDialog(page, 'Dismiss');
+  await expect(page.getByText('could not be saved')).toHaveCount(0);
+});
+
+test("a form left open does not undo another phone's edit", async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  const caseId = await seedCase(api);
+  await openApp();
+  await press(page, /^Card suit/);
+  await press(page, 'Edit case');
+  await page.getByLabel('Notes').fill('Typed here');
+
+  await context.setOffline(true);
+  const [saved] = await onServer(api, '/cases')();
+  await api.put(`/cases/${caseId}`, {
+    data: { ...saved, caseNumber: 'JP-27-0042', updatedAt: inDays(0) },
+  });
+  await context.setOffline(false);
+  await expect(page.getByText('JP-27-0042')).toBeAttached();
+
+  await press(page, 'Save');
+  await expect
+    .poll(onServer(api, '/cases'))
+    .toMatchObject([{ caseNumber: 'JP-27-0042', notes: 'Typed here' }]);
+});
+
+test('signing out warns about edits that have not been sent', async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  await seedCase(api);
+  await openApp();
+  await press(page, /^Card suit/);
+  await context.setOffline(true);
+  await writeNotes(page, 'The clerk said Monday');
+  await press(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('Sign out and lose 1 edit?');
+});
