@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../../../assets/mark.png';
@@ -46,11 +46,19 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
   const { top, bottom } = useSafeAreaInsets();
   const sessionExpired = useSessionStore((session) => session.userId !== null);
   const [disclaimerAcceptedAt, setAcceptedAt] = useState<string | null>(null);
+  const page = useRef<ScrollView>(null);
+
+  const accept = (accepted: boolean) => {
+    setAcceptedAt(accepted ? new Date().toISOString() : null);
+    // On a small phone the button is below the fold.
+    page.current?.scrollToEnd({ animated: false });
+  };
 
   return (
     <ScreenFrame statusBarFill="deepTeal">
       <Gradient name="hero" style={styles.fill}>
         <ScrollView
+          ref={page}
           contentContainerStyle={[
             styles.content,
             { paddingTop: top + SPACE.xl, paddingBottom: bottom + SPACE.xl },
@@ -101,7 +109,7 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
               <TickBox
                 label="I understand and accept"
                 value={disclaimerAcceptedAt !== null}
-                onChange={(accepted) => setAcceptedAt(accepted ? new Date().toISOString() : null)}
+                onChange={accept}
               />
             </Card>
             <Button
