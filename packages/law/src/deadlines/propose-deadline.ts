@@ -6,7 +6,7 @@ export const CLERK_HOUR = '16:00';
 
 /** A hearing always has an hour. Until we know it, an afternoon reminder could come too late. */
 const EARLIEST_HEARING_HOUR = '08:00';
-const HOUR_UNKNOWN = ' (check your papers for the hour)';
+export const HOUR_UNKNOWN = ' (check your papers for the hour)';
 
 type CourtDate = Omit<ProposedDeadline, 'dueAt'> & { on: string; time: string | null };
 

@@ -131,7 +131,9 @@ export const situationOf = (input: PackInput): Situation => {
     court.response.value === 'appear' && hearing && hearing.on < today ? hearing.on : null;
   const passedOn = response?.nearness.status === 'passed' ? response.due.dueOn : passedHearingOn;
   const missedOn = atRisk && !acted ? passedOn : null;
-  const late = Boolean(missedOn) || (atRisk && facts.judgment === 'entered');
+  // A case begun from a default paper has a judgment in question, but no date that was missed.
+  const inDefault = Boolean(facts.judgment) && !response && !acted;
+  const late = Boolean(missedOn) || (atRisk && (inDefault || facts.judgment === 'entered'));
 
   return {
     ...given,

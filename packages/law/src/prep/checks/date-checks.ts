@@ -26,9 +26,13 @@ export const checkDeadline: Check = ({
     court.response.value
   ];
   if (late) {
+    const undated =
+      judgment === 'entered'
+        ? 'There is a judgment against you'
+        : `Your time to ${duty} may have passed`;
     const title = missedOn
       ? `Your ${response?.due.estimate ? 'estimated ' : ''}date to ${duty}, ${formatDay(missedOn, 'long')}, has passed`
-      : 'There is a judgment against you';
+      : undated;
     return {
       tone: 'urgent',
       title,

@@ -54,7 +54,7 @@ const firstOf = (steps: Step[], question: string) =>
 
 const pathOf = (situation: Situation): Step[] => {
   const { facts, missedOn, judgment } = situation;
-  if (judgment === 'entered' || !missedOn) {
+  if (judgment === 'entered') {
     return [
       {
         id: 'get-default-papers',
@@ -67,10 +67,13 @@ const pathOf = (situation: Situation): Step[] => {
     ];
   }
   if (judgment === 'none') return noJudgmentSteps(situation);
+  const passed = missedOn
+    ? `${formatDay(missedOn, 'long')} has passed.`
+    : 'Your time to respond may have passed.';
   return [
     {
       id: 'ask-about-judgment',
-      text: `${formatDay(missedOn, 'long')} has passed. Call the clerk today and ask: is there a judgment against me?`,
+      text: `${passed} Call the clerk today and ask: is there a judgment against me?`,
       reason:
         'Have your case number ready. If there is one, ask for its date. Either way, there may still be something you can do.',
       action: editCase('judgment', 'Say what the clerk told me'),
