@@ -3,6 +3,7 @@ import { accountRoutes } from './features/account/routes';
 import { authRoutes } from './features/auth/routes';
 import { billingEventRoutes, billingRoutes } from './features/billing/routes';
 import { caseRoutes } from './features/cases/routes';
+import { chatRoutes } from './features/chat/routes';
 import { deadlineRoutes } from './features/deadlines/routes';
 import { documentRoutes } from './features/documents/routes';
 import { paperRoutes } from './features/papers/routes';
@@ -27,6 +28,7 @@ const SIGNED_IN_ROUTES = [
   deadlineRoutes,
   prepRoutes,
   documentRoutes,
+  chatRoutes,
 ];
 
 export const createApp = (services: Services) => {

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './billing';
 export * from './cases';
+export * from './chat';
 export * from './deadlines';
 export * from './documents';
 export * from './errors';

@@ -19,4 +19,5 @@ export const LIMITS = {
   notesCharacters: 10_000,
   chatCharacters: 2_000,
   chatMessagesPerDay: 200,
+  chatAnswerMs: 60_000,
 } as const;

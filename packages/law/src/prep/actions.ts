@@ -7,26 +7,26 @@ export const editCase = (field: keyof CaseInput, label: string): PrepAction => (
   label,
 });
 
-export const WRITE_ANSWER: PrepAction = {
+export const WRITE_ANSWER = {
   type: 'wizard',
   templateKind: 'answer',
   label: 'Write my answer',
-};
-export const WRITE_CLAIM: PrepAction = {
+} satisfies PrepAction;
+export const WRITE_CLAIM = {
   type: 'wizard',
   templateKind: 'small_claims',
   label: 'Prepare my claim',
-};
-export const WRITE_DEMAND: PrepAction = {
+} satisfies PrepAction;
+export const WRITE_DEMAND = {
   type: 'wizard',
   templateKind: 'demand_letter',
   label: 'Write a demand letter',
-};
-export const WRITE_VALIDATION: PrepAction = {
+} satisfies PrepAction;
+export const WRITE_VALIDATION = {
   type: 'wizard',
   templateKind: 'validation_letter',
   label: 'Write a validation letter',
-};
+} satisfies PrepAction;
 
 export const ADD_DATE = {
   served: editCase('servedOn', 'Add the day of service'),

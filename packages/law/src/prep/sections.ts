@@ -10,7 +10,7 @@ import { plaintiffSections } from './steps/plaintiff';
 import { settleFirstSections } from './steps/settle-first';
 import { fillNames } from './wording';
 
-const UNSOURCED = 'General guidance';
+export const UNSOURCED = 'General guidance';
 
 const planSections = (situation: Situation) => {
   if (situation.kind === 'settle_first') return settleFirstSections(situation);

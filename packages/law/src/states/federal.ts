@@ -23,11 +23,11 @@ export const FEDERAL_CALENDAR: CourtCalendar = {
 
 export const FEDERAL_FACTS = {
   whoIsCovered: {
-    text: 'Federal collection law covers personal and household debts, and businesses that mainly collect debts or collect for others. It usually does not cover the company you first owed.',
+    text: 'Federal collection law covers personal and household debts, and businesses that mainly collect debts or collect for others. It usually does not cover the original creditor, the company you first owed.',
     ...read(usCode(15, '1692a')),
   },
   validation: {
-    text: "If you dispute a debt in writing within 30 days of getting a collector's first notice, it must stop collecting until it sends proof. The law sets no time for its reply.",
+    text: "If you dispute a debt in writing within 30 days of getting a collector's first notice, it must stop collecting until it sends proof. The law sets no deadline for its reply.",
     ...read(usCode(15, '1692g'), regulations(12, '1006.34, 1006.38')),
   },
   verification: {

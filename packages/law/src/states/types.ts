@@ -1,4 +1,4 @@
-import type { Case, PrepAction, PrepPack, PrepSection } from '@evenhand/api';
+import type { Case, PrepAction, PrepPack, PrepSection, Topic } from '@evenhand/api';
 import type { CourtCalendar } from '../calendar/court-days';
 import type { PaperSigns } from '../papers/types';
 import type { Fact, Rule, Source } from '../sources';
@@ -87,6 +87,38 @@ export type StateRules = Record<
   eFiling: Fact<string>;
   sundayService?: Rule;
 };
+
+/** Rules that only the assistant speaks of. One under a clause's topic adds to its contract rules. */
+export type FurtherRules = Partial<
+  Record<
+    | Topic
+    | 'howServed'
+    | 'otherService'
+    | 'filingByMail'
+    | 'notary'
+    | 'arbitrationDefense'
+    | 'collectionLaw'
+    | 'judgments'
+    | 'lawyers'
+    | 'deception'
+    | 'legalFees'
+    | 'moreTime'
+    | 'courtLimits'
+    | 'identityTheft'
+    | 'otherStates'
+    | 'originalCreditors'
+    | 'medicalReporting'
+    | 'hearingDate'
+    | 'venue'
+    | 'medicalDebt'
+    | 'jury'
+    | 'finePrint'
+    | 'wagesInBank'
+    | 'aiDrafting'
+    | 'wageFloor',
+    Rule
+  >
+>;
 
 /** Each condition that is given must hold. */
 export type Conditions = {

@@ -5,6 +5,7 @@ import { purchases } from '../../db/schema/accounts';
 import type { Services } from '../../services';
 import { getEntitlement } from '../billing/get-entitlement';
 import { listCases } from '../cases/read-cases';
+import { listEveryMessage } from '../chat/threads';
 import { listDeadlines } from '../deadlines/read-deadlines';
 import { exportDocuments } from '../documents/export-documents';
 import { listPrepEntries } from '../prep/prep-entries';
@@ -34,6 +35,7 @@ export const exportAccount = async (
     jsonEntry('cases.json', () => listCases(services, userId)),
     jsonEntry('deadlines.json', () => listDeadlines(services, { userId })),
     jsonEntry('prep-entries.json', () => listPrepEntries(services, { userId })),
+    jsonEntry('chat.json', () => listEveryMessage(services, userId)),
     ...(await exportScans(services, userId)),
     ...(await exportDocuments(services, userId)),
   ];

@@ -22,7 +22,7 @@ import { statute } from './citations';
 export const contractRules: ContractRule[] = [
   {
     ...WORKER_RESTRAINTS,
-    text: 'For workers, Florida presumes that a non-compete of 6 months or less is reasonable, and that one of over 2 years is not. Some high earners can be bound for up to 4 years.',
+    text: 'For workers, Florida presumes that a non-compete of 6 months or less is reasonable, and that one of over 2 years is unreasonable. Some high earners can be bound for up to 4 years.',
     comparison: ({ figures: { termMonths } }) => {
       if (termMonths === undefined) return false;
       if (termMonths > 24)

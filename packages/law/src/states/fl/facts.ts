@@ -94,7 +94,7 @@ export const rules: StateRules = {
     ...read(statute('95.04, 95.051(1)(f)')),
   },
   wages: {
-    text: "If you pay more than half of a dependent's support, all your pay is protected when you take home $750 a week or less. Above that, it can be taken only if you agreed to that in a signed writing. Other workers can lose up to 25%.",
+    text: "If you are a head of family, paying more than half of a dependent's support, all your pay is protected when you take home $750 a week or less. Above that, it can be taken only if you agreed to that in a signed writing. Other workers can lose up to 25%.",
     ...read(statute('222.11'), '15 United States Code § 1673(a)'),
   },
   protectedProperty: {

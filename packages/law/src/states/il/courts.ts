@@ -21,7 +21,7 @@ export const smallClaimsCourt = {
   },
   response: {
     value: 'appear',
-    text: 'You must appear at the time on your summons, unless its Notice to Defendant says otherwise. The trial can be that same day. No answer is needed unless the judge orders one.',
+    text: 'You must appear on the court date printed on your summons, unless its Notice to Defendant says otherwise. The trial can be that same day. No answer is needed unless the judge orders one.',
     ...read(courtRule('286(a)')),
   },
   limit: {

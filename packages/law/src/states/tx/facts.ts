@@ -100,7 +100,7 @@ export const rules: StateRules = {
     ...read(remediesCode('16.065'), financeCode('392.307')),
   },
   wages: {
-    text: 'Texas law does not let a creditor take wages from your employer, except for child or spousal support.',
+    text: 'Texas law does not let a creditor take wages from your employer, except for child support or spousal support.',
     ...read('Texas Constitution, Article 16, § 28'),
   },
   protectedProperty: {

@@ -1,0 +1,51 @@
+import type { ContractKind, Topic } from '@evenhand/api';
+import { FEDERAL_OVERRIDE } from '../../contract-notes/comparisons';
+import type { ContractRule } from '../../contract-notes/contract-rule';
+import { contractRulesOf } from '../../contract-notes/rule-book';
+import type { Asking, Passage } from '../types';
+import { mentions } from './state-rules';
+
+/** The kind of contract that each term points to. The first that a question has decides. */
+const KIND_OF_TERM: [string, ContractKind][] = [
+  ['gym', 'membership'],
+  ['renting', 'lease'],
+  ['loan', 'loan'],
+  ['subscription', 'subscription'],
+];
+
+const RULES_GIVEN = 3;
+
+const toPassage = ({ text, citation, mark, comparison }: ContractRule): Passage => ({
+  text: comparison === FEDERAL_OVERRIDE ? `${text} ${comparison}` : text,
+  citation,
+  mark,
+});
+
+/** The state's and the federal rules on a kind of clause, those that fit the question first. */
+export const contractLaw = (asking: Asking, topic: Topic, onlyFor?: ContractKind) => {
+  const kind = onlyFor ?? KIND_OF_TERM.find(([term]) => mentions(asking, term))?.[1];
+  const fit = ({ wording, kinds }: ContractRule) => {
+    if (wording) return wording.test(asking.question.text) ? 3 : 0;
+    // With no kind of contract named, the rule that reaches the most kinds is the likeliest.
+    return kind || (kinds?.length ?? Infinity) > 1 || kinds?.[0] === 'employment' ? 2 : 1;
+  };
+  const isGymRule = ({ text }: ContractRule) => text.startsWith('If this is a gym');
+  const all = contractRulesOf(asking.state)
+    .filter(
+      ({ topics, kinds }) => topics.includes(topic) && (!kind || !kinds || kinds.includes(kind)),
+    )
+    .filter((rule) => kind === 'membership' || !isGymRule(rule))
+    .sort((a, b) => fit(b) - fit(a));
+
+  const federalRules = contractRulesOf(null);
+  const [local, federal] = [false, true].map((isFederal) =>
+    all
+      .filter((rule) => federalRules.includes(rule) === isFederal)
+      .slice(0, RULES_GIVEN)
+      .map(toPassage),
+  );
+  return {
+    local: (local ?? []).map((passage) => ({ ...passage, courts: '' })),
+    federal: federal ?? [],
+  };
+};

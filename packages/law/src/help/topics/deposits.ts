@@ -1,0 +1,51 @@
+import { WRITE_DEMAND } from '../../prep/actions';
+import { caseChecks } from '../passages/case-passages';
+import { asPlaintiff, step } from '../passages/pack-steps';
+import { fromLaw, orUnknown } from '../passages/state-rules';
+import type { Asking, HelpTopic } from '../types';
+
+const deposit = (asking: Asking, fact: 'returnDays' | 'penalty') =>
+  fromLaw(asking, ({ facts }) => facts.deposit[fact]);
+
+const tenantSteps = (asking: Asking) =>
+  ['dispute-deductions', 'local-deposit-law', 'ask-for-receipts', 'forwarding-address']
+    .flatMap((id) => step(asPlaintiff(asking), id, { facts: { claimKind: 'deposit' } }))
+    .map((passage) => ({ ...passage, courts: '' }));
+
+export const DEPOSITS: HelpTopic[] = [
+  {
+    id: 'deposit-return',
+    phrasings: `deposit, how long does the landlord have to return my deposit, moved out how long for the deposit,
+      landlord kept my deposit, get my deposit back, forwarding address deposit, deposit refund,
+      apartment deposit how long to send, sue my landlord for the deposit`,
+    answer: (asking) => [
+      caseChecks(asking.record, 'deposit'),
+      orUnknown(asking, deposit(asking, 'returnDays')),
+      deposit(asking, 'penalty'),
+      tenantSteps(asking),
+    ],
+    link: WRITE_DEMAND,
+  },
+  {
+    id: 'deposit-penalty',
+    phrasings: `double the deposit, landlord kept my deposit can i get extra, penalty for keeping the deposit,
+      landlord kept my deposit how much can i sue for, deposit damages, sue for triple the deposit`,
+    answer: (asking) => [
+      orUnknown(asking, deposit(asking, 'penalty')),
+      deposit(asking, 'returnDays'),
+      tenantSteps(asking),
+    ],
+    link: WRITE_DEMAND,
+  },
+  {
+    id: 'deposit-deductions',
+    phrasings: `landlord deducted from my deposit, normal wear and tear, landlord charging for carpet,
+      how long to dispute the deductions, object to the claim on my deposit, deposit receipts`,
+    answer: (asking) => [
+      orUnknown(asking, deposit(asking, 'returnDays')),
+      tenantSteps(asking),
+      deposit(asking, 'penalty'),
+    ],
+    link: WRITE_DEMAND,
+  },
+];

@@ -1,0 +1,71 @@
+import type {
+  Case,
+  ChatLink,
+  Deadline,
+  Flag,
+  GeneratedDocument,
+  PrepPack,
+  Scan,
+  StateCode,
+  Topic,
+} from '@evenhand/api';
+import type { Mark } from '../sources';
+import type { Court } from '../states/types';
+import type { Question } from './language/read-question';
+
+/** What the contract reviewer's playbook says of one kind of clause. */
+export type ClauseGuide = {
+  topic: Topic;
+  title: string;
+  alsoCalled: string;
+  explanation: string;
+  suggestedAsk: string;
+};
+
+export type CaseRecord = {
+  case: Case;
+  pack: PrepPack;
+  deadlines: Deadline[];
+  documents: Pick<GeneratedDocument, 'title' | 'status'>[];
+  /** Finished reviews, newest first. */
+  scans: Scan[];
+};
+
+export type FlaggedClause = { scanId: string; flag: Flag };
+
+/** A question, and everything that its answer may draw on. */
+export type Asking = {
+  question: Question;
+  state: StateCode | null;
+  court: Court | null;
+  side: 'plaintiff' | 'defendant' | null;
+  /** Only in a case's thread. */
+  record: CaseRecord | null;
+  clause: FlaggedClause | null;
+};
+
+export type Passage = {
+  text: string;
+  citation?: string;
+  mark?: Mark;
+  /** Set on a state's own law. It names the courts meant, or is empty for the whole state. */
+  courts?: string;
+};
+
+/** Plain text states no law. A part may be switched off with `&&`. */
+export type AnswerPart = Passage | string | false | null | undefined | AnswerPart[];
+
+export type HelpTopic = {
+  id: string;
+  /** Ways of asking, with commas between them. Each counts as far as a question holds all of it. */
+  phrasings: string;
+  /** The direct answer first. Later parts are dropped when there is no room. */
+  answer: (asking: Asking) => AnswerPart[];
+  link?: ChatLink | ((asking: Asking) => ChatLink | undefined);
+  /** Scales the topic's score. */
+  weight?: (question: Question) => number;
+  /** Its words are common, so it is chosen only when they are most of what is asked. */
+  broad?: boolean;
+  /** Given alone and word for word, even with a language model. */
+  fixed?: boolean;
+};
