@@ -1,11 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { ProfileEditorScreen } from '../screens/account/ProfileEditorScreen';
+import { AssistantChatScreen } from '../screens/assistant/AssistantChatScreen';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseEditorScreen } from '../screens/cases/CaseEditorScreen';
 import { DeadlineEditorScreen } from '../screens/deadlines/DeadlineEditorScreen';
 import { useReminders } from '../screens/deadlines/useReminders';
+import { lazy } from 'react';
+import { useOfflineDocuments } from '../screens/documents/useOfflineDocuments';
+import { DocumentWizardScreen } from '../screens/documents/wizard/DocumentWizardScreen';
 import { PrepPackScreen } from '../screens/prep/PrepPackScreen';
 import { useAutoSync } from '../services/sync/useRecords';
 import { PageCameraScreen } from '../screens/capture/PageCameraScreen';
@@ -21,11 +25,15 @@ import { ScanResultScreen } from '../screens/scans/result/ScanResultScreen';
 import { HomeTabs } from './HomeTabs';
 import { STACK_OPTIONS, type SignedInRoutes } from './routes';
 
+const DocumentViewerScreen = lazy(async () => ({
+  default: (await import('../screens/documents/viewer/DocumentViewerScreen')).DocumentViewerScreen,
+}));
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
 export const SignedInStack = () => {
   useAutoSync();
   useReminders();
+  useOfflineDocuments();
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -33,12 +41,15 @@ export const SignedInStack = () => {
       <Stack.Screen name="CaseEditor" component={CaseEditorScreen} />
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="PrepPack" component={PrepPackScreen} />
+      <Stack.Screen name="DocumentWizard" component={DocumentWizardScreen} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="DeadlineEditor" component={DeadlineEditorScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
+      <Stack.Screen name="AssistantChat" component={AssistantChatScreen} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="ScanCapture" component={ScanCaptureScreen} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Column, SectionTabs } from '../../components';
 import type { CaseFile } from '../../services/sync/caseFiles';
+import { CaseChat } from '../assistant/CaseChat';
 import { CaseDeadlines } from '../deadlines/CaseDeadlines';
 import { CaseDocuments } from '../documents/CaseDocuments';
 import { CaseScans } from './CaseScans';
@@ -24,6 +25,7 @@ export const CaseSections = ({ file }: { file: CaseFile }) => {
       {tab === 'documents' && <CaseDocuments file={file} />}
       {tab === 'scans' && <CaseScans caseId={caseId} />}
       {tab === 'deadlines' && <CaseDeadlines file={file} />}
+      {tab === 'chat' && <CaseChat caseId={caseId} />}
     </Column>
   );
 };

@@ -1,6 +1,8 @@
 import type { Capture } from '../capture';
 import { createAccountApi } from './accountApi';
 import { createAuthApi } from './authApi';
+import { createDocumentsApi } from './documentsApi';
+import { createChatApi } from './chatApi';
 import type { Http } from './http';
 import { createPapersApi } from './papersApi';
 import { createProfileApi } from './profileApi';
@@ -10,6 +12,8 @@ import { createScansApi } from './scansApi';
 export const createApi = (http: Http, capture: Capture) => ({
   account: createAccountApi(http),
   auth: createAuthApi(http),
+  chat: createChatApi(http),
+  documents: createDocumentsApi(http),
   papers: createPapersApi(http, capture),
   profile: createProfileApi(http),
   records: createRecordsApi(http),
