@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { LIMITS, type Scan } from '@evenhand/api';
-import sharp from 'sharp';
 import type { ExtractionTasks } from './extraction.thread';
 import { finishPages, type PlannedPage } from './finish-pages';
 import type { InspectionTasks } from './inspection.thread';
@@ -30,14 +29,11 @@ const defaultThreads = () => Math.min(Math.max(availableParallelism() - 1, 1), 3
 
 /** `threads` is how many pages are recognized at once. */
 export const createIntake = ({ threads = defaultThreads() }: { threads?: number } = {}): Intake => {
-  // No image is opened twice. Loading sharp here also keeps it loaded as threads come and go.
-  sharp.cache(false);
-
   // A pool for each kind of work, so that quick work never waits behind slow work.
   const timeoutMs = LIMITS.scanStepMs;
-  const alwaysReady = { minThreads: 1, maxThreads: 2, timeoutMs };
-  const inspection = createThreadPool<InspectionTasks>(import.meta.url, 'inspection', alwaysReady);
-  const extraction = createThreadPool<ExtractionTasks>(import.meta.url, 'extraction', alwaysReady);
+  const keptWarm = { maxThreads: 2, idleMs: Infinity, timeoutMs };
+  const inspection = createThreadPool<InspectionTasks>(import.meta.url, 'inspection', keptWarm);
+  const extraction = createThreadPool<ExtractionTasks>(import.meta.url, 'extraction', keptWarm);
   const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
     maxThreads: threads,
     timeoutMs,
@@ -45,12 +41,17 @@ export const createIntake = ({ threads = defaultThreads() }: { threads?: number 
 
   const inspectEach = async (files: Uint8Array[]) => {
     checkSizes(files);
+    // Held by the main thread, or its libraries would unload when a worker thread ends.
+    await import('sharp');
     const found = [];
     for (const file of files) found.push({ file, ...(await inspection.run('inspectFile', file)) });
     const pageCount = sum(found.map((file) => file.pageCount));
     checkPageCount(pageCount);
     return { found, pageCount };
   };
+
+  const recognizePhoto = async (file: Uint8Array) =>
+    (await recognition.run('recognizePhoto', file)).text;
 
   const planners: Record<Scan['sourceType'], (file: Uint8Array) => Promise<PlannedPage[]>> = {
     pdf: async (file) =>
@@ -60,8 +61,13 @@ export const createIntake = ({ threads = defaultThreads() }: { threads?: number 
           : async () =>
               chooseText(layer, await recognition.run('recognizePdfPage', { file, index })),
       ),
-    docx: (file) => extraction.run('readWord', file),
-    photos: async (file) => [async () => (await recognition.run('recognizePhoto', file)).text],
+    docx: async (file) =>
+      (await extraction.run('readWord', file)).map(({ text, pictures }) =>
+        pictures.length === 0
+          ? markExact(text)
+          : async () => [text, ...(await Promise.all(pictures.map(recognizePhoto)))].join('\n\n'),
+      ),
+    photos: async (file) => [() => recognizePhoto(file)],
   };
 
   return {

@@ -1,6 +1,6 @@
 import { detectFileKind } from './file-kind';
 import { withPdf } from './pdf/open-pdf';
-import { measurePhoto } from './photos/decode-photo';
+import { checkPhoto } from './photos/decode-photo';
 import { refuseAsDamaged } from './refusals';
 import { serveTasks } from './threads/serve-tasks';
 import { openWord } from './word/open-word';
@@ -8,7 +8,7 @@ import { openWord } from './word/open-word';
 const PAGE_COUNTERS = {
   pdf: (file: Uint8Array) => withPdf(file, (pdf) => pdf.pageCount),
   docx: (file: Uint8Array) => openWord(file).then((word) => word.pageCount),
-  photos: (file: Uint8Array) => measurePhoto(file).then(() => 1),
+  photos: (file: Uint8Array) => checkPhoto(file).then(() => 1),
 };
 
 const tasks = {

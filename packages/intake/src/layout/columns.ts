@@ -1,7 +1,8 @@
+import { neighbors } from '../lists';
 import { quantile, shareOf } from '../statistics';
 import type { Gutter } from './gutters';
 import { rowText } from './paragraphs';
-import { neighbors, pitch, sharesRow, sliceRows, type Row } from './rows';
+import { pitch, sharesRow, sliceRows, type Row } from './rows';
 
 const MIN_COLUMN_CHARACTERS = 22;
 const MIN_FLOWING_LINES = 4;

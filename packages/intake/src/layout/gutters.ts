@@ -1,4 +1,5 @@
-import { neighbors, pitch, spaceWidth, type Row } from './rows';
+import { neighbors } from '../lists';
+import { pitch, spaceWidth, type Row } from './rows';
 
 /** An empty upright strip with text on both sides, from row `start` up to but not including `end`. */
 export interface Gutter {
@@ -79,10 +80,12 @@ export const findGutters = (rows: Row[]) =>
 
 /** Leaves out a header, footer or signature line that merely happens not to cross the gutter. */
 export const withoutMargins = (rows: Row[], gutter: Gutter): Gutter => {
+  const isInColumn = ({ words, size }: Row) =>
+    words.some(
+      (word) => word.right > gutter.left - size * 3 && word.left < gutter.right + size * 3,
+    ) && !words.some((word) => word.text.includes('___'));
   const isMargin = (row: Row, distance: number) =>
-    distance > MARGIN_BREAK_EMS * 1.6 ||
-    (distance > MARGIN_BREAK_EMS &&
-      !row.words.some((word) => Math.abs(word.right - gutter.left) < row.size * 3));
+    distance > MARGIN_BREAK_EMS * (isInColumn(row) ? 1.6 : 1);
   let { start, end } = gutter;
   neighbors(rows.slice(start, end)).forEach(([above, below], offset) => {
     const index = gutter.start + offset + 1;
@@ -93,3 +96,15 @@ export const withoutMargins = (rows: Row[], gutter: Gutter): Gutter => {
   });
   return { ...gutter, start, end };
 };
+
+const isStretchOf = (part: Gutter, whole: Gutter) =>
+  part.start >= whole.start &&
+  part.end <= whole.end &&
+  part.left < whole.right &&
+  whole.left < part.right;
+
+/** Leaves out gutters that are only a wider stretch of a longer one. */
+export const distinctGutters = (gutters: Gutter[]) =>
+  gutters.filter(
+    (gutter, index) => !gutters.slice(0, index).some((longer) => isStretchOf(gutter, longer)),
+  );

@@ -1,6 +1,7 @@
+import { neighbors } from '../lists';
 import { quantile } from '../statistics';
 import { endsSentence, startsMidSentence } from '../text/sentences';
-import { neighbors, pitch, spaceWidth, type Row } from './rows';
+import { pitch, spaceWidth, type Row } from './rows';
 
 /** A line of output, and the printed rows where it begins and ends. */
 export interface Line {
@@ -10,6 +11,8 @@ export interface Line {
 }
 
 const TAB_EMS = 2;
+/** The rest of a blank that a short value doesn't fill. */
+const GAP_IN_SENTENCE = /\t(?=[\p{Ll},.%])|(?<=\$|\b(?:of|is|be|to|at|for|on|within|pay))\t/gu;
 const DOUBLE_SPACING_EMS = 2.5;
 
 export const rowText = (row: Row) => {
@@ -25,7 +28,11 @@ export const rowText = (row: Row) => {
   return text;
 };
 
-export const toLine = (row: Row): Line => ({ text: rowText(row), first: row, last: row });
+export const toLine = (row: Row): Line => ({
+  text: rowText(row).replace(GAP_IN_SENTENCE, ' '),
+  first: row,
+  last: row,
+});
 
 /** The page's line spacing, measured where sentences run on if there are such places. */
 const lineSpacing = (lines: Line[]) => {

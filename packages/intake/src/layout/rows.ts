@@ -1,3 +1,4 @@
+import { neighbors } from '../lists';
 import { median } from '../statistics';
 
 /** A word on an upright page. `baseline` grows downward, and `size` is the type size: one em. */
@@ -21,6 +22,8 @@ export interface Row {
 }
 
 const SAME_ROW_EMS = 0.5;
+/** Or a line of the next column, set between two lines of this one, would chain them together. */
+const MAX_ROW_DEPTH_EMS = 0.7;
 
 export const toRow = (words: Word[]): Row => {
   const longest = words.reduce((a, b) => (b.text.length > a.text.length ? b : a));
@@ -34,14 +37,14 @@ export const toRow = (words: Word[]): Row => {
 };
 
 export const groupIntoRows = (words: Word[]): Row[] => {
-  const groups: { words: Word[]; anchor: Word }[] = [];
+  const groups: { words: Word[]; top: Word; anchor: Word }[] = [];
   for (const word of words.toSorted((a, b) => a.baseline - b.baseline)) {
     const group = groups.at(-1);
-    if (group && sharesRow(group.anchor, word)) {
+    if (group && sharesRow(group.anchor, word) && pitch(group.top, word) < MAX_ROW_DEPTH_EMS) {
       group.words.push(word);
       if (word.text.length > group.anchor.text.length) group.anchor = word;
     } else {
-      groups.push({ words: [word], anchor: word });
+      groups.push({ words: [word], top: word, anchor: word });
     }
   }
   return groups.map((group) => toRow(group.words));
@@ -55,10 +58,6 @@ export const pitch = (above: Placed, below: Placed) =>
   Math.min(Math.max(above.size, below.size), 1.6 * Math.min(above.size, below.size));
 
 export const sharesRow = (a: Placed, b: Placed) => Math.abs(pitch(a, b)) < SAME_ROW_EMS;
-
-/** Each item with the one after it. */
-export const neighbors = <Item>(items: Item[]) =>
-  items.slice(1).map((item, index) => [items[index], item] as [Item, Item]);
 
 /** The usual width of a space, leaving out gaps too wide to be one. */
 export const spaceWidth = (rows: Row[]) =>

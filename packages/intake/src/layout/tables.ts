@@ -1,11 +1,14 @@
+import { neighbors } from '../lists';
 import { startsMidSentence } from '../text/sentences';
 import type { Gutter } from './gutters';
 import { rowText, type Line } from './paragraphs';
-import { neighbors, pitch, toRow, type Row } from './rows';
+import { pitch, toRow, type Row } from './rows';
 
 type Cells = (Row | undefined)[];
 
 const WRAPPED_LINE_EMS = 1.6;
+const ENDS_MID_PHRASE = /(?:,| (?:the|an?|of|to|in|on|for|by|with|and|or))$/;
+const AMOUNT = /^\$? ?[\d,.]{1,15}%?$|^\$/;
 
 const splitIntoCells = (row: Row, edges: number[]): Cells =>
   neighbors([-Infinity, ...edges, Infinity]).map(([left, right]) => {
@@ -13,16 +16,25 @@ const splitIntoCells = (row: Row, edges: number[]): Cells =>
     return words.length > 0 ? toRow(words) : undefined;
   });
 
+const runsOn = (above: string, below: string) =>
+  ENDS_MID_PHRASE.test(above.slice(-8)) ||
+  (startsMidSentence(below) && above.split(' ').length > 2);
+
 /** Whether a printed line carries on the cells above it, or begins a row of the table. */
 const continues = (tableRow: Row[][], cells: Cells) => {
   const wraps = cells.flatMap((cell, column) => {
-    const above = tableRow[column]?.at(-1);
-    return cell && above ? [{ cell, distance: pitch(above, cell) }] : [];
+    const last = tableRow[column]?.at(-1);
+    if (!cell || !last) return [];
+    return [{ column, above: rowText(last), below: rowText(cell), distance: pitch(last, cell) }];
   });
   if (wraps.some(({ distance }) => distance > WRAPPED_LINE_EMS)) return false;
-  const midSentence = wraps.filter(({ cell }) => startsMidSentence(rowText(cell)));
-  if (midSentence.length * 2 > wraps.length || midSentence[0]?.cell === cells[0]) return true;
-  return !cells[0] || wraps.length < tableRow.filter((lines) => lines.length > 0).length;
+  const label = wraps.find(({ column }) => column === 0);
+  if (!label) return true;
+  if (wraps.some(({ above, below }) => AMOUNT.test(above) && AMOUNT.test(below))) return false;
+  if (startsMidSentence(label.below) || wraps.some(({ above, below }) => runsOn(above, below)))
+    return true;
+  const hasFewerCells = wraps.length < tableRow.filter((lines) => lines.length > 0).length;
+  return hasFewerCells && !/[:_]$/.test(label.above);
 };
 
 const cellText = (lines: Row[]) =>

@@ -1,12 +1,10 @@
 import type { Recognition } from '../photos/recognize-page';
 import { markExact } from '../text/exact-page';
-import { judgeText } from '../text/judge-text';
+import { countLetters, judgeText } from '../text/judge-text';
 import type { TextLayer } from './text-layer';
 
 /** Recognition has found more than the text layer's own words once it is this much longer. */
 const MIN_EXTRA_LETTERS = 30;
-
-const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
 
 /** Settles a page whose text layer was in doubt. An empty result leaves the page unread. */
 export const chooseText = (layer: TextLayer, recognized: Recognition) => {

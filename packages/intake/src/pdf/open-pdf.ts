@@ -8,6 +8,8 @@ interface PdfDocument extends Pdfium {
 
 const PASSWORD_ERROR = 4;
 const UNKNOWN_ENCRYPTION_ERROR = 5;
+const NO_FORM = 0;
+const DYNAMIC_FORM = 2;
 const FLATTEN_AS_DISPLAYED = 0;
 const FLATTENED = 1;
 
@@ -32,6 +34,13 @@ export const withPdf = async <Result>(file: Uint8Array, use: (pdf: PdfDocument) 
     }
     const pageCount = api.FPDF_GetPageCount(document);
     if (pageCount === 0) throw new AppError('file_empty');
+    // Its only page says "Please wait", which would be reviewed in place of the contract.
+    if (api.FPDF_GetFormType(document) === DYNAMIC_FORM) {
+      throw new AppError(
+        'unsupported_format',
+        'This form opens only in Adobe Reader. Use PDF, Word or photos: open it there and print it to a new PDF.',
+      );
+    }
     return use({ ...pdfium, document, pageCount });
   } finally {
     api.FPDF_CloseDocument(document);
@@ -45,6 +54,16 @@ const loadPage = ({ api, document }: PdfDocument, index: number) => {
   return page;
 };
 
+/** Some programs fill in a field's value and leave the drawing of it to the viewer. */
+const drawFormValues = ({ api, document }: PdfDocument, page: number) => {
+  const settings = api.PDFiumExt_OpenFormFillInfo();
+  const form = api.PDFiumExt_InitFormFillEnvironment(document, settings);
+  api.FORM_OnAfterLoadPage(page, form);
+  api.FORM_OnBeforeClosePage(page, form);
+  api.PDFiumExt_ExitFormFillEnvironment(form);
+  api.PDFiumExt_CloseFormFillInfo(settings);
+};
+
 /** Opens a page with its form values and typed notes turned into ordinary page content. */
 export const withPage = <Result>(
   pdf: PdfDocument,
@@ -53,6 +72,7 @@ export const withPage = <Result>(
 ) => {
   const { api } = pdf;
   let page = loadPage(pdf, index);
+  if (api.FPDF_GetFormType(pdf.document) !== NO_FORM) drawFormValues(pdf, page);
   if (api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED) {
     api.FPDF_ClosePage(page);
     page = loadPage(pdf, index);

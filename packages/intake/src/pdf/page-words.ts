@@ -3,13 +3,19 @@ import { checkRawLength } from '../refusals';
 import { scratchDouble, scratchFloat, type PdfPage } from './pdfium';
 
 const LINE_END_HYPHEN = 2;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
+const DIGIT_ZERO = 0x30;
 const UNDERSCORE = 0x5f;
+const INKLESS_HEIGHT = 0.05;
+const MAX_LETTER_GAP_EMS = 0.3;
+const MAX_SPACE_EMS = 0.7;
+const MAX_RISE_EMS = 0.22;
 const QUARTER_TURN = Math.PI / 2;
 /** Text tilted further than this share of a quarter turn is a watermark. */
 const MAX_TILT = 0.2;
 
-const isSpace = (code: number) =>
-  code === 0x20 || code === 0xa0 || code === 0x0d || code === 0x0a || code === 0x09;
+const isSpace = (code: number) => code === 0x20 || code === 0xa0 || code === 0x09;
 
 const toCharacter = (code: number) => {
   if (code === LINE_END_HYPHEN) return '-';
@@ -20,6 +26,7 @@ const collectWords = (pdfPage: PdfPage, textPage: number) => {
   const { api, scratch } = pdfPage;
   const wordsByTurn: Word[][] = [[], [], [], []];
   let turn = 0;
+  let last: { word: Word; baseline: number } | undefined;
 
   // A box holds left, top, right and bottom, and each quarter turn moves them one place along.
   const boxSide = (side: number) =>
@@ -38,33 +45,50 @@ const collectWords = (pdfPage: PdfPage, textPage: number) => {
     // Bitmap fonts state their size in units of their own.
     const size = Math.max(statedSize < height / 3 ? height * 1.4 : statedSize, 1);
     const word = { text: '', left: boxSide(0), right: boxSide(2), baseline, size, followsSpace };
+    // The text layer of a crooked scan slopes, so a line keeps the baseline that it began with.
+    if (
+      last &&
+      Math.abs(word.left - last.word.right) < size * MAX_SPACE_EMS &&
+      Math.abs(baseline - last.baseline) < size * MAX_RISE_EMS
+    ) {
+      word.baseline = last.word.baseline;
+    }
+    last = { word, baseline };
     if (Math.abs(turns - Math.round(turns)) < MAX_TILT) wordsByTurn[turn]?.push(word);
     return word;
   };
 
+  // Some Mac programs leave a font's space unmapped, so that it reads as "!" or the like.
+  const isDisguisedSpace = (index: number, code: number) =>
+    code < DIGIT_ZERO &&
+    api.FPDFText_GetCharBox(textPage, index, scratch, scratch + 8, scratch + 16, scratch + 24) &&
+    scratchDouble(pdfPage, 3) - scratchDouble(pdfPage, 2) < INKLESS_HEIGHT;
+
   let word: Word | undefined;
-  let previousCode = 0;
+  let previous = { code: 0, left: 0, bottom: 0 };
   const count = api.FPDFText_CountChars(textPage);
   checkRawLength(count);
   for (let index = 0; index < count; index++) {
     const code = api.FPDFText_GetUnicode(textPage, index);
-    if (isSpace(code)) {
-      // PDFium's own guesses at line ends are wrong on turned pages, so position decides those.
-      if (code === 0x20 || !api.FPDFText_IsGenerated(textPage, index)) word = undefined;
+    // PDFium's guesses at line ends are wrong on turned pages, so position decides those.
+    if (code === CARRIAGE_RETURN || code === LINE_FEED) continue;
+    if (isSpace(code) || isDisguisedSpace(index, code)) {
+      word = undefined;
       continue;
     }
     api.FPDFText_GetLooseCharBox(textPage, index, scratch);
     if (
       !word ||
-      boxSide(0) > word.right + word.size * 0.3 ||
-      boxSide(0) < Math.max(word.left - word.size * 0.1, word.right - word.size * 1.2) ||
-      (code === UNDERSCORE) !== (previousCode === UNDERSCORE)
+      boxSide(0) - word.right > word.size * MAX_LETTER_GAP_EMS ||
+      previous.left - boxSide(0) > word.size * MAX_LETTER_GAP_EMS ||
+      Math.abs(boxSide(3) - previous.bottom) > word.size * MAX_RISE_EMS ||
+      (code === UNDERSCORE) !== (previous.code === UNDERSCORE)
     ) {
       word = startWord(index, !word);
     }
     word.text += toCharacter(code);
     word.right = Math.max(word.right, boxSide(2));
-    previousCode = code;
+    previous = { code, left: boxSide(0), bottom: boxSide(3) };
   }
   return wordsByTurn;
 };

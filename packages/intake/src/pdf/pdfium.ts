@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { AppError } from '@evenhand/api';
 
 export interface Pdfium {
   api: WrappedPdfiumModule;
@@ -15,14 +16,46 @@ export interface PdfPage extends Pdfium {
   page: number;
 }
 
+// TypeScript has these only among the browser's types.
+declare const WebAssembly: {
+  instantiate(binary: Uint8Array, imports: object): Promise<{ instance: object }>;
+};
+
+/** A few kilobytes of PDF can unpack to gigabytes. */
+const MAX_MEMORY_BYTES = 256 * 1024 * 1024;
+
+let started: Promise<Pdfium> | undefined;
+
+const withinMemoryLimit = (grow: (bytes: number) => boolean) => (bytes: number) => {
+  if (bytes >>> 0 <= MAX_MEMORY_BYTES) return grow(bytes);
+  // Stopped halfway, this instance can't be used again.
+  started = undefined;
+  throw new AppError(
+    'file_too_large',
+    'This PDF holds too much once unpacked. Send a smaller copy or photos of the pages.',
+  );
+};
+
 const start = async (): Promise<Pdfium> => {
-  const path = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
-  const api = await init({ wasmBinary: new Uint8Array(await readFile(path)).buffer });
+  const binary = await readFile(
+    createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'),
+  );
+  const api = await init({
+    instantiateWasm: (
+      imports: { env: Record<'emscripten_resize_heap', (bytes: number) => boolean> },
+      onReady: (instance: object) => void,
+    ) => {
+      const emscripten_resize_heap = withinMemoryLimit(imports.env.emscripten_resize_heap);
+      const env = { ...imports.env, emscripten_resize_heap };
+      WebAssembly.instantiate(binary, { ...imports, env }).then(({ instance }) =>
+        onReady(instance),
+      );
+      return {};
+    },
+  });
   api.PDFiumExt_Init();
   return { api, memory: api.pdfium, scratch: api.pdfium.wasmExports.malloc(32) };
 };
-
-let started: Promise<Pdfium> | undefined;
 
 export const loadPdfium = () => (started ??= start());
 

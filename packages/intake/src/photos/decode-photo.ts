@@ -11,8 +11,10 @@ const MAX_WORKING_SIDE = 20_000;
 /** Both black and white text show against it. */
 const BEHIND_TRANSPARENCY = '#bbbbbb';
 
+const ENDINGS: Record<string, string> = { jpeg: 'ffd9', png: '6082' };
+
 /** Reads only the header. */
-export const measurePhoto = async (file: Uint8Array) => {
+const measurePhoto = async (file: Uint8Array) => {
   const photo = await sharp(file, { limitInputPixels: false }).metadata();
   if (photo.width * photo.height > MAX_MEGAPIXELS * 1e6) {
     throw new AppError(
@@ -43,4 +45,11 @@ export const decodePhoto = async (file: Uint8Array) => {
   return toGray(
     photo.flatten({ background: BEHIND_TRANSPARENCY }).resize(side, side, { fit: 'inside' }),
   );
+};
+
+/** Decodes a photo only if it doesn't end as a whole JPEG or PNG does. */
+export const checkPhoto = async (file: Uint8Array) => {
+  const { format } = await measurePhoto(file);
+  const ending = ENDINGS[format];
+  if (ending && Buffer.from(file.subarray(-2)).toString('hex') !== ending) await decodePhoto(file);
 };

@@ -8,6 +8,11 @@ export interface GrayImage {
 }
 
 export const WHITE = 255;
+/** On an evenly lit page, anything darker is ink. */
+export const DARK = 150;
+
+// No image is opened twice.
+sharp.cache(false);
 
 export const toSharp = ({ pixels, width, height }: GrayImage) =>
   sharp(pixels, { raw: { width, height, channels: 1 } });
@@ -15,4 +20,16 @@ export const toSharp = ({ pixels, width, height }: GrayImage) =>
 export const toGray = async (image: Sharp): Promise<GrayImage> => {
   const { data, info } = await image.grayscale().raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
+};
+
+/** Blends the four pixels around a point. Beyond the image lies white paper. */
+export const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y: number) => {
+  if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return WHITE;
+  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const index = row * width + column;
+  const right = x - column;
+  const upper = (pixels[index] ?? 0) * (1 - right) + (pixels[index + 1] ?? 0) * right;
+  const lower =
+    (pixels[index + width] ?? 0) * (1 - right) + (pixels[index + width + 1] ?? 0) * right;
+  return upper + (lower - upper) * (y - row) + 0.5;
 };

@@ -1,5 +1,4 @@
-import { quantile } from '../statistics';
-import { WHITE, type GrayImage } from './gray-image';
+import { DARK, WHITE, type GrayImage } from './gray-image';
 
 /** Measured from the middle of the image. */
 export interface Point {
@@ -7,37 +6,25 @@ export interface Point {
   y: number;
 }
 
-const MAX_POINTS = 20_000;
-const MIN_CONTRAST = 30;
+const MAX_POINTS = 8_000;
+const STROKE = 4;
 const GOLDEN_RATIO = 0.618034;
 const PLASTIC_RATIO = 0.754878;
 
-const inkThreshold = (pixels: Uint8Array) => {
-  const step = 101;
-  const sample = Uint8Array.from(
-    { length: pixels.length / step },
-    (_, at) => pixels[at * step] ?? WHITE,
-  );
-  const paper = quantile(sample, 0.5);
-  return paper - Math.max((paper - quantile(sample, 0.003)) / 2, MIN_CONTRAST);
-};
-
-/** An even sample of the dark pixels of an evenly lit page. */
+/** An even sample of the dark pixels of an evenly lit page, leaving out the inside of solid areas. */
 export const sampleInk = ({ pixels, width, height }: GrayImage): Point[] => {
-  const threshold = inkThreshold(pixels);
-  let count = 0;
-  for (let index = 0; index < pixels.length; index++) {
-    if ((pixels[index] ?? WHITE) < threshold) count++;
+  const diagonal = STROKE * width + STROKE;
+  const isDark = (index: number) => (pixels[index] ?? WHITE) < DARK;
+  const dark: number[] = [];
+  for (let index = diagonal; index < pixels.length - diagonal; index++) {
+    if (isDark(index) && !(isDark(index - diagonal) && isDark(index + diagonal))) dark.push(index);
   }
-  const step = Math.ceil(count / MAX_POINTS);
-  const points: Point[] = [];
-  for (let index = 0, seen = 0; index < pixels.length; index++) {
-    if ((pixels[index] ?? WHITE) >= threshold || seen++ % step !== 0) continue;
-    // Scattered inside its pixel, or the grid itself would look like rows at some angles.
-    points.push({
-      x: (index % width) - width / 2 + ((points.length * GOLDEN_RATIO) % 1),
-      y: Math.floor(index / width) - height / 2 + ((points.length * PLASTIC_RATIO) % 1),
-    });
-  }
-  return points;
+  const step = Math.ceil(dark.length / MAX_POINTS);
+  return dark
+    .filter((_, order) => order % step === 0)
+    .map((index, order) => ({
+      // Scattered inside its pixel, or the grid itself would look like rows at some angles.
+      x: (index % width) - width / 2 + ((order * GOLDEN_RATIO) % 1),
+      y: Math.floor(index / width) - height / 2 + ((order * PLASTIC_RATIO) % 1),
+    }));
 };

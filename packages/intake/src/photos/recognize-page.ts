@@ -1,13 +1,12 @@
-import type { Line } from 'tesseract.js';
 import { layOut } from '../layout/lay-out';
-import type { Word } from '../layout/rows';
 import { median, shareOf } from '../statistics';
+import { blurredShare } from './blur';
 import { evenLighting } from './even-lighting';
 import type { GrayImage } from './gray-image';
 import { sampleInk } from './ink';
+import { readRegion, type RecognizedWord } from './read-region';
 import { straighten } from './straighten';
-import { recognizeLines } from './tesseract';
-import { turnUpright } from './turn-upright';
+import { findUprightText } from './upright-text';
 
 export interface Recognition {
   /** Empty if the page couldn't be read well enough to rely on. */
@@ -16,33 +15,22 @@ export interface Recognition {
 }
 
 /** Fewer dark pixels than one short word has. */
-const MIN_INK = 150;
+const MIN_INK = 100;
+const LIKELY_WORD = 70;
 const DOUBTFUL_WORD = 50;
 const MAX_DOUBTFUL_SHARE = 0.25;
+const MAX_BLURRED_SHARE = 0.15;
 
-/** The paper's edge, a staple or a signature, read as a few stray characters. */
-const isNoise = ({ confidence, text }: Line) =>
-  !/[\p{L}\d]/u.test(text) || (confidence < DOUBTFUL_WORD && !/[\p{L}\d]{4}/u.test(text));
-
-const toWords = (lines: Line[]): Word[] => {
-  const usualSize = median(lines.map((line) => line.rowAttributes.rowHeight));
-  return lines.flatMap(({ words, baseline, rowAttributes: { rowHeight } }) =>
-    words
-      .filter(({ text }) => text !== '|')
-      .map(({ text, bbox }, index, kept) => {
-        // A line's height depends on its letters, so only a large difference is another type size.
-        const size = Math.abs(rowHeight / usualSize - 1) < 0.4 ? usualSize : rowHeight;
-        const nextLeft = kept[index + 1]?.bbox.x0 ?? Infinity;
-        return {
-          text,
-          left: bbox.x0,
-          right: Math.min(bbox.x1, nextLeft - size * 0.2),
-          baseline: (baseline.y0 + baseline.y1) / 2,
-          size,
-          followsSpace: true,
-        };
-      }),
+/** A staple, a signature or the grain of the table, read as a few stray characters. */
+const isNoise = (words: RecognizedWord[]) =>
+  !words.some(({ text, confidence }) =>
+    (confidence < LIKELY_WORD ? /[\p{L}\d]{4}|\$\d/u : /\d|\p{L}./u).test(text),
   );
+
+/** A line's height depends on its letters, so only a large difference is another type size. */
+const evenSizes = (words: RecognizedWord[]) => {
+  const usual = median(words.map((word) => word.size));
+  return words.map((word) => (word.size < usual * 1.5 ? { ...word, size: usual } : word));
 };
 
 export const recognizePage = async (photo: GrayImage): Promise<Recognition> => {
@@ -50,11 +38,14 @@ export const recognizePage = async (photo: GrayImage): Promise<Recognition> => {
   const ink = sampleInk(image);
   if (ink.length < MIN_INK) return { text: '', isBlank: true };
 
-  const page = await turnUpright(straighten(image, ink));
-  const lines = (await recognizeLines(page, 'page')).filter((line) => !isNoise(line));
-  const doubtful = shareOf(
-    lines.flatMap((line) => line.words),
-    (word) => word.confidence < DOUBTFUL_WORD,
-  );
-  return { text: doubtful > MAX_DOUBTFUL_SHARE ? '' : layOut(toWords(lines)), isBlank: false };
+  const { page, regions } = await findUprightText(straighten(image, ink));
+  const words: RecognizedWord[] = [];
+  for (const region of regions) {
+    const found = await readRegion(region);
+    if (!isNoise(found)) words.push(...found);
+  }
+  const doubtful = shareOf(words, (word) => word.confidence < DOUBTFUL_WORD);
+  const isLegible =
+    doubtful <= MAX_DOUBTFUL_SHARE && blurredShare(page, words) <= MAX_BLURRED_SHARE;
+  return { text: isLegible ? layOut(evenSizes(words)) : '', isBlank: false };
 };

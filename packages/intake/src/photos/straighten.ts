@@ -1,5 +1,5 @@
 import { quantile } from '../statistics';
-import { WHITE, type GrayImage } from './gray-image';
+import { brightnessAt, type GrayImage } from './gray-image';
 import type { Point } from './ink';
 import { findPageShape, toPage, toPhoto } from './page-shape';
 
@@ -8,17 +8,6 @@ const MARGIN = 60;
 const extent = (values: number[]) => {
   const start = Math.floor(quantile(values, 0)) - MARGIN;
   return { start, length: Math.ceil(quantile(values, 1)) + MARGIN - start };
-};
-
-const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y: number) => {
-  if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return WHITE;
-  const [column, row] = [Math.floor(x), Math.floor(y)];
-  const index = row * width + column;
-  const right = x - column;
-  const upper = (pixels[index] ?? 0) * (1 - right) + (pixels[index + 1] ?? 0) * right;
-  const lower =
-    (pixels[index + width] ?? 0) * (1 - right) + (pixels[index + width + 1] ?? 0) * right;
-  return upper + (lower - upper) * (y - row) + 0.5;
 };
 
 /** The inked part of a page with its lines level and its margins upright. It may be upside down. */

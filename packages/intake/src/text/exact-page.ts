@@ -6,4 +6,4 @@ const FORM_FEED = '\f';
  */
 export const markExact = (text: string) => text + FORM_FEED;
 
-export const isExact = (text: string) => text.endsWith(FORM_FEED);
+export const isMarkedExact = (text: string) => text.endsWith(FORM_FEED);

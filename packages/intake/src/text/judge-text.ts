@@ -19,10 +19,13 @@ const isList = (words: string[], tokens: string[]) => {
   const figures = tokens.filter((token) => token.length > 2 && FIGURE.test(token));
   return (
     totalLength(wellFormed.filter((word) => word.length > 3)) + totalLength(figures) >=
-      totalLength(tokens) * 0.65 &&
-    wellFormed.filter((word) => /^[A-Z]/.test(word)).length + figures.length >= tokens.length * 0.25
+      totalLength(tokens) * 0.55 &&
+    wellFormed.filter((word) => /^[A-Z]/.test(word)).length + figures.length >=
+      Math.floor(tokens.length / 4)
   );
 };
+
+export const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
 
 export const judgeText = (text: string): Verdict => {
   const tokens = text.replace(/[_.-]{3,}/g, ' ').match(/\S+/g) ?? [];
@@ -35,7 +38,8 @@ export const judgeText = (text: string): Verdict => {
   const english = common.length / Math.max(lowercase.length, 1);
   const foreign = shareOf(lowercase, (word) => FOREIGN_WORDS.has(word));
   // Recognition noise is short scraps, some of which are words by chance.
-  const hasRealWords = totalLength(words.filter((word) => word.length > 3)) >= letterCount * 0.35;
+  const hasRealWords =
+    english >= 0.5 || totalLength(words.filter((word) => word.length > 3)) >= letterCount * 0.35;
   const commonLetters = totalLength(common) / Math.max(letterCount, 1);
 
   if (hasRealWords && english >= 0.12 && commonLetters >= 0.08 && english * 3 > foreign) {

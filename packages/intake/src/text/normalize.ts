@@ -7,11 +7,13 @@ export const normalize = (text: string) =>
     .replace(/(\p{M}{8})\p{M}+/gu, '$1')
     .normalize('NFKC')
     .replaceAll('⁄', '/')
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
     .replace(/\u00ad(?= ?\n|$)|\u2010/g, '-')
     // Symbol fonts keep their bullets and check boxes among the private-use characters.
     .replace(/(?<!\S)\p{Co}(?!\S)/gu, '•')
     .replace(/(?![\t\n])[\p{Cc}\p{Cf}\p{Co}\p{Cs}\ufffc-\uffff]/gu, '')
+    // A figure typed on a blank, as in "$__25___".
+    .replace(/(?<![^\s$(])_{1,40} ?(\d[\d,.]{0,15}) ?_{0,40}(?<! )/g, '$1')
     .split('\n')
     .map((line) => line.trim().replace(/[ \t]{2,}/g, (gap) => (gap.includes('\t') ? '\t' : ' ')))
     .join('\n')

@@ -1,4 +1,5 @@
 import { LIMITS } from '@evenhand/api';
+import { range } from '../lists';
 
 export interface PageNumber {
   number: number;
@@ -8,7 +9,7 @@ export interface PageNumber {
 }
 
 const LABELED = /(?<![a-z] )\b(?:page|pg\.?) ?(\d{1,3})(?: ?(?:of|\/) ?(\d{1,3}))?\b(?![.,)])/i;
-const CAPITALIZED = /\b(?:Page|PAGE) ?(\d{1,3})(?: ?(?:of|OF|\/) ?(\d{1,3})\b|$)/;
+const CAPITALIZED = /\b(?:Page|PAGE) ?(\d{1,3})(?: ?(?:[o0O][fF]|\/) ?(\d{1,3})\b|$)/;
 const OF_TOTAL = /(?:^|\t)(\d{1,3}) ?(?:of|\/) ?(\d{1,3})$/;
 const BARE = /^[-–—[(]? ?(\d{1,3}) ?[-–—\])]?$/;
 
@@ -18,9 +19,6 @@ export const parsePageNumber = (line: string): PageNumber | undefined => {
   if (!number || Number(number) > Number(total)) return undefined;
   return { number: Number(number), total: Number(total) || undefined, isLabeled: !!labeled };
 };
-
-const between = (after: number, before: number) =>
-  Array.from({ length: Math.max(before - after - 1, 0) }, (_, index) => after + index + 1);
 
 /** One run of numbering, such as a lease's "of 14" apart from its addendum's "of 2". */
 const missingFromSeries = (printed: (PageNumber | undefined)[], total: number | undefined) => {
@@ -44,7 +42,7 @@ const missingFromSeries = (printed: (PageNumber | undefined)[], total: number | 
       }
     }
   }
-  return between(0, last + 1).filter((number) => !seen.has(number));
+  return range(last + 1).filter((number) => number > 0 && !seen.has(number));
 };
 
 /** A number that breaks an otherwise unbroken run, as in 4, 8, 6, was misread. */
@@ -58,8 +56,11 @@ const dropMisread = (printed: (PageNumber | undefined)[]) =>
     const isAdrift = !others.some(
       (other) => other && page && Math.abs(other.number - page.number) === 1,
     );
+    const isTaken = others.some((other) => other?.number === page?.number);
     if (!sharesTotal && (followsOn || leadsOn)) return undefined;
-    return before && after?.number === before.number + 2 && isAdrift ? undefined : page;
+    return before && after?.number === before.number + 2 && (isTaken || (isAdrift && !page?.total))
+      ? undefined
+      : page;
   });
 
 /** The printed numbers that are skipped, given each page's own. The pages may be in any order. */

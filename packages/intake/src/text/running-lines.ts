@@ -1,86 +1,105 @@
 import { distance } from 'fastest-levenshtein';
 import { parsePageNumber, type PageNumber } from './page-numbers';
-import { endsSentence, startsMidSentence } from './sentences';
+import { couldBeTerm, endsSentence, figuresIn, startsMidSentence } from './sentences';
 
-interface EdgeLine {
-  index: number;
-  text: string;
-  /** Its letters alone, so that page numbers, dates and blanks don't tell two copies apart. */
-  key: string;
-  amounts: string;
-}
+type EdgeLine = ReturnType<typeof toEdgeLine>;
 
-const EDGE_LINES = 4;
+const EDGE_LINES = 6;
 const MAX_LINE_LENGTH = 200;
 const SLIP_SHARE = 0.15;
+/** Too few to hide a "not": two sentences that differ by a word may be two different terms. */
+const SENTENCE_SLIPS = 2;
 const NUMBER_LINE_LETTERS = 45;
-const SENTENCE_WORDS = 6;
+/** Initials or a smudge outside the footer don't end the search for it. */
+const STRAY_LETTERS = 8;
+const SURE_REPEATS = 3;
 const NUMBERED_HEADING =
   /^(?:(?:article|section|exhibit|schedule|addendum) \S{1,5}$|\d{1,2}[.)] )/i;
 
+const toEdgeLine = ({ text, index }: { text: string; index: number }) => ({
+  index,
+  text,
+  // Without numbers and codes, so that those don't tell two copies apart.
+  letters: text
+    .slice(0, MAX_LINE_LENGTH)
+    .toLowerCase()
+    .split(/\s/)
+    .filter((word) => !/\d/.test(word))
+    .join('')
+    .replace(/[^a-z]/g, ''),
+  figures: figuresIn(text).join(),
+  number: parsePageNumber(text),
+  couldBeTerm: couldBeTerm(text),
+});
+
 /** A page's outermost lines, from the edge inward: first the top's, then the bottom's. */
-const edgesOf = (lines: string[]): EdgeLine[][] => {
+const edgesOf = (lines: string[]) => {
   const printed = lines.flatMap((text, index) => (text ? [{ text, index }] : []));
-  return [printed.slice(0, EDGE_LINES), printed.slice(-EDGE_LINES).reverse()].map((edge) =>
-    edge.map(({ text, index }) => ({
-      index,
-      text,
-      key: text.toLowerCase().replace(/[^a-z]/g, ''),
-      amounts: text.match(/\$ ?[\d,.]{1,15}|\d{1,3}%/g)?.join() ?? '',
-    })),
-  );
+  return [printed, printed.toReversed()].map((edge) => edge.slice(0, EDGE_LINES).map(toEdgeLine));
 };
 
 const isSameLine = (a: EdgeLine, b: EdgeLine) => {
-  // Two sentences that differ in a word or a figure may be two different terms.
-  if (endsSentence(a.text) && endsSentence(b.text) && !parsePageNumber(a.text))
-    return a.text === b.text;
-  const slips = a.key.length * SLIP_SHARE;
+  const slips = Math.min(a.letters.length * SLIP_SHARE, a.couldBeTerm ? SENTENCE_SLIPS : Infinity);
   return (
-    a.amounts === b.amounts &&
-    Math.abs(a.key.length - b.key.length) <= slips &&
-    distance(a.key, b.key) <= slips
+    a.letters !== '' &&
+    a.figures === b.figures &&
+    Math.abs(a.letters.length - b.letters.length) <= slips &&
+    distance(a.letters, b.letters) <= slips
   );
 };
 
-const couldBeTerm = ({ text, amounts }: EdgeLine) =>
-  amounts !== '' ||
-  (text.match(/\b[a-z]{2,}/g) ?? []).length >= SENTENCE_WORDS ||
-  (endsSentence(text) && text.split(' ').length >= SENTENCE_WORDS);
+const isRunning = (line: EdgeLine, copies: number, pageCount: number) => {
+  if (line.number && line.letters.length <= NUMBER_LINE_LETTERS && !line.couldBeTerm) return true;
+  if (copies >= SURE_REPEATS) return true;
+  return copies >= Math.max(2, pageCount * 0.4) && !startsMidSentence(line.text);
+};
+
+/** Walks in from one edge of a page, given the same edge of every page. */
+const findRunning = (edge: EdgeLine[], allEdges: EdgeLine[][]) => {
+  const pageCount = allEdges.filter((other) => other.length > 0).length;
+  const holdersOf = (line: EdgeLine) =>
+    allEdges.filter((other) => other.some((twin) => isSameLine(line, twin)));
+  const running: (EdgeLine & { isLastCopy: boolean })[] = [];
+  for (const [depth, line] of edge.entries()) {
+    if (line.text.length > MAX_LINE_LENGTH || NUMBERED_HEADING.test(line.text)) break;
+    const isBareNumber = line.number && !line.number.isLabeled;
+    if (isBareNumber && (running.length < depth || running.some(({ number }) => number))) break;
+    const holders = holdersOf(line);
+    if (isRunning(line, holders.length, pageCount)) {
+      running.push({ ...line, isLastCopy: holders.at(-1) === edge });
+    } else if (line.letters.length > STRAY_LETTERS) break;
+  }
+  // Where the likeness never ends, the pages are two of one form, and these lines are their body.
+  const isBody = edge.every((line) => line.number || holdersOf(line).length > 1);
+  return running.filter(
+    (line, depth) =>
+      !isBody || line.number || (depth === 0 && !line.couldBeTerm && !endsSentence(line.text)),
+  );
+};
 
 /** Removes running headers, footers and page numbers, and gives each page's printed number. */
 export const stripRunningLines = (pages: string[]) => {
   const pageLines = pages.map((page) => page.split('\n'));
   const edges = pageLines.map(edgesOf);
-  // Under half, since left and right pages can differ and an addendum has its own footer.
-  const minRepeats = Math.min(Math.max(2, Math.ceil(pages.filter(Boolean).length * 0.4)), 3);
 
   return pageLines.map((lines, pageIndex) => {
-    const dropped = new Set<number>();
-    const numbers: PageNumber[] = [];
-    edges[pageIndex]?.forEach((edge, side) => {
-      for (const line of edge) {
-        if (line.text.length > MAX_LINE_LENGTH || NUMBERED_HEADING.test(line.text)) break;
-        const number = parsePageNumber(line.text);
-        if (number && !number.isLabeled && numbers.length > 0) break;
-        if (number) numbers.push(number);
-        const holders = edges.flatMap((other, index) =>
-          line.key && other[side]?.some((twin) => isSameLine(line, twin)) ? [index] : [],
-        );
-        const isNumberLine = number && line.key.length <= NUMBER_LINE_LETTERS && !couldBeTerm(line);
-        const isSentenceEnd =
-          startsMidSentence(line.text) && endsSentence(line.text) && holders.length < 3;
-        if (!isNumberLine && (holders.length < minRepeats || isSentenceEnd)) break;
-        // A term printed on every page is still a term, so its last copy stays.
-        if (!couldBeTerm(line) || holders.at(-1) !== pageIndex) dropped.add(line.index);
-      }
-    });
+    const ownEdges = edges[pageIndex] ?? [];
+    const running = ownEdges.flatMap((edge, side) =>
+      findRunning(
+        edge,
+        edges.map((other) => other[side] ?? []),
+      ),
+    );
+    // A term printed on every page is still a term. Its last copy stays, clear of the body.
+    const terms = running.filter((line) => line.couldBeTerm && line.isLastCopy);
+    const text = [
+      lines.filter((_, index) => !running.some((line) => line.index === index)),
+      lines.filter((_, index) => terms.some((line) => line.index === index)),
+    ].map((part) => part.join('\n').trim());
+    const numbers = running.flatMap((line) => line.number ?? []);
     return {
-      text: lines
-        .filter((_, index) => !dropped.has(index))
-        .join('\n')
-        .trim(),
-      printedNumber: numbers.find((number) => number.isLabeled) ?? numbers[0],
+      text: text.join('\n\n').trim(),
+      printedNumber: numbers.find((number) => number.isLabeled) ?? numbers.at(-1),
     };
   });
 };

@@ -1,9 +1,9 @@
 import { AppError, LIMITS } from '@evenhand/api';
 import { checkRawLength } from '../refusals';
 import { totalLength } from '../statistics';
-import { isExact } from './exact-page';
+import { isMarkedExact } from './exact-page';
 import { liftFootnotes } from './footnotes';
-import { judgeText } from './judge-text';
+import { countLetters, judgeText } from './judge-text';
 import { normalize } from './normalize';
 import { findMissingPages } from './page-numbers';
 import { findRepeatedPages } from './repeated-pages';
@@ -25,20 +25,26 @@ const MIN_CLAUSE_WORDS = 4;
 const MIN_JUDGED_LETTERS = 80;
 
 /** A short page still counts if it is a whole clause, and not scraps of a blurred one. */
-const isLongEnough = (text: string, pageCount: number) =>
-  text.length >= LIMITS.minPageCharacters ||
-  (text.split(' ').length >= MIN_CLAUSE_WORDS && (pageCount === 1 || endsSentence(text)));
+const isLongEnough = (text: string, pageCount: number) => {
+  const signsOfClause = [text.split(' ').length >= MIN_CLAUSE_WORDS, endsSentence(text)];
+  const isClause = pageCount === 1 ? signsOfClause.some(Boolean) : signsOfClause.every(Boolean);
+  return isClause || text.length >= LIMITS.minPageCharacters;
+};
 
 /** Makes pages from any source ready for review, and accounts for those that can't be reviewed. */
 export const tidyPages = (rawPages: string[]): TidyPages => {
   checkRawLength(totalLength(rawPages));
-  const judged = rawPages.map((raw) => {
-    const text = normalize(raw);
+  const normalized = rawPages.map((raw) => ({ text: normalize(raw), isExact: isMarkedExact(raw) }));
+  if (totalLength(normalized.map(({ text }) => text)) > LIMITS.scanCharacters) {
+    throw new AppError('too_much_text');
+  }
+
+  const judged = normalized.map(({ text, isExact }) => {
     const verdict = judgeText(text);
     const isRead =
       (verdict === 'english' && isLongEnough(text, rawPages.length)) ||
-      (isExact(raw) && text.replace(/\P{L}/gu, '').length < MIN_JUDGED_LETTERS);
-    return { text: isRead ? text : '', verdict, isRead };
+      (isExact && countLetters(text) < MIN_JUDGED_LETTERS);
+    return { text: isRead ? text : '', verdict, isRead, isExact };
   });
   if (!judged.some((page) => page.isRead && page.verdict === 'english')) {
     const isForeign = judged.some(
@@ -47,13 +53,12 @@ export const tidyPages = (rawPages: string[]): TidyPages => {
     throw new AppError(isForeign ? 'not_english' : 'unreadable');
   }
 
-  const duplicatePages = findRepeatedPages(judged.map((page) => page.text));
+  const duplicatePages = findRepeatedPages(judged);
   const isKept = (index: number) => !duplicatePages.includes(index);
   const stripped = stripRunningLines(judged.map((page, index) => (isKept(index) ? page.text : '')));
   const pages = stripped.map(({ text }, index) =>
     liftFootnotes(text, stripped[index + 1]?.text ?? ''),
   );
-  if (totalLength(pages) > LIMITS.scanCharacters) throw new AppError('too_much_text');
 
   return {
     pages,

@@ -6,20 +6,21 @@ import type { TaskMap, TaskReply } from './serve-tasks';
 
 interface ThreadPoolOptions {
   maxThreads: number;
-  /** Started at once and kept. Other threads end, and free their memory, when left idle. */
+  /** Started at once and kept. Other threads end, and free their memory, after `idleMs` idle. */
   minThreads?: number;
+  idleMs?: number;
   /** A task that runs longer fails with `timeout`. Time in the queue is not counted. */
   timeoutMs?: number;
 }
 
-const IDLE_MS = 20_000;
+const DEFAULT_IDLE_MS = 20_000;
 const HEAP_MB = 512;
 
 /** Runs the tasks of `<name>.thread.ts`, which sits beside the module at `moduleUrl`. */
 export const createThreadPool = <Tasks extends TaskMap>(
   moduleUrl: string,
   name: string,
-  { maxThreads, minThreads = 0, timeoutMs }: ThreadPoolOptions,
+  { maxThreads, minThreads = 0, idleMs = DEFAULT_IDLE_MS, timeoutMs }: ThreadPoolOptions,
 ) => {
   const extension = extname(new URL(moduleUrl).pathname);
   const pool = new Piscina({
@@ -27,7 +28,7 @@ export const createThreadPool = <Tasks extends TaskMap>(
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
     minThreads,
     maxThreads,
-    idleTimeout: IDLE_MS,
+    idleTimeout: idleMs,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
   });
   const whenThreadIsFree = pLimit(maxThreads);
@@ -42,8 +43,9 @@ export const createThreadPool = <Tasks extends TaskMap>(
       const signal = timeoutMs === undefined ? undefined : AbortSignal.timeout(timeoutMs);
       const reply: TaskReply<Result<Name>> = await pool
         .run({ name: task, input }, { signal })
-        .catch((error: unknown) => {
-          throw signal?.aborted ? new AppError('timeout') : error;
+        .catch((error: NodeJS.ErrnoException) => {
+          if (signal?.aborted) throw new AppError('timeout');
+          throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new AppError('too_large') : error;
         });
       if ('refusal' in reply) throw new AppError(reply.refusal.code, reply.refusal.message);
       return reply.value;

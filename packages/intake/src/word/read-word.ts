@@ -1,61 +1,51 @@
-import { compile, type FormatCallback } from 'html-to-text';
+import { LIMITS } from '@evenhand/api';
+import type JSZip from 'jszip';
 import mammoth from 'mammoth';
-import { checkRawLength } from '../refusals';
-import { markExact } from '../text/exact-page';
+import { checkPageCount, checkRawLength } from '../refusals';
+import { couldBeTerm } from '../text/sentences';
+import { htmlToText, PICTURE } from './html-text';
 import { openWord } from './open-word';
 import { markPageBreaks, splitIntoPages } from './word-pages';
 
-const CELL_END = '\ue001';
+/** Smaller pictures are logos and icons. */
+const MIN_PICTURE_BYTES = 5000;
 
-const tableCell: FormatCallback = (cell, walk, builder) => {
-  builder.openBlock({ leadingLineBreaks: 0 });
-  walk(cell.children, builder);
-  builder.closeBlock({ trailingLineBreaks: 0, blockTransform: (text) => text + CELL_END });
+/** mammoth leaves out headers and footers, but now and then one states a term. */
+const termsInMargins = async (archive: JSZip) => {
+  const parts = archive.file(/^word\/(?:header|footer)\d{0,3}\.xml$/);
+  const paragraphs = (await Promise.all(parts.map((part) => part.async('string'))))
+    .flatMap((xml) => xml.split('</w:p>'))
+    .map((xml) =>
+      [...xml.matchAll(/<w:t(?: [^<>]{1,40})?>([^<]*)/g)].map(([, text]) => text).join(''),
+    );
+  return [...new Set(paragraphs.filter(couldBeTerm))]
+    .map((text) => `<w:p><w:r><w:t>${text}</w:t></w:r></w:p>`)
+    .join('');
 };
 
-const tableRow: FormatCallback = (row, walk, builder) => {
-  builder.openBlock({ leadingLineBreaks: 1 });
-  walk(row.children, builder);
-  builder.closeBlock({
-    trailingLineBreaks: 1,
-    blockTransform: (text) =>
-      text
-        .split(CELL_END)
-        .map((cell) => cell.trim())
-        .filter(Boolean)
-        .join('\t'),
-  });
-};
-
-const toText = compile({
-  wordwrap: false,
-  whitespaceCharacters: ' \r\n',
-  formatters: { tableCell, tableRow },
-  selectors: [
-    // Word's automatic numbers aren't in the text, and a guessed number would misname a clause.
-    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'ol', 'ul', 'li', 'table'].map((selector) => ({
-      selector,
-      format: 'paragraph',
-    })),
-    { selector: 'tr', format: 'tableRow' },
-    { selector: 'td', format: 'tableCell' },
-    { selector: 'th', format: 'tableCell' },
-    { selector: 'a', format: 'inline' },
-    ...['a[href^="#footnote-"]', 'a[href^="#endnote-"]', 'img'].map((selector) => ({
-      selector,
-      format: 'skip',
-    })),
-  ],
-});
-
+/** Each page's text, and the pictures on it that may hold more. */
 export const readWord = async (file: Uint8Array) => {
-  const { archive, body, pageCount } = await openWord(file);
-  archive.file(body.name, markPageBreaks(await body.async('string')));
-  const html = await mammoth.convertToHtml(
-    { buffer: await archive.generateAsync({ type: 'nodebuffer' }) },
-    { convertImage: mammoth.images.imgElement(async () => ({ src: '' })) },
+  const { archive, bodyPath, body, pageCount } = await openWord(file);
+  const terms = await termsInMargins(archive);
+  archive.file(
+    bodyPath,
+    markPageBreaks(body).replace('</w:body>', (end) => terms + end),
   );
-  const text = toText(html.value);
+
+  const pictures: Uint8Array[] = [];
+  const convertImage = mammoth.images.imgElement(async (image) => {
+    // Reading fails for a picture that was left packed, and mammoth then leaves it out.
+    const bytes = pictures.length > LIMITS.scanPages ? undefined : await image.readAsBuffer();
+    if (!bytes || bytes.length < MIN_PICTURE_BYTES) return { src: '' };
+    return { src: String(pictures.push(bytes)) };
+  });
+  const buffer = await archive.generateAsync({ type: 'nodebuffer' });
+  const text = htmlToText((await mammoth.convertToHtml({ buffer }, { convertImage })).value);
   checkRawLength(text.length);
-  return splitIntoPages(text, pageCount).map(markExact);
+  checkPageCount(pictures.length);
+
+  return splitIntoPages(text, pageCount).map((page) => {
+    const parts = page.split(PICTURE);
+    return { text: parts.join(''), pictures: pictures.splice(0, parts.length - 1) };
+  });
 };

@@ -1,0 +1,67 @@
+import { DARK, WHITE, type GrayImage } from './gray-image';
+
+/** Dark pixels side by side in one row, from `left` up to but not including `right`. */
+export interface Run {
+  y: number;
+  left: number;
+  right: number;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Runs that touch one another. */
+export interface Blob extends Box {
+  runs: Run[];
+  area: number;
+}
+
+export const widthOf = (box: Box) => box.right - box.left;
+export const heightOf = (box: Box) => box.bottom - box.top;
+
+export const findRuns = ({ pixels, width, height }: GrayImage) => {
+  const runs: Run[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const left = x;
+      while (x < width && (pixels[y * width + x] ?? WHITE) < DARK) x++;
+      if (x > left) runs.push({ y, left, right: x });
+    }
+  }
+  return runs;
+};
+
+/** The runs must be in reading order. */
+export const findBlobs = (runs: Run[]): Blob[] => {
+  const parents = Int32Array.from(runs.keys());
+  const rootOf = (start: number) => {
+    let index = start;
+    while (parents[index] !== index) index = parents[index] = parents[parents[index] ?? 0] ?? 0;
+    return index;
+  };
+
+  let first = 0;
+  runs.forEach((run, index) => {
+    for (let other = first, above = runs[other]; above && above.y < run.y; above = runs[++other]) {
+      if (above.y < run.y - 1 || above.right < run.left) first = other + 1;
+      else if (above.left > run.right) break;
+      else parents[rootOf(index)] = rootOf(other);
+    }
+  });
+
+  const blobs = new Map<number, Blob>();
+  runs.forEach((run, index) => {
+    const { y, left, right } = run;
+    const blob = blobs.get(rootOf(index)) ?? { left, right, top: y, bottom: y, runs: [], area: 0 };
+    blob.left = Math.min(blob.left, left);
+    blob.right = Math.max(blob.right, right);
+    blob.bottom = y + 1;
+    blob.area += right - left;
+    if (blob.runs.push(run) === 1) blobs.set(rootOf(index), blob);
+  });
+  return [...blobs.values()];
+};

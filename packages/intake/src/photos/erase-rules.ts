@@ -1,0 +1,42 @@
+import { WHITE, type GrayImage } from './gray-image';
+
+/** Longer than any stroke of a letter. */
+const MIN_LENGTH = 90;
+const MAX_THICKNESS = 6;
+/** Hairlines photograph paler than letters do. */
+const FAINT = 205;
+const MIN_CONTRAST = 25;
+
+/** Erases table rules, underlines and the paper's edge, which hide the words that touch them. */
+export const eraseRules = (image: GrayImage): GrayImage => {
+  const { pixels, width, height } = image;
+  const erased = Uint8Array.from(pixels);
+  const isDark = (index: number) => (pixels[index] ?? WHITE) < FAINT;
+
+  const eraseIfThin = (start: number, end: number, along: number, across: number) => {
+    const isLighter = (offset: number) => {
+      let surplus = 0;
+      for (let index = start; index < end; index += along) {
+        surplus += (pixels[index + offset] ?? WHITE) - (pixels[index] ?? WHITE) - MIN_CONTRAST;
+      }
+      return surplus > 0;
+    };
+    if (!isLighter(across * MAX_THICKNESS) || !isLighter(-across * MAX_THICKNESS)) return;
+    for (let index = start; index < end; index += along) erased[index] = WHITE;
+  };
+
+  const scan = (first: number, length: number, along: number, across: number) => {
+    const last = first + length * along;
+    for (let end = first; end < last; end += MIN_LENGTH * along) {
+      if (!isDark(end)) continue;
+      let start = end;
+      while (start > first && isDark(start - along)) start -= along;
+      while (end < last && isDark(end)) end += along;
+      if (end - start >= MIN_LENGTH * along) eraseIfThin(start, end, along, across);
+    }
+  };
+
+  for (let y = 0; y < height; y++) scan(y * width, width, 1, width);
+  for (let x = 0; x < width; x++) scan(x, height, width, 1);
+  return { ...image, pixels: erased };
+};

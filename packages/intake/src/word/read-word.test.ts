@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { CLAUSES, CONTRACT, fixture, makeWord, oneLine, paragraph, run } from '../../testing/files';
+import { readWord } from './read-word';
+
+const pagesOf = async (file) => (await readWord(file)).map((page) => page.text.trim());
+const recorded = (count) => ({
+  'docProps/app.xml': `<Properties><Pages>${count}</Pages></Properties>`,
+});
+const cell = (text) => `<w:tc>${paragraph(text)}</w:tc>`;
+const PAGE_BREAK = '<w:r><w:lastRenderedPageBreak/></w:r>';
+
+test('reads a plain file word for word', async () => {
+  expect((await pagesOf(fixture('clean.docx'))).map(oneLine)).toEqual([oneLine(CONTRACT)]);
+});
+
+test('reads footnotes and tracked insertions, but not tracked deletions', async () => {
+  const [text] = await pagesOf(fixture('numbered-tracked.docx'));
+  expect(text).toContain('a facility upkeep fee of $79.00');
+  expect(text).toContain('personally and unconditionally guarantees');
+  expect(text).not.toMatch(/non-?compet|\[1\]|↑/i);
+});
+
+test.each([
+  ['a table', `<w:tbl><w:tr>${cell('Late fee')}${cell('$50')}</w:tr></w:tbl>`, 'Late fee\t$50'],
+  [
+    'a text box',
+    `<w:p><w:r><w:pict><v:shape><v:textbox><w:txbxContent>${paragraph('No refunds.')}</w:txbxContent></v:textbox></v:shape></w:pict></w:r></w:p>`,
+    'No refunds.',
+  ],
+  [
+    'a tracked move',
+    `<w:p><w:moveFrom>${run('No pets. ')}</w:moveFrom>${run('No smoking. ')}<w:moveTo>${run('No pets.')}</w:moveTo></w:p>`,
+    'No smoking. No pets.',
+  ],
+  [
+    'struck-out words',
+    `<w:p>${run('The fee is ')}<w:r><w:rPr><w:strike/></w:rPr><w:t>$90</w:t></w:r>${run('$25.')}</w:p>`,
+    'The fee is $25.',
+  ],
+  [
+    'a line break and a tab',
+    `<w:p>${run('Rent')}<w:r><w:tab/></w:r>${run('$900')}<w:r><w:br/></w:r>${run('Pets')}</w:p>`,
+    'Rent\t$900\nPets',
+  ],
+  [
+    'text that looks like markup',
+    paragraph('&lt;b&gt;A &amp;amp; B&lt;/b&gt;'),
+    '<b>A &amp; B</b>',
+  ],
+])('reads %s', async (_, body, expected) => {
+  expect(await pagesOf(await makeWord(body))).toEqual([expected]);
+});
+
+test('reads a term in a footer, but not its title', async () => {
+  const footer = `<w:ftr>${paragraph('Oak Court Lease')}${paragraph('A $40 fee applies.')}</w:ftr>`;
+  const file = await makeWord(paragraph('No pets.'), { 'word/footer1.xml': footer });
+  expect(await pagesOf(file)).toEqual(['No pets.\n\nA $40 fee applies.']);
+});
+
+test('breaks pages where Word last did', async () => {
+  const file = await makeWord(
+    `<w:p>${run('It will ')}${PAGE_BREAK}${run('renew.')}</w:p>`,
+    recorded(2),
+  );
+  expect(await pagesOf(file)).toEqual(['It will', 'renew.']);
+});
+
+test('gives the recorded number of pages and all the text, whatever breaks are noted', async () => {
+  const paragraphs = fc.array(fc.tuple(fc.constantFrom(...CLAUSES), fc.boolean()), {
+    minLength: 1,
+  });
+  const property = fc.asyncProperty(
+    paragraphs,
+    fc.integer({ min: 1, max: 30 }),
+    async (parts, count) => {
+      const body = parts.map(
+        ([text, breaks]) => `<w:p>${breaks ? PAGE_BREAK : ''}${run(text)}</w:p>`,
+      );
+      const pages = await pagesOf(await makeWord(body.join(''), recorded(count)));
+      expect(pages).toHaveLength(count);
+      expect(oneLine(pages.join(' '))).toBe(parts.map(([text]) => text).join(' '));
+    },
+  );
+  await fc.assert(property, { seed: 3, numRuns: 40 });
+});
