@@ -14,6 +14,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// Only Metro can import the web view's scripts as text.
+jest.mock('pdfjs-dist/legacy/build/pdf.min.mjs', () => '');
+jest.mock('pdfjs-dist/legacy/build/pdf.worker.min.mjs', () => '');
+jest.mock('./src/services/pdf/drawPdf.webview.mjs', () => '');
 
 // Jest has no XMLHttpRequest, so calls to a loopback server go through Node's build of axios.
 jest.mock('axios', () => {

@@ -18,7 +18,19 @@ export type Ids = {
   nanoid: () => string;
 };
 
-export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> };
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A private folder that outlasts a restart and stays out of backups. */
+export type FileShelf = {
+  list: () => Promise<string[]>;
+  read: (name: string) => Promise<Bytes | null>;
+  write: (name: string, bytes: Bytes) => Promise<void>;
+  remove: (name: string) => Promise<void>;
+};
+
+export type WebPageProps = { html: string; label: string };
+
+export type SharedFile = { name: string; mimeType: string; bytes: Bytes };
 
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
@@ -52,6 +64,8 @@ export type Services = {
   tokenStore: TokenStore;
   ids: Ids;
   sharing: Sharing;
+  pdfShelf: FileShelf;
+  WebPage: ComponentType<WebPageProps>;
   capture: Capture;
   Viewfinder: ComponentType<ViewfinderProps>;
   haptics: Haptics;

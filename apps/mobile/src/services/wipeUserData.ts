@@ -1,12 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { forgetDocumentDrafts } from '../stores/documentDraftStore';
 import { forgetPageDrafts } from '../stores/pageDraftStore';
 import { useNotificationStore } from '../stores/notificationStore';
+import type { PdfLibrary } from './pdf/pdfLibrary';
 import { alignCalendar } from './reminders/calendarEvents';
 import { holdReminders } from './reminders/holdReminders';
 import type { Services } from './services';
 import type { Sync } from './sync/createSync';
 
-type Holders = Services & { queryClient: QueryClient; sync: Sync };
+type Holders = Services & { queryClient: QueryClient; sync: Sync; pdfs: PdfLibrary };
 
 /** One entry for each place on the phone that holds something of the user's. */
 const WIPES: ((holders: Holders) => unknown)[] = [
@@ -18,6 +20,8 @@ const WIPES: ((holders: Holders) => unknown)[] = [
   ({ sharing }) => sharing.forgetFiles(),
   ({ capture }) => capture.forgetAllFiles(),
   forgetPageDrafts,
+  ({ pdfs }) => pdfs.keepOnly([]),
+  () => forgetDocumentDrafts(() => true),
 ];
 
 /** A wipe that fails stops neither the others nor the next sign-in, which tries it again. */

@@ -3,7 +3,9 @@ import { browserCalendar } from './browserCalendar';
 import { showToast } from '@evenhand/mobile/src/stores/toastStore';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { BrowserViewfinder } from './BrowserViewfinder';
+import { BrowserWebPage } from './BrowserWebPage';
 import { browserCapture } from './browserCapture';
+import { browserPdfShelf } from './browserPdfShelf';
 import { browserSharing } from './browserSharing';
 import { browserTokenStore } from './browserTokenStore';
 
@@ -11,6 +13,8 @@ import { browserTokenStore } from './browserTokenStore';
 export const browserServices = {
   tokenStore: browserTokenStore,
   sharing: browserSharing,
+  pdfShelf: browserPdfShelf,
+  WebPage: BrowserWebPage,
   calendar: browserCalendar,
   capture: browserCapture,
   Viewfinder: BrowserViewfinder,

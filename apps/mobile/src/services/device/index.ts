@@ -2,10 +2,12 @@ import { deviceCalendar } from './deviceCalendar';
 import { Linking } from 'react-native';
 import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 import { DeviceViewfinder } from './DeviceViewfinder';
+import { DeviceWebPage } from './DeviceWebPage';
 import { deviceCapture } from './deviceCapture';
 import { watchDeviceConnection } from './deviceConnection';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceIds } from './deviceIds';
+import { devicePdfShelf } from './devicePdfShelf';
 import { deviceSharing } from './deviceSharing';
 import { deviceTokenStore } from './deviceTokenStore';
 
@@ -14,6 +16,8 @@ export const deviceServices = {
   tokenStore: deviceTokenStore,
   ids: deviceIds,
   sharing: deviceSharing,
+  pdfShelf: devicePdfShelf,
+  WebPage: DeviceWebPage,
   calendar: deviceCalendar,
   capture: deviceCapture,
   Viewfinder: DeviceViewfinder,

@@ -1,0 +1,9 @@
+import type { Answer, TemplateField } from '@evenhand/api';
+
+export type QuestionProps = {
+  field: TemplateField;
+  /** As it was typed. */
+  answer?: Answer;
+  error?: string;
+  onChange: (answer: Answer) => void;
+};

@@ -1,0 +1,67 @@
+/* global document, IntersectionObserver, pdfjsLib, window */
+
+const WIDEST_CANVAS = 1600;
+const main = document.querySelector('main');
+const status = document.querySelector('[role=status]');
+
+const append = (parent, tag, properties) =>
+  parent.appendChild(Object.assign(document.createElement(tag), properties));
+
+const showFailure = (error) => {
+  if (error instanceof pdfjsLib.RenderingCancelledException) return;
+  status.textContent = 'This PDF could not be shown. Regenerate it, or share it to another app.';
+  main.prepend(status);
+};
+
+// Twice the screen's pixels, to stay sharp when zoomed.
+const canvasWidth = (sheet) =>
+  Math.min(WIDEST_CANVAS, 2 * sheet.clientWidth * window.devicePixelRatio);
+
+// A drawn page takes 13 MB, so only those near the screen keep their canvas.
+const drawWhileNear = (page, pageWidth, sheet) => {
+  let canvas, drawing;
+  const follow = (entries) => {
+    drawing?.cancel();
+    if (canvas) canvas.width = 0;
+    sheet.replaceChildren();
+    if (!entries.at(-1).isIntersecting) return;
+    const viewport = page.getViewport({ scale: canvasWidth(sheet) / pageWidth });
+    canvas = append(sheet, 'canvas', { width: viewport.width, height: viewport.height });
+    drawing = page.render({ canvas, viewport });
+    drawing.promise.catch(showFailure);
+  };
+  new IntersectionObserver(follow, { root: document, rootMargin: '100%' }).observe(sheet);
+};
+
+const addPage = async (pdf, number) => {
+  const page = await pdf.getPage(number);
+  const { width, height } = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+  const figure = append(main, 'figure');
+  drawWhileNear(page, width, append(figure, 'div', { style: `aspect-ratio: ${width / height}` }));
+  append(figure, 'p', {
+    className: 'spoken',
+    textContent: items.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join(''),
+  });
+  append(figure, 'figcaption', { textContent: `Page ${number} of ${pdf.numPages} · Tap to zoom` });
+};
+
+const toggleZoom = ({ pageX, pageY, clientX, clientY }) => {
+  const before = main.getBoundingClientRect();
+  main.classList.toggle('zoomed');
+  const after = main.getBoundingClientRect();
+  window.scrollTo(
+    (pageX * after.width) / before.width - clientX,
+    (pageY * after.height) / before.height - clientY,
+  );
+};
+
+const showPdf = async () => {
+  const data = atob(document.querySelector('#pdf').textContent);
+  const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false }).promise;
+  status.remove();
+  for (let number = 1; number <= pdf.numPages; number++) await addPage(pdf, number);
+};
+
+main.addEventListener('click', toggleZoom);
+showPdf().catch(showFailure);
