@@ -14,8 +14,8 @@ import { INCH, type Page } from './page';
 import { spaced } from './typeface';
 
 const SIGNING_RULE = '_'.repeat(32);
-// A longer paragraph breaks across pages rather than leave most of one empty.
-const SHORT_PARAGRAPH = 600;
+// A longer block breaks across pages rather than leave most of one empty.
+const SHORT_BLOCK = 900;
 
 const drawSignature = ({ above, lines }: BlockOf<'signature'>, page: Page): Content => {
   const signed = {
@@ -74,14 +74,19 @@ const drawBlock = (block: Block, page: Page, number: number): Content => {
   }
 };
 
-const isShort = (block: Block) =>
-  block.type !== 'checklist' && (block.type !== 'paragraph' || block.text.length < SHORT_PARAGRAPH);
+const isShort = (block: Block) => JSON.stringify(block).length < SHORT_BLOCK;
 
-/** No heading ends a page, and no signature or address starts one. */
-const belongTogether = (before: Block, block: Block) =>
-  (before.type === 'heading' && isShort(block)) ||
-  ((block.type === 'signature' || block.type === 'lines' || block.type === 'list') &&
-    isShort(before));
+const isFormalPart = (block: Block) =>
+  block.type === 'lines' || (block.type === 'paragraph' && !block.numbered);
+
+/** No heading ends a page, no signature starts one, and an oath stays with what it swears to. */
+const belongTogether = (before: Block, block: Block, { style }: Page) =>
+  isShort(before) &&
+  isShort(block) &&
+  (before.type === 'heading' ||
+    block.type === 'signature' ||
+    block.type === 'list' ||
+    (style === 'pleading' && isFormalPart(before) && isFormalPart(block)));
 
 export const drawBlocks = (blocks: Block[], page: Page): Content[] => {
   const groups: { stack: Content[]; unbreakable?: boolean; pageBreak?: 'before' }[] = [];
@@ -90,7 +95,7 @@ export const drawBlocks = (blocks: Block[], page: Page): Content[] => {
     if (block.type === 'paragraph' && block.numbered) number += 1;
     const drawn = drawBlock(block, page, number);
     const [before, group] = [blocks[index - 1], groups.at(-1)];
-    if (before && group && belongTogether(before, block)) {
+    if (before && group && belongTogether(before, block, page)) {
       group.stack.push(drawn);
       group.unbreakable = true;
     } else {

@@ -42,7 +42,7 @@ export const drawCaption = (caption: Caption, page: Page): Content => {
   ];
   const facts = details.flatMap((detail, index) => (index === 0 ? detail : [...space, detail]));
   const height = Math.max(
-    countLines([...parties, ...space, ...space], page, half),
+    countLines([...parties, ...space, ...space], page, half - GUTTER),
     countLines(facts, page, half),
   );
   const signs = Array<string>(height)
@@ -61,7 +61,7 @@ export const drawCaption = (caption: Caption, page: Page): Content => {
       {
         table: {
           widths: [half, divider ? 2 * GUTTER : GUTTER, half],
-          body: [[sides, divider ? signs : '', facts]],
+          body: [[{ stack: sides, marginRight: GUTTER }, divider ? signs : '', facts]],
         },
         layout: {
           ...BARE,

@@ -85,6 +85,7 @@ export const drawTable = (
     table: {
       widths: shares.map((share) => share * width - 12),
       headerRows: head ? 1 : 0,
+      keepWithHeaderRows: head ? 1 : 0,
       dontBreakRows: true,
       body: head ? [head, ...body] : body,
     },

@@ -106,12 +106,13 @@ const footerOf = (
   if (numberedLines) {
     return {
       stack: [
-        { text: String(number), fontSize },
+        String(number),
         { canvas: [line([0, 1], [width, 1])] },
-        { text: title.toUpperCase(), fontSize: 10, marginTop: 2 },
+        { text: title.toUpperCase(), marginTop: 1 },
       ],
       alignment: 'center',
-      margin: [left, 0, right, 0],
+      fontSize,
+      margin: [left, -4, right, 0],
     };
   }
   return {

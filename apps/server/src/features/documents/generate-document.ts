@@ -11,7 +11,7 @@ import { getDocument, selectDocument, toDocument } from './read-documents';
 import { isSameParty } from './same-party';
 import { type DocumentOrder, writeDocument } from './write-document';
 
-const DOCUMENT_REQUESTS = { name: 'documents', tries: 300, seconds: 600 };
+const DOCUMENT_REQUESTS = { name: 'documents', tries: 600, seconds: 600 };
 
 const isFinished = (row?: DocumentRow) => row !== undefined && row.status !== 'draft';
 
@@ -67,7 +67,9 @@ export const generateDocument = async (
 
     const isUnchanged =
       earlier?.state === state && isDeepStrictEqual(vault.open(earlier.answers), answers);
-    if (isUnchanged && draft !== isFinished(earlier) && !order.again) return earlier;
+    // A prep pack is made from its case, which may have changed though no answer has.
+    const isRepeat = isUnchanged && !order.again && version.kind !== 'prep_pack';
+    if (isRepeat && draft !== isFinished(earlier)) return earlier;
     if (earlier?.status === 'filed' && !isUnchanged)
       throw new AppError(
         'wrong_state',

@@ -1,8 +1,28 @@
 import { readFile } from 'node:fs/promises';
-import { PDFButton, PDFDocument } from '@cantoo/pdf-lib';
+import { PDFButton, PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
 /** Measured from the top left of its page. */
 export type Box = { pageIndex: number; x: number; y: number; width: number; height: number };
+
+const isScreenOnly = (layer: PDFDict) =>
+  layer
+    .lookupMaybe(PDFName.of('Usage'), PDFDict)
+    ?.lookupMaybe(PDFName.of('Print'), PDFDict)
+    ?.get(PDFName.of('PrintState')) === PDFName.of('OFF');
+
+/** Copied pages would otherwise show and print such notes as "press the Clear button". */
+const hideScreenOnlyLayers = ({ catalog, context }: PDFDocument) => {
+  const layers = context
+    .enumerateIndirectObjects()
+    .filter(
+      ([, object]) =>
+        object instanceof PDFDict && object.get(PDFName.of('Type')) === PDFName.of('OCG'),
+    )
+    .map(([reference]) => reference);
+  const hidden = layers.filter((layer) => isScreenOnly(context.lookup(layer, PDFDict)));
+  if (hidden.length > 0)
+    catalog.set(PDFName.of('OCProperties'), context.obj({ OCGs: layers, D: { OFF: hidden } }));
+};
 
 const prepareBlank = async (path: string) => {
   // Courts lock their forms against editing, with no password to open them.
@@ -38,7 +58,12 @@ const prepareBlank = async (path: string) => {
       });
     return box;
   };
-  return { source, boxOf };
+  const copyInto = async (target: PDFDocument) => {
+    const copies = await target.copyPages(source, source.getPageIndices());
+    hideScreenOnlyLayers(target);
+    return copies;
+  };
+  return { pageCount: pages.length, boxOf, copyInto };
 };
 
 const prepared = new Map<string, Awaited<ReturnType<typeof prepareBlank>>>();

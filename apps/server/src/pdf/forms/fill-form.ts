@@ -4,7 +4,10 @@ import type { Content, ContentSection } from 'pdfmake/interfaces';
 import { draftMarks, INCH, LETTER_SIZE, line } from '../page';
 import { paperSection, typeset } from '../typeset';
 import { type Box, openBlank } from './blank';
-import { fitText } from './fit-text';
+import { fitText, LINE_PITCH } from './fit-text';
+
+// From the top of a box to the bottom of its first line of type.
+const FIRST_LINE = 10.4;
 
 const cross = ({ x, y, width, height }: Box): Content => ({
   canvas: [line([1, 1], [width - 1, height - 1]), line([1, height - 1], [width - 1, 1])].map(
@@ -19,20 +22,20 @@ export const fillForm = async (
   form: FormFill,
   draft: boolean,
 ): Promise<Uint8Array> => {
-  const { source, boxOf } = await openBlank(blankPath);
-  const overlays = source.getPages().map((): Content[] => [' ']);
+  const { pageCount, boxOf, copyInto } = await openBlank(blankPath);
+  const overlays = Array.from({ length: pageCount }, (): Content[] => [' ']);
   const continued = new Map<string, string>();
   const ticks = new Set(form.ticks);
 
   for (const { field, text, item, tickIfContinued } of form.entries) {
     const box = boxOf(field);
-    const { lines, fontSize, leading, rest } = fitText(text, box);
+    const { lines, fontSize, rest } = fitText(text, box);
     lines.forEach((words, row) =>
       overlays[box.pageIndex]?.push({
         text: words,
         fontSize,
         noWrap: true,
-        absolutePosition: { x: box.x + 2, y: box.y + (row + 1) * leading - fontSize - 1.5 },
+        absolutePosition: { x: box.x + 2, y: box.y + row * LINE_PITCH + FIRST_LINE - fontSize },
       }),
     );
     if (rest) continued.set(item, rest);
@@ -61,7 +64,7 @@ export const fillForm = async (
   // Saving the decrypted blank itself gives a faulty file, so its pages are copied to a new one.
   const filled = await PDFDocument.create();
   filled.setTitle(form.title);
-  const pages = await filled.copyPages(source, source.getPageIndices());
+  const pages = await copyInto(filled);
   const typed = await PDFDocument.load(await typeset(form.title, sections));
   for (const [index, overlay] of (await filled.embedPages(typed.getPages())).entries())
     filled.addPage(pages[index] ?? [LETTER_SIZE.width, LETTER_SIZE.height]).drawPage(overlay);

@@ -1,4 +1,4 @@
-const SOCIAL_SECURITY = /\d{3}-\d{2}-\d{4}/;
+const SOCIAL_SECURITY = /\d{3}[ -]\d{2}[ -]\d{4}/;
 const CARD = /\d{4}(?:[ -]\d{4}){3}|\d{4}[ -]\d{6}[ -]\d{5}|\d{13,19}/;
 const DIGITS = /\d{2,19}(?:[ -]\d{2,8}(?![\d/]|[.,]\d)){0,4}/;
 

@@ -11,6 +11,7 @@ export const tidyTyped = (typed: string): string =>
     .replace(UNPRINTABLE, (character) => character.normalize('NFKC'))
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n')
     .trim();
 
 /** Names the characters that would be lost in print. Null if there are none. */

@@ -107,7 +107,10 @@ const readChoices = (typed: unknown[], { options = [] }: TemplateField): Reading
 };
 
 const rowsSchema = z.array(
-  z.object({ paragraph: z.union([z.string(), z.number()]), response: z.string().nullish() }),
+  z.object({
+    paragraph: z.union([z.string().max(SHORT_ANSWER), z.number()]),
+    response: z.string().nullish(),
+  }),
 );
 
 const readResponses = (typed: unknown[], { options }: TemplateField): Reading => {
@@ -142,12 +145,13 @@ export const readAnswer = (field: TemplateField, typed: unknown, today: string):
   if (field.kind === 'money' && Number.isInteger(typed))
     return { error: `${typed} could be dollars or cents. Send dollars as text, like "1,200.50"` };
 
-  const tidy = tidyTyped(String(typed));
-  const text = field.kind === 'long_text' ? tidy : tidy.replace(/\n+/g, ' ');
   const { maxLength = SHORT_ANSWER } = field;
-  if (!text) return {};
-  if (text.length > maxLength)
+  const trimmed = String(typed).trim();
+  if (trimmed.length > maxLength)
     return { error: `Use ${maxLength.toLocaleString('en-US')} characters at most` };
+  const tidy = tidyTyped(trimmed);
+  const text = field.kind === 'long_text' ? tidy : tidy.replace(/\n+/g, ' ');
+  if (!text) return {};
   const error = describeUnprintable(text);
   return error ? { error } : readWritten(text, field, today);
 };

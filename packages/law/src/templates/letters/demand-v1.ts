@@ -95,6 +95,7 @@ const usual = {
   daysToPay: '14',
   rentalAddress: '52 Laurel Court, Unit 4, Oakland',
   movedOutOn: '2026-11-30',
+  noticeOn: '2026-11-30',
   itemized: false,
   details: 'I left the apartment clean and returned both keys that day.',
   opposingParty: 'Harbor View LLC',

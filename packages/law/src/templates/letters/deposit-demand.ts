@@ -42,7 +42,7 @@ export const depositQuestions = (state: StateCode): Question[] => {
     }),
     money('depositPaid', 'The whole deposit that you paid', {
       optional: true,
-      hint: 'Only if it is more than you are asking for.',
+      hint: 'Only if it differs from what you are asking for.',
     }),
     notice &&
       pastDate('noticeOn', notice.question, {
@@ -68,7 +68,7 @@ export const writeDepositDemand = (given: Given, state: StateCode) => {
     `I rented ${given.text('rentalAddress')}, and moved out on ${given.day('movedOutOn')}.`,
     isPart
       ? `You have not returned ${given.text('amount')} of my ${given.text('depositPaid')} security deposit.`
-      : `You have not returned my security deposit of ${given.text('amount')}.`,
+      : `You have not returned my security deposit of ${given.text('depositPaid') || given.text('amount')}.`,
     given.yes('itemized')
       ? 'I received your list of deductions, and I object to and dispute them.'
       : 'I have received no itemized statement of deductions.',

@@ -136,12 +136,12 @@ export const validationLetterV1: TemplateVersion = {
         ),
         paragraph(
           given.is('inTime', 'yes')
-            ? "I am writing within the validation period. The Fair Debt Collection Practices Act, 15 U.S.C. § 1692g(b), therefore requires a debt collector to stop collecting until it has sent me the verification and the original creditor's name and address."
+            ? "I am writing within the validation period. The Fair Debt Collection Practices Act, 15 U.S.C. 1692g(b), therefore requires a debt collector to stop collecting until it has sent me the verification and the original creditor's name and address."
             : 'Please stop collecting until you have sent me this information.',
           given.is('inTime', 'unsure') &&
-            'If the validation period is still open, the Fair Debt Collection Practices Act, 15 U.S.C. § 1692g(b), requires a debt collector to stop until it has sent verification.',
+            'If the validation period is still open, the Fair Debt Collection Practices Act, 15 U.S.C. 1692g(b), requires a debt collector to stop until it has sent verification.',
           isCollector
-            ? 'A debt collector that reports this alleged debt to a credit bureau must report it as disputed, under 15 U.S.C. § 1692e(8).'
+            ? 'A debt collector that reports this alleged debt to a credit bureau must report it as disputed, under 15 U.S.C. 1692e(8).'
             : 'If you report this alleged debt to a credit bureau, please report it as disputed.',
         ),
         isCollector && STATE_RIGHTS[state] && paragraph(STATE_RIGHTS[state]),

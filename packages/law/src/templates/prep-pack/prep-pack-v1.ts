@@ -66,7 +66,7 @@ const cover = (given: Given, { pack, case: facts, today }: Background): Maybe<Bl
   ];
 };
 
-const timeline = ({ timeline: events, answerDue }: PrepPack): Maybe<Block>[] => [
+const timeline = ({ timeline: events }: PrepPack): Block[] => [
   pageHeading('Timeline'),
   {
     type: 'table',
@@ -76,10 +76,6 @@ const timeline = ({ timeline: events, answerDue }: PrepPack): Maybe<Block>[] => 
       { text: event.when, note: event.on && event.estimate ? ESTIMATE : '' },
       { text: event.title, note: event.note, source: sourceOf(event) },
     ]),
-  },
-  answerDue?.estimate && {
-    type: 'callout',
-    entry: { text: 'How the time to answer was counted', note: answerDue.steps.join(' ') },
   },
 ];
 

@@ -75,7 +75,8 @@ export const claimStep = (
       hint: 'Such as the day you moved out, the payment was due or the damage was done.',
     }),
     story('reason', 'Why do they owe you?', {
-      hint: 'Say what happened, in order and with dates. A few sentences are enough. Leave out account numbers.',
+      hint: 'Say what happened, in order and with dates. A few sentences are enough. We replace private account numbers with X.',
+      accountDigits: 4,
     }),
     longText('calculation', 'How did you work out the amount?', {
       hint: 'List each part, and take off anything that they have paid.',

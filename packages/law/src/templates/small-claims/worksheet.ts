@@ -1,4 +1,4 @@
-import { heading, paper, present, type Maybe } from '../writing/blocks';
+import { paper, present, type Maybe } from '../writing/blocks';
 import type { Block, DocumentContent } from '../writing/content';
 
 type Worksheet = {
@@ -25,18 +25,16 @@ export const writeWorksheet = ({
         type: 'callout',
         urgent: true,
         entry: {
-          text: 'This is not the official form, and the clerk will not accept it.',
+          text: 'This is not the official form. Do not file it.',
           note: instructions,
         },
       },
-      Object.entries(items).flatMap(([item, rows]): Block[] => [
-        heading(item),
-        {
-          type: 'table',
-          shares: [0.36, 0.64],
-          rows: present(rows).map(([label, answer]) => [label, answer || 'Leave blank']),
-        },
-      ]),
+      Object.entries(items).map(([item, rows]): Block => ({
+        type: 'table',
+        columns: [item, ''],
+        shares: [0.36, 0.64],
+        rows: present(rows).map(([label, answer]) => [label, answer || 'Leave blank']),
+      })),
     ]),
   ],
 });

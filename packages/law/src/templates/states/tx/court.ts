@@ -21,18 +21,23 @@ export const writeEmailConsent = (given: Given, userIs: Side): Maybe<Block> =>
     `${userIs} consents to service of documents in this case by email at ${given.text('yourEmail')}.`,
   );
 
+/** "Justice Court, Precinct 1 of Harris County, Texas" and "Precinct 1" give the same lines. */
+const courtLines = (given: Given, county: string) => {
+  const typed = courtNameOf(given).replace(/,? (?:TEXAS|TX)$/, '');
+  const name = typed.endsWith(` ${county}`)
+    ? typed.slice(0, -county.length).replace(/,? (?:OF |IN AND FOR |IN |FOR )?$/, '')
+    : typed;
+  if (name.includes('COURT')) return `IN THE ${name}`.split(/(?<=COURT),? (?=PRECINCT)/);
+  return [`IN THE ${(given.text('court') || 'justice').toUpperCase()} COURT`, name];
+};
+
 export const caption = (given: Given, userIs: Side): Caption => {
   const county = `${countyOf(given, 'TX').toUpperCase()} COUNTY`;
-  // The county has its own line, so it is taken off the end of "Justice Court of Harris County, Texas".
-  const name = courtNameOf(given).replace(/,? (?:TEXAS|TX)$/, '');
-  const court = name.endsWith(` ${county}`)
-    ? name.slice(0, -county.length).replace(/,? (?:OF |IN AND FOR |IN |FOR )?$/, '')
-    : name;
   return {
     type: 'caption',
     heading: [`CAUSE NO. ${caseNumberOf(given)}`],
     parties: partiesOf(given, userIs),
     divider: '§',
-    details: [...`IN THE ${court}`.split(/,? (?=PRECINCT)/), `${county}, TEXAS`],
+    details: [...courtLines(given, county), `${county}, TEXAS`],
   };
 };

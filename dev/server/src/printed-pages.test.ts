@@ -1,0 +1,115 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { LONG_STATEMENT, newAuthor, NUMBERED_WORDS } from './testing/document-author';
+import { startTestServer } from './testing/test-server';
+
+const STATES = ['CA', 'TX', 'NY', 'FL', 'IL', 'AZ'];
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+const withPro = async (caseFields) => {
+  const author = await newAuthor(server, caseFields);
+  await author.buy('pro_monthly');
+  return author;
+};
+
+const print = async (state, code, answers) => {
+  const author = await withPro({ state });
+  return author.textOf((await author.generate(code.toLowerCase(), { answers })).body);
+};
+
+test('a California deposit letter gives day 21, asks for proof and names the owner and manager', async () => {
+  const text = await print('CA', 'demand_letter', { amount: '2400', movedOutOn: '11/30/2026' });
+  expect(text).toContain('security deposit of $2,400');
+  expect(text).toContain('Day 21 was December 21, 2026');
+  expect(text).toMatch(/send me [^.]*receipts[^.]*photographs/);
+  expect(text).toContain('To Harbor View LLC and Bayside Management, Inc.');
+});
+
+test.each(STATES)(
+  'an answer in %s prints exactly the three responses, and the name as typed',
+  async (state) => {
+    const text = await print(state, `answer_${state}`, {
+      yourName: 'Nguyễn Thị Hằng',
+      defenses: [],
+    });
+    expect(text).toContain('Nguyễn Thị Hằng');
+    expect(text.match(/Defendant [^.]*? paragraph[\d ]*[.,]/g)).toEqual([
+      'Defendant admits the allegations of paragraph 1.',
+      'Defendant denies the allegations of paragraph 2.',
+      expect.stringMatching(
+        /^Defendant (has no|lacks|is without) (knowledge|information).* 3[.,]$/,
+      ),
+    ]);
+    expect(text).not.toMatch(/general denial|Evenhand|\byour?\b/i);
+  },
+);
+
+test('a character that cannot be printed is named, in the answers or in the case', async () => {
+  const author = await withPro({ opposingParty: '大華 Market' });
+  const replies = [
+    await author.generate('answer_ca', { answers: { yourName: '김 Min' } }),
+    await author.generate('prep_pack'),
+  ];
+  expect(replies.map(({ body }) => body.error.message)).toEqual([
+    expect.stringContaining('"김"'),
+    expect.stringContaining('"大", "華"'),
+  ]);
+  expect((await author.call('GET', '/documents')).body).toEqual([]);
+});
+
+test.each(['TX', 'FL', 'IL', 'AZ'])(
+  'a claim in %s prints each of 400 words once',
+  async (state) => {
+    const text = await print(state, `small_claims_${state}`, { reason: LONG_STATEMENT });
+    expect(text.match(/word\d+/g)).toEqual(NUMBERED_WORDS);
+  },
+);
+
+test("California's text sits on its 28 numbered lines, with the court on line 8", async () => {
+  const author = await withPro({ state: 'CA' });
+  const pages = await author.pagesOf((await author.generate('answer_ca')).body);
+  expect(pages[0]).toMatch(/^8\s+SUPERIOR COURT OF THE STATE OF CALIFORNIA/m);
+  for (const page of pages) {
+    const lines = page
+      .split('\n')
+      .filter((line) => line.trim())
+      .slice(0, 28);
+    expect(lines.map((line) => parseInt(line))).toEqual(
+      Array.from({ length: 28 }, (_, index) => index + 1),
+    );
+  }
+});
+
+test("the prep pack has its five parts and the user's own entries", async () => {
+  const author = await withPro({
+    type: 'debt_lawsuit',
+    state: 'TX',
+    court: 'justice',
+    servedOn: '2026-12-26',
+  });
+  const now = new Date().toISOString();
+  const exhibit = {
+    caseId: author.caseId,
+    kind: 'exhibit',
+    target: 'amount',
+    text: 'Bank statement <b>May</b>',
+    createdAt: now,
+    updatedAt: now,
+  };
+  await author.call('PUT', `/prep-entries/${crypto.randomUUID()}`, exhibit);
+  const text = await author.textOf((await author.generate('prep_pack')).body);
+  expect(text).toMatch(
+    /Responding to a debt lawsuit.*Timeline.*Checklist.*Exhibit index.*two-minute outline/,
+  );
+  for (const words of [
+    'Mon, Jan 11, 2027',
+    'Not set yet',
+    exhibit.text,
+    'not a substitute for the advice of an attorney',
+  ])
+    expect(text).toContain(words);
+});

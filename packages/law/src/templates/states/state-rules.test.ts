@@ -1,0 +1,106 @@
+import { expect, test } from 'vitest';
+import { interview } from '../../../fixtures/templates';
+
+test.each([
+  ['answer_ca', { verified: 'no', amount: '1,000.01' }, true],
+  ['answer_ca', { verified: 'no', amount: '1000' }, false],
+  ['answer_ca', { verified: 'unsure' }, false],
+  ['answer_tx', {}, true],
+  ['answer_ny', {}, true],
+  ['answer_ny', { itemized: true }, false],
+  ['answer_fl', {}, true],
+  ['answer_il', {}, false],
+  ['answer_az', { court: 'justice' }, false],
+  ['answer_az', { court: 'superior' }, true],
+])('%s with %j allows a general denial: %s', (code, changes, allowed) => {
+  const { text = '' } = interview(code, { ...changes, denial: 'general' });
+  expect(text.includes('GENERAL DENIAL')).toBe(allowed);
+});
+
+test.each([
+  ['ca', '1234'],
+  ['ny', '1234'],
+  ['il', '1234'],
+  ['az', '1234'],
+  ['tx', 'XXXX'],
+  ['fl', 'XXXX'],
+])('papers in %s end a card number with %s', (state, end) => {
+  const words = 'It was on 4111-1111-1111-1234.';
+  expect(interview(`answer_${state}`, { facts_too_old: words }).text).toContain(
+    `XXXX-XXXX-XXXX-${end}`,
+  );
+  expect(interview(`small_claims_${state}`, { reason: words }).text).toContain(
+    `XXXX-XXXX-XXXX-${end}`,
+  );
+});
+
+test.each(['ca', 'tx', 'ny', 'fl', 'il', 'az'])(
+  'an answer in %s pleads no defense unless one is chosen',
+  (state) => {
+    expect(interview(`answer_${state}`, { defenses: [] }).text).not.toMatch(/defense/i);
+  },
+);
+
+test.each(['answer_fl', 'answer_il'])('%s needs the facts of each defense', (code) => {
+  expect(interview(code, { facts_too_old: '' }).errors).toHaveProperty('facts_too_old');
+});
+
+test('Illinois attaches its affidavit only for "don\'t know"', () => {
+  expect(interview('answer_il').text).toMatch(/AFFIDAVIT[^]*as to paragraph 3 of the complaint/);
+  expect(
+    interview('answer_il', { paragraphs: [{ paragraph: '1', response: 'deny' }] }).text,
+  ).not.toContain('AFFIDAVIT');
+});
+
+test('Texas prints a birth date and its notice only with a sworn denial', () => {
+  const district = { court: 'district', swornAccount: 'yes', birthDate: '4/12/65' };
+  expect(interview('answer_tx', { ...district, swornDenials: ['signature'] }).text).toMatch(
+    /SENSITIVE DATA[^]*April 12, 1965/,
+  );
+  expect(interview('answer_tx', district).text).not.toMatch(/SENSITIVE DATA|1965|perjury/);
+});
+
+test.each([
+  { county: 'Harris County, Texas' },
+  { county: 'county of harris' },
+  { caseNumber: 'Cause No. 261200418833' },
+  { courtName: 'Precinct 1, Place 2' },
+  { courtName: 'In the Justice Court Precinct 1, Place 2, Harris County, Texas' },
+])('a caption is the same with %j', (changes) => {
+  expect(interview('answer_tx', changes).text).toBe(interview('answer_tx').text);
+});
+
+test.each([
+  ['ca', {}, 12_500],
+  ['ca', { suingAs: 'company' }, 6_250],
+  ['tx', {}, 20_000],
+  ['ny', {}, 10_000],
+  ['ny', { court: 'city_or_district' }, 5_000],
+  ['ny', { court: 'town_or_village' }, 3_000],
+  ['fl', {}, 8_000],
+  ['il', {}, 10_000],
+  ['az', {}, 5_000],
+])('a claim in %s with %j stops at %i dollars', (state, changes, limit) => {
+  const errorsAt = (amount) => interview(`small_claims_${state}`, { ...changes, amount }).errors;
+  expect(errorsAt(`${limit}`)).toEqual({});
+  expect(errorsAt(`${limit}.01`).amount).toContain(limit.toLocaleString('en-US'));
+});
+
+test.each([
+  ['CA', { movedOutOn: '2027-01-05' }, /Day 21 is January 26, 2027[^]*by January 26, 2027/],
+  ['TX', { noticeOn: '' }, /notice of my forwarding address\. Day 30 is February 6, 2027/],
+  ['AZ', { noticeOn: '' }, /This letter is my demand[^]*by February 1, 2027/],
+  ['CA', { depositPaid: '3000' }, /not returned \$2,400 of my \$3,000 security deposit/],
+])('a deposit letter in %s with %j claims no more than is due', (state, changes, words) => {
+  expect(interview('demand_letter', changes, { state }).text).toMatch(words);
+});
+
+test('a validation letter admits nothing, and cites federal law only to a collector', () => {
+  expect(interview('validation_letter').text).not.toMatch(
+    /my (debt|account)|I owe|refuse to pay|stop contacting/i,
+  );
+  expect(interview('validation_letter', { collectorKind: 'creditor' }).text).not.toContain(
+    'U.S.C.',
+  );
+  expect(interview('validation_letter', { inTime: 'no' }).text).not.toContain('1692g');
+});
