@@ -29,4 +29,8 @@ export const usePageDraftStore = create<Record<string, PageDraft>>(() => ({}));
 export const usePageDraft = (draftId: string) =>
   usePageDraftStore((drafts) => drafts[draftId] ?? EMPTY_DRAFT);
 
+/** Whether the screen under a scan's result still holds what was sent. */
+export const useIsDraftKept = (scanId: string) =>
+  usePageDraftStore((drafts) => Object.values(drafts).some(({ sentAs }) => sentAs === scanId));
+
 export const forgetPageDrafts = () => usePageDraftStore.setState({}, true);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useServices } from '../../services/useServices';
@@ -11,7 +11,7 @@ type DraggableProps = {
   disabled: boolean;
   style: ViewStyle;
   onDrop: (across: number, down: number) => void;
-  children: ReactNode;
+  children: (isLifted: boolean) => ReactNode;
 };
 
 /** Lifts after a long press, follows the finger, and reports how far it went. */
@@ -43,14 +43,14 @@ export const Draggable = ({ disabled, style, onDrop, children }: DraggableProps)
     })
     .onFinalize(() => {
       offset.set(AT_REST);
-      setIsLifted(false);
+      // Stays lifted through the press that a released mouse button also fires.
+      setTimeout(() => setIsLifted(false));
     });
 
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
       <Animated.View style={[style, { zIndex: isLifted ? 1 : 0 }, following]}>
-        {/* The end of a drag must not also press what lies under the finger. */}
-        <View style={{ flex: 1, pointerEvents: isLifted ? 'none' : 'auto' }}>{children}</View>
+        {children(isLifted)}
       </Animated.View>
     </GestureDetector>
   );

@@ -51,17 +51,20 @@ export const PageGrid = ({ draft, locked }: { draft: Draft; locked: boolean }) =
             style={{ width, height }}
             onDrop={(across, down) => drop(index, across, down)}
           >
-            <PageThumbnail
-              page={page}
-              number={index + 1}
-              isLast={index === last}
-              locked={locked}
-              onOpen={() =>
-                navigation.navigate('PageEditor', { draftId: draft.id, pageId: page.id })
-              }
-              onMove={(places) => draft.move(index, index + places)}
-              onRemove={() => remove(page.id, index + 1)}
-            />
+            {(isLifted) => (
+              <PageThumbnail
+                page={page}
+                number={index + 1}
+                isLast={index === last}
+                locked={locked}
+                onOpen={() =>
+                  !isLifted &&
+                  navigation.navigate('PageEditor', { draftId: draft.id, pageId: page.id })
+                }
+                onMove={(places) => !isLifted && draft.move(index, index + places)}
+                onRemove={() => !isLifted && remove(page.id, index + 1)}
+              />
+            )}
           </Draggable>
         ))}
     </Row>

@@ -30,7 +30,7 @@ export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendBu
           max: pages.length,
         }
       : {
-          label: sending.uploadedShare < 1 ? 'Sending' : 'Sent. Opening it now',
+          label: sending.uploadedShare < 1 ? 'Sending' : 'Reading',
           value: sending.uploadedShare,
           max: 1,
         };

@@ -8,14 +8,14 @@ import type { Analysis } from './useAnalysis';
 export const AnalyzeFooter = ({ draft, analysis }: { draft: Draft; analysis: Analysis }) => {
   const navigation = useAppNavigation();
   const usesLanguageModel = useServiceInfo().data?.usesLanguageModel;
-  const { sending, scanUnderWay, analyze } = analysis;
+  const { sending, existingScan, analyze } = analysis;
 
-  if (scanUnderWay) {
+  if (existingScan) {
     return (
       <Button
-        label="See the review's progress"
+        label="See the review"
         kind="outline"
-        onPress={() => navigation.navigate('ScanResult', { scanId: scanUnderWay.id })}
+        onPress={() => navigation.navigate('ScanResult', { scanId: existingScan.id })}
       />
     );
   }

@@ -9,10 +9,11 @@ import { useDiscardGuard } from '../../utils/useDiscardGuard';
 import type { Reader } from '../capture/sourceOf';
 import type { Draft } from '../capture/useDraft';
 import { useSendDraft } from '../capture/useSendDraft';
-import { isUnderWay, useScan } from './useScan';
+import { useScan } from './useScan';
 import { useScanAllowance } from './useScanAllowance';
+import { hasGaps } from './verdict';
 
-/** Sends a draft for review. Its pages stay until the review is done, so a failure loses none. */
+/** Sends a draft for review. Its pages stay until all are reviewed, so a bad one costs one retake. */
 export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 'revisionOf'>) => {
   const { api, sync } = useServices();
   const navigation = useAppNavigation();
@@ -36,14 +37,16 @@ export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 
     allowLeaving();
     if (isPushed) navigation.dispatch(dropRoutes(({ key }) => key === route.key));
   });
-  const isFinished = sent?.status === 'done' || Boolean(sent?.paper);
+  const canBeCompleted = sent && hasGaps(sent) && draft.pages.length > 0;
+  const isFinished = (sent?.status === 'done' && !canBeCompleted) || Boolean(sent?.paper);
   useEffect(() => {
     if (isFinished) finish();
   }, [isFinished]);
 
   return {
     sending,
-    scanUnderWay: sent && isUnderWay(sent) ? sent : undefined,
+    /** The scan of exactly these pages, which sending them again would only repeat. */
+    existingScan: sent?.status === 'failed' ? undefined : sent,
     analyze: (reader: Reader) => spend((callbacks) => sending.send(reader, callbacks)),
   };
 };

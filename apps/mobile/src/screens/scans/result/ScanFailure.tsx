@@ -7,7 +7,7 @@ import {
   OfflineNotice,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/routes';
-import { usePageDraftStore } from '../../../stores/pageDraftStore';
+import { useIsDraftKept } from '../../../stores/pageDraftStore';
 import { useScanMutation } from '../useScan';
 import { useScanAllowance } from '../useScanAllowance';
 
@@ -15,9 +15,7 @@ export const ScanFailure = ({ scan }: { scan: Scan }) => {
   const navigation = useAppNavigation();
   const { spend } = useScanAllowance();
   const retry = useScanMutation((scans) => scans.retry(scan.id));
-  const pagesAreKept = usePageDraftStore((drafts) =>
-    Object.values(drafts).some(({ sentAs }) => sentAs === scan.id),
-  );
+  const pagesAreKept = useIsDraftKept(scan.id);
 
   const [httpStatus, usualMessage] = ERRORS[scan.errorCode ?? 'review_failed'];
   const isOurFault = httpStatus >= 500;
