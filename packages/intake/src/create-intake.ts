@@ -3,6 +3,7 @@ import { LIMITS, type Scan } from '@evenhand/api';
 import type { ExtractionTasks } from './extraction.thread';
 import { finishPages, type PlannedPage } from './finish-pages';
 import type { InspectionTasks } from './inspection.thread';
+import { range } from './lists';
 import { chooseText } from './pdf/choose-text';
 import type { RecognitionTasks } from './recognition.thread';
 import { checkPageCount, checkSizes } from './refusals';
@@ -23,6 +24,11 @@ export interface Intake {
   read(files: Uint8Array[], options?: ReadOptions): Promise<string[]>;
   close(): Promise<void>;
 }
+
+type Planner = (file: Uint8Array, pageCount: number) => Promise<PlannedPage[]>;
+
+/** A shorter PDF is read sooner by one thread than by two. */
+const MIN_PAGES_PER_THREAD = 10;
 
 /** Leaves a core for requests. More than three would take the process past 1 GB. */
 const defaultThreads = () => Math.min(Math.max(availableParallelism() - 1, 1), 3);
@@ -50,12 +56,20 @@ export const createIntake = ({ threads = defaultThreads() }: { threads?: number 
     return { found, pageCount };
   };
 
+  const readTextLayers = async (file: Uint8Array, pageCount: number) => {
+    const all = range(pageCount);
+    const middle = Math.max(Math.ceil(pageCount / 2), MIN_PAGES_PER_THREAD);
+    const halves = [all.slice(0, middle), all.slice(middle)].filter((half) => half.length > 0);
+    const layers = halves.map((indexes) => extraction.run('readTextLayers', { file, indexes }));
+    return (await Promise.all(layers)).flat();
+  };
+
   const recognizePhoto = async (file: Uint8Array) =>
     (await recognition.run('recognizePhoto', file)).text;
 
-  const planners: Record<Scan['sourceType'], (file: Uint8Array) => Promise<PlannedPage[]>> = {
-    pdf: async (file) =>
-      (await extraction.run('readTextLayers', file)).map((layer, index) =>
+  const planners: Record<Scan['sourceType'], Planner> = {
+    pdf: async (file, pageCount) =>
+      (await readTextLayers(file, pageCount)).map((layer, index) =>
         layer.state === 'whole'
           ? markExact(layer.text)
           : async () =>
@@ -79,8 +93,8 @@ export const createIntake = ({ threads = defaultThreads() }: { threads?: number 
 
     read: async (files, { onProgress, firstPages } = {}) => {
       const planned: PlannedPage[] = [];
-      for (const { file, kind } of (await inspectEach(files)).found) {
-        planned.push(...(await planners[kind](file)));
+      for (const { file, kind, pageCount } of (await inspectEach(files)).found) {
+        planned.push(...(await planners[kind](file, pageCount)));
       }
       return finishPages(planned.slice(0, firstPages), threads, onProgress);
     },

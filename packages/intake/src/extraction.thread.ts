@@ -5,10 +5,10 @@ import { serveTasks } from './threads/serve-tasks';
 import { readWord } from './word/read-word';
 
 const tasks = {
-  readTextLayers: (file: Uint8Array) =>
+  readTextLayers: ({ file, indexes }: { file: Uint8Array; indexes: number[] }) =>
     withPdf(file, (pdf) => {
       let characters = 0;
-      return Array.from({ length: pdf.pageCount }, (_, index) => {
+      return indexes.map((index) => {
         const layer = withPage(pdf, index, readTextLayer);
         checkRawLength((characters += layer.text.length));
         return layer;

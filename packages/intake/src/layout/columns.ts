@@ -1,5 +1,6 @@
 import { neighbors } from '../lists';
 import { quantile, shareOf } from '../statistics';
+import { startsMidSentence } from '../text/sentences';
 import type { Gutter } from './gutters';
 import { rowText } from './paragraphs';
 import { pitch, sharesRow, sliceRows, type Row } from './rows';
@@ -62,6 +63,6 @@ export const splitColumns = (rows: Row[], gutter: Gutter) => {
     isWide(leftCells) &&
     isWide(rightCells) &&
     (flows(leftCells) || (flows(rightCells) && left.length >= right.length * 0.7)) &&
-    !startTogether(left, right);
+    (startsMidSentence(rightCells[0] ?? '') || !startTogether(left, right));
   return areColumns ? [left, right] : undefined;
 };

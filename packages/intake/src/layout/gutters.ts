@@ -15,7 +15,7 @@ const MARGIN_BREAK_EMS = 1.7;
 const MARGIN_ROWS = 2;
 const LONG_GUTTER_ROWS = 12;
 /** Bounds the work on a page of scattered words. */
-const MAX_OPEN_STRIPS = 40;
+const MAX_STRIPS = 40;
 
 const gapsIn = ({ words, left, right, size }: Row) => {
   const gaps = [{ left: -Infinity, right: left }];
@@ -41,8 +41,7 @@ const findStrips = (rows: Row[]) => {
       const isKnown = next.some(
         (older) => older.left <= left + minWidth && older.right >= right - minWidth,
       );
-      if (!isKnown && next.length < MAX_OPEN_STRIPS)
-        next.push({ left, right, start, end: index + 1 });
+      if (!isKnown && next.length < MAX_STRIPS) next.push({ left, right, start, end: index + 1 });
       return true;
     };
     for (const strip of open) {
@@ -72,17 +71,27 @@ const isDeliberate = (rows: Row[], { left, right, start, end }: Gutter) => {
   return right - left >= spaceWidth(band) * (beside > 2 ? 3.2 : 5);
 };
 
-/** Longest first. */
+const isStretchOf = (part: Gutter, whole: Gutter) =>
+  part.start >= whole.start &&
+  part.end <= whole.end &&
+  part.left < whole.right &&
+  whole.left < part.right;
+
+/** Longest first, without those that are only a wider stretch of a longer one. */
 export const findGutters = (rows: Row[]) =>
   findStrips(rows)
     .filter((strip) => isDeliberate(rows, strip))
-    .sort((a, b) => b.end - b.start - (a.end - a.start));
+    .sort((a, b) => b.end - b.start - (a.end - a.start))
+    .slice(0, MAX_STRIPS)
+    .filter(
+      (gutter, index, all) => !all.slice(0, index).some((longer) => isStretchOf(gutter, longer)),
+    );
 
 /** Leaves out a header, footer or signature line that merely happens not to cross the gutter. */
 export const withoutMargins = (rows: Row[], gutter: Gutter): Gutter => {
   const isInColumn = ({ words, size }: Row) =>
     words.some(
-      (word) => word.right > gutter.left - size * 3 && word.left < gutter.right + size * 3,
+      (word) => word.right > gutter.left - size * 7 && word.left < gutter.right + size * 3,
     ) && !words.some((word) => word.text.includes('___'));
   const isMargin = (row: Row, distance: number) =>
     distance > MARGIN_BREAK_EMS * (isInColumn(row) ? 1.6 : 1);
@@ -96,15 +105,3 @@ export const withoutMargins = (rows: Row[], gutter: Gutter): Gutter => {
   });
   return { ...gutter, start, end };
 };
-
-const isStretchOf = (part: Gutter, whole: Gutter) =>
-  part.start >= whole.start &&
-  part.end <= whole.end &&
-  part.left < whole.right &&
-  whole.left < part.right;
-
-/** Leaves out gutters that are only a wider stretch of a longer one. */
-export const distinctGutters = (gutters: Gutter[]) =>
-  gutters.filter(
-    (gutter, index) => !gutters.slice(0, index).some((longer) => isStretchOf(gutter, longer)),
-  );

@@ -1,13 +1,12 @@
 import { toCleanRows } from './clean-words';
 import { splitColumns } from './columns';
-import { distinctGutters, findGutters, withoutMargins } from './gutters';
+import { findGutters, withoutMargins } from './gutters';
 import { joinLines, toLine, type Line } from './paragraphs';
 import type { Row, Word } from './rows';
 import { tableLines } from './tables';
 
-// No real page needs more, and they bound the work on one of scattered words.
+/** No real page needs more, and it bounds the work on one of scattered words. */
 const MAX_DEPTH = 12;
-const MAX_GUTTERS_TRIED = 12;
 
 const inReadingOrder = (rows: Row[], depth: number): Line[] => {
   const gutters = depth < MAX_DEPTH ? findGutters(rows) : [];
@@ -15,7 +14,7 @@ const inReadingOrder = (rows: Row[], depth: number): Line[] => {
   if (!longest) return rows.map(toLine);
   const read = (part: Row[]) => inReadingOrder(part, depth + 1);
 
-  for (const found of distinctGutters(gutters.slice(0, MAX_GUTTERS_TRIED))) {
+  for (const found of gutters) {
     const gutter = withoutMargins(rows, found);
     const columns = splitColumns(rows, gutter);
     if (columns)

@@ -9,7 +9,7 @@ const BOX_SEGMENTS = 5;
 
 /** What a page shows besides text: the share that images cover, and the segments of its curves. */
 export const measureArtwork = (pdfPage: PdfPage) => {
-  const { api, page, scratch } = pdfPage;
+  const { direct: api, page, scratch } = pdfPage;
   let imageArea = 0;
   let curveSegments = 0;
 

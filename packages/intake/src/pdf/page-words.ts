@@ -23,7 +23,7 @@ const toCharacter = (code: number) => {
 };
 
 const collectWords = (pdfPage: PdfPage, textPage: number) => {
-  const { api, scratch } = pdfPage;
+  const { direct: api, scratch } = pdfPage;
   const wordsByTurn: Word[][] = [[], [], [], []];
   let turn = 0;
   let last: { word: Word; baseline: number } | undefined;

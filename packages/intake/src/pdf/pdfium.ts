@@ -1,11 +1,13 @@
 /// <reference types="emscripten" />
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { init, type Methods, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { AppError } from '@evenhand/api';
 
 export interface Pdfium {
   api: WrappedPdfiumModule;
+  /** The same calls without their slow wrappers, for those that take only numbers. */
+  direct: Methods;
   /** Its views are replaced whenever the memory grows, so never keep one. */
   memory: Pick<EmscriptenModule, 'HEAPU8' | 'HEAPF32' | 'HEAPF64'>;
   /** The address of a few bytes for calls that answer through a pointer. */
@@ -54,7 +56,8 @@ const start = async (): Promise<Pdfium> => {
     },
   });
   api.PDFiumExt_Init();
-  return { api, memory: api.pdfium, scratch: api.pdfium.wasmExports.malloc(32) };
+  const direct = api.pdfium.wasmExports as Methods & typeof api.pdfium.wasmExports;
+  return { api, direct, memory: api.pdfium, scratch: direct.malloc(32) };
 };
 
 export const loadPdfium = () => (started ??= start());

@@ -12,6 +12,7 @@ const SENTENCE_SLIPS = 2;
 const NUMBER_LINE_LETTERS = 45;
 /** Initials or a smudge outside the footer don't end the search for it. */
 const STRAY_LETTERS = 8;
+const SMUDGE = /^\D{1,3}$/;
 const SURE_REPEATS = 3;
 const NUMBERED_HEADING =
   /^(?:(?:article|section|exhibit|schedule|addendum) \S{1,5}$|\d{1,2}[.)] )/i;
@@ -59,13 +60,14 @@ const findRunning = (edge: EdgeLine[], allEdges: EdgeLine[][]) => {
   const pageCount = allEdges.filter((other) => other.length > 0).length;
   const holdersOf = (line: EdgeLine) =>
     allEdges.filter((other) => other.some((twin) => isSameLine(line, twin)));
-  const running: (EdgeLine & { isLastCopy: boolean })[] = [];
+  const running: (EdgeLine & { isLastCopy?: boolean })[] = [];
   for (const [depth, line] of edge.entries()) {
     if (line.text.length > MAX_LINE_LENGTH || NUMBERED_HEADING.test(line.text)) break;
     const isBareNumber = line.number && !line.number.isLabeled;
     if (isBareNumber && (running.length < depth || running.some(({ number }) => number))) break;
     const holders = holdersOf(line);
     if (isRunning(line, holders.length, pageCount)) {
+      running.push(...edge.slice(0, depth).filter((outer) => SMUDGE.test(outer.text)));
       running.push({ ...line, isLastCopy: holders.at(-1) === edge });
     } else if (line.letters.length > STRAY_LETTERS) break;
   }

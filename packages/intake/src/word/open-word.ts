@@ -3,6 +3,8 @@ import JSZip from 'jszip';
 
 const MAX_TEXT_BYTES = 10 * 1024 * 1024;
 const MAX_PICTURE_BYTES = 2 * LIMITS.fileBytes;
+/** Parsing takes about a kilobyte of memory for each. */
+const MAX_TAGS = 300_000;
 const MAX_PARTS = 2000;
 const TEXT_PART = /\.(?:xml|rels)$/i;
 const PICTURE_PART = /\.(?:png|jpe?g)$/i;
@@ -47,6 +49,9 @@ export const openWord = async (file: Uint8Array) => {
   if (!bodyPart) throw new AppError('unsupported_format');
   if (Object.keys(archive.files).length > MAX_PARTS) throw tooLarge();
   await checkUnpackedSize(archive.file(TEXT_PART), MAX_TEXT_BYTES);
+
+  const xml = await Promise.all(archive.file(TEXT_PART).map((part) => part.async('string')));
+  if (xml.join('').split('<', MAX_TAGS).length === MAX_TAGS) throw tooLarge();
 
   const body = await bodyPart.async('string');
   if (body.includes('<w:altChunk')) {
