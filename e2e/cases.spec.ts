@@ -9,6 +9,7 @@ import {
   seedDeadline,
   shown,
 } from './support/cases';
+import { pdfsKeptOn, seedDocument, startDocument } from './support/documents';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const startCase = async (page, type) => {
@@ -150,8 +151,13 @@ test('deleting a case takes its documents, deadlines and reminders with it', asy
 }) => {
   const caseId = await seedCase(api);
   await seedDeadline(api, { caseId });
+  await seedDocument(api, { caseId, templateCode: 'validation_letter' });
   await openApp();
-  await press(page, /^Card suit/);
+  await startDocument(page, /^Demand letter/);
+  await choose(page, 'A refund');
+  await press(page, 'Back');
+  await expect(shown(page, /validation letter/i)).toBeVisible();
+  await expect.poll(pdfsKeptOn(page)).toBe(1);
   await expect.poll(remindersOn(page)).toHaveLength(3);
   await expect.poll(onServer(api, '/reminders')).toHaveLength(3);
 
@@ -160,6 +166,8 @@ test('deleting a case takes its documents, deadlines and reminders with it', asy
 
   await expect(shown(page, 'No cases yet')).toBeVisible();
   await expect.poll(remindersOn(page)).toEqual([]);
-  for (const path of ['/cases', '/deadlines', '/reminders'])
+  await expect.poll(pdfsKeptOn(page)).toBe(0);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(caseId);
+  for (const path of ['/cases', '/documents', '/deadlines', '/reminders'])
     await expect.poll(onServer(api, path)).toEqual([]);
 });

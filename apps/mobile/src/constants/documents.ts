@@ -4,7 +4,7 @@ import type { Tone } from './palettes';
 /** `done` is what the user does with the finished paper. A prep pack is only kept. */
 export const DOCUMENT_KINDS = {
   answer: { icon: 'shield-outline', done: 'filed' },
-  small_claims: { icon: 'scale-outline', done: 'filed' },
+  small_claims: { icon: 'cash-outline', done: 'filed' },
   demand_letter: { icon: 'mail-outline', done: 'sent' },
   validation_letter: { icon: 'search-outline', done: 'sent' },
   prep_pack: { icon: 'print-outline', done: null },

@@ -7,8 +7,8 @@ import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseEditorScreen } from '../screens/cases/CaseEditorScreen';
 import { DeadlineEditorScreen } from '../screens/deadlines/DeadlineEditorScreen';
 import { useReminders } from '../screens/deadlines/useReminders';
-import { lazy } from 'react';
 import { useOfflineDocuments } from '../screens/documents/useOfflineDocuments';
+import { DocumentViewerScreen } from '../screens/documents/viewer/DocumentViewerScreen';
 import { DocumentWizardScreen } from '../screens/documents/wizard/DocumentWizardScreen';
 import { PrepPackScreen } from '../screens/prep/PrepPackScreen';
 import { useAutoSync } from '../services/sync/useRecords';
@@ -25,9 +25,6 @@ import { ScanResultScreen } from '../screens/scans/result/ScanResultScreen';
 import { HomeTabs } from './HomeTabs';
 import { STACK_OPTIONS, type SignedInRoutes } from './routes';
 
-const DocumentViewerScreen = lazy(async () => ({
-  default: (await import('../screens/documents/viewer/DocumentViewerScreen')).DocumentViewerScreen,
-}));
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
 export const SignedInStack = () => {

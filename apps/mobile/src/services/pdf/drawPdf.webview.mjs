@@ -56,12 +56,13 @@ const toggleZoom = ({ pageX, pageY, clientX, clientY }) => {
   );
 };
 
-const showPdf = async () => {
-  const data = atob(document.querySelector('#pdf').textContent);
+const addPages = async (data) => {
   const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false }).promise;
   status.remove();
   for (let number = 1; number <= pdf.numPages; number++) await addPage(pdf, number);
 };
 
-main.addEventListener('click', toggleZoom);
-showPdf().catch(showFailure);
+export const showPdf = (base64) => {
+  main.addEventListener('click', toggleZoom);
+  addPages(atob(base64)).catch(showFailure);
+};

@@ -34,8 +34,7 @@ export const pdfPage = (bytes: Uint8Array, palette: Palette): string => `<!docty
     -webkit-user-select: none; user-select: none; }
 </style>
 <main><p role="status">Opening the PDF</p></main>
-<script id="pdf" type="text/plain">${toBase64(bytes)}</script>
 <script type="module">${pdfjsWorker}</script>
 <script type="module">${pdfjs}</script>
-<script type="module">${drawPdf}</script>
+<script type="module">${drawPdf} showPdf('${toBase64(bytes)}');</script>
 </html>`;

@@ -55,7 +55,7 @@ const Viewer = ({ document, file }: DocumentInCase) => {
           }
         />
       }
-      footer={<ViewerFooter document={document} file={file} />}
+      footer={<ViewerFooter document={document} file={file} onShare={() => share.mutate()} />}
     >
       <StatusStrip document={document} file={file} />
       {html ? <WebPage html={html} label={document.title} /> : <QueryState query={pdf} />}

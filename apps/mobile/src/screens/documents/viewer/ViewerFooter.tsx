@@ -8,12 +8,14 @@ import type { DocumentInCase } from '../WithDocument';
 import { useIsStarted } from '../wizard/drafts';
 import { MarkButton } from './MarkButton';
 
-export const ViewerFooter = ({ document, file }: DocumentInCase) => {
+type ViewerFooterProps = DocumentInCase & { onShare: () => void };
+
+export const ViewerFooter = ({ document, file, onShare }: ViewerFooterProps) => {
   const { api } = useServices();
   const isOnline = useIsOnline();
   const regeneration = useGenerate(() => showToast('Regenerated at no charge'));
   const finishing = useGenerate(() => showToast('Your final document is ready'));
-  const { id, caseId, templateCode, state, answers, status } = document;
+  const { id, caseId, kind, templateCode, state, answers, status } = document;
   const hasLooseEdits = useIsStarted()(id) && status !== 'filed';
   const disabled = !isOnline || regeneration.isPending || finishing.isPending;
 
@@ -59,6 +61,9 @@ export const ViewerFooter = ({ document, file }: DocumentInCase) => {
           />
         ) : (
           <MarkButton document={document} file={file} disabled={disabled} />
+        )}
+        {kind === 'prep_pack' && status !== 'draft' && (
+          <Button label="Print or share" fill onPress={onShare} />
         )}
       </Row>
     </>
