@@ -4,6 +4,8 @@ import type { AnswerPart, Passage } from './types';
 const ANSWER_CHARACTERS = 1_800;
 const ROOM = ANSWER_CHARACTERS - `\n\n${NOT_ADVICE_NOTE}`.length - 1;
 
+const SECOND_TOPIC_PASSAGES = 3;
+
 const UNCHECKED = 'Part of this was not checked against its source, so confirm with the clerk.';
 
 export const passagesOf = (part: AnswerPart): Passage[] => {
@@ -33,44 +35,41 @@ const sourceLine = (passages: Passage[]) => {
   return `${SOURCE_LABEL}${sources.join('; ')}.${isUnchecked ? ` ${UNCHECKED}` : ''}`;
 };
 
-/** Says once whose law this is, and each time which courts a passage is about. */
+/** Says once whose law this is, and which courts each passage is about where they differ. */
 const toParagraphs = (passages: Passage[], state: StateCode | null) => {
-  const name = state ? STATE_NAMES[state] : '';
   const firstLocal = passages.find(({ courts }) => courts !== undefined);
+  const labelled = passages.filter(({ courts }) => courts);
+  const courtsDiffer = new Set(labelled.map(({ courts }) => courts)).size > 1;
   return passages.map((passage) => {
-    const { text, courts } = passage;
-    const needsState = passage === firstLocal && !`${courts} ${text}`.includes(name);
-    const place = [needsState && name, courts].filter(Boolean).join(' ');
+    const { text, courts = '' } = passage;
+    const court = (courtsDiffer || (passage === labelled[0] && !text.includes(courts))) && courts;
+    const name = state && passage === firstLocal && STATE_NAMES[state];
+    const stateName = name && !`${court} ${text}`.includes(name) && name;
+    const place = stateName && court ? `${stateName} (${court})` : stateName || court;
     return place ? `In ${place}: ${text}` : text;
   });
 };
 
 /** Fits the topics' passages into one answer. Each topic's direct answer gets room before any detail. */
 export const compose = (topics: Passage[][], state: StateCode | null) => {
-  const all = topics
-    .flatMap((passages, rank) =>
-      passages.map((passage, place) => ({ passage, priority: place * (rank + 1) + rank * 1.5 })),
-    )
-    .filter(
-      ({ passage }, index, list) =>
-        list.findIndex((other) => other.passage.text === passage.text) === index,
-    );
+  const priorities = new Map<string, { passage: Passage; priority: number }>();
+  topics.forEach((passages, rank) => {
+    (rank === 0 ? passages : passages.slice(0, SECOND_TOPIC_PASSAGES)).forEach((passage, place) => {
+      if (!priorities.has(passage.text))
+        priorities.set(passage.text, { passage, priority: place + rank * 1.5 });
+    });
+  });
+  const inOrder = [...priorities.values()];
 
-  const write = (chosen: typeof all) => {
-    const passages = all.filter((entry) => chosen.includes(entry)).map(({ passage }) => passage);
+  const write = (chosen: Passage[]) => {
+    const passages = inOrder.map(({ passage }) => passage).filter((each) => chosen.includes(each));
     return { paragraphs: toParagraphs(passages, state), sources: sourceLine(passages) };
   };
-  const fits = (chosen: typeof all) => {
-    const { paragraphs, sources } = write(chosen);
-    return [...paragraphs, sources].join('\n\n').length <= ROOM;
-  };
 
-  return write(
-    all
-      .toSorted((a, b) => a.priority - b.priority)
-      .reduce<typeof all>(
-        (chosen, entry) => (fits([...chosen, entry]) ? [...chosen, entry] : chosen),
-        [],
-      ),
-  );
+  const chosen: Passage[] = [];
+  for (const { passage } of inOrder.toSorted((a, b) => a.priority - b.priority)) {
+    const { paragraphs, sources } = write([...chosen, passage]);
+    if ([...paragraphs, sources].join('\n\n').length <= ROOM) chosen.push(passage);
+  }
+  return write(chosen);
 };

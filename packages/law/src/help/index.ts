@@ -1,3 +1,3 @@
-export { createHelpDesk, type HelpAnswer, type HelpMemory } from './help-desk';
+export { createHelpDesk } from './help-desk';
 export { summarizeCase } from './passages/case-passages';
-export type { CaseRecord } from './types';
+export type { CaseRecord, HelpAnswer, HelpMemory } from './types';

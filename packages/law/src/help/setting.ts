@@ -39,9 +39,9 @@ const courtNamedIn = ({ text, amounts }: Question, state: StateCode) => {
   return alsoHearsSmallClaims && !isTooLarge ? undefined : court;
 };
 
-const sideIn = ({ weights }: Question) => {
-  if (weights.has('sued')) return 'defendant';
-  return ['sue', 'owed', 'won'].some((term) => weights.has(term)) ? 'plaintiff' : null;
+const sideIn = ({ text, weights }: Question) => {
+  if (/\b(?:i|we|im) (?:sued|suing|sueing|won)\b|\bowe[sd]? me\b/.test(text)) return 'plaintiff';
+  return weights.has('sued') ? 'defendant' : null;
 };
 
 /** The court and the side that a question is about: as it says, or else as the thread's case has it. */

@@ -16,7 +16,7 @@ export const useComposer = ({ caseId, scanId, flagId }: SignedInRoutes['Assistan
   useDiscardGuard(draft.trim() !== '');
 
   const flag = useScan(scanId).data?.flags.find(({ id }) => id === flagId);
-  const flagQuestion = flag && `What does this clause mean: “${flag.title}”?`;
+  const flagQuestion = flag && `My scan flagged “${flag.title}”. What does this clause mean?`;
 
   const send = (message: string) => {
     const about = message === flagQuestion && { scanId, flagId };

@@ -18,7 +18,8 @@ const FIGURE = new RegExp(
     '\\b\\d+(?:\\.\\d+)?(?:%| (?:business )?(?:hour|day|week|month|year|hundred|thousand|times))',
     `\\b(?:${MONTH}) \\d+`,
     '\\b(?:mon|tue|wed|thu|fri|sat|sun)(?=,|day|sday|nesday|rsday|urday)',
-    '\\d+(?:[.:-]\\d+)*',
+    '\\btomorrow',
+    '\\d+(?:[.:/-]\\d+)*',
   ].join('|'),
   'g',
 );
@@ -44,6 +45,7 @@ const figuresIn = (text: string) =>
   text
     .toLowerCase()
     .replace(SPELLED_NUMBER, toDigits)
+    .replace(/\b(have|has|within|about) a (?=day|week|month|year)/g, '$1 1 ')
     .replace(/(?<=\d)(?:,(?=\d{3})|\.00\b|:00\b|st\b|nd\b|rd\b|th\b)/g, '')
     .replace(/(?<=\d)[ -](?:calendar |full )?(?=[a-z])/g, ' ')
     .replace(/(?<=\d) court day/g, ' business day')

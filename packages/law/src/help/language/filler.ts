@@ -17,7 +17,7 @@ export const FILLER = new Set(
     yesterday tomorrow week weeks month months day days last next ago time times since until til
     till after before only ok okay right well yeah lol idk pls plz um oh honestly literally
     basically exactly supposed able maybe sure around through never always yet ask asked asking
-    use used using see look new big little good whole`),
+    use used using see look new big little top stuff good whole`),
 );
 
 /** Everyday words that are one slip away from a word of ours, and must not be taken for it. */
@@ -33,4 +33,7 @@ export const LOOKALIKES = wordsOf(`horse trailer mover moved roofer father mothe
   point print paid pair park part party plant place plane plain prove proud price prize pride
   rant rest rent sent seat sign sight light night might fight eight right bought brought thought
   though tough month mouth money monkey honey contact contrast comment commit complain complete
-  compute computer diverse device service surgery survive sweet swear smell small smile spell`);
+  compute computer diverse device service surgery survive sweet swear smell small smile spell
+  messed patient cancer payroll policy policies below bound extent except reserve premises revise identify
+  repaid insured decide quiet treat hard stock despite testing playing movie detailed auction formal
+  relocation larger roles forty loaded shoes shipped hate attack cured intention remainder postal`);

@@ -6,11 +6,18 @@ import { MONEY_WORDS } from './money-words';
 import { OTHER_WORDS } from './other-words';
 import { entriesOf, wordsOf } from './words';
 
-const PHRASES = [COURT_WORDS, MONEY_WORDS, CONTRACT_WORDS, OTHER_WORDS]
-  .flatMap((lists) => Object.entries(lists))
-  .flatMap(([term, list]) => entriesOf(list).map((phrase) => ({ term, words: wordsOf(phrase) })));
+/** In a phrase, it stands for up to three other words: "push … back". */
+const GAP = '…';
 
-export const SYNONYM_WORDS = PHRASES.flatMap(({ words }) => words);
+const ENTRIES = [COURT_WORDS, MONEY_WORDS, CONTRACT_WORDS, OTHER_WORDS]
+  .flatMap((lists) => Object.entries(lists))
+  .flatMap(([term, list]) =>
+    entriesOf(list).map((phrase) => ({ term, phrase, words: wordsOf(phrase) })),
+  );
+
+const PHRASES = ENTRIES.filter(({ phrase }) => !phrase.includes(GAP));
+
+export const SYNONYM_WORDS = ENTRIES.flatMap(({ words }) => words);
 
 /** A question that has the first term is also about the others. */
 const BROADER: Partial<Record<string, string[]>> = {
@@ -32,7 +39,12 @@ const BROADER: Partial<Record<string, string[]>> = {
 };
 
 // The stemmer would give each of these the stem of a word that means something else.
-const KEPT_WHOLE = new Set(['valid', 'personally', 'computer', 'agency', 'legally', 'checking']);
+const KEPT_WHOLE = new Set(
+  wordsOf(`valid lawful personally computer agency legally checking youre whats whens goods collections
+    appearance sued suing sueing served loaned vacated fitness hits beats drafting continuance
+    expensive savings earnings belongings hearing typed recordings leaving texting itemized damages
+    responsible interested stationed relatives dependents filed`),
+);
 
 const stemOf = (word: string) => (KEPT_WHOLE.has(word) ? `${word}_` : stemmer(word));
 
@@ -41,6 +53,13 @@ for (const { term, words } of PHRASES) {
   const key = words.map(stemOf).join(' ');
   TERMS_OF_PHRASE.set(key, [...(TERMS_OF_PHRASE.get(key) ?? []), term]);
 }
+
+const SPLIT_PHRASES = ENTRIES.filter(({ phrase }) => phrase.includes(GAP)).map(
+  ({ term, phrase }) => {
+    const parts = phrase.split(GAP).map((part) => wordsOf(part).map(stemOf).join(' '));
+    return { term, pattern: new RegExp(`\\b${parts.join('(?: \\w+){0,3} ')}\\b`) };
+  },
+);
 
 const LONGEST_PHRASE = Math.max(...PHRASES.map(({ words }) => words.length));
 
@@ -69,7 +88,22 @@ export const termsOf = (words: string[]): string[] => {
       terms.push(`~${stemOf(word)}`);
     }
   });
+  const text = stems.join(' ');
+  for (const { term, pattern } of SPLIT_PHRASES) if (pattern.test(text)) terms.push(term);
   return [...new Set(terms)];
 };
 
+/** Whether a term is just a word's stem, with no synonyms. */
+export const isOwnWord = (term: string): boolean => term.startsWith('~');
+
 export const broaderThan = (term: string): string[] => BROADER[term] ?? [];
+
+/** These turn up in the story behind any question, so they say little of what is asked. */
+const BACKGROUND = new Set(
+  wordsOf(`medical creditcard loan job others car court papers renting landlord contract sign payment
+    lost bought belongings legal meaning mail lawyer`),
+);
+
+/** How much a term tells of a question's subject, apart from how rare it is. */
+export const tellingnessOf = (term: string): number =>
+  BACKGROUND.has(term) || isOwnWord(term) ? 0.7 : 1;

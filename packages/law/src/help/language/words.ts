@@ -5,6 +5,8 @@ const SHORT_FORMS: [RegExp, string][] = [
   [/\bi am\b/g, 'im'],
   [/\bu\b/g, 'you'],
   [/\bur\b/g, 'your'],
+  [/\bw[au]t(s?)\b/g, 'what$1'],
+  [/\b(?:somebody|anybody|anyone)\b/g, 'someone'],
   [/\br\b/g, 'are'],
   [/\byrs?\b/g, 'years'],
   [/\b(?:he|she)\b/g, 'they'],

@@ -8,6 +8,12 @@ const isSmallClaims = ({ key }: Court) => key.endsWith('small_claims');
 const everyCourt = ({ courts, smallClaimsCourt, unknownCourt }: Law) =>
   courts.length > 0 ? [...new Set([...courts, smallClaimsCourt])] : [unknownCourt];
 
+/** Someone who is sued for one sum is not in a court whose limit is below it. */
+const couldHear = ({ limit }: Court, { side, question: { amounts } }: Asking) =>
+  side !== 'defendant' ||
+  amounts.length !== 1 ||
+  amounts.every((cents) => cents <= (limit?.value ?? Infinity));
+
 const nameOf = (courts: Court[], law: Law) => {
   const isEveryRegularCourt =
     isSmallClaims(law.smallClaimsCourt) &&
@@ -25,7 +31,9 @@ export const byCourt = (asking: Asking, pick: (court: Court, law: Law) => Answer
   fromLaw(asking, (law) => {
     const all = everyCourt(law);
     const groups = new Map<string, { passage: Passage; courts: Court[] }>();
-    for (const court of asking.court ? [asking.court] : all) {
+    for (const court of asking.court
+      ? [asking.court]
+      : all.filter((each) => couldHear(each, asking))) {
       for (const passage of passagesOf(pick(court, law))) {
         const group = groups.get(passage.text);
         const citation = [group?.passage.citation, passage.citation].filter(Boolean).join('; ');

@@ -8,6 +8,7 @@ import { mentions } from './state-rules';
 /** The kind of contract that each term points to. The first that a question has decides. */
 const KIND_OF_TERM: [string, ContractKind][] = [
   ['gym', 'membership'],
+  ['noncompete', 'employment'],
   ['renting', 'lease'],
   ['loan', 'loan'],
   ['subscription', 'subscription'],
@@ -26,8 +27,8 @@ export const contractLaw = (asking: Asking, topic: Topic, onlyFor?: ContractKind
   const kind = onlyFor ?? KIND_OF_TERM.find(([term]) => mentions(asking, term))?.[1];
   const fit = ({ wording, kinds }: ContractRule) => {
     if (wording) return wording.test(asking.question.text) ? 3 : 0;
-    // With no kind of contract named, the rule that reaches the most kinds is the likeliest.
-    return kind || (kinds?.length ?? Infinity) > 1 || kinds?.[0] === 'employment' ? 2 : 1;
+    // With no kind of contract named, a rule for leases or loans alone is the least likely meant.
+    return kind || !kinds || kinds.length > 2 || kinds.includes('employment') ? 2 : 1;
   };
   const isGymRule = ({ text }: ContractRule) => text.startsWith('If this is a gym');
   const all = contractRulesOf(asking.state)

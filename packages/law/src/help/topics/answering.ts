@@ -14,9 +14,11 @@ const noAnswerNeeded = ({ court }: Asking) => court?.response.value === 'appear'
 export const ANSWERING: HelpTopic[] = [
   {
     id: 'write-answer',
-    phrasings: `how do i write an answer, general denial, can i deny everything in my answer,
-      admit or deny each paragraph of the complaint, what goes in the answer, how to answer a lawsuit,
-      verified complaint general denial, how do i file an answer`,
+    phrasings: `general denial, can i deny everything in my answer,
+      admit or deny each paragraph of the complaint, verified complaint general denial,
+      how do i file an answer, how do i write an answer, what should my answer contain,
+      how to write an answer to a lawsuit, lack of knowledge in my answer, is denying it enough`,
+    related: 'claims true agree numbered write complaint',
     answer: (asking) => [
       noAnswerNeeded(asking),
       orUnknown(
@@ -49,9 +51,9 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'appearance',
-    phrasings:
-      'file an appearance, appearance form, appearance and answer, is an appearance enough',
-    weight: ({ text }) => (text.includes('appearance') ? 1.3 : 0),
+    phrasings: `file an appearance, appearance form, appearance and answer,
+      is an appearance enough`,
+
     answer: (asking) => [
       steps(asking, 'file-appearance'),
       byCourt(asking, ({ response }) => response),
@@ -74,9 +76,9 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'defenses',
-    phrasings: `what defenses can i raise, affirmative defenses in my answer, how to fight a debt lawsuit,
-      sued but i already paid, sued for the wrong amount, leave a defense out of the answer,
-      put statute of limitations in my answer`,
+    phrasings: `what defenses can i raise, affirmative defenses in my answer,
+      how to fight a debt lawsuit, sued for the wrong amount, leave a defense out of the answer,
+      sued but the debt was paid off`,
     answer: (asking) => [
       steps(asking, 'list-defenses'),
       'Usual defenses in a debt case are that the debt is too old, is not yours, was paid, is for the wrong amount, or is not shown to belong to the company suing. Only you can say which are true.',
@@ -100,9 +102,12 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'answer-fee',
-    phrasings: `how much does it cost to file an answer, fee to answer, cost to respond to a lawsuit,
-      is filing an answer free, how much is the answer fee, do i pay to file my answer, appearance fee,
-      being sued how much is the filing fee, pay anything to answer`,
+    phrasings: `how much does it cost to file an answer, fee to answer,
+      cost to respond to a lawsuit, is filing an answer free, how much is the answer fee,
+      do i pay to file my answer, appearance fee, being sued how much is the filing fee,
+      sued and the fee to answer, how much to answer, how much to respond,
+      sued do i have to pay to respond, sued is there a fee`,
+    related: 'dollars pay clerk court free sued',
     answer: (asking) => [
       orUnknown(
         asking,
@@ -115,9 +120,10 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'fee-waiver',
-    phrasings: `fee waiver, cant afford the filing fee, cant afford court costs, waive the court fee,
-      low income fee, no money to file my answer, cant afford to file small claims,
-      cant afford the fee to answer, qualify for a waiver`,
+    phrasings: `fee waiver, cant afford the filing fee, cant afford court costs,
+      waive the court fee, low income fee, no money to file my answer,
+      cant afford to file small claims, cant afford the fee to answer, qualify for a waiver`,
+    related: 'clerk court file dollars income benefits answer small claims help',
     answer: (asking) => [
       'If you cannot afford a court fee, you can ask for a fee waiver.',
       reason({ ...asking, side: 'plaintiff', court: null }, 'fee-waiver').map((passage) => ({
@@ -129,9 +135,10 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'e-filing',
-    phrasings: `can i file online, do i have to efile, file my answer online, file in person at the court,
-      no computer to file, file small claims online, is efiling mandatory, walk it to the clerk to file,
-      where do i file my answer, what time does online filing close`,
+    phrasings: `can i file online, do i have to efile, file my answer online, no computer to file,
+      file small claims online, is efiling mandatory, where do i file my answer,
+      what time does online filing close, clerk or online`,
+    related: 'clerk paper mandatory required court electronic email',
     answer: (asking) => [
       orUnknown(asking, rules(asking, 'eFiling')),
       rules(asking, 'filingByMail'),
@@ -141,7 +148,7 @@ export const ANSWERING: HelpTopic[] = [
   {
     id: 'filing-by-mail',
     phrasings: `does the postmark count, postmarked by the deadline, mail my answer to the court,
-      file by mail, mail the answer on the last day, postmark on my answer`,
+      file by mail, mail the answer on the last day, postmark on my answer, postmark`,
     answer: (asking) => [
       noAnswerNeeded(asking),
       rules(asking, 'filingByMail'),
@@ -153,15 +160,19 @@ export const ANSWERING: HelpTopic[] = [
   {
     id: 'serve-answer',
     phrasings: `send a copy of my answer to their lawyer, mail the answer myself, serve my answer,
-      who can mail the answer, email my answer to the plaintiff, proof of service for the answer,
-      certificate of service, mail a copy to the other side myself, give the plaintiff a copy,
-      mail my answer to their attorney`,
+      email my answer to the plaintiff, proof of service for the answer, certificate of service,
+      mail a copy to the other side myself, give the plaintiff a copy,
+      mail my answer to their attorney, send my answer to their lawyer,
+      send the answer to the plaintiff, who mails the copy, can a friend mail my answer,
+      mail a copy of my answer`,
+    related: 'friend plaintiff side send drop email',
     answer: (asking) => [orUnknown(asking, steps(asking, 'serve-answer', 'prove-answer-served'))],
     link: PREP_PACK,
   },
   {
     id: 'copies',
-    phrasings: 'how many copies, copies to bring to court, copies of my evidence, copies to file',
+    phrasings: `how many copies, copies to bring to court, copies of my evidence, copies to file,
+      how many copies to file, how many copies to bring to court`,
     answer: (asking) => [
       step(asking, 'copy-exhibits'),
       step(asking, 'copy-papers'),
@@ -173,13 +184,15 @@ export const ANSWERING: HelpTopic[] = [
     id: 'redaction',
     phrasings: `account number, put my account number on the answer, redact papers i file,
       social security number on court papers, black out my evidence, credit card number last 4`,
+    related: 'answer court file public full include write card',
     answer: (asking) => [orUnknown(asking, reason(asking, 'redact'))],
     link: answerLink,
   },
   {
     id: 'counterclaim',
-    phrasings: `counterclaim, how long to file a counterclaim, sued but they owe me,
-      countersue in small claims, counterclaim fee, counterclaim before the hearing, being sued can i countersue`,
+    phrasings: `counterclaim, how long to file a counterclaim, countersue in small claims,
+      counterclaim fee, counterclaim before the hearing, being sued can i countersue,
+      being sued but they owe me`,
     answer: (asking) => {
       const own = steps(asking, 'own-claim');
       // Some states speak of a counterclaim only within another step.
@@ -192,8 +205,9 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'amend',
-    phrasings: `amend, amend my answer, mistake in the answer i filed, change my answer after filing,
-      forgot a defense, change the amount of my claim, mistake on my small claims form`,
+    phrasings: `amend, amend my answer, mistake in the answer i filed,
+      change my answer after filing, forgot a defense, change the amount of my claim,
+      mistake on my small claims form`,
     answer: (asking) => [
       caseDates(asking.record, 'amend'),
       orUnknown(asking, dateRule(asking, 'amend')),
@@ -214,15 +228,15 @@ export const ANSWERING: HelpTopic[] = [
   },
   {
     id: 'admissions',
-    phrasings:
-      'requests for admission, how long to answer requests for admission, ignore requests to admit',
+    phrasings: `requests for admission, how long to answer requests for admission,
+      ignore requests to admit`,
     weight: () => 1.3,
     answer: (asking) => [orUnknown(asking, steps(asking, 'requests-to-admit'))],
     link: PREP_PACK,
   },
   {
     id: 'ai-drafting',
-    phrasings: 'use ai to write my answer, tell the court i used ai, disclose ai',
+    phrasings: 'use ai to write my answer, disclose ai',
     answer: (asking) => [
       orUnknown(asking, rules(asking, 'aiDrafting')),
       'Read every line before you sign. Ask the clerk whether your judge has a rule on AI.',

@@ -13,13 +13,20 @@ const afterMissing = (asking: Asking, judgment: 'none' | 'entered', ...ids: stri
 export const BEING_SUED: HelpTopic[] = [
   {
     id: 'answer-deadline',
-    phrasings: `how long to answer, being sued how long do i have, how long to respond to the summons,
-      court papers how long, when is my answer due in court, i got served, sued for a debt,
-      sued over a credit card how long, debt collector is suing me, sued what do i do,
-      sued in small claims do i answer, do i need a written answer, answer or wait for the hearing,
-      summons has a court date, do i answer or just show up, sued do i have to go to court,
-      constable papers, sheriff papers, sued in small claims how long, answer in small claims,
-      file an answer how long, sued what time is it due, debt buyer is suing me how long`,
+    phrasings: `how long to answer, being sued how long do i have,
+      how long to respond to the summons, court papers how long, when is my answer due in court,
+      i got served, sued for a debt, sued over a credit card how long, debt collector is suing me,
+      sued what do i do, sued in small claims do i answer, do i need a written answer,
+      summons has a court date, sued do i have to go to court, constable papers, sheriff papers,
+      sued in small claims how long, answer in small claims, file an answer how long,
+      sued what time is it due, debt buyer is suing me how long, debt lawsuit papers,
+      sued for a credit card, sued for a medical bill, sued for a loan how long,
+      sued do i wait for the court date, sued for $5000 how long, lawsuit deadline,
+      papers about a debt how long, answer by monday at 10am, papers say answer,
+      file a response to the small claims, sued what now, sued do i answer or show up,
+      answer or wait for the hearing, sued in small claims`,
+    related: `defendant handed constable deputy door knocked delivered bank creditor dollars
+      send wait notice written monday mail`,
     answer: (asking) => [
       orUnknown(asking, timeToRespond(asking)),
       !asking.court && fromLaw(asking, (law) => law.rules && law.unknownCourt.howToTell),
@@ -31,6 +38,7 @@ export const BEING_SUED: HelpTopic[] = [
     phrasings: `ignore the lawsuit, skip the hearing, what happens if i ignore court,
       answer and skip the hearing, sued can i skip showing up, mail a written answer and skip it,
       filed an answer do i still have to go, do i have to attend the hearing`,
+    related: 'job happen written mail instead',
     answer: (asking) => [
       orUnknown(
         asking,
@@ -43,10 +51,12 @@ export const BEING_SUED: HelpTopic[] = [
   },
   {
     id: 'how-served',
-    phrasings: `papers left with my roommate, summons taped to my door, left the papers does that count,
-      summons left with someone how long to answer, lawsuit came in the mail does that count,
-      process server left it, not handed to me personally does it count, papers left with,
-      summons left with someone is that legal, summons came by mail how long`,
+    phrasings: `papers left with my roommate, summons taped to my door,
+      left the papers does that count, summons left with someone how long to answer,
+      lawsuit came in the mail does that count, process server left it, papers left with,
+      summons left with someone is that legal, summons came by mail how long,
+      lawsuit left with someone`,
+    related: 'roommate wife husband mom son daughter neighbor door mail copy home longer answer',
     answer: (asking) => [
       !mentions(asking, 'howlong') && rules(asking, 'howServed'),
       orUnknown(asking, timeToRespond(asking)),
@@ -56,16 +66,16 @@ export const BEING_SUED: HelpTopic[] = [
   },
   {
     id: 'other-service',
-    phrasings: `served by publication, summons in the newspaper, lawsuit publication, waive service,
-      was served while out of state how long to answer, got served out of state`,
+    phrasings: `served by publication, summons in the newspaper, lawsuit publication,
+      waive service, was served while out of state how long to answer, got served out of state`,
     answer: (asking) => [orUnknown(asking, rules(asking, 'otherService'))],
     link: deadlineLink,
   },
   {
     id: 'bad-service',
-    phrasings: `got served on a sunday, serve papers on sunday legal, served improperly, improper service,
-      summons went to the wrong address, was served wrong, was served properly, motion to quash, bad service,
-      was served incorrectly`,
+    phrasings: `got served on a sunday, served improperly, improper service,
+      summons went to the wrong address, was served wrong, was served properly, motion to quash,
+      bad service, was served incorrectly, process server came on a sunday`,
     answer: (asking) => [
       orUnknown(
         asking,
@@ -82,7 +92,8 @@ export const BEING_SUED: HelpTopic[] = [
     id: 'counting-days',
     phrasings: `do weekends count, deadline falls on a weekend, deadline lands on a holiday,
       answer due on sunday, how do i count the days to answer, weekends included in the deadline,
-      does the day i was served count, answer business days`,
+      does the day i was served count, answer business days, last day is a sunday monday,
+      sunday until monday`,
     answer: (asking) => [
       caseDates(asking.record, 'response'),
       asking.record?.pack.answerDue?.steps.join(' '),
@@ -113,18 +124,22 @@ export const BEING_SUED: HelpTopic[] = [
   },
   {
     id: 'which-court',
-    phrasings: `which court am i being sued in, how to tell the type of court, justice court limit,
-      difference between the courts, is my lawsuit small claims or regular, limited civil case`,
+    phrasings: `which court am i being sued in, how to tell the type of court,
+      is my lawsuit small claims or regular, limited civil case, type of court limit`,
     answer: (asking) => [
-      byCourt(asking, ({ howToTell, limit }) => [mentions(asking, 'limit') && limit, howToTell]),
+      orUnknown(
+        asking,
+        byCourt(asking, ({ howToTell, limit }) => [mentions(asking, 'limit') && limit, howToTell]),
+      ),
       rules(asking, 'courtLimits'),
     ],
     link: READ_PAPERS,
   },
   {
     id: 'wrong-place',
-    phrasings: `sued in the wrong county, collector sue me in a different county, court is hours away,
-      where can a collector sue me, change venue, debt lawsuit filed far away is that allowed`,
+    phrasings: `sued in the wrong county, collector sue me in a different county,
+      court is hours away, where can a collector sue me, change venue,
+      debt lawsuit filed far away is that allowed`,
     answer: (asking) => [
       FEDERAL.venue,
       rules(asking, 'venue'),
@@ -135,9 +150,11 @@ export const BEING_SUED: HelpTopic[] = [
   },
   {
     id: 'missed-deadline',
-    phrasings: `missed the deadline to answer, too late to answer, missed my deadline, file a late answer,
-      got served and forgot, never answered the lawsuit, application for default, request for default,
-      missed the answer no judgment yet`,
+    phrasings: `missed the deadline to answer, too late to answer, missed my deadline,
+      file a late answer, got served and forgot, never answered the lawsuit,
+      application for default, request for default, missed the answer no judgment yet,
+      didnt file and the deadline passed, too late to file`,
+    related: 'passed late sued summons over still',
     answer: (asking) => [
       caseChecks(asking.record, 'deadline'),
       afterMissing(asking, 'none', 'late-answer', 'late-appear', 'undo-default'),
@@ -148,10 +165,12 @@ export const BEING_SUED: HelpTopic[] = [
   },
   {
     id: 'default-judgment',
-    phrasings: `default judgment, set aside a default judgment, how long to vacate a default judgment,
-      undo a judgment, missed my court date, missed court and lost, missed the hearing can i get a do over,
-      missed small claims how long to undo, there is a judgment against me, missed it and there is a judgment,
-      reopen my case`,
+    phrasings: `default judgment, set aside a default judgment,
+      how long to vacate a default judgment, undo a judgment, missed my court date,
+      missed court and lost, missed the hearing can i get a do over,
+      missed small claims how long to undo, there is a judgment against me,
+      missed it and there is a judgment, reopen my case`,
+    related: 'entered judge lost sick hospital emergency excuse stuck clerk won against',
     answer: (asking) => [
       caseDates(asking.record, 'set-aside'),
       orUnknown(
@@ -173,8 +192,9 @@ export const BEING_SUED: HelpTopic[] = [
     id: 'never-served',
     phrasings: `never served, judgment but i was never served, default judgment i never knew about,
       garnished but never got papers, never served how long to undo the judgment,
-      found out about a judgment, debt buyer judgment never knew, bank frozen never knew about the lawsuit,
-      judgment from years ago never served`,
+      found out about a judgment, debt buyer judgment never knew,
+      bank frozen never knew about the lawsuit, judgment from years ago never served`,
+    related: 'address moved surprise bank wages notice letter',
     answer: (asking) => [
       orUnknown(
         asking,
@@ -194,9 +214,11 @@ export const BEING_SUED: HelpTopic[] = [
   },
   {
     id: 'their-proof',
-    phrasings: `debt buyer, what does a debt buyer have to prove, debt buyer is suing me what proof,
-      do they have to attach the contract to the lawsuit, what must they prove in court about the debt,
-      debt buyer records, debt buyer have to show, debt buyer notice of assignment, lawsuit nothing attached`,
+    phrasings: `debt buyer, what does a debt buyer have to prove,
+      debt buyer is suing me what proof, do they have to attach the contract to the lawsuit,
+      what must they prove in court about the debt, debt buyer records, debt buyer have to show,
+      debt buyer notice of assignment, lawsuit nothing attached`,
+    related: 'prove contract own original statements buy company standing papers',
     answer: (asking) => [
       orUnknown(asking, rules(asking, 'debtProof')),
       step(asDefendant(asking), 'ask-for-records'),

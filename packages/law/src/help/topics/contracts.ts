@@ -1,5 +1,5 @@
 import { STATE_NAMES, type Topic } from '@evenhand/api';
-import { termsOf } from '../language/terms';
+import { isOwnWord, termsOf } from '../language/terms';
 import { entriesOf, wordsOf } from '../language/words';
 import { SCAN, scanLink } from '../links';
 import { caseFlag, flagPassages } from '../passages/case-passages';
@@ -16,17 +16,16 @@ const ALSO_SAID: Partial<Record<Topic, (asking: Asking) => AnswerPart>> = {
   recurring_fee: () => FEDERAL.hiddenFees,
 };
 
-/** A name of one word, such as "fine" or "penalty", is too common to stand for a clause. */
+/** Leaves out names, such as "fine" or "time limit to sue", that are too common to stand for a clause. */
 const namesOf = ({ alsoCalled }: ClauseGuide) =>
-  entriesOf(alsoCalled).filter((name) => termsOf(wordsOf(name)).length > 1);
+  entriesOf(alsoCalled).filter((name) => {
+    const terms = termsOf(wordsOf(name));
+    return terms.length > 1 && terms.some(isOwnWord);
+  });
 
 export const clauseTopic = (guide: ClauseGuide): HelpTopic => ({
   id: guide.topic,
-  phrasings: [
-    ...namesOf(guide),
-    `${guide.title.replaceAll(',', '')} clause`,
-    CLAUSE_PHRASINGS[guide.topic],
-  ].join(','),
+  phrasings: [...namesOf(guide), CLAUSE_PHRASINGS[guide.topic]].join(','),
   answer: (asking) => {
     const { local, federal } = contractLaw(asking, guide.topic);
     const [first, ...more] = [...local, ...rules(asking, guide.topic)];
@@ -40,7 +39,7 @@ export const clauseTopic = (guide: ClauseGuide): HelpTopic => ({
       federal[0],
       more,
       ALSO_SAID[guide.topic]?.(asking),
-      federal.slice(1),
+
       !first &&
         asking.state &&
         `I don't know whether ${STATE_NAMES[asking.state]} has a rule of its own on this. A legal aid office can tell you.`,
@@ -57,8 +56,9 @@ export const clauseTopic = (guide: ClauseGuide): HelpTopic => ({
 export const CONTRACTS: HelpTopic[] = [
   {
     id: 'gym',
-    phrasings: `gym, cancel my gym membership, how long to cancel a gym contract, signed up at the gym and changed my mind,
-      moving can i cancel the gym, gym closed, gym contract limit, joined a gym`,
+    phrasings: `gym, cancel my gym membership, how long to cancel a gym contract,
+      signed up at the gym and changed my mind, moving can i cancel the gym, gym closed,
+      gym contract limit, joined a gym`,
     weight: () => 1.2,
     answer: (asking) => [
       orUnknown(asking, contractLaw(asking, 'early_termination_fee', 'membership').local),
@@ -67,9 +67,12 @@ export const CONTRACTS: HelpTopic[] = [
   },
   {
     id: 'cooling-off',
-    phrasings: `3 days to cancel, changed my mind after signing a contract, bought a car can i return it,
-      door to door cancel, salesman sold me, cancel a contract i signed, 3 days to return a car,
-      bought it and want to cancel, salesman contract how long to cancel, get out of a contract`,
+    phrasings: `3 days to cancel, changed my mind after signing a contract,
+      bought a car can i return it, door to door cancel, salesman sold me,
+      cancel a contract i signed, 3 days to return a car, bought it and want to cancel,
+      salesman contract how long to cancel, get out of a contract, door to door`,
+    related: `signed yesterday home kitchen talked pressured pushy solar vacuum windows machine
+      rule refund contract`,
     answer: (asking) => {
       const atHome = contractLaw(asking, 'cancellation_fee', 'purchase').federal;
       return [
@@ -83,8 +86,8 @@ export const CONTRACTS: HelpTopic[] = [
   },
   {
     id: 'click-to-cancel',
-    phrasings:
-      'click to cancel, ftc rule on canceling subscriptions, one click cancel law, canceling as easy as signing up',
+    phrasings: `click to cancel, ftc rule on canceling subscriptions, one click cancel law,
+      canceling as easy as signing up`,
     weight: () => 1.2,
     answer: (asking) => {
       const { local, federal } = contractLaw(asking, 'recurring_billing', 'subscription');
@@ -94,8 +97,10 @@ export const CONTRACTS: HelpTopic[] = [
   },
   {
     id: 'stop-autopay',
-    phrasings: `autopay, stop automatic payments, tell my bank to stop the withdrawals, payday loan debiting my bank account,
-      stop them charging my bank account, gym keeps pulling money`,
+    phrasings: `autopay, stop automatic payments, tell my bank to stop the withdrawals,
+      payday loan debiting my bank account, stop them charging my bank account,
+      gym keeps pulling money`,
+    related: 'lender payday account money withdraw revoke block',
     answer: (asking) => [
       contractLaw(
         { ...asking, question: { ...asking.question, text: 'bank account' } },
@@ -106,8 +111,9 @@ export const CONTRACTS: HelpTopic[] = [
   },
   {
     id: 'spoken-agreement',
-    phrasings:
-      'is a verbal agreement binding, nothing in writing can i sue, owes me but nothing in writing',
+    phrasings: `is a verbal agreement binding, nothing in writing can i sue,
+      owes me but nothing in writing, handshake deal`,
+    weight: () => 0.7,
     answer: (asking) => [
       'A spoken agreement can often be sued on, but it is harder to prove. Texts, payment records and witnesses help.',
       fromLaw(asking, ({ facts }) => facts.limitations.oral),
@@ -115,8 +121,9 @@ export const CONTRACTS: HelpTopic[] = [
   },
   {
     id: 'before-signing',
-    phrasings: `should i sign this contract, what to watch out for in a lease, negotiate a contract, fine print,
-      is my contract fair, red flags before signing, tiny print, negotiate`,
+    phrasings: `what to watch out for in a lease, negotiate a contract, fine print,
+      is my contract fair, red flags before signing, tiny print, negotiate,
+      should i sign this contract`,
     weight: () => 0.7,
     answer: (asking) => [
       "I can't tell you whether to sign, but a scan shows what to weigh. It flags automatic renewals, arbitration, non-competes, personal guarantees, hidden fees and one-sided terms, and says what to ask for instead.",

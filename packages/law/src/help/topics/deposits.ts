@@ -15,9 +15,11 @@ const tenantSteps = (asking: Asking) =>
 export const DEPOSITS: HelpTopic[] = [
   {
     id: 'deposit-return',
-    phrasings: `deposit, how long does the landlord have to return my deposit, moved out how long for the deposit,
-      landlord kept my deposit, get my deposit back, forwarding address deposit, deposit refund,
-      apartment deposit how long to send, sue my landlord for the deposit`,
+    phrasings: `deposit, how long does the landlord have to return my deposit,
+      moved out how long for the deposit, landlord kept my deposit, get my deposit back,
+      forwarding address deposit, deposit refund, apartment deposit how long to send,
+      sue my landlord for the deposit, landlord how long to send the itemized list`,
+    related: 'list damages itemized keys send statement check money landlord',
     answer: (asking) => [
       caseChecks(asking.record, 'deposit'),
       orUnknown(asking, deposit(asking, 'returnDays')),
@@ -28,8 +30,10 @@ export const DEPOSITS: HelpTopic[] = [
   },
   {
     id: 'deposit-penalty',
-    phrasings: `double the deposit, landlord kept my deposit can i get extra, penalty for keeping the deposit,
-      landlord kept my deposit how much can i sue for, deposit damages, sue for triple the deposit`,
+    phrasings: `double the deposit, landlord kept my deposit can i get extra,
+      penalty for keeping the deposit, landlord kept my deposit how much can i sue for,
+      sue for triple the deposit, what does the landlord owe for the late deposit`,
+    related: 'damages late missed deadline purpose reason',
     answer: (asking) => [
       orUnknown(asking, deposit(asking, 'penalty')),
       deposit(asking, 'returnDays'),
@@ -39,8 +43,9 @@ export const DEPOSITS: HelpTopic[] = [
   },
   {
     id: 'deposit-deductions',
-    phrasings: `landlord deducted from my deposit, normal wear and tear, landlord charging for carpet,
-      how long to dispute the deductions, object to the claim on my deposit, deposit receipts`,
+    phrasings: `landlord deducted from my deposit, normal wear and tear,
+      landlord charging for carpet, how long to dispute the deductions,
+      object to the claim on my deposit, deposit receipts`,
     answer: (asking) => [
       orUnknown(asking, deposit(asking, 'returnDays')),
       tenantSteps(asking),

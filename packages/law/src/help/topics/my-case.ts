@@ -11,7 +11,6 @@ import {
   nextStep,
   savedDeadlines,
 } from '../passages/case-passages';
-import { mentions } from '../passages/state-rules';
 import type { AnswerPart, Asking, CaseRecord, HelpTopic } from '../types';
 
 const NO_CASE_HERE =
@@ -24,18 +23,19 @@ const inCase =
 
 export const FLAGGED_CLAUSE: HelpTopic = {
   id: 'flagged-clause',
-  phrasings:
-    'is this legal, what does this clause mean, can i negotiate this, is this bad, is this normal, explain this',
+  phrasings: `is this legal, what does this clause mean, can i negotiate this, is this bad,
+      is this normal, explain this`,
   broad: true,
+  leansOnEarlier: true,
   weight: () => 0.4,
-  answer: (asking) => {
-    if (!asking.clause) return [];
-    const { meaning, quote, law, request, wording } = flagPassages(asking.clause.flag);
+  answer: ({ clause, question: { asked } }) => {
+    if (!clause) return [];
+    const { meaning, quote, law, request, wording } = flagPassages(clause.flag);
     return [
-      mentions(asking, 'legal') &&
+      asked.includes('legal') &&
         (law ??
           "I don't know of a rule in your state on this clause, so I can't say whether it would be enforced. A lawyer or legal aid office can."),
-      mentions(asking, 'negotiate') && [request, wording],
+      asked.includes('negotiate') && [request, wording],
       [meaning, quote, law, request, wording],
     ];
   },
@@ -62,8 +62,8 @@ export const MY_CASE: HelpTopic[] = [
   NEXT_STEP,
   {
     id: 'my-deadlines',
-    phrasings:
-      'when is my deadline, what are my deadlines, what dates are coming up, deadline in this case, how long is left, am i late',
+    phrasings: `when is my deadline, what are my deadlines, what dates are coming up,
+      deadline in this case, how long is left, am i late`,
     broad: true,
     weight: () => 0.6,
     answer: (asking) => {
@@ -85,7 +85,7 @@ export const MY_CASE: HelpTopic[] = [
   },
   {
     id: 'my-documents',
-    phrasings: `what documents do i have, my documents in this case, what are my documents, have i filed my documents,
+    phrasings: `what documents do i have, my documents in this case, what are my documents,
       status of my answer, is my answer ready, is my letter ready, what have i filed`,
     broad: true,
     answer: inCase((record) => [caseDocuments(record), nextStep(record)]),
@@ -93,8 +93,9 @@ export const MY_CASE: HelpTopic[] = [
   },
   {
     id: 'my-flags',
-    phrasings: `what is risky in my contract, what are the flags, worst clause in my lease, what did the scan find,
-      what was flagged, problems with my contract, what is my score, worst part of my contract, summarize my contract`,
+    phrasings: `what is risky in my contract, what are the flags, worst clause in my lease,
+      what did the scan find, what was flagged, problems with my contract, what is my score,
+      worst part of my contract, summarize my contract`,
     broad: true,
     weight: () => 1.2,
     answer: inCase((record) => {
@@ -110,9 +111,11 @@ export const MY_CASE: HelpTopic[] = [
   },
   {
     id: 'my-case',
-    phrasings: `summarize my case, tell me about my case, what is my case number, status of my case, case summary,
-      what is this case about, how much am i being sued for, who is suing me, who is the other side`,
+    phrasings: `summarize my case, tell me about my case, what is my case number,
+      status of my case, case summary, what is this case about, how much am i being sued for,
+      who is suing me, who is the other side`,
     broad: true,
+    weight: () => 1.2,
     answer: inCase((record) => [
       caseFacts(record),
       caseDates(record, 'response', 'hearing'),

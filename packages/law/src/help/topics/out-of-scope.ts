@@ -44,7 +44,7 @@ const outOfScope = (
   phrasings,
   fixed: true,
   weight: ({ weights }) =>
-    [...OUR_SUBJECTS, ...alsoOurs].some((term) => weights.has(term)) ? 0.6 : 6,
+    [...OUR_SUBJECTS, ...alsoOurs].some((term) => weights.has(term)) ? 0.85 : 6,
   answer: () => [`${text} ${WHO_CAN_HELP}`, WHAT_I_COVER],
   link: FIND_LEGAL_AID,
 });
@@ -60,8 +60,8 @@ export const OUT_OF_SCOPE: HelpTopic[] = [
   ),
   outOfScope(
     'family',
-    `divorce, custody, child support, alimony, visitation, paternity, adoption, prenup, guardianship,
-      annulment, cps, spousal support, legal separation, emancipated, name change`,
+    `divorce, custody, child support, alimony, visitation, paternity, prenup,
+      guardianship, annulment, cps, spousal support, legal separation, emancipated, name change`,
     cannotHelp('family law, such as divorce, custody or support'),
     ['debt', 'garnish', 'owed'],
   ),
@@ -78,22 +78,25 @@ export const OUT_OF_SCOPE: HelpTopic[] = [
   ),
   outOfScope(
     'criminal',
-    `arrested, dui, dwi, felony, misdemeanor, criminal, probation, parole, bail, expunge, expungement, plea, guilty,
-      shoplifting, public defender, speeding, traffic ticket, arraignment, drunk driving, marijuana`,
+    `arrested, dui, dwi, felony, misdemeanor, criminal, probation, parole, expunge,
+      expungement, plea, shoplifting, public defender, speeding, traffic ticket, arraignment,
+      drunk driving, marijuana, assault`,
     cannotHelp('criminal or traffic cases'),
-    ['debt', 'sued', 'lease', 'notmine', 'owed'],
+    ['debt', 'sued', 'lease', 'notmine', 'owed', 'harass'],
   ),
   outOfScope(
     'estates',
     'probate, write a will, inheritance, inherit, executor, power of attorney',
     cannotHelp('wills, estates or powers of attorney'),
+    ['garnish', 'sued'],
   ),
   outOfScope('bankruptcy', 'bankruptcy, bankrupt', cannotHelp('bankruptcy'), ['sued']),
   outOfScope(
     'other-law',
-    `irs, income tax, patent, trademark, malpractice, workers comp, discrimination, wrongful termination,
-      personal injury, unemployment claim, overtime, zoning, form an llc, student loan forgiveness`,
+    `irs, income tax, patent, trademark, malpractice, workers comp, discrimination,
+      wrongful termination, personal injury, unemployment claim, zoning, form an llc,
+      student loan forgiveness`,
     cannotHelp('that area of law'),
-    ['creditcard', 'contract'],
+    ['creditcard', 'contract', 'benefits', 'cantafford'],
   ),
 ];

@@ -40,10 +40,13 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   {
     id: 'small-claims-limit',
     phrasings: `small claims limit, most i can sue for, how much can i sue for in small claims,
-      how much can i get in small claims, can i do $5000 in small claims, is $5000 too much for small claims,
-      owes me $5000 small claims, sue for $5000 in small claims, maximum amount small claims,
-      does it fit in small claims, qualify for small claims, how much can i sue for, owes me what is the max,
+      how much can i get in small claims, can i do $5000 in small claims,
+      is $5000 too much for small claims, owes me $5000 small claims,
+      sue for $5000 in small claims, maximum amount small claims, does it fit in small claims,
+      qualify for small claims, how much can i sue for, owes me what is the max,
       limit to sue in justice court`,
+    related: `contractor mechanic roofer mover roommate tenant friend damage over under enough
+      amount court regular vanished`,
     answer: (asking) => [
       caseChecks(asking.record, 'amount'),
       orUnknown(asking, limit(asking)),
@@ -55,7 +58,9 @@ export const SMALL_CLAIMS: HelpTopic[] = [
     id: 'how-to-sue',
     phrasings: `small claims, how do i file in small claims, how do i sue, someone owes me money,
       start a small claims case, steps to sue, contractor never finished, mechanic damaged my car,
-      client wont pay my invoice, store wont refund me, owes me $500 what do i do, how does small claims work`,
+      client wont pay my invoice, store wont refund me, owes me $500 what do i do`,
+    related: `contractor mechanic roofer plumber mover roommate friend customer seller vanished
+      ghosted disappeared paid finish court`,
     weight: () => 0.7,
     answer: (asking) => [
       'To get money that you are owed, ask for it in writing first. If that fails, you can file a small claim, have it served, and show your proof at a hearing.',
@@ -69,8 +74,11 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   {
     id: 'claim-fee',
     phrasings: `how much does it cost to file small claims, small claims filing fee, cost to sue,
-      filing fee, small claims cost, cost to file a claim for $500, court fee to sue for $500 in small claims,
-      how much is the filing fee`,
+      filing fee, small claims cost, cost to file a claim for $500,
+      court fee to sue for $500 in small claims, how much is the filing fee, how much to sue,
+      how much to file`,
+    related: 'start open case pay clerk',
+    ifSued: 'answer-fee',
     answer: (asking) => [
       orUnknown(asking, fee(asking)),
       steps(asking, 'service-fee', 'fee-waiver'),
@@ -79,8 +87,10 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'where-to-sue',
-    phrasings: `where do i file small claims, which county do i sue in, which court for small claims,
-      sue someone in a different county, where do i file, sue someone who lives out of state`,
+    phrasings: `where do i file small claims, which county do i sue in,
+      which court for small claims, sue someone in a different county, where do i file,
+      sue someone who lives out of state, which court do i file in,
+      they live in a different county where do i file`,
     answer: (asking) => [
       orUnknown(asking, reason(asPlaintiff(asking), 'choose-court')),
       fromLaw(asking, ({ facts }) => facts.smallClaimsCourt),
@@ -89,16 +99,18 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'claim-form',
-    phrasings: `small claims form, what form to sue, form to start small claims, paperwork to file small claims,
-      what do i write on my claim`,
+    phrasings: `small claims form, what form to sue, form to start small claims,
+      paperwork to file small claims, what do i write on my claim`,
+    ifSued: 'answer-form',
     answer: (asking) => [orUnknown(asking, steps(asking, 'free-form', 'clerk-check'))],
     link: WRITE_CLAIM,
   },
   {
     id: 'demand-letter',
-    phrasings: `demand letter, do i need a demand letter to sue, send a demand letter before small claims,
-      write a demand letter, how long to wait after a demand letter, letter to someone who owes me,
-      send a letter to sue, anything first before filing small claims`,
+    phrasings: `demand letter, do i need a demand letter to sue,
+      send a demand letter before small claims, write a demand letter,
+      how long to wait after a demand letter, letter to someone who owes me, send a letter to sue,
+      anything first before filing small claims`,
     answer: (asking) => [
       reason(asPlaintiff(asking), 'send-demand'),
       'A demand letter says what happened, how much you want and the day to pay by. Keep a copy and proof that you sent it.',
@@ -108,10 +120,14 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'serve-claim',
-    phrasings: `how do i serve them, serve small claims papers, can i serve them myself, hire a process server,
-      how long to serve the defendant, cant find them to serve, serve before the hearing how long,
-      i filed small claims how long to serve, serve by certified mail, how long to file proof of service,
-      cost to serve, how do they find out im suing`,
+    phrasings: `how do i serve them, serve small claims papers, can i serve them myself,
+      hire a process server, how long to serve the defendant, cant find them to serve,
+      serve before the hearing how long, i filed small claims how long to serve,
+      serve by certified mail, how long to file proof of service, cost to serve,
+      small claims serve by mail myself, sheriff to serve, dodging service,
+      how long before the hearing to serve`,
+    related: 'defendant papers constable deliver friend hand filed avoiding',
+    ifSued: 'serve-answer',
     answer: (asking) => [
       caseDates(asking.record, 'serve-claim', 'prove-claim-served'),
       orUnknown(
@@ -124,8 +140,11 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   {
     id: 'who-can-sue',
     phrasings: `can my business sue in small claims, llc small claims, corporation small claims,
-      can a debt buyer use small claims, can a collector sue in small claims, small claims for defamation,
-      slander small claims, types of cases in small claims, how many small claims per year`,
+      can a debt buyer use small claims, can a collector sue in small claims,
+      small claims for defamation, slander small claims, types of cases in small claims,
+      how many small claims per year, collection agency sued me in small claims,
+      collector in small claims, collector sued me in small claims can they do that,
+      debt buyer sued me in small claims`,
     answer: (asking) => [
       reason(asDefendant(asPlaintiff(asking)), 'who-sued'),
       reason(asPlaintiff(asking), 'claim-allowed'),
@@ -152,8 +171,8 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'deception',
-    phrasings:
-      'a business lied to me, scammed, sue for deceptive practices, dealer lied, scammed triple damages',
+    phrasings: `a business lied to me, scammed, sue for deceptive practices, dealer lied,
+      scammed triple damages`,
     weight: () => 0.8,
     answer: (asking) => [
       orUnknown(asking, rules(asking, 'deception'), steps(asking, 'special-notice')),
@@ -163,8 +182,9 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'they-default',
-    phrasings: `the defendant doesnt show up, i sued and they never answered, they dont show at the hearing,
-      i sued how do i get a default, military affidavit, small claims they didnt show`,
+    phrasings: `the defendant doesnt show up, i sued and they never answered,
+      they dont show at the hearing, i sued how do i get a default, military affidavit,
+      small claims they didnt show`,
     answer: (asking) => [
       'If the other side was properly served and does not respond, you can ask for a default judgment. Be ready to prove your claim anyway.',
       FEDERAL.militaryStatement,
@@ -174,9 +194,10 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'collecting',
-    phrasings: `i won how do i collect, i won but they wont pay, collect my judgment, won small claims get my money,
-      judgment and they wont pay, i won can i garnish their wages, i won how long do they have to pay,
-      i won now what, does the court collect for me`,
+    phrasings: `i won how do i collect, i won but they wont pay, collect my judgment,
+      won small claims get my money, judgment and they wont pay, i won can i garnish their wages,
+      i won how long do they have to pay, i won now what, does the court collect for me`,
+    related: 'judge awarded money assets ignoring small claims',
     answer: (asking) => [orUnknown(asking, steps(asking, 'collect')), rules(asking, 'judgments')],
     link: PREP_PACK,
   },
