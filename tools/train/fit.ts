@@ -34,14 +34,16 @@ export const fit = (examples: Example[], seed: number): Weights => {
   }
   const kept = [...seen].filter(([, { count }]) => count >= 3).map(([feature]) => feature);
   const rowOf = new Map(kept.map((feature, row) => [feature, row * WIDTH]));
-  const encoded = featured.map(({ sets, targets, weight }) => ({
-    targets,
-    weight,
-    inputs: sets.map((set) => ({
-      value: featureValue(set.length),
-      rows: set.flatMap((feature) => rowOf.get(feature) ?? []),
-    })),
-  }));
+  const encoded = featured
+    .filter(({ sets }) => sets.length > 0)
+    .map(({ sets, targets, weight }) => ({
+      targets,
+      weight,
+      inputs: sets.map((set) => ({
+        value: featureValue(set.length),
+        rows: set.flatMap((feature) => rowOf.get(feature) ?? []),
+      })),
+    }));
   const matrix = new Float32Array(kept.length * WIDTH);
   const squares = new Float32Array(matrix.length).fill(0.003);
   const biases = OUTPUTS.map(() => -5);

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { topicSchema, type Topic } from '@evenhand/api';
-import { createWordReader, sidesOf } from '@evenhand/reviewer/stages';
+import { createWordingReader, sidesOf, splitContract } from '@evenhand/reviewer/stages';
 import { targetsOf, withCategories, type Example } from '../example';
 
 export interface OwnClause {
@@ -19,7 +19,8 @@ const FOLDER = join(import.meta.dirname, '..', 'clauses');
 
 const parseContract = (block: string, file: string, index: number): OwnClause[] => {
   const [header = '', ...lines] = block.split('\n').filter((line) => line.trim());
-  const [, user = '', other = ''] = /user=([^;]*); other=([^;]*)/.exec(header) ?? [];
+  const [, user = '', other = ''] =
+    /user=(?:the )?([^;]*); other=(?:the )?([^;]*)/i.exec(header) ?? [];
   return lines.map((line) => {
     const divider = line.indexOf('|');
     const labels = line.slice(0, divider).match(/~?\w+/g) ?? [];
@@ -51,7 +52,7 @@ export const readOwnClauses = (): OwnClause[] =>
 
 export const ownExamples = (clauses: OwnClause[]): Example[] =>
   clauses.map(({ document, user, other, text, topics }) => ({
-    wordings: [{ words: createWordReader(sidesOf([user], [other]))(text), headingWords: [] }],
+    wordings: splitContract(text).map(createWordingReader(text, sidesOf([user], [other]))),
     targets: targetsOf(0, [withCategories(topics), 1]),
     weight: 1,
     source: 'own',

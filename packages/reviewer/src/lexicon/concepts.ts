@@ -1,5 +1,6 @@
 import { DISPUTE_CONCEPTS } from './disputes';
 import { MONEY_CONCEPTS } from './money';
+import { NAMED_TERMS } from './named-terms';
 import { POWER_CONCEPTS } from './powers';
 import { TIME_CONCEPTS } from './time';
 import { WORK_CONCEPTS } from './work';
@@ -15,6 +16,7 @@ const CONCEPTS = {
   ...TIME_CONCEPTS,
   ...DISPUTE_CONCEPTS,
   ...WORK_CONCEPTS,
+  ...NAMED_TERMS,
   user: 'you',
   other: 'we',
   number: '1',

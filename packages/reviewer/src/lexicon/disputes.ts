@@ -2,15 +2,19 @@ export const DISPUTE_CONCEPTS = {
   dispute:
     'dispute claim controversy disagreement grievance complaint quarrel conflict difference cause_of_action disagree fight argument falling_out',
   arbitrate: 'arbitration arbitrate arbitrator arbitral aaa jams arbiter',
-  decider: `arbitrator arbiter neutral referee umpire panel tribunal adjudicator decision_maker decider
-    private_judge retired_judge former_judge hearing_officer private_forum reviewer outside_person
-    independent_person third_person resolution_service resolution_company evaluator`,
+  decider: `arbitrator arbiter neutral referee umpire panel tribunal adjudicator decision_maker
+    decider private_judge retired_judge former_judge hearing_officer private_forum reviewer
+    outside_person independent_person third_person resolution_service resolution_company evaluator
+    retired outside_neutral private_panel industry_board resolution_provider resolution_firm
+    independent_expert independent_inspector disinterested impartial dispute_service dispute_company
+    private_service private_company`,
   private:
     'private privately confidential out_of_court outside_court outside_of_court closed_door impartial independent',
   decide:
     'decide decision resolve resolution settle determine determination rule ruling award adjudicate hear verdict finding outcome submit refer',
-  binding:
-    'binding final conclusive last_word no_appeal not_appeal not_be_appealed nonappealable non_appealable mandatory live_with abide stuck_with stand',
+  binding: `binding final conclusive last_word no_appeal not_appeal not_be_appealed nonappealable
+    non_appealable mandatory live_with abide stuck_with last_say once_and_for_all for_good
+    end_matter unappealable must_accept must_follow`,
   optional:
     'non_binding nonbinding optional voluntary voluntarily mediation mediator mediate advisory informal informally free_to if_you_wish if_you_want if_you_choose option_to opt_in negotiate good_faith',
   court:
@@ -18,14 +22,16 @@ export const DISPUTE_CONCEPTS = {
   smallClaims: 'small_claims',
   venue: 'venue jurisdiction governed governing_law laws_of county',
   instead: 'instead rather_than in_place_of in_lieu only exclusively solely sole exclusive',
-  jury: 'jury juror bench_trial judge_alone judge_sitting peers',
-  group: `class_action class collective representative consolidate consolidation group join joinder
-    combine band_together team_up mass pool with_others other_customers on_behalf_of_others`,
+  jury: 'jury juror bench_trial judge_alone judge_sitting citizens',
+  group: `class_action class collective consolidate consolidation group joinder combine
+    band_together team_up pool with_others other_customers on_behalf_of_others join_with join_others
+    together_with_other representative_action representative_capacity representative_proceeding`,
   alone: 'individual individually alone on_your_own own_behalf one_on_one by_yourself own_name',
-  waive: `waive waiver give_up relinquish forgo forego surrender renounce disclaim sign_away abandon
-    lose_right no_right agree_not_to promise_not_to not_assert not_raise not_contest forfeit`,
+  waive: `waive waiver give_up relinquish forgo forego renounce disclaim sign_away lose_right
+    no_right not_assert not_raise not_contest forfeit`,
   right: `right defense defence counterclaim exemption homestead protection statute statutory remedy
-    presentment protest redemption notice_of_dishonor habitability civil_code subrogation appeal`,
+    presentment protest redemption notice_of_dishonor habitability civil_code subrogation appeal
+    fit_to_live livable habitable ordinance tenant_law consumer_law offset abatement chargeback`,
   lawyer:
     'attorney lawyer counsel legal_fee legal_cost legal_bill legal_expense court_cost solicitor law_firm paralegal',
   enforce:
@@ -44,17 +50,22 @@ export const DISPUTE_CONCEPTS = {
     'liable liability responsible responsibility answerable accountable answer_for blame at_fault',
   loss: 'damage loss harm lose theft steal destroy destruction ruin break missing spoil mishap go_wrong',
   remoteLoss: 'consequential incidental indirect punitive exemplary special lost_profit goodwill',
-  cap: 'limited_to exceed maximum cap at_most no_more_than not_more_than aggregate ceiling up_to most sole_remedy exclusive_remedy only_remedy total_liability entire_liability top_out limit',
+  cap: `limited_to exceed maximum cap at_most no_more_than not_more_than aggregate ceiling up_to
+    sole_remedy exclusive_remedy only_remedy total_liability entire_liability top_out limit most_you
+    most_we stop_at confined not_penny_more only_recourse only_thing highest`,
   injury:
     'injury injure hurt death die bodily illness accident paralysis disability sick kill wrongful_death',
   negligence: 'negligence negligent careless carelessness fault mistake error omission misconduct',
   release:
     'release discharge hold_harmless absolve exonerate not_to_sue not_sue not_hold off_hook acquit excuse relieve',
   risk: 'risk hazard danger dangerous peril assume assumption own_risk',
-  indemnify:
-    'indemnify indemnity indemnification harmless defend make_whole make_us_whole protect_us reimburse_us cover_us shield pay_us_back step_in',
-  warranty:
-    'warranty warrant merchantability fitness as_is as_available with_all_faults representation present_condition',
+  indemnify: `indemnify indemnity indemnification harmless defend make_whole make_us_whole
+    protect_us reimburse_us cover_us shield pay_us_back our_defense stand_in_front take_hit
+    keep_us_free against_us sue_us`,
+  warranty: `warranty warrant merchantability fitness as_available with_all_faults representation
+    present_condition`,
   breach:
     'breach default violate violation fail failure break noncompliance infraction fall_behind miss not_pay stop_paying',
+  asIs: `as_is_basis sold_as_is provided_as_is as_is_condition as_is_and as_is_where with_all_faults
+    as_available merchantability present_condition`,
 };

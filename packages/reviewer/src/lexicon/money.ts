@@ -1,7 +1,8 @@
 export const MONEY_CONCEPTS = {
   sum: '$ dollar buck cent usd',
-  share: '% percent percentage half third quarter double twice triple one_and_one_half',
-  figure: '$ % dollar buck percent half double twice triple',
+  share: `% percent percentage half double twice triple one_and_one_half one_third fifth_of tenth
+    quarter_of 1_times`,
+  figure: '$ % dollar buck percent half double twice triple 1_times tenth cent',
   fee: `fee charge surcharge penalty fine assessment premium levy toll tariff markup upcharge
     commission add_on supplement contribution liquidated_damages buyout`,
   price: 'price pricing rate rent dues tuition fare installment subscription_fee monthly_payment',
@@ -9,15 +10,15 @@ export const MONEY_CONCEPTS = {
     on_hook out_of_pocket make_good responsible_for liable_for at_your_expense at_your_cost
     at_your_sole at_your_own hand_over fall_on pick_up_tab chip_in compensate`,
   bill: `charge bill invoice assess debit draft impose levy incur accrue collect deduct tack_on
-    apply post_to trigger carry subject_to cost result_in attract run_card run_your_card`,
+    post_to trigger subject_to cost result_in attract run_card run_your_card applies_to`,
   extra: `additional extra add plus on_top in_addition separate separately supplemental
     over_and_above not_included besides further`,
   cost: 'cost expense outlay expenditure spend disbursement bill tab overhead',
   amount: 'amount sum money payment fund balance total proceeds cash',
   deposit:
     'deposit down_payment retainer prepaid prepayment advance earnest up_front upfront bond already_paid',
-  refund: `refund refundable give_back get_back money_back come_back return returnable repay
-    reimburse rebate prorate pro_rata credit_back recoverable send_back`,
+  refund: `refund refundable give_back get_back money_back come_back return returnable rebate
+    prorate pro_rata credit_back recoverable send_back`,
   keep: `keep retain forfeit forfeiture withhold nonrefundable non_refundable not_refundable
     no_refund not_be_refunded not_refunded fully_earned earned_upon earned_when sale_be_final
     stay_with_us belong_to_us be_ours lose not_get_back not_come_back not_be_returned unused`,
@@ -26,10 +27,12 @@ export const MONEY_CONCEPTS = {
   perk: `bonus training tuition relocation concession discount incentive promotion promotional
     sign_on free_month credit subsidy scholarship allowance stipend certification course waived`,
   late: `late overdue past_due delinquent delinquency unpaid arrears behind tardy lateness
-    after_due_date not_paid not_received when_due on_time grace_period miss_payment outstanding slow`,
+    after_due_date not_paid not_received when_due on_time grace_period miss_payment slow after_1
+    fall_behind`,
   bounce: `bounce dishonor dishonour nsf insufficient non_sufficient decline returned_check
     returned_payment returned_item returned_unpaid reject chargeback failed_payment bad_check
-    not_clear not_go_through not_honor refused_by`,
+    not_clear not_go_through not_honor refused_by worthless turn_down come_back_unpaid payment_fail
+    sent_back send_back check_returned payment_be_returned check_be_returned`,
   instrument: 'check cheque card ach draft autopay debit bank payment_method eft on_file',
   interest: 'interest apr finance_charge per_annum annual_percentage compound carrying_charge',
   rise: `increase raise rise go_up climb escalate escalation grow higher step_up bump jump adjust
@@ -48,9 +51,12 @@ export const MONEY_CONCEPTS = {
     governmental pass_through passed_on pass_along proportionate pro_rata_share material permit
     shipping freight third_party_charge surcharge`,
   remainder: `remaining remainder rest_of balance_of unexpired left entire_balance whole_balance
-    full_balance entire_unpaid all_sums all_amounts everything_owed in_full outstanding would_have`,
-  dueNow:
-    'accelerate acceleration immediately_due due_immediately due_and_payable at_once on_demand upon_demand call_loan lump_sum right_away come_due fall_due become_due',
+    full_balance entire_unpaid all_sums all_amounts everything_owed in_full outstanding would_have
+    total_balance whole_amount whole_price full_amount entire_principal entire_amount
+    everything_left everything_you_owe all_future still_to_come full_year`,
+  dueNow: `accelerate acceleration immediately_due due_immediately due_and_payable at_once on_demand
+    upon_demand call_loan lump_sum right_away come_due fall_due become_due immediately
+    payable_in_full due_that right_now due_in_full call_in declare`,
   payoff:
     'prepay prepayment pay_off payoff ahead_of_schedule before_maturity refinance pay_early retire',
   debt: 'debt indebtedness obligation loan principal note liabilities owed account_balance',
@@ -60,5 +66,13 @@ export const MONEY_CONCEPTS = {
   wages: 'wage paycheck salary payroll earnings compensation final_pay commission payout tip',
   offset:
     'setoff set_off offset deduct dock withhold garnish sweep take_out take_from net_against apply_against subtract dip_into',
-  holdings: 'savings checking other_account any_account deposit_account funds_on_deposit',
+  holdings: `savings checking other_account any_account deposit_account funds_on_deposit
+    any_of_your_account`,
+  zero: '$0 none waived n/a',
+  buy: 'buy purchase obtain order source use sell list book',
+  priceChange: `change_price change_fee change_rate change_our_fee change_our_price change_our_rate
+    change_its_fee change_its_price modify_pricing modify_rate modify_fee adjust_pricing adjust_fee
+    adjust_rate revise_its_rate price_change fee_change rate_change price_may_change fee_may_change
+    rate_may_change price_be_subject fee_be_subject rate_be_subject dues_be_subject
+    change_subscription_fee new_fee price_increase rate_increase rent_increase fee_increase`,
 };

@@ -11,12 +11,16 @@ export const POWER_CONCEPTS = {
     'except excluding other_than not_apply nothing_in save_for does_not_limit not_prevent not_prohibit not_restrict not_affect',
   all: 'any all every everything anything whatever whatsoever entire whole full',
   discretion: `discretion any_reason no_reason without_cause without_reason see_fit sole_judgment
-    sole_option at_will for_convenience we_choose we_decide we_want we_like we_wish we_please we_deem
-    we_feel we_think we_believe we_determine our_option our_opinion our_judgment our_call
-    without_explanation whatever_reason giving_reason unilaterally up_to_us say_why`,
+    sole_option at_will for_convenience we_choose we_decide we_want we_like we_wish we_please
+    we_deem we_feel we_think we_believe we_determine our_option our_opinion our_judgment our_call
+    without_explanation whatever_reason giving_reason unilaterally up_to_us say_why we_think_best
+    it_please feel_like our_choice its_pleasure it_see_fit it_deem any_grounds without_saying_why
+    or_none`,
   unannounced: `without_notice without_prior without_advance no_notice without_warning unannounced
-    without_telling without_notifying without_asking no_warning without_any_notice without_further_notice
-    without_calling without_knocking need_not not_have_to no_advance no_prior heads_up without_letting`,
+    without_telling without_notifying without_asking no_warning without_any_notice
+    without_further_notice without_calling without_knocking need_not not_have_to no_advance no_prior
+    heads_up without_letting without_notification without_any_warning without_first
+    without_appointment without_being_told without_you_knowing`,
   notice:
     'notice notify notification tell inform warn remind reminder let_us_know let_you_know announce',
   writing: 'writing written letter mail certified email signed form',
@@ -25,7 +29,8 @@ export const POWER_CONCEPTS = {
   reasonable:
     'reasonable reasonably emergency material materially cure good_cause for_cause actual documented itemized ordinary_wear normal_wear',
   change: `change modify modification amend amendment revise revision alter update vary rewrite
-    replace substitute swap adjust edit supplement add_to new_terms new_rules new_version relocate reassign`,
+    replace substitute swap adjust edit supplement add_to new_terms new_rules new_version relocate
+    reassign redo redone new_conditions newer`,
   agreement:
     'agreement contract lease terms policy rule condition provision deal arrangement handbook',
   offering:
@@ -34,16 +39,19 @@ export const POWER_CONCEPTS = {
   remove:
     'remove removal delete deletion take_down erase wipe purge discard pull screen reject block',
   content: 'content material post submission upload data file comment listing message photo',
-  enter:
-    'enter entry come_in go_in go_into come_into access inspect inspection walk_through walk_in drop_by stop_by come_by let_ourselves let_myself let_itself passkey master_key show',
+  enter: `enter entry come_in go_in go_into come_into access inspect inspection walk_through walk_in
+    drop_by stop_by come_by let_ourselves let_myself let_itself passkey master_key show let_himself
+    let_herself let_themselves step_inside go_inside come_inside come_on_in go_upon look_around
+    our_key open_your`,
   place:
     'premises unit apartment home house room dwelling property space residence building locker lot',
   repair: 'repair fix maintain maintenance replace replacement upkeep mend restore',
   fixture:
     'roof plumbing heating furnace hvac electrical structural appliance foundation pipe water_heater air_conditioning wiring sewer pest mold boiler septic habitable',
-  seize: `seize repossess repossession take_possession retake take_back lock_out lockout padlock overlock
-    change_lock tow auction sell dispose confiscate impound lien distrain re_enter reenter haul_away
-    immobilize remotely throw_away self_help by_force`,
+  seize: `seize repossess repossession take_possession retake take_back lock_out lockout padlock
+    overlock change_lock tow auction sell dispose confiscate impound lien distrain re_enter reenter
+    haul_away immobilize remotely throw_away self_help by_force hold_onto curb lock_get_changed
+    our_own_lock take_it_back pull_out switch_off discard donate`,
   belongings:
     'belongings possessions goods personal_property contents stuff things vehicle car equipment collateral furniture item valuables',
   assign:
@@ -66,4 +74,8 @@ export const POWER_CONCEPTS = {
     'third_party partner affiliate anyone someone anybody somebody others sponsor broker visitor guest outside',
   law: 'law legal statute regulation ordinance required_by permitted_by',
   secret: 'confidential confidentiality proprietary trade_secret nondisclosure',
+  emergency: 'emergency urgent fire flood',
+  misconduct: `smoking smoke noise lockout locked_out lost_key unauthorized per_violation
+    per_occurrence per_incident each_violation infraction fine fined offense waste litter
+    pick_up_late late_pick liquidated_damages misuse`,
 };

@@ -7,7 +7,7 @@ const IRREGULAR = new Map(
   is:be are:be was:be were:be been:be being:be am:be has:have had:have does:do did:do done:do
   doing:do owed:owe owing:owe sued:sue suing:sue used:use using:use children:child dues:dues
   guaranty:guarante guaranties:guarante guaranteed:guarante agreed:agre only:only early:early
-  apply:apply monthly:monthly yearly:yearly weekly:weekly daily:daily`
+  apply:apply nothing:nothing monthly:monthly yearly:yearly weekly:weekly daily:daily`
     .split(/\s+/)
     .map((pair) => pair.split(':') as [string, string]),
 );
@@ -20,7 +20,8 @@ export const stemOf = (word: string): string => {
     .replace(/(?<=..)i(?:es|ed)$/, 'y')
     .replace(/(?<=..[^su])s$/, '')
     .replace(/(?<=.{4})ly$/, '')
-    .replace(/(?<=.{3})(?:ing|ed)$|(?<=.{3}[st])ion$/, '')
-    .replace(/(?<=.{3})e{1,2}$/, '')
+    .replace(/(?<=^[^aeiou][aeiou][^aeiouwxy])(?:ing|ed)$/, 'e')
+    .replace(/(?<=.{3})(?:ing|(?<!e)ed)$|(?<=.{3}[st])ion$|(?<=x)e$/, '')
+    .replace(/(?<=.{4})e{1,2}$/, '')
     .replace(/(?<=..)([^s])\1$/, '$1');
 };

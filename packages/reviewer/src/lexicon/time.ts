@@ -16,12 +16,14 @@ export const TIME_CONCEPTS = {
     'another successive subsequent further next new fresh like same_length consecutive following additional succeeding equal second again thereafter',
   automatic: `automatic automatically auto by_itself on_its_own without_further without_action
     by_default deemed treated_as considered taken_as count_as presumed`,
-  silence:
-    'do_nothing say_nothing silence silent not_hear hear_nothing inaction fail_to_notify fail_to_give no_notice absent unless_you unless_either until_you neither_party_give hear_from',
+  silence: `do_nothing say_nothing silence silent not_hear hear_nothing inaction fail_to_notify
+    fail_to_give no_notice absent unless_either neither_party_give not_heard stay_quiet speak_up
+    say_otherwise tell_us_otherwise lack_of_reply failure_to_notify failure_to_give absence_of
+    doing_nothing`,
   unless: 'unless until till til except_if absent if_not',
-  stop: `cancel cancellation terminate termination end stop quit discontinue withdraw close
-    opt_out non_renewal nonrenewal not_to_renew revoke rescind call_off back_out walk_away drop
-    pull_out cease break_lease get_out exit`,
+  stop: `cancel cancellation terminate termination end stop quit discontinue withdraw close opt_out
+    non_renewal nonrenewal not_to_renew revoke rescind call_off back_out walk_away drop pull_out
+    cease break_lease get_out exit let_you_go pull_plug turn_off switch_off`,
   leave:
     'leave vacate move_out depart resign resignation surrender separation quit abandon check_out checkout turn_in last_day',
   suspend: `suspend suspension disable deactivate block ban bar expel dismiss evict kick_out cut_off
@@ -33,8 +35,9 @@ export const TIME_CONCEPTS = {
   before: 'before prior in_advance ahead at_least no_later beforehand less_than fewer_than',
   after: 'after following thereafter afterward once upon past beyond post subsequent_to',
   deadline: 'within no_later not_later more_than deadline window time_limit',
-  trial:
-    'trial introductory intro promotional promo free_period free_month first_month teaser sample starter preview',
+  trial: `trial introductory intro promotional promo free_period free_month first_month teaser
+    sample starter preview free_trial evaluation_period free_day free_week taster complimentary
+    on_house our_treat free_for free_look gift_month try_it`,
   convert:
     'convert turn_into become switch move_to upgrade revert transition kick_in begin_billing start_billing start_charging paid_plan paid_subscription paid_membership',
   booking: 'appointment reservation booking session lesson class visit event order date slot',
@@ -48,4 +51,13 @@ export const TIME_CONCEPTS = {
   forever:
     'perpetual perpetuity forever irrevocable irrevocably permanent permanently for_all_time worldwide unlimited without_limit royalty_free for_good',
   during: 'during while throughout as_long_as so_long_as',
+  anotherTerm: `another_year another_term another_1 another_full another_one another_period
+    another_round another_season another_month further_term further_period further_year further_1
+    new_term new_1 new_one_year new_annual new_period fresh like_period like_term same_length
+    equal_length same_duration equal_duration successive additional_term additional_period
+    additional_one additional_1 additional_year next_year next_season following_year
+    following_season ensuing year_to_year month_to_month more_year more_month second_year
+    second_term renewal_term renewal_period subsequent_term year_at_time start_over`,
+  committed: `bound committed locked lock_you signed_up sign_you_up enrolled enroll_you on_hook
+    obligated in_for put_you_down carried commitment`,
 };

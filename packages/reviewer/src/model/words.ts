@@ -6,7 +6,7 @@ import { hashText } from './hash';
 export type WordReader = (text: string) => number[];
 
 const WORD =
-  /[$€£] ?[\d_[][\d,._]{0,20}|[$%;]|\([a-z]{1,3}\)|\d[\d,.]{0,20}(?![a-z\d])|[a-z\dà-ÿ]{1,40}(?: ?n?['’][a-z]{1,2}\b)?/g;
+  /i\/we|my\/our|me\/us|['’]s\b|\$ ?0(?:\.00)?(?!\.?\d)|[$€£] ?[\d_[](?:[,.]?[\d_]){0,20}|[$%;,]|\([a-z]{1,3}\)|\d(?:[,.]?\d){0,20}(?![a-z\d])|[a-z\dà-ÿ]{1,40}(?: ?n?['’][a-z]{1,2}\b)?/g;
 const NUMBER_WORD =
   /^(?:\d[\d,.]*(?:st|nd|rd|th)?|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand)$/;
 const SKIPPED = /^(?:an?|the|hereby|\(.*)$/;
@@ -16,31 +16,40 @@ const FULL_VERBS = new Map([
   ['ca', 'can'],
 ]);
 /** These name the user, and also say what the user is taking on. */
-const TELLING_ROLE = /^(?:guarantor|cosigner|undersigned)$/;
+const TELLING_ROLE = /^(?:guarantors?|co-?signer|co-maker|undersigned|yourself|myself)$/;
+
+const POSSESSIVE_PRONOUN = /^(?:y?ours?|my|mine)$/;
+const POSSESSIVE = "'s";
 
 const NUMBER = hashText('#');
 const STAND_INS = new Set([NUMBER, hashText('@user'), hashText('@other')]);
 
 const stemsOf = (written: string, sides: Sides): string[] => {
-  if (/^[$€£]/.test(written)) return ['$'];
+  if (/^[$€£]/.test(written)) return [/^\$ ?[0.]+$/.test(written) ? '$0' : '$'];
+  if (/^['’]/.test(written)) return [POSSESSIVE];
   if (SKIPPED.test(written)) return [];
   const verb = NEGATED_VERB.exec(written)?.slice(1).find(Boolean);
   if (verb) return [repairedStemOf(FULL_VERBS.get(verb) ?? verb), 'not'];
 
-  const [word = '', clitic] = written.split(/ ?['’]/);
+  const [word = '', clitic] = sides.has(written) ? [written] : written.split(/ ?['’/]/);
   if (NUMBER_WORD.test(word)) return ['#'];
   const side = sides.get(word);
   const stems = side ? [`@${side}`] : [];
-  if (!side || TELLING_ROLE.test(word)) stems.unshift(repairedStemOf(word));
+  if (!side || TELLING_ROLE.test(word)) stems.unshift(repairedStemOf(word.replace('-', '')));
+  if (clitic === 's' || POSSESSIVE_PRONOUN.test(word)) return [...stems, POSSESSIVE];
   return clitic === 'll' ? [...stems, repairedStemOf('will')] : stems;
 };
 
+const escaped = (name: string): string => name.replace(/[^\w ]/g, '\\$&');
+
 export const createWordReader = (sides: Sides): WordReader => {
   const known = new Map<string, number[]>();
+  const longNames = [...sides.keys()].filter((name) => /\W/.test(name));
+  const pattern = new RegExp([...longNames.map(escaped), WORD.source].join('|'), 'g');
   return (text) => {
     const words: number[] = [];
     let last = 0;
-    for (const written of text.toLowerCase().match(WORD) ?? []) {
+    for (const written of text.toLowerCase().match(pattern) ?? []) {
       let hashes = known.get(written);
       if (!hashes) known.set(written, (hashes = stemsOf(written, sides).map(hashText)));
       for (const hash of hashes) {

@@ -29,7 +29,7 @@ const isLabel = (text: string, mostWords: number): boolean =>
 const headingOf = (body: string, isNumbered: boolean): { title: string; length: number } | null => {
   const title = body.replace(/[.:]$/, '');
   if (looksLikeTitle(title) || (body.length < 60 && !body.endsWith('.') && isLabel(title, 6))) {
-    const isTerm = endsSentence(body) && /^no\b/i.test(body);
+    const isTerm = endsSentence(body) && (/^no\b/i.test(body) || /^(?:[^\sa-z]+ ){4}/.test(body));
     if (!isTerm) return { title, length: body.length };
   }
   const [opening, runIn] = RUN_IN_HEADING.exec(body) ?? [];

@@ -4,13 +4,8 @@ import type { ContractKind } from '@evenhand/api';
 const CUES: [kind: ContractKind, title: RegExp, body: RegExp][] = [
   ['guaranty', /\bguarant(?:y|ee agreement)|personal guarantee|co-?signer/, /\bguarant(?:or|y)\b/g],
   [
-    'commercial_lease',
-    /\b(?:commercial|office|store|retail|business|industrial|warehouse|booth)\b.{0,20}(?:lease|rental)/,
-    /\b(?:demised|rentable|base rent|fixed rent|trade fixtures|operating expenses|tenant.s business|leasehold)\b/g,
-  ],
-  [
     'lease',
-    /\b(?:residential|apartment|housing|room|house|home|dwelling)\b.{0,20}(?:lease|rental|contract)|\btenancy|\bsublease/,
+    /\b(?:residential|apartment|housing|room|house|home|dwelling)\b.{0,20}(?:lease|rental|contract)|\btenancy|\bsublease|(?:commercial|office|store|retail) lease/,
     /\b(?:landlord|tenant|resident|apartment|dwelling|rent)\b/g,
   ],
   [
@@ -44,7 +39,11 @@ const CUES: [kind: ContractKind, title: RegExp, body: RegExp][] = [
     /\bwaiver\b|\brelease\b|assumption of risk/,
     /\b(?:participant|releasees?|injury|risks)\b/g,
   ],
-  ['subscription', /\bsubscri|terms of use/, /\b(?:subscription|subscriber|website|content)\b/g],
+  [
+    'subscription',
+    /\bsubscri|terms of (?:use|service)/,
+    /\b(?:subscription|subscriber|website|content)\b/g,
+  ],
   [
     'purchase',
     /\bpurchase\b|\bsales?\b|\border agreement|\bwarranty\b/,
@@ -57,6 +56,10 @@ const CUES: [kind: ContractKind, title: RegExp, body: RegExp][] = [
   ],
 ];
 
+const BUSINESS_USE =
+  /\b(?:commercial|office|store|retail|rentable|base rent|fixed rent|trade fixtures|operating expenses|square feet|business(?! day| hour))\b/g;
+const HOME_USE = /\b(?:residen(?:t|ce|tial)|apartment|dwelling|home|house|bedroom|pets?)\b/g;
+
 const TITLE_LENGTH = 160;
 const OPENING_LENGTH = 12_000;
 const TITLE_WEIGHT = 4;
@@ -66,12 +69,13 @@ export const contractKindOf = (text: string): ContractKind => {
   const opening = text.slice(0, OPENING_LENGTH).toLowerCase();
   const top = opening.slice(0, TITLE_LENGTH);
   const [firstLine = ''] = top.split('\n');
+  const count = (words: RegExp) => opening.match(words)?.length ?? 0;
   let best: ContractKind = 'other';
   let most = LEAST_EVIDENCE;
   for (const [kind, title, body] of CUES) {
     const titleHits = [firstLine, top].filter((part) => title.test(part)).length;
-    const evidence = titleHits * TITLE_WEIGHT + Math.sqrt(opening.match(body)?.length ?? 0);
+    const evidence = titleHits * TITLE_WEIGHT + Math.sqrt(count(body));
     if (evidence > most) [best, most] = [kind, evidence];
   }
-  return best;
+  return best === 'lease' && count(BUSINESS_USE) > count(HOME_USE) + 1 ? 'commercial_lease' : best;
 };

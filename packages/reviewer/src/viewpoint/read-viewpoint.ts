@@ -3,9 +3,6 @@ import { contractKindOf } from './contract-kind';
 import { partiesOf, type Party } from './parties';
 import { oppositeSides, sidesOf, type Sides } from './sides';
 
-/** A party must lean this far to count as a second name for one side, like "you" beside "Member". */
-const CLEAR_LEANING = 0.9;
-
 const strongest = (parties: Party[], direction: 1 | -1): Party | undefined => {
   const strength = (party: Party) => direction * party.leaning * party.mentions ** 0.3;
   return parties.toSorted((a, b) => strength(b) - strength(a))[0];
@@ -22,21 +19,18 @@ export const readViewpoint = (
   const contractKind = choice.contractKind ?? contractKindOf(text);
   const parties = partiesOf(text, contractKind);
   const signer = strongest(
-    parties.filter((party) => party.leaning > -CLEAR_LEANING),
+    parties.filter((party) => party.leaning > -2),
     1,
   );
   const rest = parties.filter((party) => party !== signer);
   // In a letter from "I" to "you", the writer is the other side.
   const drafter = strongest(
-    rest.filter(({ leaning, name }) => leaning < 2 || name === 'I'),
+    rest.filter(({ leaning, name }) => leaning < 1.5 || name === 'I'),
     -1,
   );
   const others = rest.filter((party) => party !== drafter);
-  const signerNames = namesOf([signer, ...others.filter((party) => party.leaning >= 2)]);
-  const drafterNames = namesOf([
-    drafter,
-    ...others.filter((party) => party.leaning <= -CLEAR_LEANING),
-  ]);
+  const signerNames = namesOf([signer, ...others.filter((party) => party.leaning >= 1.5)]);
+  const drafterNames = namesOf([drafter, ...others.filter((party) => party.leaning < 0)]);
 
   const chosen = choice.userParty;
   const isDrafter = drafterNames.some((name) => name.toLowerCase() === chosen?.toLowerCase());

@@ -11,24 +11,29 @@ export const ROLE_LEANINGS: ReadonlyMap<string, number> = new Map([
     `you tenant lessee resident renter occupant lodger member borrower debtor maker cardholder
     cardmember applicant employee executive intern worker subscriber customer consumer buyer
     purchaser homeowner patient student participant guest releasor undersigned franchisee licensee
-    freelancer traveler passenger boarder policyholder depositor guarantor cosigner`,
+    freelancer traveler passenger boarder policyholder depositor guarantor cosigner
+    co-signer co-maker obligor promisor hirer leaseholder accountholder passholder mortgagor trainee`,
   ),
-  ...leaning(2, 'i user client'),
-  ...leaning(1, 'parent guardian family merchant driver artist author creator talent shipper'),
-  ...leaning(0, 'owner'),
+  ...leaning(
+    2,
+    'i user client rider player athlete patron camper attendee candidate stylist roommate',
+  ),
+  ...leaning(
+    1,
+    'parent guardian family merchant driver artist author creator talent shipper exhibitor',
+  ),
+  ...leaning(0, 'owner holder'),
   ...leaning(
     -1,
     'contractor subcontractor consultant advisor agent manager vendor supplier seller',
   ),
   ...leaning(-2, 'photographer trainer coach host operator carrier mover broker builder installer'),
-  ...leaning(
-    -2,
-    'management holder center facility firm agency association publisher venue school',
-  ),
+  ...leaning(-2, 'management center facility firm agency association publisher venue school'),
+  ...leaning(-2, 'salon shop store clinic academy university college marina resort camp kennel'),
   ...leaning(
     -3,
     `we landlord lessor lender creditor bank issuer company corporation employer club gym studio
-    provider dealer franchisor licensor releasees`,
+    provider dealer franchisor licensor releasees obligee promisee noteholder mortgagee institution`,
   ),
   ...leaning(-4, 'sublandlord sublessor'),
 ]);
@@ -41,9 +46,13 @@ const HIRED_ROLES = new Set([
   'photographer',
 ]);
 
+/** The role that a lowercase word names, in the singular. */
+export const roleOf = (word: string): string | undefined =>
+  [word, word.replace(/(?<=...)s$/, '')].find((form) => ROLE_LEANINGS.has(form));
+
 /** A homeowner hires a contractor, but in a contractor agreement the contractor is the one who signs. */
 export const leaningOf = (name: string, kind: ContractKind): number | undefined => {
-  const role = name.toLowerCase().split(' ').at(-1) ?? '';
+  const role = roleOf(name.toLowerCase()) ?? '';
   if (kind === 'contractor' || kind === 'employment') {
     if (HIRED_ROLES.has(role)) return role === 'subcontractor' ? 4 : 3;
     if (role === 'client' || role === 'customer') return -1;

@@ -2,7 +2,7 @@ import { ROLE_LEANINGS } from './roles';
 
 export type Side = 'user' | 'other';
 
-/** The side that each lowercase word names. */
+/** The side that each name, in lowercase, stands for. */
 export type Sides = ReadonlyMap<string, Side>;
 
 const PRONOUN_FORMS = new Map([
@@ -23,13 +23,11 @@ const usualNames = (direction: 1 | -1): string[] =>
     .filter(([role, leaning]) => direction * leaning >= 3 && !COMMON_NOUNS.has(role))
     .map(([role]) => role);
 
-const wordsOf = (name: string): string[] =>
-  (name.toLowerCase().match(/[\p{L}\d]+/gu) ?? [])
-    .filter((word) => !['the', 'of', 'and', 'on'].includes(word))
-    .flatMap((word) => PRONOUN_FORMS.get(word) ?? [word]);
+const formsOf = (name: string): string[] =>
+  PRONOUN_FORMS.get(name.toLowerCase()) ?? [name.toLowerCase()];
 
 const entries = (names: string[], side: Side): [string, Side][] =>
-  names.flatMap(wordsOf).map((word) => [word, side]);
+  names.flatMap(formsOf).map((word) => [word, side]);
 
 export const sidesOf = (userNames: string[], otherNames: string[]): Sides =>
   new Map([
