@@ -1,5 +1,4 @@
 import type { Block } from '@evenhand/law';
-import type { Content } from 'pdfmake/interfaces';
 import { drawCaption } from './caption';
 import {
   type BlockOf,
@@ -11,6 +10,7 @@ import {
   drawTable,
 } from './handout-blocks';
 import { INCH, type Page } from './page';
+import type { Content } from './pdfmake';
 import { spaced } from './typeface';
 
 const SIGNING_RULE = '_'.repeat(32);

@@ -1,6 +1,6 @@
 import type { Caption } from '@evenhand/law';
-import type { Content } from 'pdfmake/interfaces';
 import { BARE, INCH, line, type Page } from './page';
+import type { Content } from './pdfmake';
 import { spaced, wrapText } from './typeface';
 
 const GUTTER = 12;
@@ -65,7 +65,7 @@ export const drawCaption = (caption: Caption, page: Page): Content => {
         },
         layout: {
           ...BARE,
-          vLineWidth: (index) => (index === 1 ? rule : 0),
+          vLineWidth: (index: number) => (index === 1 ? rule : 0),
           paddingBottom: () => page.gap / 2,
         },
       },

@@ -1,6 +1,6 @@
 import type { Block, Entry } from '@evenhand/law';
-import type { Content, ContentCanvas } from 'pdfmake/interfaces';
 import { BARE, COLORS, line, type Page } from './page';
+import type { Content, ContentNode } from './pdfmake';
 import { spaced } from './typeface';
 
 export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
@@ -61,7 +61,7 @@ export const drawCallout = ({ entry, urgent }: BlockOf<'callout'>, { width }: Pa
   },
   layout: {
     ...padded(12, 8),
-    vLineWidth: (index) => (index === 0 ? 3 : 0),
+    vLineWidth: (index: number) => (index === 0 ? 3 : 0),
     vLineColor: urgent ? COLORS.urgent : COLORS.brand,
   },
   marginBottom: 8,
@@ -91,14 +91,14 @@ export const drawTable = (
     },
     layout: {
       ...padded(6, 5),
-      hLineWidth: (index) => (index === 0 ? 0 : 0.5),
+      hLineWidth: (index: number) => (index === 0 ? 0 : 0.5),
       hLineColor: COLORS.rule,
     },
     marginBottom: 14,
   };
 };
 
-const tickBox = (done: boolean): ContentCanvas => {
+const tickBox = (done: boolean): ContentNode => {
   const pen = { lineColor: COLORS.brand, lineWidth: 1 };
   const points = [
     { x: 2.4, y: 6.6 },

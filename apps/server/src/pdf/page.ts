@@ -1,5 +1,5 @@
 import type { PageFormat } from '@evenhand/law';
-import type { CanvasLine, Content, ContentSection, CustomTableLayout } from 'pdfmake/interfaces';
+import type { Content, ContentNode } from './pdfmake';
 import { spaced } from './typeface';
 
 export const INCH = 72;
@@ -13,7 +13,7 @@ export const COLORS = {
 };
 
 /** A table with no rules and no padding. */
-export const BARE: CustomTableLayout = {
+export const BARE = {
   hLineWidth: () => 0,
   vLineWidth: () => 0,
   paddingLeft: () => 0,
@@ -61,7 +61,7 @@ export const line = (
   from: [number, number],
   to: [number, number],
   lineColor = 'black',
-): CanvasLine => ({
+): ContentNode => ({
   type: 'line',
   x1: from[0],
   y1: from[1],
@@ -122,7 +122,7 @@ const footerOf = (
   };
 };
 
-export const draftMarks = (draft: boolean): Partial<ContentSection> =>
+export const draftMarks = (draft: boolean): ContentNode =>
   draft
     ? {
         watermark: { text: 'DRAFT', opacity: 0.13, bold: true, fontSize: 150 },
@@ -137,12 +137,12 @@ export const draftMarks = (draft: boolean): Partial<ContentSection> =>
     : {};
 
 /** Everything on a paper's pages besides its text. */
-export const pageFurniture = (footer: string, page: Page): Partial<ContentSection> => {
+export const pageFurniture = (footer: string, page: Page): ContentNode => {
   let firstPage: number | undefined;
   return {
     pageMargins: [page.left, page.top, page.right, page.bottom],
     background: page.numberedLines ? () => pleadingPaper(page) : null,
-    footer: (current, pageCount) => {
+    footer: (current: number, pageCount: number) => {
       firstPage ??= current;
       return page.style === 'letter' && pageCount === 1
         ? ''

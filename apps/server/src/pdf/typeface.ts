@@ -11,7 +11,7 @@ export const FACES = { normal: fileOf('400Regular'), bold: fileOf('700Bold') };
 const regular = create(readFileSync(FACES.normal)) as Font;
 
 /** The height of a line with no added spacing, for each point of type. */
-export const NATURAL_HEIGHT = (regular.ascent - regular.descent) / regular.unitsPerEm;
+const NATURAL_HEIGHT = (regular.ascent - regular.descent) / regular.unitsPerEm;
 
 /** Type of this size, with its lines exactly `leading` points apart. */
 export const spaced = (fontSize: number, leading: number) => ({

@@ -1,8 +1,7 @@
 import type { PageFormat, Paper } from '@evenhand/law';
-import pdfmake from 'pdfmake';
-import type { ContentSection } from 'pdfmake/interfaces';
 import { drawBlocks } from './blocks';
 import { draftMarks, LETTER_SIZE, measurePage, pageFurniture } from './page';
+import { type ContentNode, pdfmake } from './pdfmake';
 import { FACES, spaced } from './typeface';
 
 pdfmake.setFonts({ Tinos: FACES });
@@ -13,7 +12,7 @@ export const paperSection = (
   { footer, blocks }: Paper,
   format: PageFormat,
   draft: boolean,
-): ContentSection => {
+): ContentNode => {
   const page = measurePage(format);
   return {
     ...pageFurniture(footer, page),
@@ -22,7 +21,7 @@ export const paperSection = (
   };
 };
 
-export const typeset = (title: string, sections: ContentSection[]): Promise<Uint8Array> =>
+export const typeset = (title: string, sections: ContentNode[]): Promise<Uint8Array> =>
   pdfmake
     .createPdf({
       info: { title, creator: 'Evenhand' },

@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Block, FormFill } from '@evenhand/law';
-import type { Content, ContentSection } from 'pdfmake/interfaces';
 import { draftMarks, INCH, LETTER_SIZE, line } from '../page';
+import type { Content, ContentNode } from '../pdfmake';
 import { paperSection, typeset } from '../typeset';
 import { type Box, openBlank } from './blank';
 import { fitText, LINE_PITCH } from './fit-text';
@@ -43,7 +43,7 @@ export const fillForm = async (
   }
   for (const box of [...ticks].map(boxOf)) overlays[box.pageIndex]?.push(cross(box));
 
-  const sections = overlays.map((section): ContentSection => ({
+  const sections = overlays.map((section): ContentNode => ({
     ...draftMarks(draft),
     pageMargins: [0, INCH / 2, 0, 0],
     section,

@@ -1,6 +1,6 @@
 import type { StateCode } from '@evenhand/api';
 
-export type DepositLaw = {
+type DepositLaw = {
   rule: string;
   /** Calendar days. Absent where the letter does not count the period. */
   days?: number;

@@ -1,5 +1,13 @@
-import { heading, numbered, ownWords, paragraph, present, type Maybe } from '../writing/blocks';
-import type { Block } from '../writing/content';
+import {
+  heading,
+  numbered,
+  ownWords,
+  paper,
+  paragraph,
+  present,
+  type Maybe,
+} from '../writing/blocks';
+import type { Block, DocumentContent } from '../writing/content';
 import type { Given } from '../writing/given';
 
 export const natureOf = (given: Given): string =>
@@ -48,6 +56,15 @@ export const writeClaim = (given: Given, ...allegations: Maybe<Block>[]): Block[
       `Plaintiff asks for judgment against Defendant for ${given.text('amount')}, plus court costs and any interest that the law allows.`,
     ),
   ]);
+
+export const claimDocument = (
+  title: string,
+  blocks: Parameters<typeof paper>[1],
+): DocumentContent => ({
+  title,
+  format: { style: 'pleading' },
+  papers: [paper(title, blocks)],
+});
 
 export const FILING_STEPS = [
   'Read every page, then sign and date it.',

@@ -4,6 +4,10 @@ import type { DocumentContent } from './content';
 
 const QUOTED_CHARACTERS = 40;
 
+// Fitting a word of thousands of letters onto lines would take many seconds.
+const ENDLESS_WORD = /\S{200}(?=\S)/g;
+const OPTIONAL_BREAK = '\u200b';
+
 /** Text from the case and its prep pack has not been through the questions, so it is checked here. */
 export const requirePrintable = (content: DocumentContent): DocumentContent =>
   JSON.parse(JSON.stringify(content), (_, value: unknown) => {
@@ -15,5 +19,5 @@ export const requirePrintable = (content: DocumentContent): DocumentContent =>
         'invalid_input',
         `${fault} Look in your case for "${[...text].slice(0, QUOTED_CHARACTERS).join('')}".`,
       );
-    return text;
+    return text.replace(ENDLESS_WORD, `$&${OPTIONAL_BREAK}`);
   });

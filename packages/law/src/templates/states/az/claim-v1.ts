@@ -13,9 +13,9 @@ import {
   secondDefendant,
   venueStep,
 } from '../../small-claims/claim-questions';
-import { FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
+import { claimDocument, FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
 import type { TemplateVersion } from '../../types';
-import { bold, datedSignature, paper } from '../../writing/blocks';
+import { bold, datedSignature } from '../../writing/blocks';
 import { caption, justiceCourt } from './court';
 
 // Arizona Revised Statutes § 22-504(B) requires these exact words, in bold.
@@ -54,16 +54,11 @@ export const arizonaClaimV1: TemplateVersion = {
       county: 'Maricopa',
     },
   },
-  write: (given) => ({
-    title: 'Small claims complaint',
-    format: { style: 'pleading' },
-    papers: [
-      paper('Small Claims Complaint', [
-        caption(given, 'Plaintiff', 'Small Claims Complaint'),
-        bold(NO_APPEAL),
-        writeClaim(given),
-        datedSignature([given.text('yourName'), 'Plaintiff, self-represented']),
-      ]),
-    ],
-  }),
+  write: (given) =>
+    claimDocument('Small Claims Complaint', [
+      caption(given, 'Plaintiff', 'Small Claims Complaint'),
+      bold(NO_APPEAL),
+      writeClaim(given),
+      datedSignature([given.text('yourName'), 'Plaintiff, self-represented']),
+    ]),
 };

@@ -12,9 +12,9 @@ import {
   secondDefendant,
   venueStep,
 } from '../../small-claims/claim-questions';
-import { FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
+import { claimDocument, FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
 import type { TemplateVersion } from '../../types';
-import { heading, numbered, paper } from '../../writing/blocks';
+import { heading, numbered } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
 import { caption, emailDesignation, floridaFilerStep } from './court';
 
@@ -59,26 +59,21 @@ export const floridaClaimV1: TemplateVersion = {
       interestFrom: '2026-11-15',
     },
   },
-  write: (given) => ({
-    title: 'Statement of claim',
-    format: { style: 'pleading' },
-    papers: [
-      paper('Statement of Claim', [
-        caption(given, 'Plaintiff'),
-        heading("PLAINTIFF'S STATEMENT OF CLAIM"),
-        writeClaim(
-          given,
-          given.yes('hasDocument') &&
-            numbered('A copy of the document on which this claim is based is attached.'),
-          given.day('interestFrom') &&
-            numbered(`Plaintiff claims interest from ${given.day('interestFrom')}.`),
-          numbered(
-            "This is an action for damages that do not exceed $8,000, exclusive of interest, costs and attorney's fees.",
-          ),
+  write: (given) =>
+    claimDocument('Statement of Claim', [
+      caption(given, 'Plaintiff'),
+      heading("PLAINTIFF'S STATEMENT OF CLAIM"),
+      writeClaim(
+        given,
+        given.yes('hasDocument') &&
+          numbered('A copy of the document on which this claim is based is attached.'),
+        given.day('interestFrom') &&
+          numbered(`Plaintiff claims interest from ${given.day('interestFrom')}.`),
+        numbered(
+          "This is an action for damages that do not exceed $8,000, exclusive of interest, costs and attorney's fees.",
         ),
-        emailDesignation(given, 'Plaintiff'),
-        filerSignature(given, 'Plaintiff'),
-      ]),
-    ],
-  }),
+      ),
+      emailDesignation(given, 'Plaintiff'),
+      filerSignature(given, 'Plaintiff'),
+    ]),
 };

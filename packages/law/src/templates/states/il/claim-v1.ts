@@ -10,9 +10,9 @@ import {
   secondDefendant,
   venueStep,
 } from '../../small-claims/claim-questions';
-import { writeClaim } from '../../small-claims/claim-wording';
+import { claimDocument, writeClaim } from '../../small-claims/claim-wording';
 import type { TemplateVersion } from '../../types';
-import { heading, numbered, ownWords, pageHeading, paper, paragraph } from '../../writing/blocks';
+import { heading, numbered, ownWords, pageHeading, paragraph } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
 import { caption, certification, E_FILE, illinoisFilerStep } from './court';
 
@@ -52,36 +52,31 @@ export const illinoisClaimV1: TemplateVersion = {
       whyMissing: 'The landlord kept the only signed lease.',
     },
   },
-  write: (given) => ({
-    title: 'Small claims complaint',
-    format: { style: 'pleading' },
-    papers: [
-      paper('Small Claims Complaint', [
-        caption(given, 'Plaintiff'),
-        heading('SMALL CLAIMS COMPLAINT'),
-        writeClaim(
-          given,
-          numbered(
-            given.pick('writing', {
-              none: 'This claim is not based on a written agreement.',
-              attached: 'This claim is based on a written agreement, a copy of which is attached.',
-              missing:
-                'This claim is based on a written agreement that is not available to Plaintiff, as the attached affidavit explains.',
-            }),
-          ),
+  write: (given) =>
+    claimDocument('Small Claims Complaint', [
+      caption(given, 'Plaintiff'),
+      heading('SMALL CLAIMS COMPLAINT'),
+      writeClaim(
+        given,
+        numbered(
+          given.pick('writing', {
+            none: 'This claim is not based on a written agreement.',
+            attached: 'This claim is based on a written agreement, a copy of which is attached.',
+            missing:
+              'This claim is based on a written agreement that is not available to Plaintiff, as the attached affidavit explains.',
+          }),
         ),
-        filerSignature(given, 'Plaintiff'),
-        heading('VERIFICATION BY CERTIFICATION'),
-        certification(given),
-        given.is('writing', 'missing') && [
-          pageHeading('AFFIDAVIT THAT THE WRITING IS UNAVAILABLE\n(Supreme Court Rule 282(a))'),
-          ...ownWords(
-            `I, ${given.text('yourName')}, am the Plaintiff. I cannot attach the written agreement, for this reason: ${given.text('whyMissing')}`,
-            paragraph,
-          ),
-          ...certification(given),
-        ],
-      ]),
-    ],
-  }),
+      ),
+      filerSignature(given, 'Plaintiff'),
+      heading('VERIFICATION BY CERTIFICATION'),
+      certification(given),
+      given.is('writing', 'missing') && [
+        pageHeading('AFFIDAVIT THAT THE WRITING IS UNAVAILABLE\n(Supreme Court Rule 282(a))'),
+        ...ownWords(
+          `I, ${given.text('yourName')}, am the Plaintiff. I cannot attach the written agreement, for this reason: ${given.text('whyMissing')}`,
+          paragraph,
+        ),
+        ...certification(given),
+      ],
+    ]),
 };

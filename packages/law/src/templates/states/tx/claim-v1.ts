@@ -12,9 +12,9 @@ import {
   secondDefendant,
   venueStep,
 } from '../../small-claims/claim-questions';
-import { FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
+import { claimDocument, FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
 import type { TemplateVersion } from '../../types';
-import { heading, numbered, paper } from '../../writing/blocks';
+import { heading, numbered } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
 import { caption, emailConsent, writeEmailConsent } from './court';
 
@@ -52,22 +52,15 @@ export const texasClaimV1: TemplateVersion = {
       ...exampleAddress('second', '310 Pier Avenue', 'TX'),
     },
   },
-  write: (given) => ({
-    title: 'Small claims petition',
-    format: { style: 'pleading' },
-    papers: [
-      paper('Petition: Small Claims Case', [
-        caption(given, 'Plaintiff'),
-        heading('PETITION: SMALL CLAIMS CASE'),
-        writeClaim(
-          given,
-          numbered(
-            'Plaintiff seeks only money, in an amount within the jurisdiction of this Court.',
-          ),
-        ),
-        writeEmailConsent(given, 'Plaintiff'),
-        filerSignature(given, 'Plaintiff'),
-      ]),
-    ],
-  }),
+  write: (given) =>
+    claimDocument('Petition: Small Claims Case', [
+      caption(given, 'Plaintiff'),
+      heading('PETITION: SMALL CLAIMS CASE'),
+      writeClaim(
+        given,
+        numbered('Plaintiff seeks only money, in an amount within the jurisdiction of this Court.'),
+      ),
+      writeEmailConsent(given, 'Plaintiff'),
+      filerSignature(given, 'Plaintiff'),
+    ]),
 };
