@@ -5,31 +5,25 @@ import { createSync } from '@evenhand/mobile/src/services/sync/createSync';
 import { ConnectionError } from '@evenhand/mobile/src/utils/errors';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { createScratchDatabase } from './databases';
-import { startDevServer } from './dev-server';
-import { signInWithoutCode } from './test-logins';
+import { startTestServer } from './testing/test-server';
 
 const HOUR = 3_600_000;
 const KINDS = ['cases', 'deadlines', 'prepEntries'];
 const A_CASE = { title: 'Card debt', type: 'debt_lawsuit', state: 'TX' };
 const A_DEADLINE = { title: 'Answer due', kind: 'answer_due', dueAt: '2099-01-11T22:00:00.000Z' };
 
-let database, server;
+let server;
 
 beforeAll(async () => {
   vi.stubEnv('no_proxy', '*');
-  database = await createScratchDatabase();
-  server = await startDevServer({ databaseUrl: database.url });
+  server = await startTestServer();
 });
 
-afterAll(async () => {
-  await server?.stop();
-  await database?.drop();
-});
+afterAll(() => server?.stop());
 
-const signIn = async (email) => (await signInWithoutCode(server.services, email)).token;
+const signIn = async (email) => (await server.newUser(email)).token;
 
-/** The app's own sync code. `signal` is 'online', 'offline', or 'lossy': requests arrive and replies do not. */
+/** Runs the app's own sync code. On a 'lossy' signal, requests arrive and replies do not. */
 const createPhone = async (email, now = Date.now) => {
   const disk = new Map();
   const phone = { signal: 'online', token: await signIn(email), sync: null };

@@ -1,6 +1,9 @@
 import type { Reminder } from '@evenhand/api';
 import type { PushGateway } from '@evenhand/mobile/src/services/pushGateway';
 
+// The server takes two sessions with one token for one phone.
+const TOKEN = `fake-push-token-${Math.random()}`;
+
 const tapListeners = new Set<(caseId: string) => void>();
 
 /** The global `fakePush`, for the debugger's console and the browser tests. */
@@ -22,7 +25,7 @@ export const fakePush: PushGateway = {
 
   register: async () => {
     phone.calls.push('register');
-    return 'fake-push-token';
+    return TOKEN;
   },
 
   schedule: async (deadlineId, at, content) => {

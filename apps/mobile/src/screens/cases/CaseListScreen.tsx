@@ -44,7 +44,6 @@ export const CaseListScreen = () => {
     }
     return (
       <>
-        <PhotographPapersCard onPress={() => navigation.navigate('PaperCapture')} />
         <EmptyState
           icon="briefcase-outline"
           title="No cases yet"
@@ -58,6 +57,7 @@ export const CaseListScreen = () => {
             onPress={() => navigation.navigate('Home', { screen: 'Scan' })}
           />
         </EmptyState>
+        <PhotographPapersCard onPress={() => navigation.navigate('PaperCapture')} />
       </>
     );
   };

@@ -86,10 +86,12 @@ export const followCountedDates: Follower = (sync, before, after) => {
   }
 };
 
-const hasResponded = (file: CaseFile | null) =>
-  timelineOf(file && { ...file, deadlines: [] }).some(
-    ({ id, on, nearness }) => id === 'response' && on && !nearness,
-  );
+/** By the facts and ticks alone, since a finished Deadline would vouch for itself. */
+const hasResponded = (file: CaseFile | null) => {
+  const deadlines = file?.deadlines.map((deadline) => ({ ...deadline, done: false })) ?? [];
+  const response = timelineOf(file && { ...file, deadlines }).find(({ id }) => id === 'response');
+  return Boolean(response?.on && !response.nearness);
+};
 
 const followResponse: Follower = (sync, before, after) => {
   const done = hasResponded(after);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildPrepPack } from '@evenhand/law';
 import { allFiles } from '../../services/sync/caseFiles';
 import { createSync } from '../../services/sync/createSync';
+import { toDue } from '../deadlines/deadlineForm';
 import { caseFormSchema, caseFromPaper, fromCaseForm, toCaseForm } from './editor/caseForm';
 import { saveProposed } from './followCase';
 import { saveCase } from './saveCase';
@@ -93,7 +94,7 @@ test('dates saved from the timeline follow the hearing, unless the user moved th
     const event = pack().timeline.find((one) => one.id === id);
     return saveProposed(sync, file(), event.action.deadline, event);
   });
-  edit(amend, { dueAt: '2027-04-01T21:00:00.000Z' });
+  edit(amend, toDue(amend, { day: '2027-04-01', time: '16:00' }, 'America/Chicago'));
 
   change({ hearingOn: '2027-04-27' });
   expect(dueDays()).toEqual(['2027-04-01', '2027-04-13', '2027-04-27']);

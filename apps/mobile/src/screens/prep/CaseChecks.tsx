@@ -59,7 +59,9 @@ export const CaseChecks = () => {
       icon="shield-checkmark-outline"
       tone={LOOKS[worst.tone].tone}
       title="Checks on your case"
-      caption={[...named, ...(others > 0 ? [`${others} more`] : [])].join(' · ')}
+      caption={[...named, ...(others > 0 ? [`And ${others} more`] : [])]
+        .map((line) => `${line}.`)
+        .join(' ')}
     >
       {checks.map((check) => (
         <CheckRow key={check.id} check={check} />

@@ -5,7 +5,6 @@ import { ChecklistItem } from './ChecklistItem';
 import { EntrySheet } from './EntrySheet';
 import { FoldingGroup } from './FoldingGroup';
 import { usePack } from './PackProvider';
-import { usePackEdits } from './usePackEdits';
 
 const ICONS: Record<PrepSection['key'], IconName> = {
   late: 'alert-circle-outline',
@@ -23,9 +22,7 @@ const NEW_ITEM: Pick<PrepItem, 'entryId' | 'text'> = { entryId: null, text: '' }
 
 export const ChecklistSection = ({ section: { key, title, items } }: { section: PrepSection }) => {
   const { pack } = usePack();
-  const { write, confirmRemoval } = usePackEdits();
   const [edited, setEdited] = useState<typeof NEW_ITEM>();
-  const entryId = edited?.entryId ?? null;
   const doneCount = items.filter(({ done }) => done).length;
   const upNext = items.find(({ done }) => !done);
   const tone = key === 'late' ? 'red' : 'brand';
@@ -57,18 +54,10 @@ export const ChecklistSection = ({ section: { key, title, items } }: { section: 
       {edited && (
         <EntrySheet
           title="Your own step"
-          label="What you need to do"
+          kind="item"
+          target={key}
+          entryId={edited.entryId}
           text={edited.text}
-          onSave={(text) => write(entryId, { kind: 'item', target: key, text })}
-          onRemove={
-            entryId
-              ? () =>
-                  confirmRemoval(entryId, {
-                    title: 'Remove this step?',
-                    message: 'It is taken off your checklist.',
-                  })
-              : undefined
-          }
           onClose={() => setEdited(undefined)}
         />
       )}

@@ -1,42 +1,59 @@
-import { prepEntryInputSchema } from '@evenhand/api';
+import { prepEntryInputSchema, type PrepEntry } from '@evenhand/api';
 import { useState, type ReactNode } from 'react';
-import { Button, Row, Sheet, TextField } from '../../components';
+import { AppText, Button, Row, Sheet, TextField } from '../../components';
+import { usePackEdits } from './usePackEdits';
 
-type EntrySheetProps = {
+const WORDING = {
+  item: { label: 'What you need to do', removal: 'Take this step off your checklist?' },
+  exhibit: {
+    label: 'What it is',
+    removal:
+      'Remove this exhibit? Later ones get new numbers, so check any you have already marked.',
+  },
+  outline: {
+    label: 'In your own words',
+    removal: 'Remove your words? This line goes back to how it started.',
+  },
+};
+
+type EntrySheetProps = Pick<PrepEntry, 'target' | 'text'> & {
+  kind: keyof typeof WORDING;
+  /** Null until the user has written one. */
+  entryId: string | null;
   title: string;
-  label: string;
   hint?: string;
-  /** The text so far. */
-  text?: string | null;
-  onSave: (text: string) => void;
-  onRemove?: () => unknown;
   onClose: () => void;
   /** Other ways to fill in the text. */
   children?: (setText: (text: string) => void) => ReactNode;
 };
 
-/** Takes an item, an exhibit or a line of the outline. Closing it saves, so a stray tap loses nothing. */
+/** Closing it saves, so a stray tap loses nothing. */
 export const EntrySheet = ({
-  title,
+  kind,
+  target,
+  entryId,
   text,
-  onSave,
-  onRemove,
+  title,
+  hint,
   onClose,
   children,
-  ...field
 }: EntrySheetProps) => {
+  const { write, erase } = usePackEdits();
   const [typed, setTyped] = useState(text ?? '');
+  // Asked in place, since iOS cannot open a dialog beside a sheet.
+  const [isRemoving, setIsRemoving] = useState(false);
   const { data: tidied, error } = prepEntryInputSchema.shape.text.safeParse(typed);
 
   const remove = () => {
+    if (!isRemoving) return setIsRemoving(true);
+    if (entryId) erase(entryId);
     onClose();
-    onRemove?.();
   };
 
   const finish = () => {
-    if (error) return;
-    if (!tidied) return remove();
-    if (tidied !== text) onSave(tidied);
+    if (error) return setIsRemoving(false);
+    if (entryId && !tidied && !isRemoving) return setIsRemoving(true);
+    if (tidied && tidied !== text) write(entryId, { kind, target, text: tidied });
     onClose();
   };
 
@@ -47,20 +64,39 @@ export const EntrySheet = ({
       onClose={finish}
       footer={
         <Row>
-          {onRemove && <Button label="Remove" kind="destructiveTint" fill onPress={remove} />}
-          <Button label="Done" fill onPress={finish} />
+          {entryId ? (
+            <Button
+              label={isRemoving ? 'Yes, remove' : 'Remove'}
+              kind={isRemoving ? 'destructive' : 'destructiveTint'}
+              fill
+              onPress={remove}
+            />
+          ) : null}
+          <Button
+            label={isRemoving ? 'Keep' : 'Done'}
+            kind={isRemoving ? 'tint' : 'brand'}
+            fill
+            onPress={finish}
+          />
         </Row>
       }
     >
-      <TextField
-        multiline
-        autoFocus={!children}
-        value={typed}
-        onChange={setTyped}
-        error={error?.issues[0]?.message}
-        {...field}
-      />
-      {!tidied && children?.(setTyped)}
+      {isRemoving ? (
+        <AppText role="alert">{WORDING[kind].removal}</AppText>
+      ) : (
+        <>
+          <TextField
+            multiline
+            label={WORDING[kind].label}
+            hint={hint}
+            autoFocus={!children}
+            value={typed}
+            onChange={setTyped}
+            error={error?.issues[0]?.message}
+          />
+          {!tidied && children?.(setTyped)}
+        </>
+      )}
     </Sheet>
   );
 };

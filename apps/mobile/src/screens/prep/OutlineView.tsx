@@ -4,20 +4,15 @@ import { AppText, Card, MenuGroup, ProgressBar } from '../../components';
 import { EntrySheet } from './EntrySheet';
 import { NumberedRow } from './NumberedRow';
 import { usePack } from './PackProvider';
-import { usePackEdits } from './usePackEdits';
 
 const TARGET_SECONDS = 120;
-
-const REMOVAL = { title: 'Remove your words?', message: 'This line goes back to how it started.' };
 
 const asClock = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 export const OutlineView = () => {
   const { lines, speakingSeconds } = usePack().pack.outline;
-  const { write, confirmRemoval } = usePackEdits();
   const [edited, setEdited] = useState<OutlineLine>();
-  const entryId = edited?.entryId ?? null;
   const isLong = speakingSeconds > TARGET_SECONDS;
 
   return (
@@ -56,11 +51,11 @@ export const OutlineView = () => {
       {edited && (
         <EntrySheet
           title={edited.prompt}
-          label="In your own words"
           hint={edited.hint}
+          kind="outline"
+          target={edited.id}
+          entryId={edited.entryId}
           text={edited.text}
-          onSave={(text) => write(entryId, { kind: 'outline', target: edited.id, text })}
-          onRemove={entryId ? () => confirmRemoval(entryId, REMOVAL) : undefined}
           onClose={() => setEdited(undefined)}
         />
       )}

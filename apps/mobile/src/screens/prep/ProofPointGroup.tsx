@@ -7,7 +7,6 @@ import { ClauseChoices } from './ClauseChoices';
 import { EntrySheet } from './EntrySheet';
 import { NumberedRow } from './NumberedRow';
 import { usePack } from './PackProvider';
-import { usePackEdits } from './usePackEdits';
 
 type ProofPointGroupProps = {
   point: Pick<ProofPoint, 'id' | 'text' | 'examples' | 'gap'>;
@@ -17,15 +16,8 @@ type ProofPointGroupProps = {
 /** One thing to be shown, with the exhibits that show it. */
 export const ProofPointGroup = ({ point, exhibits }: ProofPointGroupProps) => {
   const { file } = usePack();
-  const { write, confirmRemoval } = usePackEdits();
   const [edited, setEdited] = useState<Exhibit | 'new'>();
   const exhibit = edited === 'new' ? undefined : edited;
-
-  const remove = ({ entryId, number }: Exhibit) =>
-    confirmRemoval(entryId, {
-      title: `Remove exhibit ${number}?`,
-      message: 'Later exhibits get new numbers, so check any that you have already marked.',
-    });
 
   return (
     <>
@@ -56,13 +48,11 @@ export const ProofPointGroup = ({ point, exhibits }: ProofPointGroupProps) => {
       {edited && (
         <EntrySheet
           title={exhibit ? `Exhibit ${exhibit.number}` : 'New exhibit'}
-          label="What it is"
           hint="Name one paper, photo or message, with its date."
-          text={exhibit?.text}
-          onSave={(text) =>
-            write(exhibit?.entryId ?? null, { kind: 'exhibit', target: point.id, text })
-          }
-          onRemove={exhibit && (() => remove(exhibit))}
+          kind="exhibit"
+          target={point.id}
+          entryId={exhibit?.entryId ?? null}
+          text={exhibit?.text ?? null}
           onClose={() => setEdited(undefined)}
         >
           {(setText) => <ClauseChoices caseId={file.case.id} onChoose={setText} />}

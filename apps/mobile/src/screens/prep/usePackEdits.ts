@@ -1,7 +1,9 @@
 import type { PrepEntry, PrepItem } from '@evenhand/api';
+import { nearnessOf } from '@evenhand/law';
 import { useServices } from '../../services/useServices';
 import { askToConfirm } from '../../stores/dialogStore';
 import { followCase } from '../cases/followCase';
+import { zoneOf } from '../deadlines/courtDates';
 import { usePack } from './PackProvider';
 
 type EntryChange = Pick<PrepEntry, 'kind' | 'target'> & Partial<Pick<PrepEntry, 'text' | 'done'>>;
@@ -28,18 +30,25 @@ export const usePackEdits = () => {
   const write = (entryId: string | null, change: EntryChange) =>
     sync.save('prepEntries', { caseId, ...entryWith(entryId), ...change });
 
+  const closeAttendedHearings = () => {
+    for (const deadline of file.deadlines.filter(({ kind, done }) => kind === 'hearing' && !done)) {
+      if (nearnessOf(deadline, zoneOf(file.case), new Date()).daysLeft <= 0)
+        sync.save('deadlines', { ...deadline, done: true });
+    }
+  };
+
   return {
     write,
 
     tick: async (item: PrepItem, done: boolean) => {
       if (done && !(await confirmTick(item))) return;
       write(item.entryId, { kind: 'tick', target: item.id, ...entryWith(item.entryId), done });
+      if (done && item.id === 'attend') closeAttendedHearings();
       followCase(sync, caseId, file);
       haptics.tap();
     },
 
-    confirmRemoval: async (entryId: string, question: { title: string; message: string }) => {
-      if (!(await askToConfirm({ ...question, confirmLabel: 'Remove', destructive: true }))) return;
+    erase: (entryId: string) => {
       sync.remove('prepEntries', entryId);
       haptics.removed();
     },
