@@ -2,7 +2,20 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,dev/server,tools}/**/*.test.ts'],
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['{packages,apps/server,tools}/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: ['dev/server/**/*.test.ts'],
+          globalSetup: 'dev/server/src/testing/require-database.ts',
+        },
+      },
+    ],
     // Generous, since tests recognize text and start servers, on machines of any speed.
     testTimeout: 180_000,
     hookTimeout: 120_000,

@@ -1,12 +1,14 @@
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
-await rm('dist', { recursive: true, force: true });
+const [outdir = 'dist'] = process.argv.slice(2);
+
+await rm(outdir, { recursive: true, force: true });
 
 await build({
   entryPoints: ['src/main.ts', 'src/**/*.thread.ts', '../../packages/intake/src/**/*.thread.ts'],
   entryNames: '[name]',
-  outdir: 'dist',
+  outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -10,6 +10,7 @@ import { paperRoutes } from './features/papers/routes';
 import { prepRoutes } from './features/prep/routes';
 import { scanRoutes } from './features/scans/routes';
 import { statusRoutes } from './features/status/routes';
+import { discardRefusedBody } from './http/discard-refused-body';
 import { limitBody } from './http/limit-body';
 import { logRequests } from './http/log-requests';
 import { replyNotFound, replyWithError } from './http/reply-with-error';
@@ -33,7 +34,8 @@ const SIGNED_IN_ROUTES = [
 
 export const createApp = (services: Services) => {
   const app = createRouter();
-  app.use(logRequests(services.log), secureHeaders(), limitBody, (context, next) => {
+  app.use(logRequests(services.log), secureHeaders(), discardRefusedBody, limitBody);
+  app.use((context, next) => {
     // Keeps contract text out of the phone's HTTP cache.
     context.header('Cache-Control', 'no-store');
     return next();

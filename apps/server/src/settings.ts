@@ -21,7 +21,7 @@ const languageModelSchema = z.object({
 });
 
 const settingsSchema = z.object({
-  DATABASE_URL: z.string(),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address'),
   ENCRYPTION_KEYS: z
     .string()
     .transform((list) => list.split(','))
@@ -29,13 +29,18 @@ const settingsSchema = z.object({
     .refine((keys) => new Set(keys.map(({ name }) => name)).size === keys.length, 'repeats a name'),
   FILES_DIR: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp or smtps address' }),
-  MAIL_FROM: z.string(),
+  MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   BILLING_SECRET: z.string().min(32, 'must be 32 characters or more'),
   ROLE: z.enum(['api', 'worker', 'both'], 'must be api, worker or both').default('both'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: wholeNumber.max(65_535).default(4000),
+  PORT: wholeNumber.max(65_535, 'must be 65535 at most').default(4000),
   PROXY_HOPS: wholeNumber.default(0),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
   CHECKOUT_URL: webAddress.optional(),
   PRO_MONTHLY_CENTS: wholeNumber.default(999),
   PRO_ANNUAL_CENTS: wholeNumber.default(7999),

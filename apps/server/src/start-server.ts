@@ -6,6 +6,7 @@ import { closeServices } from './build-services';
 import { migrateDatabase } from './db/migrate';
 import type { Services } from './services';
 import { type Settings, StartupError } from './settings';
+import { requireDatabase, requireEveryKey, requireFilesFolder } from './startup-checks';
 import { startWorker } from './worker';
 
 type App = Pick<Parameters<typeof serve>[0], 'fetch'>;
@@ -13,8 +14,11 @@ type App = Pick<Parameters<typeof serve>[0], 'fetch'>;
 const listen = async (app: App, { HOST, PORT }: Settings) => {
   const server = serve({ fetch: app.fetch, hostname: HOST, port: PORT });
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${PORT} is busy: stop what uses it, or set PORT to a free one.`);
+    throw new StartupError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${PORT} is busy: stop what uses it, or set PORT to a free one.`
+        : `${HOST}:${PORT} cannot be listened on (${error.code}): check HOST and PORT.`,
+    );
   });
   return {
     port: (server.address() as AddressInfo).port,
@@ -22,17 +26,12 @@ const listen = async (app: App, { HOST, PORT }: Settings) => {
   };
 };
 
-const requireDatabase = ({ db }: Services) =>
-  db.$client.query('select 1').catch((error: NodeJS.ErrnoException) => {
-    throw new StartupError(
-      `PostgreSQL could not be used (${error.message || error.code}): check DATABASE_URL.`,
-    );
-  });
-
 /** Migrates the database, then starts the API, the worker or both. */
 export const startServer = async (settings: Settings, services: Services, app: App) => {
+  await requireFilesFolder(settings);
   await requireDatabase(services);
   await migrateDatabase(services.db);
+  await requireEveryKey(services, settings);
   const api = settings.ROLE === 'worker' ? null : await listen(app, settings);
   const worker = settings.ROLE === 'api' ? null : await startWorker(services);
   services.log.info({ role: settings.ROLE, port: api?.port }, 'ready');

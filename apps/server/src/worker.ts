@@ -13,13 +13,6 @@ const SCAN_SLOTS = 12;
 
 const payloadSchema = z.object({ id: z.string() });
 
-// By default, a slot that loses the database while releasing its job stops all the others.
-const REPLACE_LOST_SLOTS: GraphileConfig.Plugin = {
-  name: 'ReplaceLostSlots',
-  version: '1.0.0',
-  worker: { middleware: { poolWorkerPrematureExit: (_, event) => event.replaceWithNewWorker() } },
-};
-
 export const startWorker = async (services: Services) => {
   const { db, files, log } = services;
 
@@ -35,11 +28,14 @@ export const startWorker = async (services: Services) => {
   const shared: RunnerOptions = {
     pgPool: db.$client,
     noHandleSignals: true,
-    preset: { plugins: [REPLACE_LOST_SLOTS] },
     logger: new Logger(
       () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
     ),
   };
+
+  // The queue does not await its record of a job's end, so losing the database then would end us.
+  const reportStray = (error: unknown) => log.error({ error }, 'unhandled rejection');
+  process.on('unhandledRejection', reportStray);
 
   // Two runners, so that a reminder never waits behind scans.
   const runners = await Promise.all([
@@ -73,6 +69,7 @@ export const startWorker = async (services: Services) => {
     stop: async () => {
       clearInterval(sweep);
       await Promise.all(runners.map((runner) => runner.stop()));
+      process.off('unhandledRejection', reportStray);
     },
   };
 };

@@ -35,6 +35,8 @@ export const startOutbox = async ({
         }, done);
     },
   });
+  // A sender that hangs up is reported here, and would otherwise end the process.
+  smtp.on('error', () => {});
   const listener = smtp.listen(port, '127.0.0.1');
   await once(listener, 'listening');
   return {

@@ -32,6 +32,9 @@ const SUBJECTS = {
 
 export const REMINDER_WAITS = { 10_080: '7 days', 1_440: '1 day', 120: '2 hours' };
 
+export const reminderTitleOf = (kind: Deadline['kind'], wait: string): string =>
+  `${SUBJECTS[kind]} in ${wait}`;
+
 export const reminderTimeOf = (dueAt: string, offset: number): Date =>
   new Date(Date.parse(dueAt) - offset * 60_000);
 
@@ -45,6 +48,6 @@ export const remindersOf = (deadline: Deadline, now: Date): Reminder[] =>
       deadlineId: deadline.id,
       caseId: deadline.caseId,
       at: at.toISOString(),
-      title: `${SUBJECTS[deadline.kind]} in ${REMINDER_WAITS[offset]}`,
+      title: reminderTitleOf(deadline.kind, REMINDER_WAITS[offset]),
       body: 'Open Evenhand to see what to do next.',
     }));

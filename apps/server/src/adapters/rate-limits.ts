@@ -1,7 +1,7 @@
 import { AppError } from '@evenhand/api';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, inArray, sql } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Database } from '../db/connect';
+import type { Database, Transaction } from '../db/connect';
 import { rateLimits } from '../db/schema/accounts';
 import type { Vault } from './vault';
 
@@ -37,6 +37,10 @@ export const createRateLimits = (db: Database, vault: Vault) => {
     },
     giveBack: async (rule: RateRule, subject: string) => {
       await limiterFor(rule).reward(vault.digest(subject));
+    },
+    forget: async (tx: Transaction, subjects: string[]) => {
+      const digest = sql`split_part(${rateLimits.key}, ':', 2)`;
+      await tx.delete(rateLimits).where(inArray(digest, subjects.map(vault.digest)));
     },
   };
 };

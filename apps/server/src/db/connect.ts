@@ -2,15 +2,36 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../adapters/log';
 
+const casing = 'snake_case';
+
 export const connectDatabase = (connectionString: string, log: Log) => {
-  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // Without both listeners, a restart of PostgreSQL would end the process.
   const report = (error: Error) => log.warn({ error }, 'database connection lost');
   pool.on('error', report);
   pool.on('connect', (client) => client.on('error', report));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing });
 };
 
 export type Database = ReturnType<typeof connectDatabase>;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
+
+/** Use this, not `db.transaction`, which loses a place in the pool for good when `begin` fails. */
+export const inTransaction = async <Result>(
+  db: Database,
+  work: (tx: Transaction) => Promise<Result>,
+) => {
+  const client = await db.$client.connect();
+  try {
+    return await drizzle({ client, casing }).transaction(work);
+  } finally {
+    client.release();
+  }
+};

@@ -1,7 +1,7 @@
 import { AppError } from '@evenhand/api';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Database, Queryable, Transaction } from './connect';
+import { type Database, inTransaction, type Queryable, type Transaction } from './connect';
 import { type User, users } from './schema/accounts';
 
 export type OwnedTable = PgTable & { id: AnyPgColumn; userId: AnyPgColumn };
@@ -39,7 +39,7 @@ export const withUserLock = <Result>(
   userId: string,
   work: (tx: Transaction, user: User) => Promise<Result>,
 ): Promise<Result> =>
-  db.transaction(async (tx) => {
+  inTransaction(db, async (tx) => {
     const [user] = await tx
       .select()
       .from(users)

@@ -3,6 +3,7 @@ import { and, lte } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Sealed, Vault } from '../adapters/vault';
 import type { Transaction } from './connect';
+import { notAfterNow } from './instants';
 import { found, isOwned, type Owned, type OwnedTable, requireOwned } from './ownership';
 import { cases, tombstones } from './schema/cases';
 
@@ -24,7 +25,7 @@ export const applyEdit = async <Input extends { updatedAt: string; caseId?: stri
   if (await tx.$count(tombstones, isOwned(tombstones, record))) throw new AppError('not_found');
 
   // A clock set in the future would otherwise outrank every later edit.
-  const updatedAt = new Date(Math.min(Date.parse(input.updatedAt), Date.now()));
+  const updatedAt = notAfterNow(input.updatedAt);
   const content = vault.seal({ ...input, updatedAt: updatedAt.toISOString() });
   const row = { ...record, caseId, content, updatedAt };
   const { rowCount } = await tx

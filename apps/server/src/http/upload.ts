@@ -4,7 +4,6 @@ import {
   MaxFileSizeExceededError,
   MaxPartsExceededError,
   MaxTotalSizeExceededError,
-  MultipartParseError,
   parseMultipartRequest,
 } from '@remix-run/multipart-parser';
 import type { Context } from 'hono';
@@ -22,6 +21,8 @@ export const jsonOrFilesBody = <Schema extends z.ZodType>(schema: Schema) => ({
     'multipart/form-data': {
       schema: {
         type: 'object' as const,
+        description: 'The files in page order. Other JSON fields go beside them as form fields.',
+        required: ['files'],
         properties: {
           files: { type: 'array' as const, items: { type: 'string' as const, format: 'binary' } },
         },
@@ -32,7 +33,7 @@ export const jsonOrFilesBody = <Schema extends z.ZodType>(schema: Schema) => ({
 
 export const isUpload = (context: Context) => isMultipartRequest(context.req.raw);
 
-const refusalFor = (error: MultipartParseError): AppError => {
+const refusalFor = (error: unknown): AppError => {
   if (error instanceof MaxFileSizeExceededError) return new AppError('file_too_large');
   if (error instanceof MaxPartsExceededError) return new AppError('too_many_pages');
   if (error instanceof MaxTotalSizeExceededError) {
@@ -44,12 +45,6 @@ const refusalFor = (error: MultipartParseError): AppError => {
   }
   return new AppError('invalid_input', 'The upload did not arrive whole. Send it again.');
 };
-
-/** A caller who is still sending may not hear a refusal, so the rest is let go by for a moment. */
-const discardRest = (context: Context) =>
-  context.req.raw.body
-    ?.pipeTo(new WritableStream(), { signal: AbortSignal.timeout(1_000), preventCancel: true })
-    .catch(() => context.header('Connection', 'close'));
 
 const readUpload = async (context: Context) => {
   const files: Uint8Array[] = [];
@@ -65,8 +60,7 @@ const readUpload = async (context: Context) => {
       else if (part.name && !part.isFile && part.size > 0) fields.set(part.name, part.text);
     }
   } catch (error) {
-    await discardRest(context);
-    throw error instanceof MultipartParseError ? refusalFor(error) : error;
+    throw refusalFor(error);
   }
   if (files.length === 0) throw new AppError('invalid_input', 'Add at least one file.');
   return { source: { files }, fields: Object.fromEntries(fields) };

@@ -27,3 +27,15 @@ export const cancelJobs = async (db: Queryable, name: JobName, jobs: Job[]) => {
   if (jobs.length === 0) return;
   await db.execute(sql`select graphile_worker.remove_job(${keyOf(name)}) from ${rowsOf(jobs)}`);
 };
+
+/**
+ * The queue keeps forever a job that is out of attempts. One with no key was replaced or canceled
+ * while a worker held it, and can go. Any other, such as a purge, still has to be done.
+ */
+export const settleExhaustedJobs = async (db: Queryable) => {
+  const exhausted = sql`select id from graphile_worker.jobs where attempts >= max_attempts`;
+  await db.execute(sql`select graphile_worker.complete_jobs(array(${exhausted} and key is null))`);
+  await db.execute(
+    sql`select graphile_worker.reschedule_jobs(array(${exhausted} and key is not null), attempts => 0)`,
+  );
+};

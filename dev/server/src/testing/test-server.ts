@@ -1,58 +1,41 @@
 import { randomUUID } from 'node:crypto';
+import { createLog } from '@evenhand/server/adapters/log';
 import { createScratchDatabase } from '../databases';
 import { startDevServer } from '../dev-server';
+import { callerOf, sessionOf } from './client';
 
-type Options = Omit<Parameters<typeof startDevServer>[0], 'databaseUrl'>;
+type Options = Partial<Parameters<typeof startDevServer>[0]>;
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** A dev server on a database of its own, which `stop` drops. */
-export const startTestServer = async (options: Options = {}) => {
-  const database = await createScratchDatabase();
-  const server = await startDevServer({ ...options, databaseUrl: database.url });
-
-  /** A reply's `body` is its JSON, or else its bytes. */
-  const callAs = (token?: string) => async (method: string, path: string, json?: unknown) => {
-    const reply = await fetch(server.url + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(json !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(json),
-    });
-    const isJson = reply.headers.get('content-type')?.includes('json');
-    return {
-      status: reply.status,
-      body: isJson ? await reply.json() : Buffer.from(await reply.arrayBuffer()),
-    };
-  };
+/** A dev server that keeps its log. Unless it is given a database, it has one that `stop` drops. */
+export const startTestServer = async ({ databaseUrl, standIns, ...options }: Options = {}) => {
+  const database = databaseUrl
+    ? { url: databaseUrl, drop: () => {} }
+    : await createScratchDatabase();
+  const logLines: string[] = [];
+  const log = createLog('debug', { write: (line) => logLines.push(line) });
+  const server = await startDevServer({
+    ...options,
+    databaseUrl: database.url,
+    standIns: (real) => ({ log, ...standIns?.(real) }),
+  });
+  const call = callerOf(server.url);
 
   const newUser = async (email = `${randomUUID()}@example.com`) => {
-    const token: string = (await callAs()('POST', '/dev/logins', { email })).body.token;
-    const call = callAs(token);
-    const saveCase = async (fields: object = {}, id: string = randomUUID()) => {
-      const usual = {
-        title: 'A case',
-        type: 'other',
-        state: 'CA',
-        updatedAt: new Date().toISOString(),
-      };
-      await call('PUT', `/cases/${id}`, { ...usual, ...fields });
-      return id;
-    };
-    return {
-      token,
-      call,
-      saveCase,
-      buy: (productId: string) => call('POST', '/dev/purchases', { productId }),
-    };
+    const user = sessionOf(server.url, (await call('POST', '/dev/logins', { email })).body.token);
+    const id: string = (await user.read('/profile')).id;
+    const buy = (productId: string) => user.call('POST', '/dev/purchases', { productId });
+    return { ...user, id, email, buy };
   };
+
+  const query = async (statement: string, ...values: unknown[]) =>
+    (await server.services.db.$client.query(statement, values)).rows;
 
   const stop = async () => {
     await server.stop();
     await database.drop();
   };
 
-  return { ...server, call: callAs(), newUser, stop };
+  return { ...server, call, newUser, query, logLines, stop };
 };

@@ -38,9 +38,10 @@ export const sessions = pgTable(
     userId: owner(),
     expiresAt: instant().notNull(),
     pushToken: sealed<string>(),
+    pushTokenHash: text(),
     heldReminders: text().array().notNull().default([]),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.pushTokenHash)],
 );
 
 /** One row for each payment. The entitlement is read off these. */
@@ -50,6 +51,7 @@ export const purchases = pgTable(
     id: text().primaryKey(),
     userId: owner(),
     productId: text().$type<ProductId>().notNull(),
+    /** Only if the billing service stated it. */
     expiresAt: instant(),
     spentAt: instant(),
     refundedAt: instant(),

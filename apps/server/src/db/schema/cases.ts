@@ -39,7 +39,10 @@ export const reminders = pgTable(
     deadlineId: uuid()
       .notNull()
       .references(() => deadlines.id, { onDelete: 'cascade' }),
+    /** When it is due, or when it was last queued again. */
     at: instant().notNull(),
+    /** The sessions that it has reached, which a retry for another's sake leaves alone. */
+    reached: text().array().notNull().default([]),
   },
   (table) => [index().on(table.deadlineId), index().on(table.at)],
 );

@@ -1,4 +1,4 @@
-import type { Profile, ProfileInput, PushRegistration } from '@evenhand/api';
+import type { Profile, ProfileInput } from '@evenhand/api';
 import { eq } from 'drizzle-orm';
 import { found } from '../../db/ownership';
 import { sessions, users } from '../../db/schema/accounts';
@@ -31,15 +31,4 @@ export const saveProfile = async ({ db, vault }: Services, userId: string, input
     .update(users)
     .set({ displayName: vault.seal(input.displayName), state: input.state })
     .where(eq(users.id, userId));
-};
-
-export const registerForPush = async (
-  { db, vault }: Services,
-  tokenHash: string,
-  { pushToken, heldReminders }: PushRegistration,
-) => {
-  await db
-    .update(sessions)
-    .set({ pushToken: pushToken === null ? null : vault.seal(pushToken), heldReminders })
-    .where(eq(sessions.tokenHash, tokenHash));
 };

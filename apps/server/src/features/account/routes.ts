@@ -3,7 +3,8 @@ import { createRouter, jsonBody, jsonReply } from '../../http/router';
 import type { Services } from '../../services';
 import { deleteAccount } from './delete-account';
 import { exportAccount } from './export-account';
-import { getProfile, registerForPush, saveProfile } from './profile';
+import { getProfile, saveProfile } from './profile';
+import { registerForPush } from './register-for-push';
 
 export const accountRoutes = (services: Services) =>
   createRouter()

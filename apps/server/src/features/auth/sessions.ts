@@ -8,7 +8,7 @@ import { sessions } from '../../db/schema/accounts';
 /** A session ends after this long without use. */
 const IDLE_DAYS = 60;
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
 export const startSession = async (db: Queryable, userId: string) => {
   const token = randomBytes(32).toString('base64url');

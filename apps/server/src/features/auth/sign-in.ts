@@ -1,5 +1,6 @@
 import type { CodeCheck } from '@evenhand/api';
 import type { Queryable } from '../../db/connect';
+import { notAfterNow } from '../../db/instants';
 import { found } from '../../db/ownership';
 import { users } from '../../db/schema/accounts';
 import { startSession } from './sessions';
@@ -10,7 +11,7 @@ export const signIn = async (db: Queryable, account: Omit<CodeCheck, 'code'>) =>
   const { userId } = found(
     await db
       .insert(users)
-      .values({ email, disclaimerAcceptedAt: new Date(account.disclaimerAcceptedAt) })
+      .values({ email, disclaimerAcceptedAt: notAfterNow(account.disclaimerAcceptedAt) })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning({ userId: users.id }),
   );

@@ -1,12 +1,13 @@
 import { AppError, type CodeCheck, LIMITS } from '@evenhand/api';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { inTransaction } from '../../db/connect';
 import { signInCodes } from '../../db/schema/accounts';
 import type { Services } from '../../services';
 import { signIn } from './sign-in';
 
 export const verifyCode = async ({ db, vault }: Services, { code, ...account }: CodeCheck) => {
   const isForEmail = eq(signInCodes.emailDigest, vault.digest(account.email));
-  const session = await db.transaction(async (tx) => {
+  const session = await inTransaction(db, async (tx) => {
     // Counting first locks the row, so parallel guesses get no extra attempts.
     const [sent] = await tx
       .update(signInCodes)

@@ -1,27 +1,36 @@
 import type { Entitlement } from '@evenhand/api';
-import { and, eq, isNull, max, sql } from 'drizzle-orm';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { found } from '../../db/ownership';
 import { purchases } from '../../db/schema/accounts';
 
-export const isStandingPurchaseOf = (userId: string) =>
-  and(eq(purchases.userId, userId), isNull(purchases.refundedAt));
+type Purchase = typeof purchases.$inferSelect;
 
-export const isUnspentCredit = and(eq(purchases.productId, 'document'), isNull(purchases.spentAt));
+/** A plan with no stated end runs on from those before it, so a refund of one shortens the rest. */
+const extend = (end: Date | null, { productId, expiresAt, createdAt }: Purchase): Date =>
+  expiresAt
+    ? max([end ?? 0, expiresAt])
+    : addMonths(max([end ?? 0, createdAt]), productId === 'pro_annual' ? 12 : 1);
+
+/** What is neither refunded nor spent. Credits come oldest first. */
+export const getHoldings = async (db: Queryable, userId: string) => {
+  const standing = await db
+    .select()
+    .from(purchases)
+    .where(
+      and(eq(purchases.userId, userId), isNull(purchases.refundedAt), isNull(purchases.spentAt)),
+    )
+    .orderBy(purchases.createdAt);
+  const proEnd = standing.filter(({ productId }) => productId !== 'document').reduce(extend, null);
+  return {
+    pro: proEnd !== null && proEnd > new Date(),
+    proEnd,
+    credits: standing.filter(({ productId }) => productId === 'document'),
+  };
+};
 
 export const getEntitlement = async (db: Queryable, userId: string): Promise<Entitlement> => {
-  const { expiresAt, documentCredits } = found(
-    await db
-      .select({
-        expiresAt: max(purchases.expiresAt),
-        documentCredits: sql`count(*) filter (where ${isUnspentCredit})`.mapWith(Number),
-      })
-      .from(purchases)
-      .where(isStandingPurchaseOf(userId)),
-  );
-  return {
-    pro: expiresAt !== null && expiresAt > new Date(),
-    expiresAt: expiresAt?.toISOString() ?? null,
-    documentCredits,
-  };
+  const { pro, proEnd, credits } = await getHoldings(db, userId);
+  return { pro, expiresAt: proEnd?.toISOString() ?? null, documentCredits: credits.length };
 };

@@ -19,16 +19,16 @@ export const listDeadlines = (services: Services, scope: CaseScope) =>
 
 export const findPendingReminders = async ({ db, vault }: Services, where?: SQL) => {
   const rows = await db
-    .select({ id: reminders.id, deadline: deadlines })
+    .select({ id: reminders.id, reached: reminders.reached, row: deadlines })
     .from(reminders)
     .innerJoin(deadlines, eq(deadlines.id, reminders.deadlineId))
     .where(where)
     .orderBy(reminders.at);
-  return rows.flatMap(({ id, deadline }) => {
-    const content = vault.open(deadline.content);
-    return remindersOf({ id: deadline.id, ...content }, new Date(0))
+  return rows.flatMap(({ id, reached, row }) => {
+    const deadline = { id: row.id, ...vault.open(row.content) };
+    return remindersOf(deadline, new Date(0))
       .filter((reminder) => reminder.id === id)
-      .map((reminder) => ({ reminder, userId: deadline.userId, dueAt: content.dueAt }));
+      .map((reminder) => ({ reminder, deadline, reached, userId: row.userId }));
   });
 };
 

@@ -1,6 +1,7 @@
 import { type Deadline, remindersOf } from '@evenhand/api';
 import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/connect';
+import { storable } from '../../db/instants';
 import { deadlines, reminders } from '../../db/schema/cases';
 import { cancelJobs, queueJobs } from '../../jobs/queue';
 
@@ -27,7 +28,7 @@ export const scheduleReminders = async (tx: Transaction, deadline: Deadline) => 
   const coming = remindersOf(deadline, new Date()).map(({ id, deadlineId, at }) => ({
     id,
     deadlineId,
-    at: new Date(at),
+    at: storable(at),
   }));
   if (coming.length === 0) return;
   await queueJobs(

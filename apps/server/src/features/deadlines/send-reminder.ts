@@ -1,40 +1,58 @@
+import { type Deadline, type Reminder, reminderTitleOf } from '@evenhand/api';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, notInArray, sql } from 'drizzle-orm';
+import { inTransaction } from '../../db/connect';
 import { sessions } from '../../db/schema/accounts';
 import { reminders } from '../../db/schema/cases';
 import { queueJobs } from '../../jobs/queue';
-import type { Reminder } from '@evenhand/api';
 import type { Services } from '../../services';
+import { NO_PUSH_TOKEN } from '../account/register-for-push';
 import { findPendingReminders } from './read-deadlines';
+
+const LATE_AFTER_MINUTES = 5;
+
+/** After an outage, the planned wording would promise time that is gone. */
+const wordedFor = (now: Date, reminder: Reminder, { kind, dueAt }: Deadline): Reminder => {
+  if (new Date(reminder.at) > subMinutes(now, LATE_AFTER_MINUTES)) return reminder;
+  const wait = formatDistanceStrict(dueAt, now, { roundingMethod: 'floor' });
+  return { ...reminder, title: reminderTitleOf(kind, wait) };
+};
 
 const pushToPhone = async (
   { db, vault, pushRelay }: Services,
   reminder: Reminder,
-  phone: typeof sessions.$inferSelect,
+  { tokenHash, pushToken, heldReminders }: typeof sessions.$inferSelect,
 ) => {
-  if (!pushRelay || !phone.pushToken) return;
-  const token = vault.open(phone.pushToken);
-  const silent = phone.heldReminders.includes(reminder.id);
-  const outcome = await pushRelay.send({ ...reminder, token, silent });
-  if (silent && outcome === 'sent') return;
-  // Once a phone has been alerted, a retry for another phone's sake reaches it silently.
-  const alerted = { heldReminders: sql`array_append(${sessions.heldReminders}, ${reminder.id})` };
+  if (!pushRelay || !pushToken) return;
+  const silent = heldReminders.includes(reminder.id);
+  const outcome = await pushRelay.send({ ...reminder, token: vault.open(pushToken), silent });
+  if (outcome === 'token_gone') {
+    await db.update(sessions).set(NO_PUSH_TOKEN).where(eq(sessions.tokenHash, tokenHash));
+  }
   await db
-    .update(sessions)
-    .set(outcome === 'token_gone' ? { pushToken: null } : alerted)
-    .where(eq(sessions.tokenHash, phone.tokenHash));
+    .update(reminders)
+    .set({ reached: sql`array_append(${reminders.reached}, ${tokenHash})` })
+    .where(eq(reminders.id, reminder.id));
 };
 
 export const sendReminder = async (services: Services, id: string) => {
   const { db } = services;
   const now = new Date();
   const [pending] = await findPendingReminders(services, eq(reminders.id, id));
-  if (pending && new Date(pending.dueAt) > now) {
+  if (pending && new Date(pending.deadline.dueAt) > now) {
     const phones = await db
       .select()
       .from(sessions)
-      .where(and(eq(sessions.userId, pending.userId), gt(sessions.expiresAt, now)));
-    const pushes = phones.map((phone) => pushToPhone(services, pending.reminder, phone));
+      .where(
+        and(
+          eq(sessions.userId, pending.userId),
+          gt(sessions.expiresAt, now),
+          notInArray(sessions.tokenHash, pending.reached),
+        ),
+      );
+    const reminder = wordedFor(now, pending.reminder, pending.deadline);
+    const pushes = phones.map((phone) => pushToPhone(services, reminder, phone));
     const failure = (await Promise.allSettled(pushes)).find((push) => push.status === 'rejected');
     if (failure) throw failure.reason;
   }
@@ -43,7 +61,7 @@ export const sendReminder = async (services: Services, id: string) => {
 
 /** Picks up, once a minute each, the reminders whose worker died or whose relay is down. */
 export const requeueOverdueReminders = ({ db }: Services) =>
-  db.transaction(async (tx) => {
+  inTransaction(db, async (tx) => {
     const now = new Date();
     const overdue = await tx
       .update(reminders)

@@ -1,4 +1,5 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
+import { inTransaction } from '../../db/connect';
 import { scans } from '../../db/schema/scans';
 import { queueJobs } from '../../jobs/queue';
 import type { Services } from '../../services';
@@ -25,7 +26,7 @@ export const withHeartbeat = async <Result>(
 
 /** A scan that is merely waiting for a slot is queued again too, and keeps its place by its age. */
 export const requeueAbandonedScans = ({ db }: Services) =>
-  db.transaction(async (tx) => {
+  inTransaction(db, async (tx) => {
     const abandoned = await tx
       .update(scans)
       .set(HEARTBEAT)

@@ -8,7 +8,7 @@ import {
 } from '@evenhand/api';
 import { and, getTableColumns } from 'drizzle-orm';
 import type { Vault } from '../../adapters/vault';
-import { found, inScope, isOwned, type Owned } from '../../db/ownership';
+import { found, inScope, isOwned, type Owned, requireOwned } from '../../db/ownership';
 import { newestFirst, olderThan } from '../../db/paging';
 import { type ScanRow, scans } from '../../db/schema/scans';
 import { EMPTY_REPORT } from '../../review/outcome';
@@ -36,6 +36,8 @@ const toSummary = (
 });
 
 export const listScans = async ({ db, vault }: Services, query: PageQuery & { userId: string }) => {
+  // Otherwise a scan deleted between two pages would make the list seem to end there.
+  if (query.before) await requireOwned(db, scans, { userId: query.userId, id: query.before });
   const rows = await db
     .select(SUMMARY_COLUMNS)
     .from(scans)

@@ -58,7 +58,11 @@ export const runScan = async (services: Services, id: string) => {
 
   const outcome = await withHeartbeat(services, id, outcomeOf(services, scan));
   await withUserLock(db, scan.userId, async (tx, user) => {
-    const { rowCount } = await tx.update(scans).set(columnsOf(vault, outcome)).where(isRunning(id));
-    if (rowCount && outcome.status === 'done') await spendScan(tx, user, scan.allowance);
+    const [ended] = await tx
+      .update(scans)
+      .set(columnsOf(vault, outcome))
+      .where(isRunning(id))
+      .returning({ allowance: scans.allowance });
+    if (ended && outcome.status === 'done') await spendScan(tx, user, ended.allowance);
   });
 };
