@@ -3,7 +3,7 @@ import { PDFName } from '@cantoo/pdf-lib';
 import { AppError, LIMITS } from '@evenhand/api';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import {
   CLAUSES,
   CONTRACT,
@@ -19,6 +19,9 @@ import {
 } from '../testing/files';
 import { createIntake } from './create-intake';
 import { tidyPages } from './text/tidy-pages';
+
+// A busy machine must not trip the time limit, which the pool's own test covers.
+vi.spyOn(AbortSignal, 'timeout').mockImplementation(() => new AbortController().signal);
 
 const intake = createIntake({ threads: 1 });
 afterAll(() => intake.close());

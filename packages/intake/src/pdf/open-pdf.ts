@@ -1,5 +1,6 @@
 import { AppError } from '@evenhand/api';
-import { loadPdfium, type Pdfium, type PdfPage } from './pdfium';
+import { refuseAsDamaged } from '../refusals';
+import { discardPdfium, loadPdfium, type Pdfium, type PdfPage } from './pdfium';
 
 interface PdfDocument extends Pdfium {
   document: number;
@@ -42,6 +43,9 @@ export const withPdf = async <Result>(file: Uint8Array, use: (pdf: PdfDocument) 
       );
     }
     return use({ ...pdfium, document, pageCount });
+  } catch (error) {
+    if (!(error instanceof AppError)) discardPdfium();
+    return refuseAsDamaged(error);
   } finally {
     api.FPDF_CloseDocument(document);
     api.pdfium.wasmExports.free(address);

@@ -28,10 +28,14 @@ const MAX_MEMORY_BYTES = 256 * 1024 * 1024;
 
 let started: Promise<Pdfium> | undefined;
 
+/** An instance that was stopped in the middle of a call can't be trusted again. */
+export const discardPdfium = () => {
+  started = undefined;
+};
+
 const withinMemoryLimit = (grow: (bytes: number) => boolean) => (bytes: number) => {
   if (bytes >>> 0 <= MAX_MEMORY_BYTES) return grow(bytes);
-  // Stopped halfway, this instance can't be used again.
-  started = undefined;
+  discardPdfium();
   throw new AppError(
     'file_too_large',
     'This PDF holds too much once unpacked. Send a smaller copy or photos of the pages.',

@@ -4,6 +4,8 @@ import type { Point } from './ink';
 import { findPageShape, toPage, toPhoto } from './page-shape';
 
 const MARGIN = 60;
+/** Only a long strip turned diagonally, which is no page, needs more. */
+const MAX_PIXELS = 20_000_000;
 
 const extent = (values: number[]) => {
   const start = Math.floor(quantile(values, 0)) - MARGIN;
@@ -16,6 +18,7 @@ export const straighten = (image: GrayImage, ink: Point[]): GrayImage => {
   const placed = ink.map(toPage(shape));
   const { start: left, length: width } = extent(placed.map((point) => point.x));
   const { start: top, length: height } = extent(placed.map((point) => point.y));
+  if (width * height > MAX_PIXELS) return image;
   const locate = toPhoto(shape);
 
   const pixels = new Uint8Array(width * height);

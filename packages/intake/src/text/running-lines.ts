@@ -25,7 +25,7 @@ const toEdgeLine = ({ text, index }: { text: string; index: number }) => ({
     .slice(0, MAX_LINE_LENGTH)
     .toLowerCase()
     .split(/\s/)
-    .filter((word) => !/\d/.test(word))
+    .filter((word) => !/\d|page$|^of$/.test(word))
     .join('')
     .replace(/[^a-z]/g, ''),
   figures: figuresIn(text).join(),

@@ -31,6 +31,26 @@ const isLongEnough = (text: string, pageCount: number) => {
   return isClause || text.length >= LIMITS.minPageCharacters;
 };
 
+const judgePage = ({ text, isExact }: { text: string; isExact: boolean }, pageCount: number) => {
+  const verdict = judgeText(text);
+  const isRead =
+    (verdict === 'english' && isLongEnough(text, pageCount)) ||
+    (isExact && countLetters(text) < MIN_JUDGED_LETTERS);
+  return { text: isRead ? text : '', verdict, isRead, isExact };
+};
+
+const whyNothingWasRead = (pages: ReturnType<typeof judgePage>[]) => {
+  if (pages.some(({ verdict }) => verdict === 'foreign' || verdict === 'other_script')) {
+    return new AppError('not_english');
+  }
+  return pages.every((page) => page.isExact)
+    ? new AppError(
+        'unreadable',
+        'No readable text was found in this file. Check that it is the right one.',
+      )
+    : new AppError('unreadable');
+};
+
 /** Makes pages from any source ready for review, and accounts for those that can't be reviewed. */
 export const tidyPages = (rawPages: string[]): TidyPages => {
   checkRawLength(totalLength(rawPages));
@@ -38,20 +58,9 @@ export const tidyPages = (rawPages: string[]): TidyPages => {
   if (totalLength(normalized.map(({ text }) => text)) > LIMITS.scanCharacters) {
     throw new AppError('too_much_text');
   }
-
-  const judged = normalized.map(({ text, isExact }) => {
-    const verdict = judgeText(text);
-    const isRead =
-      (verdict === 'english' && isLongEnough(text, rawPages.length)) ||
-      (isExact && countLetters(text) < MIN_JUDGED_LETTERS);
-    return { text: isRead ? text : '', verdict, isRead, isExact };
-  });
-  if (!judged.some((page) => page.isRead && page.verdict === 'english')) {
-    const isForeign = judged.some(
-      ({ verdict }) => verdict === 'foreign' || verdict === 'other_script',
-    );
-    throw new AppError(isForeign ? 'not_english' : 'unreadable');
-  }
+  const judged = normalized.map((page) => judgePage(page, rawPages.length));
+  if (!judged.some((page) => page.isRead && page.verdict === 'english'))
+    throw whyNothingWasRead(judged);
 
   const duplicatePages = findRepeatedPages(judged);
   const isKept = (index: number) => !duplicatePages.includes(index);
