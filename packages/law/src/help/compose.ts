@@ -18,7 +18,7 @@ export const passagesOf = (part: AnswerPart): Passage[] => {
 const listSources = (passages: Passage[]) => {
   const books = new Map<string, Set<string>>();
   for (const citation of passages.flatMap((passage) => passage.citation?.split('; ') ?? [])) {
-    const [, book = citation, sections] = /^(.+?(?: §|, Rule))[§s]? (.+)$/.exec(citation) ?? [];
+    const [, book = citation, sections] = /^(.+?(?: §|, Rule))[§s]? (\d.*)$/.exec(citation) ?? [];
     books.set(book, new Set([...(books.get(book) ?? []), ...(sections?.split(/, (?=\d)/) ?? [])]));
   }
   return [...books].map(([book, sections]) => {
@@ -42,7 +42,8 @@ const toParagraphs = (passages: Passage[], state: StateCode | null) => {
   const courtsDiffer = new Set(labelled.map(({ courts }) => courts)).size > 1;
   return passages.map((passage) => {
     const { text, courts = '' } = passage;
-    const court = (courtsDiffer || (passage === labelled[0] && !text.includes(courts))) && courts;
+    const namesItsCourt = text.toLowerCase().includes(courts.toLowerCase());
+    const court = (courtsDiffer || (passage === labelled[0] && !namesItsCourt)) && courts;
     const name = state && passage === firstLocal && STATE_NAMES[state];
     const stateName = name && !`${court} ${text}`.includes(name) && name;
     const place = stateName && court ? `${stateName} (${court})` : stateName || court;

@@ -77,7 +77,7 @@ export const matchOf = (
 
 /** Whether a runner-up is nearly as likely, or answers a part of the question that the best does not. */
 export const addsTo = (best: Match, other: Match, { asked }: Question): boolean => {
-  if (best.topic.fixed || best.topic.broad || other.topic.broad) return false;
+  if (best.topic.declines || best.topic.broad || other.topic.broad) return false;
   const share = other.score / best.score;
   if (!other.isFirm) return share >= (best.isFirm ? SECOND.looseShare : SECOND.closeShare);
   const gain = (term: string) =>

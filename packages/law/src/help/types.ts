@@ -71,7 +71,9 @@ export type HelpTopic = {
   broad?: boolean;
   /** Its phrasings, such as "is that legal?", are often about the exchange before. */
   leansOnEarlier?: boolean;
-  /** Given alone and word for word, even with a language model. */
+  /** Says that the matter is out of scope, so no second topic may follow it. */
+  declines?: boolean;
+  /** Given word for word, even with a language model. */
   fixed?: boolean;
 };
 

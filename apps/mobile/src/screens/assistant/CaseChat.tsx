@@ -1,6 +1,6 @@
+import { formatDay } from '@evenhand/law';
 import { Button, Column, EmptyState, QueryState, RowCard } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
-import { formatDay } from '@evenhand/law';
 import { dayOf } from '../../utils/dates';
 import { useThread } from './useThread';
 

@@ -39,7 +39,7 @@ export const ChatHeader = ({ about, isTab, canClear }: ChatHeaderProps) => {
         }
       />
       <View style={styles.banner}>
-        <Notice tone="amber" icon="shield-checkmark-outline" message={BANNER} />
+        <Notice icon="shield-checkmark-outline" message={BANNER} />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import { ERRORS, LIMITS } from '@evenhand/api';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, IconButton, Notice, Row, TextWell } from '../../components';
+import { SPACE } from '../../constants/theme';
 import { describeError, isTransient } from '../../utils/errors';
 import type { Composing } from './useComposer';
 
@@ -40,6 +41,7 @@ export const Composer = ({ draft, setDraft, sendDraft, isOnline, pending, error 
             onChange={setDraft}
             invalid={isTooLong}
             multiline
+            numberOfLines={draft ? undefined : 1}
             style={styles.input}
           />
         </View>
@@ -63,5 +65,5 @@ export const Composer = ({ draft, setDraft, sendDraft, isOnline, pending, error 
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  input: { minHeight: 0, maxHeight: 100, paddingVertical: 8, textAlignVertical: 'center' },
+  input: { minHeight: 0, maxHeight: 100, paddingVertical: SPACE.md, textAlignVertical: 'center' },
 });

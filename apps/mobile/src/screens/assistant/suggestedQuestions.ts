@@ -3,7 +3,7 @@ const NEXT = 'What should I do next?';
 export const SUGGESTED_QUESTIONS = {
   general: [
     'I was sued. How long do I have to answer?',
-    'How do I make a debt collector prove I owe it?',
+    'How do I dispute a debt with a collector?',
     'When must my landlord return my deposit?',
     'What is the most I can sue for in small claims?',
   ],

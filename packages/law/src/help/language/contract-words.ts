@@ -62,7 +62,7 @@ export const CONTRACT_WORDS = {
   coolingoff: `cooling off, cool off, changed my mind, buyers remorse, 3 days, three days, regret,
     72 hours, second thoughts, right to cancel, 3 day right, three day right, 3 day rule`,
   doortodoor: `door to door, salesman, came to my house, came to my door, came to my home,
-    knocked on, salesperson, sales guy, in my living room, came to our house`,
+    knocked on, salesperson, sales guy, in my living room, came to our house, came to door`,
   gym: 'gym, fitness, health club, crossfit, yoga studio, gym membership',
   car: 'car, truck, dealer, dealership, my car, my truck, vehicle',
   bought: 'bought, buy, purchase, sold me',

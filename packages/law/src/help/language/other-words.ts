@@ -42,4 +42,6 @@ export const OTHER_WORDS = {
   expire: 'expire, run out, ran out, good for',
   myaccount: 'delete my account, close my evenhand account, delete account',
   whosued: 'who is suing, whos suing, who sued me, who is other side, who is plaintiff',
+  areyouable: 'are you able, are you allowed, are you saying, are you telling me',
+  doubt: 'are you sure, is that accurate, how do you know',
 };

@@ -68,7 +68,7 @@ const PLACE = new RegExp(`\\b(?:${NAMES.join('|')})\\b`, 'g');
 
 /** What comes before a place that is someone else's, or a person's name. */
 const ELSEWHERE =
-  /\b(?:from|out of|bank of|named|(?:friend|sister|aunt|cousin|roommate|ex)|(?:based|located|headquartered|company|agency|collector|bank)(?: is)?(?: in)?) $/;
+  /\b(?:from|out of|bank of|named|(?:friend|sister|aunt|cousin|roommate|ex)|(?:based|located|headquartered|employer|company|agency|collector|bank)(?: is)?(?: in)?) $/;
 
 export const PLACE_WORDS = NAMES.flatMap(wordsOf);
 

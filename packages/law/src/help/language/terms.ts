@@ -101,7 +101,7 @@ export const broaderThan = (term: string): string[] => BROADER[term] ?? [];
 /** These turn up in the story behind any question, so they say little of what is asked. */
 const BACKGROUND = new Set(
   wordsOf(`medical creditcard loan job others car court papers renting landlord contract sign payment
-    lost bought belongings legal meaning mail lawyer`),
+    lost bought belongings legal meaning mail lawyer claim`),
 );
 
 /** How much a term tells of a question's subject, apart from how rare it is. */

@@ -46,6 +46,7 @@ export const byCourt = (asking: Asking, pick: (court: Court, law: Law) => Answer
     return [...groups.values()].map(({ passage, courts }) => {
       // Outside the states that we cover, a court's text is general guidance and not that state's law.
       if (!law.rules) return { ...passage, courts: undefined };
-      return { ...passage, courts: courts.length === all.length ? '' : nameOf(courts, law) };
+      const name = courts.length < all.length && nameOf(courts, law);
+      return { ...passage, courts: [name, passage.courts].filter(Boolean).join(', ') };
     });
   });

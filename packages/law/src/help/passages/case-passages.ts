@@ -2,7 +2,6 @@ import { formatCents, STATE_NAMES, type Flag, type Topic } from '@evenhand/api';
 import { toCourtTime } from '../../calendar/court-time';
 import { courtZoneOf } from '../../calendar/court-zones';
 import { formatDay } from '../../calendar/days';
-import { formatWhen } from '../../prep/wording';
 import { passagesOf } from '../compose';
 import type { AnswerPart, CaseRecord, Passage } from '../types';
 

@@ -2,6 +2,7 @@ import type { ContractKind, Topic } from '@evenhand/api';
 import { FEDERAL_OVERRIDE } from '../../contract-notes/comparisons';
 import type { ContractRule } from '../../contract-notes/contract-rule';
 import { contractRulesOf } from '../../contract-notes/rule-book';
+import { GYM_EXIT } from '../../contract-notes/scopes';
 import type { Asking, Passage } from '../types';
 import { mentions } from './state-rules';
 
@@ -30,7 +31,7 @@ export const contractLaw = (asking: Asking, topic: Topic, onlyFor?: ContractKind
     // With no kind of contract named, a rule for leases or loans alone is the least likely meant.
     return kind || !kinds || kinds.length > 2 || kinds.includes('employment') ? 2 : 1;
   };
-  const isGymRule = ({ text }: ContractRule) => text.startsWith('If this is a gym');
+  const isGymRule = ({ topics }: ContractRule) => topics === GYM_EXIT.topics;
   const all = contractRulesOf(asking.state)
     .filter(
       ({ topics, kinds }) => topics.includes(topic) && (!kind || !kinds || kinds.includes(kind)),
@@ -38,15 +39,10 @@ export const contractLaw = (asking: Asking, topic: Topic, onlyFor?: ContractKind
     .filter((rule) => kind === 'membership' || !isGymRule(rule))
     .sort((a, b) => fit(b) - fit(a));
 
-  const federalRules = contractRulesOf(null);
-  const [local, federal] = [false, true].map((isFederal) =>
-    all
-      .filter((rule) => federalRules.includes(rule) === isFederal)
-      .slice(0, RULES_GIVEN)
-      .map(toPassage),
-  );
+  const isFederal = (rule: ContractRule) => contractRulesOf(null).includes(rule);
+  const local = all.filter((rule) => !isFederal(rule)).slice(0, RULES_GIVEN);
   return {
-    local: (local ?? []).map((passage) => ({ ...passage, courts: '' })),
-    federal: federal ?? [],
+    local: local.map((rule) => ({ ...toPassage(rule), courts: '' })),
+    federal: all.filter(isFederal).map(toPassage),
   };
 };

@@ -14,7 +14,7 @@ type StepOptions = {
   reasonOnly?: boolean;
 };
 
-const SIDE_NAMES = { plaintiff: 'For the side that sues', defendant: 'For the side that is sued' };
+const SIDE_NAMES = { plaintiff: 'if you sued', defendant: 'if you were sued' };
 
 export const asPlaintiff = (asking: Asking): Asking => {
   const { state, court } = asking;
@@ -44,22 +44,24 @@ export const step = (asking: Asking, id: string, options: StepOptions = {}): Pas
       );
       return item ? [{ ...item, role }] : [];
     });
-    const differ = new Set(versions.map(({ text }) => text)).size > 1;
+    const differ = new Set(versions.map(({ reason }) => reason)).size > 1;
     return (differ ? versions : versions.slice(0, 1)).map((item) => ({
-      text: [
-        versions.some(({ reason }) => reason !== item.reason) && `${SIDE_NAMES[item.role]}:`,
-        !options.reasonOnly && item.text,
-        item.reason,
-      ]
-        .filter(Boolean)
-        .join(' '),
+      text: [!options.reasonOnly && item.text, item.reason].filter(Boolean).join(' '),
+      courts: differ ? SIDE_NAMES[item.role] : undefined,
       citation: item.citation === UNSOURCED ? undefined : item.citation,
       mark: item.confirmWithClerk ? ('recalled' as const) : undefined,
     }));
   });
 
-export const reason = (asking: Asking, id: string, facts?: Partial<CaseFacts>): Passage[] =>
-  step(asking, id, { facts, reasonOnly: true });
+export const reason = (asking: Asking, id: string): Passage[] =>
+  step(asking, id, { reasonOnly: true });
+
+/** A step of someone who sues. Those are all in small claims, so it need not name its court. */
+export const claimStep = (asking: Asking, id: string, options?: StepOptions): Passage[] =>
+  step(asPlaintiff(asking), id, options).map((passage) => ({
+    ...passage,
+    courts: passage.courts && '',
+  }));
 
 /** What the timeline's rule of this ID says. */
 export const dateRule = (asking: Asking, id: string): Passage[] =>

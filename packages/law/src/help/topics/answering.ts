@@ -1,8 +1,7 @@
 import { answerLink, PREP_PACK } from '../links';
-import { timeToRespond } from '../passages/answer-time';
 import { byCourt } from '../passages/by-court';
 import { caseDates } from '../passages/case-passages';
-import { asDefendant, dateRule, reason, step } from '../passages/pack-steps';
+import { asDefendant, claimStep, dateRule, reason, step } from '../passages/pack-steps';
 import { FEDERAL, orUnknown, rules } from '../passages/state-rules';
 import type { Asking, HelpTopic } from '../types';
 
@@ -20,9 +19,9 @@ export const ANSWERING: HelpTopic[] = [
       how to write an answer to a lawsuit, lack of knowledge in my answer, is denying it enough`,
     related: 'claims true agree numbered write complaint',
     answer: (asking) => [
-      noAnswerNeeded(asking),
       orUnknown(
         asking,
+        noAnswerNeeded(asking),
         steps(
           asking,
           'respond-to-claims',
@@ -31,7 +30,6 @@ export const ANSWERING: HelpTopic[] = [
           'denial-form',
           'free-form',
         ),
-        noAnswerNeeded(asking),
       ),
     ],
     link: answerLink,
@@ -126,10 +124,7 @@ export const ANSWERING: HelpTopic[] = [
     related: 'clerk court file dollars income benefits answer small claims help',
     answer: (asking) => [
       'If you cannot afford a court fee, you can ask for a fee waiver.',
-      reason({ ...asking, side: 'plaintiff', court: null }, 'fee-waiver').map((passage) => ({
-        ...passage,
-        courts: passage.courts && '',
-      })),
+      claimStep(asking, 'fee-waiver', { reasonOnly: true }),
     ],
     link: PREP_PACK,
   },

@@ -1,4 +1,5 @@
 import { STATE_NAMES, type Topic } from '@evenhand/api';
+import { contractRulesOf } from '../../contract-notes/rule-book';
 import { isOwnWord, termsOf } from '../language/terms';
 import { entriesOf, wordsOf } from '../language/words';
 import { SCAN, scanLink } from '../links';
@@ -88,7 +89,7 @@ export const CONTRACTS: HelpTopic[] = [
     id: 'click-to-cancel',
     phrasings: `click to cancel, ftc rule on canceling subscriptions, one click cancel law,
       canceling as easy as signing up`,
-    weight: () => 1.2,
+    weight: ({ text }) => (/click|ftc/.test(text) ? 1.2 : 0.6),
     answer: (asking) => {
       const { local, federal } = contractLaw(asking, 'recurring_billing', 'subscription');
       return [FEDERAL.clickToCancel, local, federal];
@@ -101,13 +102,7 @@ export const CONTRACTS: HelpTopic[] = [
       payday loan debiting my bank account, stop them charging my bank account,
       gym keeps pulling money`,
     related: 'lender payday account money withdraw revoke block',
-    answer: (asking) => [
-      contractLaw(
-        { ...asking, question: { ...asking.question, text: 'bank account' } },
-        'recurring_billing',
-        'service',
-      ).federal,
-    ],
+    answer: () => [contractRulesOf(null).filter(({ wording }) => wording?.test('bank account'))],
   },
   {
     id: 'spoken-agreement',

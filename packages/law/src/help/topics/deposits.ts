@@ -1,6 +1,6 @@
 import { WRITE_DEMAND } from '../../prep/actions';
 import { caseChecks } from '../passages/case-passages';
-import { asPlaintiff, step } from '../passages/pack-steps';
+import { claimStep } from '../passages/pack-steps';
 import { fromLaw, orUnknown } from '../passages/state-rules';
 import type { Asking, HelpTopic } from '../types';
 
@@ -8,9 +8,9 @@ const deposit = (asking: Asking, fact: 'returnDays' | 'penalty') =>
   fromLaw(asking, ({ facts }) => facts.deposit[fact]);
 
 const tenantSteps = (asking: Asking) =>
-  ['dispute-deductions', 'local-deposit-law', 'ask-for-receipts', 'forwarding-address']
-    .flatMap((id) => step(asPlaintiff(asking), id, { facts: { claimKind: 'deposit' } }))
-    .map((passage) => ({ ...passage, courts: '' }));
+  ['dispute-deductions', 'local-deposit-law', 'ask-for-receipts', 'forwarding-address'].map((id) =>
+    claimStep(asking, id, { facts: { claimKind: 'deposit' } }),
+  );
 
 export const DEPOSITS: HelpTopic[] = [
   {

@@ -3,13 +3,17 @@ import { PREP_PACK } from '../links';
 import { byCourt } from '../passages/by-court';
 import { caseDates } from '../passages/case-passages';
 import { dateRule, reason, step } from '../passages/pack-steps';
-import { orUnknown, rules } from '../passages/state-rules';
+import { mentions, orUnknown, rules } from '../passages/state-rules';
 import type { Asking, HelpTopic } from '../types';
 
 /** In a case's thread, the step as that case's own pack words it. */
 const ownStep = (asking: Asking, id: string) =>
   asking.record?.pack.sections.flatMap(({ items }) => items).find((item) => item.id === id)
-    ?.reason ?? reason({ ...asking, side: asking.side ?? 'plaintiff' }, id).map(({ text }) => text);
+    ?.reason ??
+  reason(
+    { ...asking, side: asking.side ?? (mentions(asking, 'debt') ? 'defendant' : 'plaintiff') },
+    id,
+  ).map(({ text }) => text);
 
 export const HEARINGS: HelpTopic[] = [
   {
@@ -46,7 +50,7 @@ export const HEARINGS: HelpTopic[] = [
       ready for the hearing`,
     answer: (asking) => [
       reason(asking, 'what-happens'),
-      step(asking, 'attend'),
+      ownStep(asking, 'attend'),
       ['Judges often ask:', ownStep(asking, 'likely-questions')].flat().join(' '),
     ],
     link: PREP_PACK,
@@ -61,7 +65,6 @@ export const HEARINGS: HelpTopic[] = [
       ownStep(asking, 'list-exhibits'),
       step(asking, 'repair-prices'),
       step(asking, 'copy-exhibits'),
-      step(asking, 'witnesses'),
     ],
     link: PREP_PACK,
   },

@@ -42,7 +42,7 @@ export const FLAGGED_CLAUSE: HelpTopic = {
   link: ({ clause }) => (clause ? scanLink(clause.scanId) : undefined),
 };
 
-export const NEXT_STEP: HelpTopic = {
+const NEXT_STEP: HelpTopic = {
   id: 'next-step',
   phrasings: 'what do i do, what do i do in this case',
   broad: true,

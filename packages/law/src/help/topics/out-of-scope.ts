@@ -42,6 +42,7 @@ const outOfScope = (
 ): HelpTopic => ({
   id,
   phrasings,
+  declines: true,
   fixed: true,
   weight: ({ weights }) =>
     [...OUR_SUBJECTS, ...alsoOurs].some((term) => weights.has(term)) ? 0.85 : 6,

@@ -4,15 +4,13 @@ import type { Fact } from '../../sources';
 import { amountsIn } from '../language/words';
 import { PREP_PACK } from '../links';
 import { caseChecks, caseDates } from '../passages/case-passages';
-import { asDefendant, asPlaintiff, reason, step } from '../passages/pack-steps';
+import { asDefendant, asPlaintiff, claimStep, reason } from '../passages/pack-steps';
 import { FEDERAL, fromLaw, orUnknown, rules } from '../passages/state-rules';
 import type { Asking, HelpTopic } from '../types';
 
-/** Every step here is about small claims, so none needs to name its court. */
-const steps = (asking: Asking, ...ids: string[]) =>
-  ids
-    .flatMap((id) => step(asPlaintiff(asking), id))
-    .map((passage) => ({ ...passage, courts: passage.courts && '' }));
+const steps = (asking: Asking, ...ids: string[]) => ids.map((id) => claimStep(asking, id));
+
+const why = (asking: Asking, id: string) => claimStep(asking, id, { reasonOnly: true });
 
 /** Silent where the sum lies between two limits, such as a person's and a company's. */
 const compareWith = ({ value, text }: Fact<number>, amounts: number[]) => {
@@ -92,7 +90,7 @@ export const SMALL_CLAIMS: HelpTopic[] = [
       sue someone who lives out of state, which court do i file in,
       they live in a different county where do i file`,
     answer: (asking) => [
-      orUnknown(asking, reason(asPlaintiff(asking), 'choose-court')),
+      orUnknown(asking, why(asking, 'choose-court')),
       fromLaw(asking, ({ facts }) => facts.smallClaimsCourt),
     ],
     link: WRITE_CLAIM,
@@ -112,7 +110,7 @@ export const SMALL_CLAIMS: HelpTopic[] = [
       how long to wait after a demand letter, letter to someone who owes me, send a letter to sue,
       anything first before filing small claims`,
     answer: (asking) => [
-      reason(asPlaintiff(asking), 'send-demand'),
+      why(asking, 'send-demand'),
       'A demand letter says what happened, how much you want and the day to pay by. Keep a copy and proof that you sent it.',
       steps(asking, 'special-notice'),
     ],
@@ -147,7 +145,7 @@ export const SMALL_CLAIMS: HelpTopic[] = [
       debt buyer sued me in small claims`,
     answer: (asking) => [
       reason(asDefendant(asPlaintiff(asking)), 'who-sued'),
-      reason(asPlaintiff(asking), 'claim-allowed'),
+      why(asking, 'claim-allowed'),
       orUnknown(asking, limit(asking)),
       rules(asking, 'lawyers'),
     ],
@@ -165,7 +163,7 @@ export const SMALL_CLAIMS: HelpTopic[] = [
     phrasings: 'sue the government, pothole, sue the city for damage, claim against the city',
     answer: (asking) => [
       orUnknown(asking, steps(asking, 'public-body')),
-      reason(asPlaintiff(asking), 'claim-allowed'),
+      why(asking, 'claim-allowed'),
     ],
     link: PREP_PACK,
   },

@@ -70,7 +70,7 @@ export const THE_ASSISTANT: HelpTopic[] = [
     id: 'coverage',
     phrasings: `which states do you cover, what states does the app support,
       is your information accurate, what are your sources, how many questions can i ask,
-      can i trust this app`,
+      can i trust this app, are you sure`,
     answer: () => [
       `I have court rules, deadlines and answer forms for these states: ${COVERED_STATES}. For the others I have the small claims limit, the time to sue on a written contract, the time to return a deposit, and federal law.`,
       `The law was gathered on ${formatDay(LAW_AS_OF, 'long')}, and no lawyer has reviewed it. You can ask ${LIMITS.chatMessagesPerDay} questions a day.`,
@@ -102,7 +102,8 @@ export const THE_APP: HelpTopic[] = [
     id: 'plans',
     phrasings: `how much does the app cost, is this app free, free scans, what is pro, pro price,
       cancel pro, restore my purchase, remove the watermark, cancel my evenhand subscription,
-      evenhand document credit, buy a document credit, what is a document credit, watermark`,
+      evenhand document credit, buy a document credit, what is a document credit, watermark,
+      how much is pro`,
     weight: () => 1.2,
     answer: () => [
       `You get ${LIMITS.freeScans} free scans. Cases, deadlines, prep packs, watermarked drafts and this chat are free. A final document needs Pro or one document credit, and correcting it later is free. Pro also includes ${LIMITS.proScansPerMonth} scans a month.`,
