@@ -1,7 +1,7 @@
 import { LIMITS } from '@evenhand/api';
 import { range } from '../lists';
 
-export interface PageNumber {
+interface PageNumber {
   number: number;
   total?: number;
   /** False for a bare number, which could as well be a figure from the text. */

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { parsePageNumber, type PageNumber } from './page-numbers';
+import { parsePageNumber } from './page-numbers';
 import { couldBeTerm, endsSentence, figuresIn, startsMidSentence } from './sentences';
 
 type EdgeLine = ReturnType<typeof toEdgeLine>;
