@@ -8,5 +8,8 @@ test.each([
   [{ riskScore: 36 }, 'Medium risk', 'amber'],
   [{ riskScore: 68, severeCount: 2 }, 'High overall, 2 severe clauses', 'red'],
 ])('%j reads "%s", in %s', (scan, label, tone) => {
-  expect(verdictOf({ severeCount: 0, unreadPages: [], ...scan })).toMatchObject({ label, tone });
+  expect(verdictOf({ severeCount: 0, unreadPages: [], missingPages: [], ...scan })).toMatchObject({
+    label,
+    tone,
+  });
 });

@@ -1,12 +1,12 @@
-import { isSevere, riskBandOf, riskScoreOf, type Scan, type ScanSummary } from '@evenhand/api';
+import { isSevere, riskBandOf, riskScoreOf, type ScanSummary } from '@evenhand/api';
 import { RISK_BANDS, type Rating } from '../../constants/risk';
 import { countOf } from '../../utils/words';
 
-type Coverage = Pick<ScanSummary, 'unreadPages'> & Partial<Pick<Scan, 'missingPages'>>;
+type Coverage = Pick<ScanSummary, 'unreadPages' | 'missingPages'>;
 
 export type Verdict = Rating & { score: number };
 
-export const hasGaps = ({ unreadPages, missingPages = [] }: Coverage) =>
+export const hasGaps = ({ unreadPages, missingPages }: Coverage) =>
   unreadPages.length + missingPages.length > 0;
 
 /** A score in words and a color. A severe clause or an unread page keeps it from looking safe. */
@@ -27,10 +27,7 @@ export const verdictOf = (
 };
 
 /** The verdict that a contract would get with only these flags. */
-export const verdictWith = (
-  flags: readonly { severity: number }[],
-  coverage: Coverage = { unreadPages: [] },
-) =>
+export const verdictWith = (flags: readonly { severity: number }[], coverage: Coverage) =>
   verdictOf({
     ...coverage,
     riskScore: riskScoreOf(flags),
