@@ -11,30 +11,59 @@ import { expect, test } from './support/fixtures';
 
 const THE_API = `${process.env.E2E_API_URL}/**`;
 
-const writeNotes = async (page, notes) => {
-  await press(page, 'Edit case');
-  await page.getByLabel('Notes').fill(notes);
-  await press(page, 'Save');
-};
+test.describe('notes edited offline', () => {
+  const notes = 'The clerk said Monday';
+  let caseId;
 
-test('notes edited offline show at once and sync on reconnecting', async ({
-  page,
-  context,
-  api,
-  openApp,
-}) => {
-  await seedCase(api);
-  await openApp();
-  await press(page, /^Card suit/);
-  await context.setOffline(true);
+  test.beforeEach(async ({ page, context, api, openApp }) => {
+    caseId = await seedCase(api);
+    await openApp();
+    await press(page, /^Card suit/);
+    await context.setOffline(true);
+    await press(page, 'Edit case');
+    await page.getByLabel('Notes').fill(notes);
+    await press(page, 'Save');
+  });
 
-  await writeNotes(page, 'The clerk said Monday');
-  await expect(shown(page, 'The clerk said Monday')).toBeVisible();
-  await expect(shown(page, '1 edit will sync later')).toBeVisible();
-  expect(await onServer(api, '/cases')()).toMatchObject([{ notes: null }]);
+  test('show at once and sync on reconnecting, while Chat waits', async ({
+    page,
+    context,
+    api,
+  }) => {
+    await expect(shown(page, '1 edit will sync later')).toBeVisible();
+    await expect(shown(page, notes)).toBeVisible();
+    expect(await onServer(api, '/cases')()).toMatchObject([{ notes: null }]);
 
-  await context.setOffline(false);
-  await expect.poll(onServer(api, '/cases')).toMatchObject([{ notes: 'The clerk said Monday' }]);
+    await page.getByRole('tab', { name: 'Chat' }).click();
+    await press(page, 'Ask assistant');
+    await page.getByLabel('Your question').fill('When is my answer due?');
+    const send = page.getByRole('button', { name: 'Send', exact: true });
+    await expect(send).toBeDisabled();
+    await expect(shown(page, /^Offline/)).toBeVisible();
+
+    await context.setOffline(false);
+    await expect.poll(onServer(api, '/cases')).toMatchObject([{ notes }]);
+    await expect(send).toBeEnabled();
+  });
+
+  test('are kept to copy if another phone deleted the case', async ({ page, context, api }) => {
+    await api.delete(`/cases/${caseId}`);
+    await context.setOffline(false);
+
+    await press(page, 'Go to my cases');
+    await press(page, 'See why');
+    await expect(page.getByRole('dialog')).toContainText(`deleted on another phone.${notes}`);
+    await answerDialog(page, 'Dismiss');
+    await expect(page.getByText('could not be saved')).toHaveCount(0);
+  });
+
+  test('bring a warning on signing out', async ({ page }) => {
+    await expect(shown(page, '1 edit will sync later')).toBeVisible();
+    await press(page, 'Back');
+    await page.getByRole('tab', { name: 'Account' }).click();
+    await press(page, 'Sign out');
+    await expect(page.getByRole('dialog')).toContainText('Sign out and lose 1 edit?');
+  });
 });
 
 test('weeks later and with no server, a case opens and its edits outlast a restart', async ({
@@ -66,29 +95,6 @@ test('weeks later and with no server, a case opens and its edits outlast a resta
   await expect.poll(onServer(api, '/prep-entries')).toMatchObject([{ kind: 'tick', done: true }]);
 });
 
-test('an edit to a case that another phone deleted is shown, with its text', async ({
-  page,
-  context,
-  api,
-  openApp,
-}) => {
-  const caseId = await seedCase(api);
-  await openApp();
-  await press(page, /^Card suit/);
-  await context.setOffline(true);
-  await writeNotes(page, 'The clerk said Monday');
-  await api.delete(`/cases/${caseId}`);
-  await context.setOffline(false);
-
-  await press(page, 'Go to my cases');
-  await press(page, 'See why');
-  await expect(page.getByRole('dialog')).toContainText(
-    /deleted on another phone.*The clerk said Monday/,
-  );
-  await answerDialog(page, 'Dismiss');
-  await expect(page.getByText('could not be saved')).toHaveCount(0);
-});
-
 test("a form left open does not undo another phone's edit", async ({
   page,
   context,
@@ -107,28 +113,10 @@ test("a form left open does not undo another phone's edit", async ({
     data: { ...saved, caseNumber: 'JP-27-0042', updatedAt: inDays(0) },
   });
   await context.setOffline(false);
-  await expect(page.getByText('JP-27-0042')).toBeAttached();
+  await expect(page.getByText('JP-27-0042').first()).toBeAttached();
 
   await press(page, 'Save');
   await expect
     .poll(onServer(api, '/cases'))
     .toMatchObject([{ caseNumber: 'JP-27-0042', notes: 'Typed here' }]);
-});
-
-test('signing out warns about edits that have not been sent', async ({
-  page,
-  context,
-  api,
-  openApp,
-}) => {
-  await seedCase(api);
-  await openApp();
-  await press(page, /^Card suit/);
-  await context.setOffline(true);
-  await writeNotes(page, 'The clerk said Monday');
-  await press(page, 'Back');
-
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await press(page, 'Sign out');
-  await expect(page.getByRole('dialog')).toContainText('Sign out and lose 1 edit?');
 });

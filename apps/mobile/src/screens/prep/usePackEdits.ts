@@ -44,7 +44,7 @@ export const usePackEdits = () => {
       if (done && !(await confirmTick(item))) return;
       write(item.entryId, { kind: 'tick', target: item.id, ...entryWith(item.entryId), done });
       if (done && item.id === 'attend') closeAttendedHearings();
-      followCase(sync, caseId, file);
+      if (item.id in WEIGHTY_TICKS) followCase(sync, caseId, file);
       haptics.tap();
     },
 

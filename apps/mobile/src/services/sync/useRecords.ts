@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../useServices';
 import { allFiles, fileOf, newestCases, soonestDeadlines } from './caseFiles';
@@ -30,14 +30,18 @@ export const useAutoSync = () => {
   });
 };
 
-/** Shaped like a query, for `QueryState`. `select` must keep its identity between renders. */
+/** Shaped like a query, for `QueryState`. */
 const useRecords = <Selected>(select: (records: Records) => Selected) => {
-  const { error, isPaused, refetch } = useQuery(syncQuery(useServices().sync));
-  const { known, queue } = useSyncState();
-  const data = useMemo(
-    () => (known ? select(withEdits(known, queue)) : undefined),
-    [known, queue, select],
-  );
+  const { sync } = useServices();
+  const { error, isPaused, refetch } = useQuery(syncQuery(sync));
+  const last = useRef<Selected>(undefined);
+  // What has not changed keeps its identity, so a tick redraws only the screens that show it.
+  const data = useStore(sync.store, ({ known, queue }) => {
+    last.current = known
+      ? replaceEqualDeep(last.current, select(withEdits(known, queue)))
+      : undefined;
+    return last.current;
+  });
   return { data, error, isPaused, refetch };
 };
 
@@ -54,5 +58,4 @@ export const useCaseFiles = () => useRecords(allFiles);
 export const useDeadlines = () => useRecords(soonestDeadlines);
 
 /** `data` is null when there is no such case, as after its deletion. */
-export const useCaseFile = (caseId?: string) =>
-  useRecords(useCallback((records: Records) => fileOf(records, caseId), [caseId]));
+export const useCaseFile = (caseId?: string) => useRecords((records) => fileOf(records, caseId));
