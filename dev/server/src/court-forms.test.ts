@@ -44,7 +44,7 @@ let folder, server;
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'evenhand-forms-'));
   await writeFile(join(folder, 'sc100.pdf'), await buildStandIn());
-  server = await startTestServer({ environment: { COURT_FORMS_DIR: folder, LOG_LEVEL: 'silent' } });
+  server = await startTestServer({ environment: { COURT_FORMS_DIR: folder } });
 });
 afterAll(async () => {
   await server.stop();

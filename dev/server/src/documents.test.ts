@@ -8,7 +8,7 @@ import { startTestServer } from './testing/test-server';
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
+  server = await startTestServer();
 });
 afterAll(() => server.stop());
 

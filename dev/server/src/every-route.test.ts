@@ -28,7 +28,7 @@ const routesBut = (...names) => routes.filter(({ name }) => !names.includes(name
 
 /** A good request to a route, as the parts that name records or hold input. */
 const requestOf = ({ name, path, request }, account) => {
-  const query = { caseId: account.caseId, before: account.scan.id, state: 'TX' };
+  const query = { caseId: account.caseId, before: account.textScan.id, state: 'TX' };
   return {
     ...(request?.params && { id: idsOf(account)[path.split('/')[1]] }),
     query: Object.fromEntries(
@@ -70,7 +70,7 @@ test('every route answers its owner in the shape that it declares', async () => 
     const isDestructive = route.method === 'DELETE' || ENDS_SESSION.includes(route.name);
     const owner = isDestructive
       ? await newFullAccount(server)
-      : { ...lasting, scan: await lasting.whenEnded(lasting.scan.id) };
+      : { ...lasting, textScan: await lasting.whenEnded(lasting.textScan.id) };
     const { status, body } = await sendAs(owner.call, route, requestOf(route, owner));
     expect.soft(Object.keys(route.responses), route.name).toEqual([`${status}`]);
     const schema = route.responses[status]?.content?.['application/json'].schema;

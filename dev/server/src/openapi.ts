@@ -6,6 +6,8 @@ import { z } from 'zod';
 
 export const OPENAPI_FILE = new URL('../../../docs/openapi.json', import.meta.url);
 
+const SECURITY_SCHEMES = { session: { type: 'http', scheme: 'bearer' } };
+
 /** `caseInputSchema` becomes the component `CaseInput`. */
 const nameSharedSchemas = () => {
   for (const [name, schema] of Object.entries(api)) {
@@ -17,20 +19,39 @@ const nameSharedSchemas = () => {
   z.globalRegistry.add(api.stateSchema, { id: 'State', enum: api.STATE_CODES });
 };
 
+/** By Zod itself: the route generator keeps only a literal's first value, and misplaces null. */
+const describeSchemas = (ids: string[]) => {
+  const { schemas } = z.toJSONSchema(z.globalRegistry, {
+    io: 'input',
+    uri: (id) => `#/components/schemas/${id}`,
+    override: ({ jsonSchema }) => {
+      if (jsonSchema.format) delete jsonSchema.pattern;
+      if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum;
+      if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
+    },
+  });
+  return Object.fromEntries(
+    ids.toSorted().map((name) => {
+      const { $schema, $id, id, ...schema } = schemas[name] ?? {};
+      return [name, schema];
+    }),
+  );
+};
+
 export const describeApi = () => {
   nameSharedSchemas();
   // Declaring the routes calls no service.
   const app = createApp({ billing: {} } as Services);
-  const registry = app.openAPIRegistry;
-  registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
-  for (const definition of registry.definitions) {
+  for (const definition of app.openAPIRegistry.definitions) {
     if (definition.type !== 'route') continue;
     definition.route.tags = definition.route.path.split('/').slice(1, 2);
     definition.route.responses.default = jsonReply(api.errorBodySchema, 'An error');
   }
-  return app.getOpenAPI31Document({
+  const { components, webhooks, ...document } = app.getOpenAPI31Document({
     openapi: '3.1.0',
     info: { title: 'Evenhand API', version: '1.0.0' },
     security: [{ session: [] }],
   });
+  const schemas = describeSchemas(Object.keys(components?.schemas ?? {}));
+  return { ...document, components: { securitySchemes: SECURITY_SCHEMES, schemas } };
 };

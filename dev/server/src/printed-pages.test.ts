@@ -113,3 +113,11 @@ test("the prep pack has its five parts and the user's own entries", async () => 
   ])
     expect(text).toContain(words);
 });
+
+test('an answer that looks like markup or a PDF command is printed as it was typed', async () => {
+  const author = await newAuthor(server);
+  await author.buy('document');
+  const opposingParty = '<b>Acme</b> {{x}} $& ) Tj /JS (a) %%EOF';
+  const { body } = await author.generate('validation_letter', { answers: { opposingParty } });
+  expect(await author.textOf(body)).toContain(opposingParty);
+});

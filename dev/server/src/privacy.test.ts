@@ -81,12 +81,16 @@ test('no table, file or log line shows contract text, answers, chat, a code or a
   ).toEqual([]);
 
   const headers = { authorization: `Bearer ${account.token}` };
-  const reply = await fetch(`${server.url}/scans/${account.scan.id}/text`, { headers });
+  const reply = await fetch(`${server.url}/scans/${account.textScan.id}/text`, { headers });
   expect(reply.headers.get('cache-control')).toBe('no-store');
 });
 
 test('the export holds every value and file that the walk finds, under names of our own', async () => {
   const account = await newFullAccount(server);
+  const answers = { ...account.documentRequest.answers, opposingParty: `${TYPED} Collections LLC` };
+  await account.call('POST', '/documents', { ...account.documentRequest, answers });
+  await account.buy('pro_monthly');
+  await account.scan();
   const { vault } = server.services;
   const { rows, files } = await (await trace(account))();
   const entries = (await JSZip.loadAsync(await account.read('/account/export'))).file(/./);
@@ -129,11 +133,11 @@ test('an export that cannot read a file breaks off, and does not pass for whole'
 });
 
 test('deleting a case leaves only the note that it was deleted', async () => {
-  const { call, read, caseId, deadlineId, prepEntryId, scan, upload, documentRequest } =
+  const { call, read, caseId, deadlineId, prepEntryId, textScan, upload, documentRequest } =
     await newFullAccount(server);
   await call('DELETE', `/cases/${caseId}`);
   await expect
-    .poll(() => walkFor([caseId, deadlineId, prepEntryId, scan.id, documentRequest.id]))
+    .poll(() => walkFor([caseId, deadlineId, prepEntryId, textScan.id, documentRequest.id]))
     .toMatchObject({ rows: [{ table: 'public.tombstones' }], files: [] });
   expect(await read('/scans')).toMatchObject([{ id: upload.id }]);
   expect(await read('/chat')).toHaveLength(2);

@@ -26,7 +26,7 @@ export const newFullAccount = async (server: TestServer, email?: string) => {
   const prepEntryId = await user.savePrepEntry({ caseId, text: `${TYPED} step` });
 
   const upload = await user.scan(formOf([fixture('clean.docx')], { title: `${TYPED} scan` }));
-  const scan = await user.scan({ pages: [SHORT_CONTRACT], caseId, revisionOf: upload.id });
+  const textScan = await user.scan({ pages: [SHORT_CONTRACT], caseId, revisionOf: upload.id });
 
   const example = await user.read('/dev/examples/validation_letter');
   const documentRequest = {
@@ -41,5 +41,5 @@ export const newFullAccount = async (server: TestServer, email?: string) => {
   await user.call('POST', '/chat', { message: `When must I answer ${TYPED}?`, caseId });
 
   const code = lastCode(server.outbox, user.email);
-  return { ...user, code, caseId, deadlineId, prepEntryId, upload, scan, documentRequest };
+  return { ...user, code, caseId, deadlineId, prepEntryId, upload, textScan, documentRequest };
 };

@@ -10,12 +10,12 @@ export const idsOf = (account: Account) => ({
   cases: account.caseId,
   deadlines: account.deadlineId,
   'prep-entries': account.prepEntryId,
-  scans: account.scan.id,
+  scans: account.textScan.id,
   documents: account.documentRequest.id,
 });
 
 /** A good body for each route that takes one, naming the account's records wherever it can. */
-export const bodiesOf = ({ id, caseId, scan, documentRequest }: Account) => {
+export const bodiesOf = ({ id, caseId, textScan, documentRequest }: Account) => {
   const [title, updatedAt, pages, day] = ['A title', fromNow(0), [SHORT_CONTRACT], '2027-01-04'];
   const email = `${randomUUID()}@example.com`;
   const purchase = { type: 'purchase', purchaseId: randomUUID(), productId: 'pro_monthly' };
@@ -28,9 +28,9 @@ export const bodiesOf = ({ id, caseId, scan, documentRequest }: Account) => {
     'POST /billing/checkout': { productId: 'document' },
     'PUT /profile': { displayName: 'Ana', state: 'TX' },
     'PUT /profile/push-token': { pushToken: randomUUID(), heldReminders: ['one'] },
-    'POST /scans': { pages, title, caseId, revisionOf: scan.id },
+    'POST /scans': { pages, title, caseId, revisionOf: textScan.id },
     'PATCH /scans/{id}': { title, caseId },
-    'PUT /scans/{id}/viewpoint': { userParty: scan.viewpoint?.userParty },
+    'PUT /scans/{id}/viewpoint': { userParty: textScan.viewpoint?.userParty },
     'POST /papers': { pages },
     'PUT /cases/{id}': {
       title,
@@ -58,6 +58,11 @@ export const bodiesOf = ({ id, caseId, scan, documentRequest }: Account) => {
     'POST /documents': { ...documentRequest, id: randomUUID() },
     'PATCH /documents/{id}': { status: 'final' },
     'POST /documents/{id}/regenerate': {},
-    'POST /chat': { message: 'What is this?', caseId, scanId: scan.id, flagId: scan.flags[0]?.id },
+    'POST /chat': {
+      message: 'What is this?',
+      caseId,
+      scanId: textScan.id,
+      flagId: textScan.flags[0]?.id,
+    },
   };
 };

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { eq } from 'drizzle-orm';
 import JSZip from 'jszip';
-import { purchases, sessions } from '../../db/schema/accounts';
+import { purchases, sessions, users } from '../../db/schema/accounts';
 import { tombstones } from '../../db/schema/cases';
 import type { Services } from '../../services';
 import { getEntitlement } from '../billing/get-entitlement';
@@ -48,6 +48,12 @@ export const exportAccount = async (
     jsonEntry('profile.json', () => getProfile(services, tokenHash)),
     jsonEntry('phones.json', () => listPhones(services, userId)),
     jsonEntry('entitlement.json', () => getEntitlement(db, userId)),
+    jsonEntry('pro-scans.json', () =>
+      db
+        .select({ month: users.proScanMonth, used: users.proScansUsed })
+        .from(users)
+        .where(eq(users.id, userId)),
+    ),
     jsonEntry('purchases.json', () =>
       db.select().from(purchases).where(eq(purchases.userId, userId)),
     ),

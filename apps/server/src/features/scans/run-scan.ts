@@ -1,5 +1,5 @@
 import { AppError, ERRORS } from '@evenhand/api';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, DrizzleQueryError, eq, sql } from 'drizzle-orm';
 import { withUserLock } from '../../db/ownership';
 import { type ScanRow, scans } from '../../db/schema/scans';
 import { failedOutcome, type Outcome } from '../../review/outcome';
@@ -39,6 +39,8 @@ const outcomeOf = async (services: Services, scan: ScanRow): Promise<Outcome> =>
     const pages = scan.pages ? services.vault.open(scan.pages) : await readFiles(services, scan);
     return await services.reviewer.review({ userId: scan.userId, pages, state: scan.state });
   } catch (error) {
+    // No fault of the scan's, so the job is left to be tried again.
+    if (error instanceof DrizzleQueryError) throw error;
     const failure = error instanceof AppError ? error : new AppError('review_failed');
     if (ERRORS[failure.code][0] >= 500)
       services.log.error({ error, scanId: scan.id }, 'scan failed');
