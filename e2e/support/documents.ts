@@ -40,9 +40,16 @@ export const fillAddress = async (page: Page, label: string) => {
 
 export const pdfOn = (page: Page) => page.frameLocator('iframe').getByRole('main');
 
-const darkPixelsIn = (canvas: HTMLCanvasElement) => {
-  const pixels = canvas.getContext('2d')?.getImageData(0, 0, canvas.width, canvas.height).data;
-  return pixels?.filter((red, at) => at % 4 === 0 && red < 128 && pixels[at + 3] === 255).length;
+// The DOM's own types clash with those of the server, which these tests also import.
+type Canvas = {
+  width: number;
+  height: number;
+  getContext: (kind: '2d') => { getImageData: (...area: number[]) => { data: Uint8ClampedArray } };
+};
+
+const darkPixelsIn = (canvas: Canvas) => {
+  const pixels = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data;
+  return pixels.filter((red, at) => at % 4 === 0 && red < 128 && pixels[at + 3] === 255).length;
 };
 
 export const expectInkOnPage = async (page: Page, number: number) => {
@@ -55,4 +62,6 @@ export const expectInkOnPage = async (page: Page, number: number) => {
 
 /** For `expect.poll`. */
 export const pdfsKeptOn = (page: Page) => () =>
-  page.evaluate(async () => (await (await caches.open('evenhand.pdfs')).keys()).length);
+  page.evaluate<number>(
+    "caches.open('evenhand.pdfs').then(async (pdfs) => (await pdfs.keys()).length)",
+  );

@@ -12,7 +12,7 @@ export const CASE_TYPE_LABELS: LabelsOf<'type'> = {
 
 export const CASE_TYPE_ICONS = {
   debt_lawsuit: 'card-outline',
-  small_claims: 'scale-outline',
+  small_claims: 'cash-outline',
   contract: 'document-text-outline',
   other: 'briefcase-outline',
 } as const satisfies LabelsOf<'type'>;
