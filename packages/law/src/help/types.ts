@@ -30,7 +30,7 @@ export type CaseRecord = {
   scans: Scan[];
 };
 
-export type FlaggedClause = { scanId: string; flag: Flag };
+type FlaggedClause = { scanId: string; flag: Flag };
 
 /** A question, and everything that its answer may draw on. */
 export type Asking = {
