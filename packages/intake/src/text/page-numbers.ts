@@ -9,15 +9,23 @@ interface PageNumber {
 }
 
 const LABELED = /(?<![a-z] )\b(?:page|pg\.?) ?(\d{1,3})(?: ?(?:of|\/) ?(\d{1,3}))?\b(?![.,)])/i;
-const CAPITALIZED = /\b(?:Page|PAGE) ?(\d{1,3})(?: ?(?:[o0O][fF]|\/) ?(\d{1,3})\b|$)/;
+const CAPITALIZED = /\b(?:Page|PAGE) ?(\d{1,3})(?: ?(?:[o0O]{1,2}[fF]|\/) ?(\d{1,3})\b|$)/;
 const OF_TOTAL = /(?:^|\t)(\d{1,3}) ?(?:of|\/) ?(\d{1,3})$/;
 const BARE = /^[-–—[(]? ?(\d{1,3}) ?[-–—\])]?$/;
 
-export const parsePageNumber = (line: string): PageNumber | undefined => {
+/** Recognition reads the 1 of a small "Page 1 of" as a letter, or as both. */
+const MISREAD_ONE = /Page ?(?:[lI|i]1?|1[lI|i]) ?(?=[o0O]{1,2}[fF])/;
+
+export const parsePageNumber = (text: string): PageNumber | undefined => {
+  const line = text.replace(MISREAD_ONE, 'Page 1 ').replaceAll('_', ' ');
   const labeled = CAPITALIZED.exec(line) ?? LABELED.exec(line) ?? OF_TOTAL.exec(line);
-  const [, number, total] = labeled ?? BARE.exec(line) ?? [];
-  if (!number || Number(number) > Number(total)) return undefined;
-  return { number: Number(number), total: Number(total) || undefined, isLabeled: !!labeled };
+  const match = labeled ?? BARE.exec(line);
+  if (!match) return undefined;
+  const [read, total] = [Number(match[1]), Number(match[2]) || undefined];
+  const last = total ?? Infinity;
+  // The o of "of" is sometimes read twice, first as a zero.
+  const number = read > last && read % 10 === 0 ? read / 10 : read;
+  return number > last ? undefined : { number, total, isLabeled: !!labeled };
 };
 
 /** One run of numbering, such as a lease's "of 14" apart from its addendum's "of 2". */

@@ -141,6 +141,8 @@ describe('missing pages', () => {
       [2, 4],
     ],
     [['Page 3 of 3', 'Page 1 of 3', 'Page 2 of 3'], []],
+    [['Initials: _ _|Page1lof3'], [2, 3]],
+    [['Initials: _ _|Page20of3'], [1, 3]],
     [['1', '2', '4'], [3]],
     [['', '2', '3'], []],
     [['', '1', '2'], []],
