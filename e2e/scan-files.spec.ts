@@ -30,6 +30,23 @@ for (const [source, name] of [
   });
 }
 
+test('Analyze after a lost reply spends no second scan', async ({ page, api, openApp }) => {
+  await openApp('Scan');
+  await button(page, 'Try a sample contract').click();
+  let posts = 0;
+  await page.route('**/scans', async (route) => {
+    if (route.request().method() !== 'POST' || posts++ > 0) return route.fallback();
+    await route.fetch();
+    return route.abort();
+  });
+  await button(page, 'Analyze').click();
+  await expect(page.getByText('could not be reached')).toBeVisible();
+  await button(page, 'Analyze').click();
+
+  await expect(page.getByRole('radio', { name: /^All \d/ })).toBeVisible();
+  expect(await onServer(api, '/scans')()).toHaveLength(1);
+});
+
 test('with no free scans left, Analyze opens the Paywall, and goes on after a purchase', async ({
   page,
   api,

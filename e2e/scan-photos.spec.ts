@@ -52,6 +52,7 @@ test('three photos are read on the device, and only their text is sent', async (
   );
   expect(others).toEqual([]);
   expect(upload.postDataJSON()).toEqual({
+    requestId: expect.any(String),
     pages: ['Lockers', '$79.00', 'Accessibility'].map((words) => expect.stringContaining(words)),
   });
   expect(upload.postData().length).toBeLessThan(10_000);

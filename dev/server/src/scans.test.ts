@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { PAGE_SIZE } from '@evenhand/api';
@@ -118,6 +119,14 @@ test('eight scans at once by a free user give exactly three reviews', async () =
   ]);
   expect(await user.read('/scans')).toHaveLength(3);
   expect(await used(user)).toBe(3);
+});
+
+test('a request sent again gives the same scan, though not to another user', async () => {
+  const [user, other] = [await server.newUser(), await server.newUser()];
+  const request = { ...AS_TEXT, requestId: randomUUID() };
+  const [first, second] = await Promise.all([user.scan(request), user.scan(request)]);
+  expect([second, await user.scan(request), await used(user)]).toEqual([first, first, 1]);
+  expect((await other.scan(request)).id).not.toBe(first.id);
 });
 
 test('Pro has a hundred scans a month, and keeps its free ones', async () => {

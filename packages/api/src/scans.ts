@@ -16,6 +16,8 @@ export const scanOptionsSchema = z.object({
   title: scanTitleSchema.nullish(),
   /** The scan of an earlier version to compare this one with. */
   revisionOf: idSchema.nullish(),
+  /** Made by the caller, so that a request sent again after a lost reply gives the same scan. */
+  requestId: idSchema.nullish(),
 });
 
 export const pagesSchema = z.object({ pages: z.array(z.string()).min(1, 'Add at least one page') });

@@ -1,6 +1,6 @@
 import { LIMITS, type ScanOptions } from '@evenhand/api';
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { dropRoutes } from '../../navigation/dropRoutes';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
@@ -15,7 +15,7 @@ import { hasGaps } from './verdict';
 
 /** Sends a draft for review. Its pages stay until all are reviewed, so a bad one costs one retake. */
 export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 'revisionOf'>) => {
-  const { api, sync } = useServices();
+  const { api, ids, sync } = useServices();
   const navigation = useAppNavigation();
   const route = useRoute();
   const { spend } = useScanAllowance();
@@ -23,10 +23,18 @@ export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 
   const isPushed = route.name === 'ScanCapture';
   const allowLeaving = useDiscardGuard(isPushed && draft.pages.length > 0 && !draft.sentAs);
 
+  // Sending the same thing again after a lost reply must not spend a second scan.
+  const unanswered = useRef<{ content: string; requestId: string }>(null);
   const sending = useSendDraft(draft, async (request) => {
     if (options.caseId) await sync.flush();
     const title = draft.attachment?.name.slice(0, LIMITS.titleCharacters).trim();
-    const { id } = await api.scans.start({ ...request, fields: { ...options, title } });
+    const content = JSON.stringify([request.source, options]);
+    if (unanswered.current?.content !== content) {
+      unanswered.current = { content, requestId: ids.uuid() };
+    }
+    const { requestId } = unanswered.current;
+    const { id } = await api.scans.start({ ...request, fields: { ...options, title, requestId } });
+    unanswered.current = null;
     draft.markSent(id);
     if (navigation.isFocused()) navigation.navigate('ScanResult', { scanId: id });
     else showToast('Sent. The review will be under Past scans.');

@@ -19,6 +19,7 @@ export const scans = pgTable(
     userId: owner(),
     caseId: parentCase(),
     revisionOf: uuid().references((): AnyPgColumn => scans.id, { onDelete: 'set null' }),
+    requestId: uuid(),
     title: sealed<string>(),
     state: text().$type<StateCode>(),
     sourceType: text().$type<Scan['sourceType']>().notNull(),

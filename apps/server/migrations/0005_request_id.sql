@@ -1,0 +1,1 @@
+ALTER TABLE "scans" ADD COLUMN "request_id" uuid;
