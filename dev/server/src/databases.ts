@@ -39,7 +39,7 @@ const configuredUrl = () => {
 const urlOf = (database: string) =>
   Object.assign(configuredUrl(), { pathname: `/${database}` }).href;
 
-const query = async (connectionString: string, statement: string) => {
+export const query = async (connectionString: string, statement: string) => {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();

@@ -1,1 +1,0 @@
-ALTER TABLE "scans" ADD COLUMN "missing_pages" integer[] DEFAULT '{}' NOT NULL;
