@@ -8,6 +8,8 @@ export interface Label extends Span {
   /** Other categories that are right for the same clause. */
   also?: Category[];
   need: 'must' | 'may';
+  /** Ways of writing the clause's own figure, one of which its explanation should hold. */
+  figures?: string[];
 }
 
 export interface LabelledContract {

@@ -38,7 +38,11 @@ export const readTermsOfService = (
   }));
 };
 
+export interface CuadContract {
+  doc: string;
+  text: string;
+  spans: (Span & { label: string })[];
+}
+
 export const readCuad = (dataFolder: string, split: Split) =>
-  readJsonLines<{ doc: string; text: string; spans: (Span & { label: string })[] }>(
-    join(dataFolder, 'clauses', 'cuad', `${split}.jsonl`),
-  );
+  readJsonLines<CuadContract>(join(dataFolder, 'clauses', 'cuad', `${split}.jsonl`));

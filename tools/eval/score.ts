@@ -6,12 +6,15 @@ export interface ScoredFlag {
   category: Category;
   quote: string;
   repeats: { quote: string }[];
+  explanation?: string;
 }
 
 export interface Outcome {
   group: string;
   result: 'found' | 'missed' | 'false';
   text: string;
+  /** For a found label that lists figures: whether a flag's explanation gives one. */
+  isFigureGiven?: boolean;
 }
 
 const LEAST_SHARE_INSIDE = 0.25;
@@ -44,7 +47,7 @@ export const scoreContract = (
     label,
     start: skeletonOf(text.slice(0, label.start)).length,
     end: skeletonOf(text.slice(0, label.end)).length,
-    isHit: false,
+    explanations: [] as string[],
   }));
 
   const outcomes: Outcome[] = [];
@@ -60,14 +63,24 @@ export const scoreContract = (
       const hit = targets
         .filter(({ label }) => label.category === category || label.also?.includes(category))
         .filter((target) => lengthInside(target) >= sought.length * LEAST_SHARE_INSIDE);
-      for (const target of hit) target.isHit = true;
+      for (const target of hit) target.explanations.push(flag.explanation ?? '');
       if (hit.length === 0) outcomes.push({ group: category, result: 'false', text: quote });
     }
   }
 
-  for (const { label, isHit } of targets.filter((target) => target.label.need === 'must')) {
-    const result = isHit ? 'found' : 'missed';
-    outcomes.push({ group: label.category, result, text: text.slice(label.start, label.end) });
+  for (const { label, explanations } of targets.filter((target) => target.label.need === 'must')) {
+    const result = explanations.length > 0 ? 'found' : 'missed';
+    const explained = explanations.join(' ').toLowerCase();
+    const isFigureGiven =
+      result === 'found' && label.figures?.length
+        ? label.figures.some((figure) => explained.includes(figure.toLowerCase()))
+        : undefined;
+    outcomes.push({
+      group: label.category,
+      result,
+      text: text.slice(label.start, label.end),
+      isFigureGiven,
+    });
   }
   return outcomes;
 };

@@ -9,8 +9,12 @@ export const createRandom = (seed: number): Random => {
   };
 };
 
-export const shuffled = <Item>(items: Item[], random: Random): Item[] =>
-  items
-    .map((item) => ({ item, order: random() }))
-    .sort((a, b) => a.order - b.order)
-    .map(({ item }) => item);
+export const shuffle = <Item>(items: Item[], random: Random): Item[] => {
+  const shuffled: Item[] = [];
+  items.forEach((item, index) => {
+    const place = Math.floor(random() * (index + 1));
+    shuffled[index] = shuffled[place] ?? item;
+    shuffled[place] = item;
+  });
+  return shuffled;
+};

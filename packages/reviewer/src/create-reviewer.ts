@@ -8,16 +8,15 @@ import {
   type Viewpoint,
   type ViewpointChoice,
 } from '@evenhand/api';
+import { foldIntoArbitration } from './findings/arbitration';
 import { describeTerm } from './findings/describe-term';
-import { hitsIn } from './findings/hits';
 import { locateLeads, type Lead } from './findings/leads';
 import { groupTerms } from './findings/terms';
+import { readFromUsersSide } from './findings/users-side';
 import { readGlance } from './glance';
 import type { Classifier } from './model/classifier';
-import { createWordingReader } from './model/wordings';
 import { splitContract } from './text/clauses';
 import { reflow } from './text/reflow';
-import { readViewpoint } from './viewpoint/read-viewpoint';
 
 export interface ReviewRequest {
   /** The text of each page; a page that could not be read is ''. */
@@ -43,12 +42,14 @@ export const createReviewer =
     const contract = reflow(pages);
     const { text } = contract;
     const sentences = splitContract(text);
-    const { viewpoint, sides } = readViewpoint(text, choice);
+    const { viewpoint, hits } = readFromUsersSide({ text, sentences, choice }, classify);
     const glance = readGlance({ text, viewpoint });
 
-    const wordingOf = createWordingReader(text, sides);
-    const hits = sentences.flatMap((sentence) => hitsIn(sentence, classify(wordingOf(sentence))));
-    const findings = groupTerms(text, hits, locateLeads(text, sentences, leads))
+    const findings = groupTerms(
+      text,
+      foldIntoArbitration(text, hits),
+      locateLeads(text, sentences, leads),
+    )
       .map((term) => describeTerm(term, { contract, viewpoint, glance }))
       .sort((a, b) => b.severity - a.severity || a.start - b.start);
 

@@ -10,16 +10,18 @@ import {
 import {
   createWordingReader,
   indexSkeleton,
+  OUTPUTS,
   overlapOf,
   readViewpoint,
   reflow,
   skeletonOf,
   splitContract,
+  type Output,
   type Span,
 } from '@evenhand/reviewer/stages';
 import { readJsonLines } from '../../eval/json-lines';
 import type { Label, LabelledContract } from '../../eval/labelled-contract';
-import { targetsOf, UNKNOWN, withCategories, withTopics, type Example } from '../example';
+import { truthsOf, withCategories, withTopics, type Example } from '../example';
 
 export interface CorpusContract extends LabelledContract {
   kind: ContractKind;
@@ -36,9 +38,7 @@ interface LabelRow {
 }
 
 const FOLDER = join(import.meta.dirname, '..', 'labels');
-const MAY_TARGET = 0.7;
-const MAY_WEIGHT = 0.5;
-const MUST_WEIGHT = 2;
+const WEIGHTS = { must: 2, may: 0.25, harmless: 0.8 };
 
 /** The labelled part of each labelled contract. */
 export const readCorpus = (dataFolder: string): CorpusContract[] => {
@@ -82,26 +82,28 @@ export const corpusExamples = (contract: CorpusContract): Example[] => {
     return { ...label, sentences: sentences.filter(isCovered) };
   });
 
-  const origin = { source: 'corpus', document: contract.name } as const;
+  const origin = { source: 'outside', document: contract.name } as const;
   const harmless = sentences.map((sentence) => {
-    const labelled = labels.filter((label) => label.sentences.includes(sentence));
-    const targets = targetsOf(0, [withTopics(labelled.map((label) => label.category)), UNKNOWN]);
-    return { ...origin, wordings: [sentence.wording], targets, weight: 1 };
+    const covering = labels.filter((label) => label.sentences.includes(sentence));
+    const open = withTopics(covering.map((label) => label.category));
+    const truths = truthsOf(
+      OUTPUTS.filter((output) => !open.includes(output)),
+      [],
+    );
+    return { ...origin, wordings: [sentence.wording], truths, weight: WEIGHTS.harmless };
   });
   const risky = labels.flatMap((label) => {
     const { topic, category, need } = label;
-    if (!topic || label.sentences.length === 0) return [];
-    const alongside = labels
-      .filter((other) => overlapOf(other, label) > 0)
-      .flatMap((other) => other.topic ?? []);
-    const targets = targetsOf(
-      UNKNOWN,
-      [withTopics([category]), 0],
-      [alongside, UNKNOWN],
-      [withCategories([topic]), need === 'must' ? 1 : MAY_TARGET],
+    if (!topic) return [];
+    const isOpen = (output: Output) =>
+      output !== topic &&
+      labels.some((other) => other.topic === output && overlapOf(other, label) > 0);
+    const truths = truthsOf(
+      withTopics([category]).filter((output) => !isOpen(output)),
+      withCategories([topic]),
     );
     const wordings = label.sentences.map((sentence) => sentence.wording);
-    return [{ ...origin, wordings, targets, weight: need === 'must' ? MUST_WEIGHT : MAY_WEIGHT }];
+    return [{ ...origin, wordings, truths, weight: WEIGHTS[need] }];
   });
   return [...harmless, ...risky];
 };

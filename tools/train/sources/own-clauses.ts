@@ -1,8 +1,17 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { topicSchema, type Topic } from '@evenhand/api';
-import { createWordingReader, sidesOf, splitContract } from '@evenhand/reviewer/stages';
-import { targetsOf, withCategories, type Example } from '../example';
+import {
+  createWordingReader,
+  hasOneSideAsSubject,
+  mirrored,
+  OUTPUTS,
+  reflow,
+  sidesOf,
+  splitContract,
+  type Wording,
+} from '@evenhand/reviewer/stages';
+import { truthsOf, withCategories, withTopics, type Example } from '../example';
 
 export interface OwnClause {
   file: string;
@@ -11,11 +20,17 @@ export interface OwnClause {
   other: string;
   text: string;
   topics: Topic[];
-  /** The topics that it resembles without stating them. */
-  nearMisses: Topic[];
 }
 
 const FOLDER = join(import.meta.dirname, '..', 'clauses');
+const WEIGHT = 1.5;
+const MIRRORED_WEIGHT = 0.2;
+const HARMLESS = truthsOf(OUTPUTS, []);
+const RISKY_FOR_EITHER_SIDE = [
+  ...withTopics(['auto_renewal', 'arbitration', 'personal_guarantee']),
+  'jury_waiver',
+  'class_waiver',
+];
 
 const parseContract = (block: string, file: string, index: number): OwnClause[] => {
   const [header = '', ...lines] = block.split('\n').filter((line) => line.trim());
@@ -24,19 +39,16 @@ const parseContract = (block: string, file: string, index: number): OwnClause[] 
   return lines.map((line) => {
     const divider = line.indexOf('|');
     const labels = line.slice(0, divider).match(/~?\w+/g) ?? [];
-    const topicsOf = (isNearMiss: boolean) =>
-      labels
-        .filter((label) => label.startsWith('~') === isNearMiss)
-        .map((label) => topicSchema.parse(label.replace('~', '')));
-    const text = line.slice(divider + 1).trim();
+    const topics = labels
+      .filter((label) => !label.startsWith('~'))
+      .map((label) => topicSchema.parse(label));
     return {
       file,
       document: `${file}#${index}`,
       user,
       other,
-      text,
-      topics: topicsOf(false),
-      nearMisses: topicsOf(true),
+      text: line.slice(divider + 1).trim(),
+      topics,
     };
   });
 };
@@ -50,11 +62,26 @@ export const readOwnClauses = (): OwnClause[] =>
         .flatMap((block, index) => parseContract(block, file, index)),
     );
 
-export const ownExamples = (clauses: OwnClause[]): Example[] =>
-  clauses.map(({ document, user, other, text, topics }) => ({
-    wordings: splitContract(text).map(createWordingReader(text, sidesOf([user], [other]))),
-    targets: targetsOf(0, [withCategories(topics), 1]),
-    weight: 1,
-    source: 'own',
-    document,
-  }));
+export const ownExamples = ({ document, user, other, text, topics }: OwnClause): Example[] => {
+  const { text: reflowed } = reflow([text]);
+  const wordings = splitContract(reflowed).map(
+    createWordingReader(reflowed, sidesOf([user], [other])),
+  );
+  const origin = { source: 'own', document } as const;
+  const harmless = (wording: Wording, weight: number) => ({
+    ...origin,
+    wordings: [wording],
+    truths: HARMLESS,
+    weight,
+  });
+  if (topics.length === 0) return wordings.map((wording) => harmless(wording, WEIGHT));
+
+  // With its sides exchanged, a burden on the user becomes a protection.
+  const reversible = topics.some((topic) => RISKY_FOR_EITHER_SIDE.includes(topic))
+    ? []
+    : wordings.filter(({ words }) => hasOneSideAsSubject(words));
+  return [
+    { ...origin, wordings, truths: truthsOf(OUTPUTS, withCategories(topics)), weight: WEIGHT },
+    ...reversible.map((wording) => harmless(mirrored(wording), MIRRORED_WEIGHT)),
+  ];
+};

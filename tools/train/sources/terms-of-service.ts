@@ -4,7 +4,7 @@ import {
   TOPIC_OF_TERMS_LABEL,
   type TermsOfService,
 } from '../../eval/public-sets';
-import { targetsOf, UNKNOWN, withCategories, withTopics, type Example } from '../example';
+import { truthsOf, withTopics, type Example } from '../example';
 
 const SETS = ['unfair_tos', 'tos100_extra', 'tos_cased'];
 
@@ -18,9 +18,9 @@ export const termsExamples = ({ company, sentences }: TermsOfService): Example[]
   const readWords = createWordReader(sidesOf([], [company]));
   return sentences.map(({ text, topics }) => ({
     wordings: [{ words: readWords(text), headingWords: [] }],
-    targets: targetsOf(UNKNOWN, [ANNOTATED, 0], [withCategories(topics), 1]),
+    truths: truthsOf(ANNOTATED, topics),
     weight: 1,
-    source: 'terms',
+    source: 'outside',
     document: company.toLowerCase(),
   }));
 };

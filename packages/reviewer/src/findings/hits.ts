@@ -1,22 +1,83 @@
-import { CATEGORIES, TOPICS_BY_CATEGORY, type Topic } from '@evenhand/api';
-import { scoreFor, type Scores } from '../model/outputs';
-import type { Clause, Sentence } from '../text/clauses';
+import { TOPICS_BY_CATEGORY, type Topic } from '@evenhand/api';
+import type { Classifier } from '../model/classifier';
+import { marginFor } from '../model/outputs';
+import { mirrored } from '../model/wordings';
+import type { Clause } from '../text/clauses';
 import type { Span } from '../text/span';
+import { createJudge } from './confidence';
+import { isOnlineTerms, platformTopicsIn } from './online-terms';
+import { jointMargin, readSentences, type Reading, type SidedContract } from './readings';
 
 /** A stretch of one clause that states a risky term. */
 export interface Hit extends Span {
   topic: Topic;
+  /** False where the category is sure and the topic only the likeliest. */
+  isTopicClear: boolean;
   confidence: number;
   clause: Clause;
 }
 
-const THRESHOLD = 0.5;
+const CLEAR_TOPIC_MARGIN = -0.2;
+const SECOND_TOPIC_MARGIN = 0.1;
+/** "You shall not:" is flagged through its list, unless it plainly states a term itself. */
+const LEAD_IN_MARGIN = 0.25;
+const FAIR_IF_RETURNED: Topic[] = ['one_way_indemnity', 'one_way_attorney_fees', 'gag_clause'];
+const RETURN_REACH = 3;
+const RETURN_MARGIN = 0.2;
 
-export const hitsIn = ({ start, end, clause }: Sentence, scores: Scores): Hit[] =>
-  CATEGORIES.flatMap((category) => {
-    const confidence = scoreFor(scores, category);
-    if (confidence < THRESHOLD) return [];
-    const topics: readonly Topic[] = TOPICS_BY_CATEGORY[category];
-    const topic = topics.reduce((a, b) => (scoreFor(scores, b) > scoreFor(scores, a) ? b : a));
-    return [{ start, end, clause, topic, confidence }];
+const hitAt = (
+  { sentence: { start, end, clause }, margins }: Reading,
+  topic: Topic,
+  confidence: number,
+): Hit => ({
+  start,
+  end,
+  clause,
+  topic,
+  confidence,
+  isTopicClear: marginFor(margins, topic) > CLEAR_TOPIC_MARGIN,
+});
+
+/** The sentences that state risky terms, in reading order. */
+export const findHits = (contract: SidedContract, classify: Classifier): Hit[] => {
+  const readings = readSentences(contract, classify);
+  const confidenceOf = createJudge(readings);
+  const isOnline = isOnlineTerms(contract.text);
+
+  /** Whether this sentence or one near it puts the same duty on the other side. */
+  const isReturned = (topic: Topic, index: number): boolean =>
+    FAIR_IF_RETURNED.includes(topic) &&
+    readings
+      .slice(Math.max(0, index - RETURN_REACH), index + RETURN_REACH + 1)
+      .some(({ wording, margins }) => {
+        const reversed = jointMargin(classify(mirrored(wording)), topic);
+        return reversed > Math.max(0, jointMargin(margins, topic) + RETURN_MARGIN);
+      });
+
+  return readings.flatMap((reading, index) => {
+    const opensList = readings[index + 1]?.sentence.leadIn === reading.sentence;
+    const hits = reading.candidates.flatMap((candidate) => {
+      const confidence = confidenceOf(candidate, reading, index);
+      if (confidence <= 0 || isReturned(candidate.topic, index)) return [];
+      if (opensList && candidate.margin < LEAD_IN_MARGIN) return [];
+      const topics: readonly Topic[] = TOPICS_BY_CATEGORY[candidate.category];
+      return topics
+        .filter(
+          (topic) =>
+            topic === candidate.topic || marginFor(reading.margins, topic) > SECOND_TOPIC_MARGIN,
+        )
+        .map((topic) =>
+          hitAt(
+            reading,
+            topic,
+            confidence + jointMargin(reading.margins, topic) - candidate.margin,
+          ),
+        );
+    });
+    if (!isOnline) return hits;
+    const further = platformTopicsIn(reading.margins).filter(
+      (topic) => !hits.some((hit) => hit.topic === topic),
+    );
+    return [...hits, ...further.map((topic) => hitAt(reading, topic, 0))];
   });
+};

@@ -49,6 +49,15 @@ export const locateLeads = (text: string, sentences: Sentence[], leads: readonly
       .filter((sentence) => overlapOf(sentence, span) > 0);
     const [first, last] = [touched[0], touched.at(-1)];
     if (!first || !last) return [];
-    return [{ start: first.start, end: last.end, clause: first.clause, topic, confidence: 0 }];
+    return [
+      {
+        start: first.start,
+        end: last.end,
+        clause: first.clause,
+        topic,
+        isTopicClear: true,
+        confidence: 0,
+      },
+    ];
   });
 };

@@ -1,59 +1,61 @@
 import { CATEGORY_OF_TOPIC } from '@evenhand/api';
-import { cut, overlapOf } from '../text/span';
+import { overlapOf } from '../text/span';
 import type { Hit } from './hits';
+import { isSameTerm, statementOf, type Statement } from './same-term';
 
 /** One term of the contract: its main statement, and the other places that state it. */
 export interface Term {
-  main: Hit;
-  repeats: Hit[];
+  main: Statement;
+  repeats: Statement[];
 }
 
-const LONGEST_QUOTE = 700;
-const SUM = /\$ ?\d[\d,]{0,12}(?:\.\d\d)?|\d{1,3}(?:\.\d{1,3})? ?%/g;
+const LONGEST_QUOTE = 420;
+const MOST_TERMS_COMPARED = 150;
+const WORTH_OF_A_SUM = 0.5;
 
-const sumsIn = (text: string, hit: Hit): string[] =>
-  (cut(text, hit).match(SUM) ?? []).map((sum) => sum.replace(/[ ,]|\.00$/g, ''));
+const continues = (passage: Statement, next: Statement): boolean =>
+  passage.clause === next.clause &&
+  next.start - passage.end <= 1 &&
+  (next.end <= passage.end || next.end - passage.start <= LONGEST_QUOTE) &&
+  CATEGORY_OF_TOPIC[passage.topic] === CATEGORY_OF_TOPIC[next.topic] &&
+  (isSameTerm(passage, next) ||
+    [passage, next].some(({ isTopicClear, sums }) => !isTopicClear && sums.length === 0));
 
-/** Two fees of one topic are different terms when each names a sum and they share none. */
-const isSameTerm = (text: string, a: Hit, b: Hit): boolean => {
-  if (a.topic !== b.topic) return false;
-  if (CATEGORY_OF_TOPIC[a.topic] !== 'hidden_fee') return true;
-  const [first, second] = [sumsIn(text, a), sumsIn(text, b)];
-  return first.length === 0 || second.length === 0 || first.some((sum) => second.includes(sum));
-};
-
-/** Joins sentences that follow one another and state the same term. */
-const passagesOf = (text: string, hits: Hit[]): Hit[] => {
-  const passages: Hit[] = [];
-  const open = new Map<string, Hit>();
+/** Joins sentences that follow one another and state one term. */
+const passagesOf = (text: string, hits: Hit[]): Statement[] => {
+  const passages: Statement[] = [];
+  let open: Statement[] = [];
   for (const hit of hits) {
-    const last = open.get(hit.topic);
-    const isNext = last?.clause === hit.clause && hit.start - last.end <= 1;
-    if (isNext && hit.end - last.start <= LONGEST_QUOTE && isSameTerm(text, last, hit)) {
-      last.end = hit.end;
-      last.confidence = Math.max(last.confidence, hit.confidence);
+    const next = statementOf(text, hit);
+    open = open.filter((passage) => next.start - passage.end <= 1);
+    const passage = open.find((earlier) => continues(earlier, next));
+    if (passage) {
+      const surer = next.confidence > passage.confidence ? next : passage;
+      Object.assign(passage, statementOf(text, { ...surer, start: passage.start, end: next.end }));
     } else {
-      const passage = { ...hit };
-      open.set(hit.topic, passage);
-      passages.push(passage);
+      open.push(next);
+      passages.push(next);
     }
   }
   return passages;
 };
 
+const prominenceOf = ({ confidence, sums }: Statement): number =>
+  confidence + (sums.length > 0 ? WORTH_OF_A_SUM : 0);
+
 /** Groups hits, given in reading order, into terms. A suggested hit only ever adds to them. */
 export const groupTerms = (text: string, hits: Hit[], suggested: Hit[]): Term[] => {
-  const passages = passagesOf(text, hits).sort((a, b) => b.confidence - a.confidence);
+  const passages = passagesOf(text, hits).sort((a, b) => prominenceOf(b) - prominenceOf(a));
   for (const hit of suggested) {
     const isKnown = (passage: Hit) =>
       overlapOf(passage, hit) > 0 &&
       CATEGORY_OF_TOPIC[passage.topic] === CATEGORY_OF_TOPIC[hit.topic];
-    if (!passages.some(isKnown)) passages.push(hit);
+    if (!passages.some(isKnown)) passages.push(statementOf(text, hit));
   }
 
   const terms: Term[] = [];
   for (const passage of passages) {
-    const term = terms.find(({ main }) => isSameTerm(text, main, passage));
+    const term = terms.slice(0, MOST_TERMS_COMPARED).find(({ main }) => isSameTerm(main, passage));
     if (term) term.repeats.push(passage);
     else terms.push({ main: passage, repeats: [] });
   }

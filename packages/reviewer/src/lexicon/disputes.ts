@@ -13,10 +13,11 @@ export const DISPUTE_CONCEPTS = {
   decide:
     'decide decision resolve resolution settle determine determination rule ruling award adjudicate hear verdict finding outcome submit refer',
   binding: `binding final conclusive last_word no_appeal not_appeal not_be_appealed nonappealable
-    non_appealable mandatory live_with abide stuck_with last_say once_and_for_all for_good
-    end_matter unappealable must_accept must_follow`,
-  optional:
-    'non_binding nonbinding optional voluntary voluntarily mediation mediator mediate advisory informal informally free_to if_you_wish if_you_want if_you_choose option_to opt_in negotiate good_faith',
+    mandatory live_with abide stuck_with last_say once_and_for_all for_good end_matter unappealable
+    must_accept must_follow`,
+  optional: `nonbinding optional voluntary voluntarily mediation mediator mediate advisory informal
+    informally free_to if_you_wish if_you_want if_you_choose option_to opt_in negotiate good_faith
+    nonexclusive`,
   court:
     'court courtroom courthouse judge judicial litigation litigate lawsuit suit sue legal_action proceeding trial bench',
   smallClaims: 'small_claims',
@@ -34,8 +35,8 @@ export const DISPUTE_CONCEPTS = {
     fit_to_live livable habitable ordinance tenant_law consumer_law offset abatement chargeback`,
   lawyer:
     'attorney lawyer counsel legal_fee legal_cost legal_bill legal_expense court_cost solicitor law_firm paralegal',
-  enforce:
-    'enforce enforcement collect collection recover pursue chase go_after come_after proceed_against look_to seek',
+  enforce: `enforce enforcement collect collection recover pursue chase go_after come_after
+    proceed_against look_to seek turn_to come_straight come_to_you recourse`,
   winner: 'prevailing prevail winner win loser losing successful unsuccessful',
   regardless:
     'regardless even_if even_when even_though even_where whether_or_not no_matter irrespective whatever whoever however_caused notwithstanding win_or_lose',
@@ -64,8 +65,8 @@ export const DISPUTE_CONCEPTS = {
     keep_us_free against_us sue_us`,
   warranty: `warranty warrant merchantability fitness as_available with_all_faults representation
     present_condition`,
-  breach:
-    'breach default violate violation fail failure break noncompliance infraction fall_behind miss not_pay stop_paying',
+  breach: `breach default violate violation fail failure break noncompliance infraction fall_behind
+    miss not_pay stop_paying nonpayment`,
   asIs: `as_is_basis sold_as_is provided_as_is as_is_condition as_is_and as_is_where with_all_faults
     as_available merchantability present_condition`,
 };

@@ -19,16 +19,16 @@ export const MONEY_CONCEPTS = {
     'deposit down_payment retainer prepaid prepayment advance earnest up_front upfront bond already_paid',
   refund: `refund refundable give_back get_back money_back come_back return returnable rebate
     prorate pro_rata credit_back recoverable send_back`,
-  keep: `keep retain forfeit forfeiture withhold nonrefundable non_refundable not_refundable
-    no_refund not_be_refunded not_refunded fully_earned earned_upon earned_when sale_be_final
-    stay_with_us belong_to_us be_ours lose not_get_back not_come_back not_be_returned unused`,
+  keep: `keep retain forfeit forfeiture withhold nonrefundable not_refundable no_refund
+    not_be_refunded not_refunded fully_earned earned_upon earned_when sale_be_final stay_with_us
+    belong_to_us be_ours lose not_get_back not_come_back not_be_returned unused`,
   payBack: `repay repayment pay_back reimburse claw clawback recoup recapture charge_back
     charged_back give_back owe_back pay_it_back pay_us_back reverse added_back`,
   perk: `bonus training tuition relocation concession discount incentive promotion promotional
     sign_on free_month credit subsidy scholarship allowance stipend certification course waived`,
   late: `late overdue past_due delinquent delinquency unpaid arrears behind tardy lateness
     after_due_date not_paid not_received when_due on_time grace_period miss_payment slow after_1
-    fall_behind`,
+    fall_behind nonpayment`,
   bounce: `bounce dishonor dishonour nsf insufficient non_sufficient decline returned_check
     returned_payment returned_item returned_unpaid reject chargeback failed_payment bad_check
     not_clear not_go_through not_honor refused_by worthless turn_down come_back_unpaid payment_fail
@@ -36,7 +36,8 @@ export const MONEY_CONCEPTS = {
   instrument: 'check cheque card ach draft autopay debit bank payment_method eft on_file',
   interest: 'interest apr finance_charge per_annum annual_percentage compound carrying_charge',
   rise: `increase raise rise go_up climb escalate escalation grow higher step_up bump jump adjust
-    adjustment reprice uplift hike reset move_up more_than_before recalculate`,
+    adjustment reprice uplift hike reset move_up more_than_before recalculate go_higher tick_up
+    creep swell`,
   index: `cpi index inflation cost_of_living market_rate then_current prevailing standard_rate
     regular_rate regular_price list_price full_price going_rate then_applicable retail`,
   setup: `administrative administration admin processing setup set_up activation initiation

@@ -1,7 +1,8 @@
 export const POWER_CONCEPTS = {
   may: 'may can reserve entitled right_to free_to allowed permitted authorize option get_to let permission power_to able_to',
   must: 'shall will must agree required obligated promise covenant undertake have_to need_to',
-  not: 'not no never neither nor none nothing nobody refrain prohibited forbidden barred_from',
+  not: `not no never neither nor none nothing nobody refrain prohibited forbidden barred_from
+    off_limits closed_to`,
   without: 'without',
   mutual: `either_party each_party both_parties neither_party either_side each_side both_sides
     neither_side mutual mutually each_other one_another other_party either_of_us both_of_us

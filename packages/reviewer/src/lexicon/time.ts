@@ -7,11 +7,13 @@ export const TIME_CONCEPTS = {
   term: 'term period commitment cycle duration stretch',
   renew: `renew renewal autorenew auto_renew extend extension roll_over rollover roll_into roll_on
     roll roll_forward evergreen start_over start_again begin_again restart re_up reenroll re_enroll
-    carry_over carry_forward anew afresh repeat recommence sign_you_up lock_in locked`,
+    carry_over carry_forward anew afresh repeat recommence sign_you_up lock_in locked reenrollment
+    perpetuate revive reinstated loop reset carried_onto`,
   persist: `continue continuous ongoing keep_going carry_on go_on remain_in_effect remain_in_force
     remain_in_full stay_in_effect stay_in_force stay_active remain_active keep_running run_on
     keep_billing keep_charging keep_coming keep_sending keep_shipping indefinitely persist
-    month_to_month year_to_year week_to_week open_ended stay_on stay_enrolled`,
+    month_to_month year_to_year week_to_week open_ended stay_on stay_enrolled keep_getting recur
+    perpetual over_and_over endure again_and_again`,
   another:
     'another successive subsequent further next new fresh like same_length consecutive following additional succeeding equal second again thereafter',
   automatic: `automatic automatically auto by_itself on_its_own without_further without_action
@@ -19,15 +21,16 @@ export const TIME_CONCEPTS = {
   silence: `do_nothing say_nothing silence silent not_hear hear_nothing inaction fail_to_notify
     fail_to_give no_notice absent unless_either neither_party_give not_heard stay_quiet speak_up
     say_otherwise tell_us_otherwise lack_of_reply failure_to_notify failure_to_give absence_of
-    doing_nothing`,
+    doing_nothing nobody_say saying_nothing stay_silent not_filed not_tell not_told objects`,
   unless: 'unless until till til except_if absent if_not',
   stop: `cancel cancellation terminate termination end stop quit discontinue withdraw close opt_out
-    non_renewal nonrenewal not_to_renew revoke rescind call_off back_out walk_away drop pull_out
-    cease break_lease get_out exit let_you_go pull_plug turn_off switch_off`,
+    nonrenewal not_to_renew revoke rescind call_off back_out walk_away drop pull_out cease
+    break_lease get_out exit let_you_go pull_plug turn_off switch_off`,
   leave:
     'leave vacate move_out depart resign resignation surrender separation quit abandon check_out checkout turn_in last_day',
   suspend: `suspend suspension disable deactivate block ban bar expel dismiss evict kick_out cut_off
-    shut_off shut_down disconnect freeze restrict deny refuse revoke throw_out turn_off eject`,
+    shut_off shut_down disconnect freeze restrict deny refuse revoke throw_out turn_off eject
+    discontinue decline`,
   expiry:
     'expire expiration expiry end_of conclusion lapse run_out be_up be_over last_day close_of maturity finish completion',
   early:

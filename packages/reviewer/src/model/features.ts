@@ -1,6 +1,6 @@
-import { CONCEPT_IDS } from '../lexicon/concepts';
+import { usagesOf, type Usage } from './grammar';
 import { hashPair } from './hash';
-import { mentionsIn, type Mention } from './mentions';
+import { mentionsIn } from './mentions';
 
 /** A sentence as the model sees it. */
 export interface Wording {
@@ -8,80 +8,65 @@ export interface Wording {
   headingWords: number[];
 }
 
-const FAMILY = {
+export const FAMILY = {
   word: 1,
   wordPair: 2,
-  skipPair: 3,
+  wordInUse: 3,
   concept: 4,
-  conceptPair: 5,
-  conceptOrder: 6,
-  framedConcept: 7,
-  headingWord: 8,
-  headingConcept: 9,
-};
+  conceptInUse: 5,
+  /** Two concepts near each other, in either order. */
+  conceptPair: 6,
+  conceptOrder: 7,
+  heading: 8,
+} as const;
+
+export type Family = (typeof FAMILY)[keyof typeof FAMILY];
+
 const PAIR_REACH = 24;
 const ORDER_REACH = 3;
-const NEGATION_REACH = 7;
-const SUBJECT_REACH = 4;
-const { user, other, mutual, may, must, not } = CONCEPT_IDS;
+const NEGATED = 1 << 9;
+const EITHER_WAY = 1 << 10;
 
-type Emit = (feature: number) => void;
+const pack = (first: number, second: number): number => (first << 10) | second;
 
-const emitWords = (words: number[], emit: Emit): void => {
+const frameOf = (usage: Usage | undefined): number =>
+  usage ? pack(usage.actor, usage.isCondition ? NEGATED : usage.mood) : 0;
+
+/** Calls `emit` with the hash of each feature of a sentence, some more than once. */
+export const emitFeatures = (
+  { words, headingWords }: Wording,
+  emit: (feature: number, family: Family) => void,
+): void => {
+  const add = (family: Family, value: number) => emit(hashPair(family, value), family);
+  const usages = usagesOf(words);
+
   let previous = 0;
-  let beforePrevious = 0;
-  for (const word of words) {
-    emit(hashPair(FAMILY.word, word));
-    emit(hashPair(hashPair(FAMILY.wordPair, previous), word));
-    if (beforePrevious) emit(hashPair(hashPair(FAMILY.skipPair, beforePrevious), word));
-    beforePrevious = previous;
+  words.forEach((word, at) => {
+    add(FAMILY.word, word);
+    add(FAMILY.wordPair, hashPair(previous, word));
+    add(FAMILY.wordInUse, hashPair(frameOf(usages[at]), word));
     previous = word;
-  }
-};
+  });
 
-const emitConcepts = (mentions: Mention[], emit: Emit): void => {
+  const mentions = mentionsIn(words);
+  const senses = mentions.map(({ concept, at }) =>
+    usages[at]?.isNegated ? concept | NEGATED : concept,
+  );
   mentions.forEach(({ concept, at }, index) => {
-    emit(hashPair(FAMILY.concept, concept));
+    const sense = senses[index] ?? 0;
+    add(FAMILY.concept, sense);
+    add(FAMILY.concept, concept | EITHER_WAY);
+    add(FAMILY.conceptInUse, hashPair(frameOf(usages[at]), concept));
     for (let back = index - 1; back >= 0; back--) {
       const earlier = mentions[back];
       if (!earlier || at - earlier.at > PAIR_REACH) break;
       if (earlier.at === at) continue;
-      const low = Math.min(concept, earlier.concept);
-      const high = Math.max(concept, earlier.concept);
-      emit(hashPair(FAMILY.conceptPair, (low << 10) | high));
-      if (at - earlier.at <= ORDER_REACH) {
-        emit(hashPair(FAMILY.conceptOrder, (earlier.concept << 10) | concept));
-      }
+      const earlierSense = senses[back] ?? 0;
+      add(FAMILY.conceptPair, pack(Math.min(sense, earlierSense), Math.max(sense, earlierSense)));
+      if (at - earlier.at <= ORDER_REACH) add(FAMILY.conceptOrder, pack(earlier.concept, concept));
     }
   });
-};
 
-/** Ties each concept to who may or must do it, and to whether it is negated. */
-const emitFrames = (mentions: Mention[], emit: Emit): void => {
-  let party: Mention | undefined;
-  let frame = 0;
-  let negatedUntil = -1;
-  for (const mention of mentions) {
-    const { concept, at } = mention;
-    const polarity = at <= negatedUntil ? 1 : 0;
-    emit(hashPair(hashPair(FAMILY.framedConcept, frame + polarity), concept));
-    if (frame) emit(hashPair(hashPair(FAMILY.framedConcept, polarity), concept));
-    if (concept === user || concept === other || concept === mutual) party = mention;
-    else if (concept === not) negatedUntil = at + NEGATION_REACH;
-    else if (concept === may || concept === must) {
-      const actor = party && at - party.at <= SUBJECT_REACH ? party.concept : -1;
-      frame = hashPair(actor, concept);
-    }
-  }
-};
-
-/** Calls `emit` with the hash of each feature of a sentence, some more than once. */
-export const emitFeatures = ({ words, headingWords }: Wording, emit: Emit): void => {
-  const mentions = mentionsIn(words);
-  emitWords(words, emit);
-  emitConcepts(mentions, emit);
-  emitFrames(mentions, emit);
-  for (const word of headingWords) emit(hashPair(FAMILY.headingWord, word));
-  for (const { concept } of mentionsIn(headingWords))
-    emit(hashPair(FAMILY.headingConcept, concept));
+  for (const word of headingWords) add(FAMILY.heading, word);
+  for (const { concept } of mentionsIn(headingWords)) add(FAMILY.heading, concept);
 };

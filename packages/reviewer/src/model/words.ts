@@ -6,7 +6,7 @@ import { hashText } from './hash';
 export type WordReader = (text: string) => number[];
 
 const WORD =
-  /i\/we|my\/our|me\/us|['’]s\b|\$ ?0(?:\.00)?(?!\.?\d)|[$€£] ?[\d_[](?:[,.]?[\d_]){0,20}|[$%;,]|\([a-z]{1,3}\)|\d(?:[,.]?\d){0,20}(?![a-z\d])|[a-z\dà-ÿ]{1,40}(?: ?n?['’][a-z]{1,2}\b)?/g;
+  /i\/we|my\/our|me\/us|['’]s\b|\$ ?0(?:\.00)?(?!\.?\d)|[$€£] ?[\d_[](?:[,.]?[\d_]){0,20}|[$%;,]|\([a-z]{1,3}\)|\d(?:[,.]?\d){0,20}(?![a-z\d])|(?:non[- ])?[a-z\dà-ÿ]{1,40}(?: ?n?['’][a-z]{1,2}\b)?/g;
 const NUMBER_WORD =
   /^(?:\d[\d,.]*(?:st|nd|rd|th)?|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand)$/;
 const SKIPPED = /^(?:an?|the|hereby|\(.*)$/;
@@ -15,14 +15,21 @@ const FULL_VERBS = new Map([
   ['wo', 'will'],
   ['ca', 'can'],
 ]);
-/** These name the user, and also say what the user is taking on. */
-const TELLING_ROLE = /^(?:guarantors?|co-?signer|co-maker|undersigned|yourself|myself)$/;
-
+/** These name a party, and also say what that party is taking on. */
+const TELLING_ROLE =
+  /^(?:guarantors?|(?:co-?)?signer|co-maker|undersigned|principal|sponsor|parent|officer|business|yourself|myself)$/;
+const COMMON_NOUN_LEAD =
+  /^(?:your|my|their|his|her|whose|a|another|other|liability|insurance|card)$/;
+const PRONOUN = /^(?:you|your|yours|yourself|i|me|my|mine|myself)$/;
 const POSSESSIVE_PRONOUN = /^(?:y?ours?|my|mine)$/;
 const POSSESSIVE = "'s";
 
 const NUMBER = hashText('#');
-const STAND_INS = new Set([NUMBER, hashText('@user'), hashText('@other')]);
+export const USER = hashText('@user');
+export const OTHER = hashText('@other');
+const STAND_INS = new Set([NUMBER, USER, OTHER]);
+const FELLOW = hashText(repairedStemOf('fellow'));
+const NO_SIDES: Sides = new Map();
 
 const stemsOf = (written: string, sides: Sides): string[] => {
   if (/^[$€£]/.test(written)) return [/^\$ ?[0.]+$/.test(written) ? '$0' : '$'];
@@ -35,28 +42,47 @@ const stemsOf = (written: string, sides: Sides): string[] => {
   if (NUMBER_WORD.test(word)) return ['#'];
   const side = sides.get(word);
   const stems = side ? [`@${side}`] : [];
-  if (!side || TELLING_ROLE.test(word)) stems.unshift(repairedStemOf(word.replace('-', '')));
+  if (!side || TELLING_ROLE.test(word)) stems.unshift(repairedStemOf(word.replace(/[- ]/, '')));
   if (clitic === 's' || POSSESSIVE_PRONOUN.test(word)) return [...stems, POSSESSIVE];
   return clitic === 'll' ? [...stems, repairedStemOf('will')] : stems;
+};
+
+const createHasher = (sides: Sides) => {
+  const known = new Map<string, number[]>();
+  return (written: string): number[] => {
+    let hashes = known.get(written);
+    if (!hashes) known.set(written, (hashes = stemsOf(written, sides).map(hashText)));
+    return hashes;
+  };
 };
 
 const escaped = (name: string): string => name.replace(/[^\w ]/g, '\\$&');
 
 export const createWordReader = (sides: Sides): WordReader => {
-  const known = new Map<string, number[]>();
-  const longNames = [...sides.keys()].filter((name) => /\W/.test(name));
+  const asParty = createHasher(sides);
+  const asPlainWord = createHasher(NO_SIDES);
+  const longNames = [...sides.keys()].filter((name) => /\w\W+\w/.test(name));
   const pattern = new RegExp([...longNames.map(escaped), WORD.source].join('|'), 'g');
+
   return (text) => {
     const words: number[] = [];
-    let last = 0;
+    let previous = '';
+    let usersName = '';
     for (const written of text.toLowerCase().match(pattern) ?? []) {
-      let hashes = known.get(written);
-      if (!hashes) known.set(written, (hashes = stemsOf(written, sides).map(hashText)));
+      // "Your company" and "another company" are not the Company.
+      const isCommonNoun = sides.has(written) && COMMON_NOUN_LEAD.test(previous);
+      const hashes = isCommonNoun ? asPlainWord(written) : asParty(written);
+      if (hashes.includes(USER)) {
+        // In "you must pay if the borrower doesn't", the user's side is two people.
+        const name = PRONOUN.test(written) ? 'you' : written.slice(0, 4);
+        if (usersName && name !== usersName) words.push(FELLOW);
+        usersName = name;
+      }
       for (const hash of hashes) {
         // "Sixty (60)" is one number, and "Acme Storage" one party.
-        if (hash !== last || !STAND_INS.has(hash)) words.push(hash);
-        last = hash;
+        if (hash !== words[words.length - 1] || !STAND_INS.has(hash)) words.push(hash);
       }
+      previous = written;
     }
     return words;
   };

@@ -12,6 +12,7 @@ const LINE_BREAK = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 const INVISIBLE = /[^\P{C}\t]/gu;
 const RULE = /^[-=*|:+\s]{3,}$/;
 const MARKED_HEADING = /^#{1,6}\s/;
+const DOTTED_LEADER = /(?:\. ?){5,}/g;
 const MOST_CELLS = 6;
 
 const plainCharacters = (line: string): string =>
@@ -57,7 +58,9 @@ export const linesOf = (page: string, pageIndex: number): Line[] => {
   let followsBlank = false;
   for (const raw of page.split(LINE_BREAK)) {
     const plain = plainCharacters(raw.trim());
-    const text = RULE.test(plain) ? '' : withFoldedSpaces(withoutMarkdown(plain));
+    const text = RULE.test(plain)
+      ? ''
+      : withFoldedSpaces(withoutMarkdown(plain).replace(DOTTED_LEADER, '\t'));
     if (text) {
       lines.push({ text, pageIndex, followsBlank, isMarkedHeading: MARKED_HEADING.test(plain) });
     }

@@ -1,5 +1,5 @@
 const LIST_MARKER =
-  /^(?:(?:section|article|clause|paragraph|§) ?(?:\d{1,3}(?:\.\d{1,3}){0,4}|[ivx]{1,6})(?:[.:)]| [-–—]|(?=\s[^a-z]|$))|\d{1,3}(?:\.\d{1,3}){1,4}\.?|\(?(?:\d{1,3}|[a-z]|[ivx]{2,5})[.)]|[•◦▪■●○·*+–—☐☑□-])(?:\s+|$)/i;
+  /^(?:(?:section|article|clause|paragraph|§) ?(?:\d{1,3}(?:\.\d{1,3}){0,4}|[ivx]{1,6})(?:[.:)]| [-–—]|(?=\s(?!(?:of|and|or|is|shall|will|above|below|hereof|does|applies|to)\b)|$))|\d{1,3}(?:\.\d{1,3}){1,4}\.?|\(?(?:\d{1,3}|[a-z]|[ivx]{2,5})[.)]|[•◦▪■●○·*+–—☐☑□-])(?:\s+|$)/i;
 const MINOR_WORD =
   /^(?:a|an|and|as|at|by|for|from|in|is|not|of|on|or|the|this|to|upon|with|without)$/;
 const LONGEST_HEADING = 90;

@@ -58,7 +58,8 @@ const gatherEvidence = (opening: string): Evidence[] => {
     const evidence = evidenceFor(subject);
     evidence.mentions += 1;
     if (PERSONAL_ACTION.test(action)) evidence.personhood += 1;
-    else if (!action.startsWith(' ')) evidence.personhood += 0.5;
+    else if (/^\S|may$|can$/i.test(action) && !opening.startsWith(' be ', index + action.length))
+      evidence.personhood += 0.5;
     if (SIGNER_ACTION.test(action)) evidence.conduct += 1;
     else if (DRAFTER_ACTION.test(action)) evidence.conduct -= 1;
   }

@@ -1,7 +1,12 @@
 import type { Viewpoint, ViewpointChoice } from '@evenhand/api';
 import { contractKindOf } from './contract-kind';
 import { partiesOf, type Party } from './parties';
+import { leaningOf } from './roles';
 import { oppositeSides, sidesOf, type Sides } from './sides';
+
+/** Fewer than this, and a third name is a passing "guest" or "manager". */
+const LEAST_MENTIONS = 3;
+const SURE_LEANING = 2;
 
 const strongest = (parties: Party[], direction: 1 | -1): Party | undefined => {
   const strength = (party: Party) => direction * party.leaning * party.mentions ** 0.3;
@@ -15,7 +20,7 @@ const namesOf = (parties: (Party | undefined)[]): string[] =>
 export const readViewpoint = (
   text: string,
   choice: ViewpointChoice = {},
-): { viewpoint: Viewpoint; sides: Sides } => {
+): { viewpoint: Viewpoint; sides: Sides; isSure: boolean } => {
   const contractKind = choice.contractKind ?? contractKindOf(text);
   const parties = partiesOf(text, contractKind);
   const signer = strongest(
@@ -28,7 +33,7 @@ export const readViewpoint = (
     rest.filter(({ leaning, name }) => leaning < 1.5 || name === 'I'),
     -1,
   );
-  const others = rest.filter((party) => party !== drafter);
+  const others = rest.filter((party) => party !== drafter && party.mentions >= LEAST_MENTIONS);
   const signerNames = namesOf([signer, ...others.filter((party) => party.leaning >= 1.5)]);
   const drafterNames = namesOf([drafter, ...others.filter((party) => party.leaning < 0)]);
 
@@ -43,6 +48,8 @@ export const readViewpoint = (
         ...new Set([...namesOf([signer, drafter, ...others]), ...(chosen ? [chosen] : [])]),
       ],
     },
+    isSure:
+      chosen !== undefined || (leaningOf(signer?.name ?? '', contractKind) ?? 0) >= SURE_LEANING,
     sides: isDrafter
       ? oppositeSides(sidesOf(signerNames, drafterNames))
       : sidesOf(chosen ? [...signerNames, chosen] : signerNames, drafterNames),

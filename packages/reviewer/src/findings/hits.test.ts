@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+import { reviewContract } from '../review-contract';
+
+const OPENING =
+  'This agreement is between Pinecrest LLC ("Company") and the person signing below ("you").';
+
+const categoriesIn = (clause) =>
+  reviewContract({ pages: [`${OPENING}\n\n${clause}`] }).findings.map(
+    (finding) => finding.category,
+  );
+
+describe('finding risky clauses', () => {
+  it.each([
+    [
+      'auto_renewal',
+      'This agreement renews automatically for one-year terms unless you cancel 60 days ahead.',
+    ],
+    ['auto_renewal', 'If we hear nothing from you by May 1, you are committed for another year.'],
+    [
+      'auto_renewal',
+      'This agreernent sha11 autornatically renevv for successive terrns un1ess you cancel.',
+    ],
+    ['arbitration', 'ALL CLAIMS SHALL BE SETTLED BY FINAL AND\nBINDING ARBITRATION.'],
+    [
+      'arbitration',
+      'A private referee, not a court, decides any disagreement, and the decision is final.',
+    ],
+    ['arbitration', 'All disputes shall be reso1ved by bind1ng arbitrati0n.'],
+    [
+      'non_compete',
+      'For one year after leaving, you shall not work for any competitor within 20 miles.',
+    ],
+    [
+      'non_compete',
+      'For two years after termination you shall not:\n(a) solicit any customer of the Company.',
+    ],
+    [
+      'personal_guarantee',
+      'The undersigned personally and uncon-\nditionally guarantees all debts of the business.',
+    ],
+    ['personal_guarantee', 'If your business fails to pay, you will pay from your own savings.'],
+    ['hidden_fee', 'Returned check fee     $35'],
+    ['hidden_fee', 'Leaving before the term ends costs you $400.'],
+    ['one_sided', 'We may change these terms at any time without notice.'],
+    ['one_sided', 'You shall indemnify and hold the Company harmless from all claims.'],
+  ])('flags %s in %j', (category, clause) => {
+    expect(categoriesIn(clause)).toEqual([category]);
+  });
+
+  it.each([
+    'This agreement does not renew automatically.',
+    'You may renew for another year by signing a new agreement.',
+    'There is no cancellation fee.',
+    'Late fee     $0',
+    'The price is $60 a month.',
+    'The parties may try non-binding arbitration, and either may then go to court.',
+    'We guarantee your satisfaction or your money back.',
+    'You are free to work for a competitor.',
+    'Either party may end this agreement on thirty days’ notice.',
+    'You may cancel at any time without notice.',
+    'The Company shall indemnify and hold you harmless from all claims.',
+    'The prevailing party may recover its attorney fees.',
+    'You shall indemnify the Company against claims caused by your negligence. The Company shall indemnify you against claims caused by its negligence.',
+  ])('leaves %j alone', (clause) => {
+    expect(categoriesIn(clause)).toEqual([]);
+  });
+});

@@ -1,0 +1,67 @@
+import {
+  CATEGORIES,
+  CATEGORY_OF_TOPIC,
+  TOPICS_BY_CATEGORY,
+  type Category,
+  type Topic,
+} from '@evenhand/api';
+import { BIAS, type Classifier } from '../model/classifier';
+import type { Wording } from '../model/features';
+import { marginFor, type Margins } from '../model/outputs';
+import { createWordingReader } from '../model/wordings';
+import type { Sentence } from '../text/clauses';
+import { cut } from '../text/span';
+import type { Sides } from '../viewpoint/sides';
+import { isVetoed } from './vetoes';
+
+export interface SidedContract {
+  text: string;
+  sentences: Sentence[];
+  sides: Sides;
+}
+
+/** The likeliest topic of a category that a sentence may fall under, judged by its own words. */
+export interface Candidate {
+  category: Category;
+  topic: Topic;
+  margin: number;
+}
+
+/** What the model made of one sentence. */
+export interface Reading {
+  sentence: Sentence;
+  wording: Wording;
+  margins: Margins;
+  candidates: Candidate[];
+}
+
+const LEAST_MARGIN = -0.8;
+
+export const jointMargin = (margins: Margins, topic: Topic): number =>
+  0.6 * marginFor(margins, CATEGORY_OF_TOPIC[topic]) + 0.4 * marginFor(margins, topic);
+
+const candidatesOf = (margins: Margins): Candidate[] =>
+  CATEGORIES.filter((category) => marginFor(margins, category) > BIAS)
+    .map((category) => {
+      const topics: readonly Topic[] = TOPICS_BY_CATEGORY[category];
+      const topic = topics.reduce((a, b) =>
+        marginFor(margins, b) > marginFor(margins, a) ? b : a,
+      );
+      return { category, topic, margin: jointMargin(margins, topic) };
+    })
+    .filter(({ margin }) => margin > LEAST_MARGIN);
+
+export const readSentences = (
+  { text, sentences, sides }: SidedContract,
+  classify: Classifier,
+): Reading[] => {
+  const wordingOf = createWordingReader(text, sides);
+  return sentences.map((sentence) => {
+    const wording = wordingOf(sentence);
+    const margins = classify(wording);
+    const candidates = candidatesOf(margins).filter(
+      ({ category }) => !isVetoed(cut(text, sentence), category),
+    );
+    return { sentence, wording, margins, candidates };
+  });
+};

@@ -1,0 +1,74 @@
+import type { Category } from '@evenhand/api';
+
+/** Wording that rules a category out, unless the sentence also says what `unless` matches. */
+interface Veto {
+  when: RegExp;
+  unless?: RegExp;
+}
+
+const STATES_NO_TERM: Veto[] = [
+  { when: /\?$|^\S*$|^for example\b/ },
+  {
+    when: /^[^"“]{0,20}["“][^"”]{1,50}["”] (?:shall )?means?\b/,
+    unless: /\bmonths?\b|\byears?\b|[$%]/,
+  },
+];
+
+const VETOES: Partial<Record<Category, Veto[]>> = {
+  auto_renewal: [
+    {
+      when: /\boptions? to (?:renew|extend)|\bmay (?:renew|extend)\b/,
+      unless: /automatic|unless|otherwise|\bif not\b|\bfail|\bwe may/,
+    },
+    {
+      when: /\b(?:does not|doesn.t|will not|won.t|shall not|never|no) (?:be )?(?:auto(?:matic(?:ally)?)?[- ])?renew/,
+      unless: /\b(?:if|but|otherwise|instead|however|notice|notif\w{1,8}|month.to.month)\b/,
+    },
+  ],
+  arbitration: [
+    {
+      when: /non-? ?binding|not (?:be )?bind|advisory|only if (?:we |you and we )?both|if both\b[^.]{0,20}agree|not required to arbitrate/,
+      unless: /(?<!non-|non |not |not be )\bbinding\b|\bfinal/,
+    },
+    {
+      when: /\bclass\b|\bconsolidat/,
+      unless: /arbit|neutral|private|panel|tribunal|referee|\bdeci|\bbinding|\bfinal/,
+    },
+  ],
+  non_compete: [
+    {
+      when: /confidential|proprietary|trade secret|\bgifts?\b|disparag/,
+      unless: /compet|similar|\binduce|\bdivert|\bhire|solicit(?! or accept gifts)/,
+    },
+    {
+      when: /\b(?:are|is|remains?) free to\b|\bcan work (?:anywhere|for any)/,
+      unless: /\bnot\b|\bbut\b|except|provided|long as|\bonly\b|\bafter\b|\boutside\b/,
+    },
+  ],
+  personal_guarantee: [
+    { when: /your satisfaction|satisfaction guarantee|money.back|workmanship|for free\b/ },
+    {
+      when: /\b(?:not|never) (?:be )?(?:held )?(?:personally|individually) (?:liable|responsible)|\bno personal (?:guarant|liability)/,
+      unless: /\b(?:unless|except|but)\b/,
+    },
+  ],
+  hidden_fee: [
+    {
+      when: /\b(?:no|never (?:be )?charged?(?: you)?(?: an?y?)?|not (?:be )?charged?(?: you)? an?y?) (?:[a-z-]{1,15} ){0,2}(?:fees?|charges?|penalt(?:y|ies))\b/,
+      unless:
+        /\$ ?[1-9_]|%|percent|dollars|\b(?:but|unless|except|otherwise|however|after|thereafter|refund\w{0,4})\b/,
+    },
+    {
+      when: /\byou(?:.ll| will)? (?:receive|earn|be paid) (?:an? )?(?:extra |additional )?[$\d]|\b(?:salary|wages?|hourly pay) (?:will |shall )?(?:increase|go(?:es)? up)/,
+      unless: /repa(?:y|id)|\bback\b|\bowe|\bless\b|\bminus\b|\bbill|\bfine\b|\bcharge/,
+    },
+    { when: /\b(?:be|are) applied first\b/ },
+  ],
+};
+
+export const isVetoed = (sentence: string, category: Category): boolean => {
+  const lowercase = sentence.toLowerCase();
+  return [...STATES_NO_TERM, ...(VETOES[category] ?? [])].some(
+    ({ when, unless }) => when.test(lowercase) && !unless?.test(lowercase),
+  );
+};

@@ -1,0 +1,37 @@
+import { createClassifier, createReviewer } from '@evenhand/reviewer/stages';
+import type { LabelledContract } from '../eval/labelled-contract';
+import { DEFAULT_DATA_FOLDER } from '../eval/public-sets';
+import { printReport } from '../eval/report';
+import { scoreContract } from '../eval/score';
+import { scoreTermsOfService } from '../eval/score-public-sets';
+import { fit } from './fit';
+import { foldsOf } from './folds';
+import { examplesOf, readTrainingData } from './training-data';
+
+const data = readTrainingData(process.argv[2] ?? DEFAULT_DATA_FOLDER);
+const examples = examplesOf(data);
+
+const results = foldsOf(data).map(({ contracts, ownContracts, terms, documents }) => {
+  const weights = fit(examples.filter((example) => !documents.has(example.document)));
+  const review = createReviewer(createClassifier(weights));
+  const findFlags = (text: string) => review({ pages: text.split('\f') }).findings;
+  const score = (contract: LabelledContract) => scoreContract(contract, findFlags(contract.text));
+  return {
+    corpus: contracts.flatMap(score),
+    own: ownContracts.flatMap(score),
+    terms: terms.flatMap((document) => scoreTermsOfService(document, findFlags)),
+  };
+});
+
+printReport(
+  'Real contracts',
+  results.flatMap(({ corpus }) => corpus),
+);
+printReport(
+  'Our own clauses, by kinds left out',
+  results.flatMap(({ own }) => own),
+);
+printReport(
+  'Terms of service, by sentence',
+  results.flatMap(({ terms }) => terms),
+);
