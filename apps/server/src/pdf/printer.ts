@@ -1,14 +1,6 @@
 import { AppError } from '@evenhand/api';
 import { createThreadPool } from '@evenhand/intake/threads';
-import type { DocumentContent } from '@evenhand/law';
-import type { PrintingTasks } from './printing.thread';
-
-export interface PrintJob {
-  content: DocumentContent;
-  draft: boolean;
-  /** The court's blank, for content that can fill one. */
-  blankPath?: string;
-}
+import type { PrintingTasks, PrintJob } from './printing.thread';
 
 export interface Printer {
   print(job: PrintJob): Promise<Uint8Array>;
