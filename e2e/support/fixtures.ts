@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AxeBuilder } from '@axe-core/playwright';
 import { profileSchema, sessionSchema, type StateCode } from '@evenhand/api';
 import { expect, test as base, type APIRequestContext, type Page } from '@playwright/test';
+import { keepSignedIn } from './web-app';
 
 type Fixtures = {
   /** The profile's state. Change it with `test.use({ homeState: 'OH' })`. */
@@ -52,9 +53,8 @@ export const test = base.extend<Fixtures>({
     await api.dispose();
   },
 
-  openApp: async ({ page, user: { token, userId } }, provide) => {
-    const session = JSON.stringify({ token, userId });
-    await page.addInitScript(`localStorage['evenhand.session'] ??= ${JSON.stringify(session)}`);
+  openApp: async ({ page, user }, provide) => {
+    await keepSignedIn(page, user);
     await provide(async (tab = 'Cases') => {
       await page.goto('/');
       await page.getByRole('tab', { name: tab, exact: true }).click();

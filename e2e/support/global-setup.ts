@@ -1,20 +1,7 @@
-import { execFile, fork } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-
-const ROOT = join(import.meta.dirname, '../..');
-
-const exportWebApp = async () => {
-  // Metro caches inlined settings in the temporary folder, so this build gets one of its own.
-  const cache = join(ROOT, 'node_modules/.cache/e2e');
-  await mkdir(cache, { recursive: true });
-  await promisify(execFile)('npm', ['run', 'export:web', '-w', '@evenhand/dev-mobile'], {
-    cwd: ROOT,
-    env: { ...process.env, TMPDIR: cache, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: '/api' },
-  });
-};
+import { exportWebApp } from './web-app';
 
 /** Starts the app and its server, unless E2E_APP_URL and E2E_API_URL name a running pair. */
 const globalSetup = async () => {

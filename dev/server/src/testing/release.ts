@@ -31,7 +31,7 @@ export const buildRelease = async () => {
     const ready = new Promise<void>((resolve) => {
       const keep = (chunk: Buffer) => {
         started.output += chunk;
-        if (started.output.includes('"msg":"ready"')) resolve();
+        if (!started.url && started.output.includes('"msg":"ready"')) resolve();
       };
       child.stdout.on('data', keep);
       child.stderr.on('data', keep);
