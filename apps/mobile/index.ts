@@ -7,9 +7,7 @@ import { createCheckoutBilling } from './src/services/checkoutBilling';
 import { deviceServices } from './src/services/device';
 import { createDevicePush } from './src/services/device/devicePush';
 
-const apiUrl = z
-  .url("Set API_URL to the server's address when building the app.")
-  .parse(Constants.expoConfig?.extra?.apiUrl);
+const apiUrl = z.url().parse(Constants.expoConfig?.extra?.apiUrl);
 
 registerRootComponent(
   createApp({

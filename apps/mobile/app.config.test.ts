@@ -1,0 +1,19 @@
+import configure from './app.config';
+
+const configWith = (address) => {
+  jest.replaceProperty(process, 'env', { ...process.env, API_URL: address });
+  return configure({ config: {} });
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a build carries the server's address", () => {
+  expect(configWith('https://api.example.com').extra).toEqual({
+    apiUrl: 'https://api.example.com',
+  });
+});
+
+test.each([undefined, 'api.example.com', 'http://api.example.com'])(
+  'a build with API_URL %s is refused',
+  (address) => expect(() => configWith(address)).toThrow('Set API_URL'),
+);
