@@ -5,6 +5,10 @@ test('a photo is cut to the part that the frame showed', () => {
   expect(cropToFrame(0.5, 1)).toEqual({ left: 0, top: 0.25, right: 1, bottom: 0.75 });
 });
 
+test('a photo that comes out sideways loses none of what the frame showed', () => {
+  expect(cropToFrame(2, 0.8)).toEqual(turnCrop(cropToFrame(0.5, 0.8)));
+});
+
 test('the top left of a photo is at the top right after a turn', () => {
   expect(turnCrop({ left: 0, top: 0, right: 0.5, bottom: 0.25 })).toEqual({
     left: 0.75,

@@ -9,8 +9,12 @@ export const WHOLE_PHOTO: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
 export const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));
 
-/** The middle part of a photo that fills a frame, which is the part that a viewfinder shows. */
-export const cropToFrame = (photoAspect: number, frameAspect: number): Crop => {
+/**
+ * The middle part of a photo that an upright viewfinder showed. A phone held flat over a table may
+ * take itself to be on its side, and then the frame lies on its side in the photo too.
+ */
+export const cropToFrame = (photoAspect: number, uprightAspect: number): Crop => {
+  const frameAspect = photoAspect > 1 ? 1 / uprightAspect : uprightAspect;
   const side = (1 - Math.min(1, frameAspect / photoAspect)) / 2;
   const end = (1 - Math.min(1, photoAspect / frameAspect)) / 2;
   return { left: side, top: end, right: 1 - side, bottom: 1 - end };
