@@ -6,6 +6,8 @@ export type PushGateway = {
   capacity: number;
   isAllowed: () => Promise<boolean>;
   askPermission: () => Promise<boolean>;
+  /** Only on phones that show reminders late unless the user allows exact times. */
+  askForExactTimes?: () => Promise<void>;
   /** Rejects, or waits, while the platform's push service cannot be reached. */
   register: () => Promise<string>;
   /** A time that has passed is skipped. */

@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 import { AppText, MenuGroup, MenuRow, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/useServices';
+import { showErrorToast } from '../../stores/toastStore';
 import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
 import { useEntitlement } from '../billing/useEntitlement';
 import { NotificationsDeniedNotice, NotificationSwitch } from '../deadlines/NotificationSettings';
@@ -13,6 +15,7 @@ import { useProfile } from './useProfile';
 
 export const AccountScreen = () => {
   const navigation = useAppNavigation();
+  const { askForExactTimes } = useServices().push;
   const profile = useProfile();
   const entitlement = useEntitlement();
   useRefetchOnFocus(profile);
@@ -35,6 +38,14 @@ export const AccountScreen = () => {
       </MenuGroup>
       <MenuGroup title="Preferences">
         <NotificationSwitch />
+        {askForExactTimes && (
+          <MenuRow
+            icon="alarm-outline"
+            label="On-time reminders"
+            caption="Allow Evenhand to set alarms, or they may come an hour late"
+            onPress={() => askForExactTimes().catch(showErrorToast)}
+          />
+        )}
         <AppearanceRow />
       </MenuGroup>
       <DataMenu />

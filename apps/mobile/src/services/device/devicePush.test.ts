@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deadlineSchema } from '@evenhand/api';
 import { EventEmitter } from 'expo-modules-core';
-import { Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { provideNativeModules } from '../../../test/nativeModules';
 import { holdReminders } from '../reminders/holdReminders';
 
@@ -144,4 +144,22 @@ test('permission is asked for, read as the user left it, and followed by a token
   expect(await push.register()).toBe('platform-token');
   permission = { status: 'denied', granted: isAndroid };
   expect(await push.isAllowed()).toBe(false);
+});
+
+test('only Android 14 asks for exact times, and then sets its reminders again', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  const { askForExactTimes } = require('./devicePush').createDevicePush();
+  expect(Boolean(askForExactTimes)).toBe(isAndroid);
+
+  await holdReminders(push, [dueIn(72)]);
+  const before = [...pending.values()];
+  Linking.sendIntent.mockResolvedValue();
+  AppState.addEventListener.mockImplementation((_, onChange) => {
+    setImmediate(onChange, 'active');
+    return { remove: jest.fn() };
+  });
+  await askForExactTimes?.();
+
+  expect(hoursToEach()).toEqual([48, 70]);
+  expect([...pending.values()].some((one) => before.includes(one))).toBe(!isAndroid);
 });

@@ -1,9 +1,10 @@
 import { reminderSchema } from '@evenhand/api';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { PushGateway } from '../pushGateway';
 
 const CHANNEL_ID = 'deadlines';
+const ANDROID_14 = 34;
 
 const tapSchema = reminderSchema.pick({ caseId: true });
 
@@ -25,6 +26,37 @@ const listScheduled = async () =>
     ({ content }) => reminderSchema.safeParse(content.data).data ?? [],
   );
 
+const schedule: PushGateway['schedule'] = async (deadlineId, at, content) => {
+  await openChannel();
+  const date = new Date(at);
+  if (date <= new Date()) return;
+  const { id, title, body } = content;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { ...content, deadlineId, at } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date,
+      channelId: CHANNEL_ID,
+    },
+  });
+};
+
+// From Android 14, an alarm may ring up to an hour late until the user allows this in Settings.
+const askForExactTimes = async () => {
+  await Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  await new Promise<void>((resolve) => {
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      listener.remove();
+      resolve();
+    });
+  });
+  // Those already set stay inexact until they are set again.
+  for (const { deadlineId, at, ...content } of await listScheduled())
+    await schedule(deadlineId, at, content);
+};
+
 export const createDevicePush = (): PushGateway => {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -39,6 +71,8 @@ export const createDevicePush = (): PushGateway => {
     // iOS holds 64 notifications for an app, and Android 500 alarms.
     capacity: Platform.OS === 'ios' ? 60 : 400,
     listScheduled,
+    schedule,
+    ...(Platform.OS === 'android' && Platform.Version >= ANDROID_14 && { askForExactTimes }),
 
     isAllowed: async () => isGranted(await Notifications.getPermissionsAsync()),
 
@@ -48,22 +82,6 @@ export const createDevicePush = (): PushGateway => {
     },
 
     register: async () => String((await Notifications.getDevicePushTokenAsync()).data),
-
-    schedule: async (deadlineId, at, content) => {
-      await openChannel();
-      const date = new Date(at);
-      if (date <= new Date()) return;
-      const { id, title, body } = content;
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { ...content, deadlineId, at } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date,
-          channelId: CHANNEL_ID,
-        },
-      });
-    },
 
     cancel: async (deadlineId) => {
       const its = (await listScheduled()).filter((reminder) => reminder.deadlineId === deadlineId);
