@@ -46,7 +46,7 @@ test('a flag sent from Scan Result gets one answer, about that clause', async ({
   await review(api, 'My lease', [leaseWith('lateFee')]);
   await openApp('Scan');
   await press(page, /^My lease/);
-  await press(page, 'Ask Assistant');
+  await press(page, 'Ask assistant');
 
   await expect(newestAnswer(page)).toContainText(LEASE.lateFee.replace('Late Fee. ', ''));
   await expect(newestAnswer(page)).toContainText('Texas Property Code');

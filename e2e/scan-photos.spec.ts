@@ -122,3 +122,19 @@ test('a page is cropped and turned, and the crop can be undone', async ({ page }
   await button(page, 'Done').click();
   await expect.poll(() => thumbnailSizes(page)).toEqual([[400, 300]]);
 });
+
+test('pages wait through an expired session for the same user', async ({ page, api, user }) => {
+  await pick(page, 'Photos', blankPhoto('page.svg', 301));
+  await expect.poll(() => thumbnailSizes(page)).toEqual([[301, 400]]);
+
+  await api.post('/auth/sign-out');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('checkbox', { name: 'I understand and accept' }).click();
+  await button(page, 'Sign in with email').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
+  await button(page, 'Send code').click();
+  await button(page, /^Fill in from the outbox/).click();
+
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await expect.poll(() => thumbnailSizes(page)).toEqual([[301, 400]]);
+});

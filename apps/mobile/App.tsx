@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './src/navigation/AppShell';
+import { keepDrafts } from './src/screens/capture/keepDrafts';
 import { connectServices } from './src/services/connectServices';
 import { createPersistOptions } from './src/services/queryCache';
 import type { Services } from './src/services/services';
@@ -22,8 +23,8 @@ export const createApp = (handed: Services) => {
 
   void preventAutoHideAsync();
   services.session.restore();
-  // Pages that were being gathered when the app was last ended.
-  services.capture.forgetAllFiles();
+  void keepDrafts(services);
+  services.sharing.forgetFiles();
   onlineManager.setEventListener(services.watchConnection);
   focusManager.setEventListener(watchForeground);
 

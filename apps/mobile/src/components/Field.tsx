@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { makeStyles, RADIUS, SPACE } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useSpokenAlert } from './useSpokenAlert';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
@@ -16,6 +17,7 @@ type FieldWellProps = {
 /** The label, hint and error around any control. */
 export const Field = ({ label, hint, error, children }: FieldProps & { children: ReactNode }) => {
   const styles = useStyles();
+  useSpokenAlert(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <AppText variant="label" color="soft" style={styles.label}>

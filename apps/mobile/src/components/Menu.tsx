@@ -65,7 +65,8 @@ export const SwitchRow = ({ label, caption, icon, value, disabled, onChange }: S
         <TitleBlock title={label} caption={caption} />
       </Pressable>
       <Switch
-        aria-label={label}
+        // On a phone, a switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={(on) => void onChange(on)}

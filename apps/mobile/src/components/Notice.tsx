@@ -6,6 +6,7 @@ import { useIsOnline } from '../utils/useIsOnline';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useSpokenAlert } from './useSpokenAlert';
 
 const TONE_ICONS: Partial<Record<Tone, IconName>> = {
   green: 'checkmark-circle',
@@ -23,10 +24,10 @@ type NoticeProps = {
 
 export const Notice = ({ tone = 'brand', icon, title, message, action }: NoticeProps) => {
   const palette = usePalette();
+  useSpokenAlert(tone === 'red' ? (title ?? message) : undefined);
   return (
     <View
-      role={tone === 'red' ? 'alert' : undefined}
-      aria-live="polite"
+      {...(tone === 'red' ? { role: 'alert' } : { 'aria-live': 'polite' })}
       style={[styles.notice, { backgroundColor: palette[tintOf(tone)] }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone] ?? 'information-circle'} size={18} color={tone} />

@@ -13,8 +13,8 @@ export const LoadingState = ({ label = 'Loading' }: { label?: string }) => {
   const palette = usePalette();
   return (
     <Column align="center" style={styles.loading}>
-      <ActivityIndicator aria-label={label} size="large" color={palette.brand} />
-      <AppText aria-hidden color="soft" align="center">
+      <ActivityIndicator aria-hidden size="large" color={palette.brand} />
+      <AppText role="status" color="soft" align="center">
         {label}
       </AppText>
     </Column>

@@ -7,6 +7,7 @@ export * from './Chip';
 export * from './ChoiceField';
 export * from './DateField';
 export * from './EmptyState';
+export * from './FactCard';
 export * from './FactRow';
 export * from './Field';
 export * from './FloatingButton';

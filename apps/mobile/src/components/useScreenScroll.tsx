@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, usePalette } from '../constants/theme';
 import { showErrorToast } from '../stores/toastStore';
 import { useIsOnline } from '../utils/useIsOnline';
@@ -13,9 +14,10 @@ export type ScrollingScreenProps = Omit<ScreenFrameProps, 'children'> & {
   onRefresh?: () => Promise<unknown>;
 };
 
-export const useScreenScroll = ({ footer, floating, onRefresh }: ScrollingScreenProps) => {
+export const useScreenScroll = ({ hero, footer, floating, onRefresh }: ScrollingScreenProps) => {
   const palette = usePalette();
   const isOnline = useIsOnline();
+  const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom =
@@ -37,6 +39,7 @@ export const useScreenScroll = ({ footer, floating, onRefresh }: ScrollingScreen
         refreshing={refreshing && isOnline}
         onRefresh={refresh}
         tintColor={palette.brand}
+        progressViewOffset={hero ? top : 0}
       />
     ),
   } satisfies ScrollViewProps;

@@ -1,4 +1,4 @@
-import type { CaseInput, DeadlineInput, Paper } from '@evenhand/api';
+import type { CaseInput, Paper, Template } from '@evenhand/api';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -28,11 +28,7 @@ export type SignedInRoutes = {
   CaseEditor: { caseId?: string; paper?: Paper; field?: keyof CaseInput } | undefined;
   CaseDetail: { caseId: string };
   PrepPack: { caseId: string; view?: PackView };
-  DeadlineEditor: {
-    caseId: string;
-    deadlineId?: string;
-    preset?: Partial<Pick<DeadlineInput, 'title' | 'dueAt' | 'kind' | 'estimate'>>;
-  };
+  DeadlineEditor: { caseId: string; deadlineId?: string };
   PaperCapture: undefined;
   PaperResult: { paper: Paper; draftId: string };
   PageCamera: { draftId: string; retakeId?: string };
@@ -45,11 +41,7 @@ export type SignedInRoutes = {
   AskForChanges: { scanId: string };
   ChangeMessage: { scanId: string; flagIds: string[] };
   Revision: { scanId: string };
-  DocumentWizard: {
-    caseId: string;
-    templateKind?: 'answer' | 'small_claims' | 'demand_letter' | 'validation_letter' | 'prep_pack';
-    documentId?: string;
-  };
+  DocumentWizard: { caseId: string; templateKind?: Template['kind']; documentId?: string };
   DocumentViewer: { documentId: string };
   AssistantChat: { caseId?: string; scanId?: string; flagId?: string } | undefined;
   Paywall: { reason: PaywallReason };

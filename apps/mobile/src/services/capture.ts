@@ -35,7 +35,8 @@ export type Capture = {
   toFormPart: (file: LocalFile) => Promise<Blob>;
   /** Removes the app's own copy of a photo or file, never the user's original. */
   forgetFile: (uri: string) => void;
-  forgetAllFiles: () => void;
+  /** Removes every other copy, and returns those of these that are still there. */
+  keepOnlyFiles: (uris: string[]) => string[];
 };
 
 export type Shutter = { takePhoto: () => Promise<string> };

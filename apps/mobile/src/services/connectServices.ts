@@ -2,11 +2,11 @@ import { useSessionStore } from '../stores/sessionStore';
 import { createApi } from './api';
 import { createHttp } from './api/http';
 import { createPdfLibrary } from './pdf/pdfLibrary';
+import { phoneStorage } from './phoneStorage';
 import { createQueryClient } from './queryCache';
 import type { Services } from './services';
 import { createSession } from './session';
 import { createSync } from './sync/createSync';
-import { recordStorage } from './sync/recordStorage';
 import { wipeUserData } from './wipeUserData';
 
 /** Adds what the app builds for itself to what its entry point handed in. */
@@ -18,11 +18,7 @@ export const connectServices = (services: Services) => {
     onSessionExpired: (): void => session.expire(),
   });
   const api = createApi(http, services.capture);
-  const sync = createSync({
-    api: api.records,
-    storage: recordStorage,
-    ids: services.ids,
-  });
+  const sync = createSync({ api: api.records, storage: phoneStorage, ids: services.ids });
   const pdfs = createPdfLibrary({
     shelf: services.pdfShelf,
     sharing: services.sharing,

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { isTransient } from '../utils/errors';
+import { phoneStorage } from './phoneStorage';
 
 /** Spread into a query to keep its data on the phone. Never for contract text or quotes. */
 export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity };
@@ -23,7 +23,7 @@ export const createQueryClient = () =>
 
 export const createPersistOptions = (): PersistQueryClientProviderProps['persistOptions'] => ({
   persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: phoneStorage,
     key: 'evenhand.cache',
     throttleTime: 200,
   }),

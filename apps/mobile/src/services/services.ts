@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Http } from './api/http';
+import type { Download, Http } from './api/http';
 import type { Billing } from './billing';
 import type { Calendar } from './calendar';
 import type { Capture, ViewfinderProps } from './capture';
@@ -30,13 +30,15 @@ export type FileShelf = {
 
 export type WebPageProps = { html: string; label: string };
 
-export type SharedFile = { name: string; mimeType: string; bytes: Bytes };
+type SharedFile = { name: string; mimeType: string };
 
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
   copyText: (text: string) => Promise<void>;
-  shareFile: (file: SharedFile) => Promise<void>;
-  /** Removes the copies that `shareFile` left on the phone. */
+  shareFile: (file: SharedFile & { bytes: Bytes }) => Promise<void>;
+  /** For a file that may be too large for the phone's memory. */
+  shareDownload: (file: SharedFile & Download) => Promise<void>;
+  /** Removes the copies that sharing left on the phone. */
   forgetFiles: () => void;
 };
 

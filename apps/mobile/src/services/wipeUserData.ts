@@ -18,7 +18,7 @@ const WIPES: ((holders: Holders) => unknown)[] = [
   ({ calendar }) => alignCalendar(calendar, []),
   () => useNotificationStore.setState({ isWanted: true, seenReminders: [] }),
   ({ sharing }) => sharing.forgetFiles(),
-  ({ capture }) => capture.forgetAllFiles(),
+  ({ capture }) => capture.keepOnlyFiles([]),
   forgetPageDrafts,
   ({ pdfs }) => pdfs.keepOnly([]),
   () => forgetDocumentDrafts(() => true),

@@ -1,12 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptAs } from '../services/phoneStorage';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
 export const useAppearanceStore = create(
-  persist<{ appearance: Appearance }>(() => ({ appearance: 'system' }), {
-    name: 'evenhand.appearance',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist<{ appearance: Appearance }>(() => ({ appearance: 'system' }), keptAs('appearance')),
 );

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import type { SavedEvent } from '../services/calendar';
+import { keptAs } from '../services/phoneStorage';
 
 type CalendarState = {
   /**
@@ -12,8 +12,5 @@ type CalendarState = {
 };
 
 export const useCalendarStore = create(
-  persist<CalendarState>(() => ({ events: {} }), {
-    name: 'evenhand.calendar',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist<CalendarState>(() => ({ events: {} }), keptAs('calendar')),
 );

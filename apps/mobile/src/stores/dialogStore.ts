@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 type Question = {
@@ -14,6 +15,8 @@ export const useDialogStore = create<{ question: OpenQuestion | null }>(() => ({
 
 export const askToConfirm = (question: Question): Promise<boolean> =>
   new Promise((resolve) => {
+    // On iOS the keyboard would stay up and cover the dialog's buttons.
+    Keyboard.dismiss();
     useDialogStore.getState().question?.answer(false);
     const answer = (confirmed: boolean) => {
       useDialogStore.setState({ question: null });

@@ -1,7 +1,7 @@
 import type { Answers } from '@evenhand/api';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptAs } from '../services/phoneStorage';
 
 /** Where someone has got to in the Document Wizard. */
 export type DocumentDraft = {
@@ -15,10 +15,7 @@ export type DocumentDraft = {
 };
 
 export const useDocumentDraftStore = create(
-  persist<{ drafts: DocumentDraft[] }>(() => ({ drafts: [] }), {
-    name: 'evenhand.documentDrafts',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist<{ drafts: DocumentDraft[] }>(() => ({ drafts: [] }), keptAs('documentDrafts')),
 );
 
 export const findDocumentDraft = (key: string) =>

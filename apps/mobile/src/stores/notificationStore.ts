@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { keptAs } from '../services/phoneStorage';
 
 type NotificationState = {
   /** The switch on Account. */
@@ -12,8 +12,8 @@ type NotificationState = {
 };
 
 export const useNotificationStore = create(
-  persist<NotificationState>(() => ({ isWanted: true, hasAsked: false, seenReminders: [] }), {
-    name: 'evenhand.notifications',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist<NotificationState>(
+    () => ({ isWanted: true, hasAsked: false, seenReminders: [] }),
+    keptAs('notifications'),
+  ),
 );

@@ -6,6 +6,7 @@ export type DraftPage = {
   /** The photo as it was taken, kept so that a crop can be widened again. */
   original: string;
   photo: EditedPhoto | null;
+  addedAt: number;
   /** `unclear` gave too little text. `unrecognized` is a photo that this device could not try. */
   reading: 'waiting' | 'read' | 'unclear' | 'unrecognized';
   text: string;
@@ -23,7 +24,7 @@ export type PageDraft = {
 
 export const EMPTY_DRAFT: PageDraft = { pages: [], attachment: null };
 
-/** What each open capture screen has gathered. It holds contract text, so it is never persisted. */
+/** What each capture screen has gathered. Its text never reaches the phone's storage. */
 export const usePageDraftStore = create<Record<string, PageDraft>>(() => ({}));
 
 export const usePageDraft = (draftId: string) =>

@@ -9,6 +9,6 @@ export const browserCapture: Capture = {
   toFormPart: async ({ uri, name, mimeType }) =>
     new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
   forgetFile: (uri) => URL.revokeObjectURL(uri),
-  // Each draft revokes its own when its screen closes, and none outlives the page.
-  forgetAllFiles: () => undefined,
+  // No blob outlives the page.
+  keepOnlyFiles: () => [],
 };

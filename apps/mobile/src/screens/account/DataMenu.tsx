@@ -3,21 +3,26 @@ import { MenuGroup, MenuRow } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 import { askToConfirm } from '../../stores/dialogStore';
-import { showErrorToast, showToast } from '../../stores/toastStore';
+import { showErrorToast, showFailureToast, showToast } from '../../stores/toastStore';
 import { dayOf } from '../../utils/dates';
 
 export const DataMenu = () => {
   const navigation = useAppNavigation();
-  const { api, session, sharing } = useServices();
+  const { api, session, sharing, sync } = useServices();
 
   const exporting = useMutation({
-    mutationFn: async () =>
-      sharing.shareFile({
+    mutationFn: async () => {
+      await Promise.allSettled([sync.flush()]);
+      await sharing.shareDownload({
         name: `evenhand-export-${dayOf(new Date())}.zip`,
         mimeType: 'application/zip',
-        bytes: await api.account.exportZip(),
-      }),
-    onError: showErrorToast,
+        ...api.account.exportDownload(),
+      });
+    },
+    onError: () =>
+      showFailureToast(
+        'The export did not finish. Check your connection and free space, or try later.',
+      ),
   });
 
   const deleting = useMutation({

@@ -1,7 +1,6 @@
-import { formatDay } from '@evenhand/law';
 import { Button, Column, EmptyState, QueryState, RowCard } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
-import { dayOf } from '../../utils/dates';
+import { formatMadeOn } from '../../utils/dates';
 import { useThread } from './useThread';
 
 const RECENT_QUESTIONS = 3;
@@ -21,7 +20,7 @@ export const CaseChat = ({ caseId }: { caseId: string }) => {
           key={id}
           icon="chatbubble-ellipses-outline"
           title={content}
-          caption={formatDay(dayOf(new Date(createdAt)))}
+          caption={formatMadeOn(createdAt)}
           onPress={open}
         />
       ))}

@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { showErrorToast } from '../../stores/toastStore';
+import { usePaywall } from '../billing/usePaywall';
 
 /** Opens an answer's links. In the general thread, one that needs a case waits for a choice of case. */
 export const useChatLinks = (threadCaseId?: string) => {
   const navigation = useAppNavigation();
+  const openPaywall = usePaywall();
   const [waiting, setWaiting] = useState<ChatLink | null>(null);
 
   const openInCase = (link: ChatLink, caseId: string) => {
@@ -30,7 +32,7 @@ export const useChatLinks = (threadCaseId?: string) => {
       case 'papers':
         return navigation.navigate('PaperCapture');
       case 'plans':
-        return navigation.navigate('Paywall', { reason: 'account' });
+        return openPaywall('account');
       case 'account':
         return navigation.navigate('Home', { screen: 'Account' }, { pop: true });
       default:

@@ -1,5 +1,6 @@
-import { PAGE_SIZE, type ChatMessage, type ChatRequest } from '@evenhand/api';
+import { type ChatMessage, type ChatRequest } from '@evenhand/api';
 import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
+import { pagedQuery } from '../../services/pagedQuery';
 import { useServices } from '../../services/useServices';
 import { showErrorToast } from '../../stores/toastStore';
 import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
@@ -9,13 +10,9 @@ const threadKey = (caseId?: string) => ['chat', caseId ?? 'general'];
 /** A case's messages, or the general thread's, newest first. */
 export const useThread = (caseId?: string) => {
   const { api } = useServices();
-  const thread = useInfiniteQuery({
-    queryKey: threadKey(caseId),
-    queryFn: ({ pageParam }) => api.chat.list({ caseId, before: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => (page.length < PAGE_SIZE ? undefined : page.at(-1)?.id),
-    select: ({ pages }) => pages.flat(),
-  });
+  const thread = useInfiniteQuery(
+    pagedQuery(threadKey(caseId), (before) => api.chat.list({ caseId, before })),
+  );
   useRefetchOnFocus(thread);
   return thread;
 };
@@ -26,7 +23,7 @@ export const useAsk = (caseId?: string) => {
 
   return useMutation({
     mutationFn: async (request: Omit<ChatRequest, 'caseId'>) => {
-      if (caseId) await sync.flush();
+      if (caseId) await sync.flush(caseId);
       return api.chat.ask({ ...request, caseId });
     },
     onSuccess: async (answer, { message }) => {

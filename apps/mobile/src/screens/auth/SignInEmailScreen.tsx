@@ -2,6 +2,7 @@ import { codeRequestSchema } from '@evenhand/api';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button, ErrorNotice, FormField, TextField } from '../../components';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
@@ -20,6 +21,8 @@ export const SignInEmailScreen = ({ navigation, route }: SignedOutScreenProps<'S
     navigation.navigate('SignInCode', { ...route.params, email });
 
   const send = handleSubmit(({ email }) => {
+    // A screen that opens under a keyboard already up is never told to make room for it.
+    Keyboard.dismiss();
     if (!request.isPending) request.mutate(email, { onSuccess: () => askForCode(email) });
   });
 

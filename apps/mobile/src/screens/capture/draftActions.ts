@@ -8,18 +8,14 @@ import {
   type DraftPage,
   type PageDraft,
 } from '../../stores/pageDraftStore';
+import { takeTurns } from '../../utils/takeTurns';
 import { WHOLE_PHOTO } from './crop';
 
 const UNEDITED: PhotoEdit = { quarterTurns: 0, cropFor: () => WHOLE_PHOTO };
 
-const oneAtATime = () => {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task: () => Promise<unknown>) => (last = last.then(task, task));
-};
-
 // Two lines, so that thumbnails don't wait for the reading and only two photos are decoded at once.
-const queueEdit = oneAtATime();
-const queueReading = oneAtATime();
+const queueEdit = takeTurns();
+const queueReading = takeTurns();
 
 // A recognizer that never answers must not hold up the pages behind it for good.
 const withinTimeLimit = (reading: Promise<string>) =>
@@ -28,8 +24,11 @@ const withinTimeLimit = (reading: Promise<string>) =>
     reading.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
+export const filesOf = ({ original, photo }: DraftPage) =>
+  photo ? [original, photo.uri] : [original];
+
 const filesIn = ({ pages, attachment }: PageDraft) => [
-  ...pages.flatMap(({ original, photo }) => (photo ? [original, photo.uri] : [original])),
+  ...pages.flatMap(filesOf),
   ...(attachment && 'files' in attachment.source
     ? attachment.source.files.map(({ uri }) => uri)
     : []),
@@ -59,10 +58,10 @@ export const createDraftActions = (
     if (pageWith(id)) save({ ...current(), pages });
   };
 
-  const prepare = async ({ id, original }: DraftPage, edit: PhotoEdit) => {
+  const prepare = async ({ id, original }: DraftPage, edit?: PhotoEdit) => {
     try {
       await queueEdit(async () => {
-        if (!pageWith(id)) return;
+        if (!edit || !pageWith(id)) return;
         const photo = await capture.editPhoto(original, edit);
         if (pageWith(id)) amend(id, { photo });
         else capture.forgetFile(photo.uri);
@@ -80,7 +79,14 @@ export const createDraftActions = (
 
   // A changed page gets a new ID, so that work still under way on the old one lands nowhere.
   const begin = (original: string, edit: PhotoEdit): DraftPage => {
-    const page: DraftPage = { id: ids.uuid(), original, photo: null, reading: 'waiting', text: '' };
+    const page: DraftPage = {
+      id: ids.uuid(),
+      original,
+      photo: null,
+      addedAt: Date.now(),
+      reading: 'waiting',
+      text: '',
+    };
     void prepare(page, edit);
     return page;
   };
@@ -106,6 +112,11 @@ export const createDraftActions = (
     remove: (id: string) => {
       savePages(current().pages.filter((page) => page.id !== id));
       haptics.removed();
+    },
+    /** Takes up pages that were cropped before a restart, and reads them again. */
+    resume: (draft: PageDraft) => {
+      save(draft);
+      for (const page of draft.pages) void prepare(page);
     },
     attach: (attachment: Attachment) => save({ pages: [], attachment }),
     markSent: (scanId: string) => save({ ...current(), sentAs: scanId }),

@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { PagesRequest } from '../../services/api/sendPages';
+import { useSessionStore } from '../../stores/sessionStore';
 import { sourceOf, type Reader } from './sourceOf';
 import type { Draft } from './useDraft';
 
 type Post = (request: Pick<PagesRequest, 'source' | 'onProgress'>) => Promise<void>;
 
-/** For the screen that owns a draft: sends it, and discards it when the screen closes. */
+/** For the screen that owns a draft: sends it, and discards it when the user leaves. */
 export const useSendDraft = (draft: Draft, post: Post) => {
   const [uploadedShare, setUploadedShare] = useState<number | null>(null);
   const { mutate, isPending, error, reset } = useMutation({
@@ -20,7 +21,13 @@ export const useSendDraft = (draft: Draft, post: Post) => {
   });
 
   const { clear } = draft;
-  useEffect(() => clear, [clear]);
+  useEffect(
+    () => () => {
+      // An expired session closes every screen, and the pages wait for the same user to return.
+      if (useSessionStore.getState().token) clear();
+    },
+    [clear],
+  );
 
   // A refusal is about what was sent, so it goes when that changes.
   const contents = draft.attachment ?? draft.pages.map(({ id }) => id).join();

@@ -1,12 +1,10 @@
 import { formatCents, STATE_NAMES, type Case } from '@evenhand/api';
 import { courtsOf, formatDay } from '@evenhand/law';
-import { StyleSheet } from 'react-native';
-import { AppText, Card, FactRow, Section } from '../../components';
-import { SPACE } from '../../constants/theme';
+import { AppText, Card, FactCard, Section } from '../../components';
 
 const rowsOf = (facts: Case) => {
   const court = courtsOf(facts.state).find(({ key }) => key === facts.court && key !== 'unknown');
-  const values = {
+  return Object.entries({
     'Opposing party': facts.opposingParty,
     Amount: facts.amountCents !== null && formatCents(facts.amountCents),
     State: STATE_NAMES[facts.state],
@@ -18,18 +16,13 @@ const rowsOf = (facts: Case) => {
     'You filed': facts.filedOn && formatDay(facts.filedOn),
     Hearing: facts.hearingOn && formatDay(facts.hearingOn),
     Judgment: facts.judgmentOn && formatDay(facts.judgmentOn),
-  };
-  return Object.entries(values).flatMap(([label, value]) => (value ? { label, value } : []));
+  });
 };
 
 export const CaseFacts = ({ facts }: { facts: Case }) => (
   <>
     <Section title="Details">
-      <Card style={styles.rows}>
-        {rowsOf(facts).map((row, index, rows) => (
-          <FactRow key={row.label} last={index === rows.length - 1} {...row} />
-        ))}
-      </Card>
+      <FactCard facts={rowsOf(facts)} />
     </Section>
     {facts.notes ? (
       <Section title="Notes">
@@ -40,5 +33,3 @@ export const CaseFacts = ({ facts }: { facts: Case }) => (
     ) : null}
   </>
 );
-
-const styles = StyleSheet.create({ rows: { gap: 0, paddingVertical: SPACE.xs } });

@@ -50,18 +50,19 @@ const RefusedEdits = ({ refusals }: { refusals: Refusal[] }) => {
 export const SyncNotice = () => {
   const { queue, refusals } = useSyncState();
   const hasFailed = useLastSyncFailed();
-  const isCutOff = !useIsOnline() || hasFailed;
+  const isOnline = useIsOnline();
+  const cause = isOnline ? 'Could not sync' : 'Offline';
   return (
     <>
       {refusals.length > 0 && <RefusedEdits refusals={refusals} />}
-      {isCutOff && (
+      {(hasFailed || !isOnline) && (
         <Notice
           tone="neutral"
           icon="cloud-offline-outline"
           message={
             queue.length > 0
-              ? `Not connected. ${countOf(queue.length, 'edit')} will sync later.`
-              : 'Not connected. You can keep working.'
+              ? `${cause}. ${countOf(queue.length, 'edit')} will sync later.`
+              : `${cause}. You can keep working.`
           }
         />
       )}

@@ -10,7 +10,7 @@ export const useDeleteCase = () => {
   return async ({ id, title }: Case, leave?: () => void) => {
     const confirmed = await askToConfirm({
       title: 'Delete this case?',
-      message: `"${title}" is deleted with its documents, scans, deadlines, reminders and chat. The court's deadlines still apply.`,
+      message: `“${title}” is deleted with its documents, scans, deadlines, reminders and chat. The court's deadlines still apply.`,
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -34,9 +34,9 @@ const REMINDER_OPTIONS = REMINDER_OFFSETS.map((value) => ({
 
 type DeadlineEditorProps = SignedInRoutes['DeadlineEditor'] & { file: CaseFile };
 
-const DeadlineEditor = ({ file, deadlineId, preset }: DeadlineEditorProps) => {
+const DeadlineEditor = ({ file, deadlineId }: DeadlineEditorProps) => {
   const [start] = useState<Partial<Deadline>>(
-    file.deadlines.find(({ id }) => id === deadlineId) ?? { ...preset },
+    file.deadlines.find(({ id }) => id === deadlineId) ?? {},
   );
   const { form, save, confirmDeletion } = useDeadlineEditor(file, start);
   const { control } = form;

@@ -1,5 +1,5 @@
 import type { GeneratedDocument } from '@evenhand/api';
-import { format, parseISO } from 'date-fns';
+import { formatMadeOn } from '../../utils/dates';
 
 const LONGEST_FILE_NAME = 80;
 
@@ -7,9 +7,7 @@ const partyOf = ({ answers }: GeneratedDocument) => String(answers.opposingParty
 
 /** Tells it from the case's other documents of the same title. */
 export const captionOf = (document: GeneratedDocument): string =>
-  [format(parseISO(document.createdAt), 'MMM d, yyyy'), partyOf(document)]
-    .filter(Boolean)
-    .join(' · ');
+  [formatMadeOn(document.createdAt), partyOf(document)].filter(Boolean).join(' · ');
 
 /** Only letters, digits and hyphens, which every phone, mail program and e-filing site accepts. */
 export const fileNameOf = (document: GeneratedDocument): string => {

@@ -9,12 +9,12 @@ import { refreshDocuments, showDocument } from './useDocuments';
 type Send = () => Promise<GeneratedDocument>;
 
 /** Runs a request that makes a PDF. If it must be paid for, it runs again after the Paywall. */
-export const useGenerate = (onMade: (document: GeneratedDocument) => void) => {
+export const useGenerate = (caseId: string, onMade: (document: GeneratedDocument) => void) => {
   const { queryClient, sync } = useServices();
   const openPaywall = usePaywall();
 
   const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: (send: Send) => sync.flush().then(send),
+    mutationFn: (send: Send) => sync.flush(caseId).then(send),
     onSuccess: (document) => showDocument(queryClient, document),
     // With no reply, the document may have been made all the same.
     onError: () => void refreshDocuments(queryClient),

@@ -1,4 +1,3 @@
-import { useId } from 'react';
 import { ErrorNotice, HeroHeader, Notice, OfflineNotice, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
@@ -8,9 +7,9 @@ import { SendButton } from '../capture/SendButton';
 import { useDraft } from '../capture/useDraft';
 import { useSendDraft } from '../capture/useSendDraft';
 
-export const PaperCaptureScreen = ({ navigation }: ScreenProps<'PaperCapture'>) => {
+export const PaperCaptureScreen = ({ route, navigation }: ScreenProps<'PaperCapture'>) => {
   const { api } = useServices();
-  const draft = useDraft(useId());
+  const draft = useDraft(route.name);
   const allowLeaving = useDiscardGuard(draft.pages.length > 0);
   const sending = useSendDraft(draft, async (request) => {
     const paper = await api.papers.identify(request);

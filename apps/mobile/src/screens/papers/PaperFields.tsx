@@ -1,7 +1,6 @@
 import { formatCents, STATE_NAMES, type Paper } from '@evenhand/api';
 import { courtsOf, formatDay } from '@evenhand/law';
-import { AppText, Card, FactRow, Section } from '../../components';
-import { SPACE } from '../../constants/theme';
+import { AppText, FactCard, Section } from '../../components';
 
 const fieldsOf = ({ kind, state, court, caseNumber, plaintiff, amountCents, appearOn }: Paper) =>
   Object.entries({
@@ -11,18 +10,14 @@ const fieldsOf = ({ kind, state, court, caseNumber, plaintiff, amountCents, appe
     [kind === 'collection_letter' ? 'From' : 'Filed by']: plaintiff,
     Amount: amountCents !== null && formatCents(amountCents),
     'Date to appear': appearOn && formatDay(appearOn),
-  }).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+  });
 
 export const PaperFields = ({ paper }: { paper: Paper }) => {
   const fields = fieldsOf(paper);
-  if (fields.length === 0) return null;
+  if (!fields.some(([, value]) => value)) return null;
   return (
     <Section title="What we read">
-      <Card style={{ gap: 0, paddingVertical: SPACE.xs }}>
-        {fields.map((field, index) => (
-          <FactRow key={field.label} {...field} last={index === fields.length - 1} />
-        ))}
-      </Card>
+      <FactCard facts={fields} />
       <AppText variant="caption" color="faint">
         Anything unclear was left out, not guessed. You can correct and add details next.
       </AppText>

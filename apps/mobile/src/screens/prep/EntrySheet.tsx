@@ -1,18 +1,24 @@
 import { prepEntryInputSchema, type PrepEntry } from '@evenhand/api';
 import { useState, type ReactNode } from 'react';
-import { AppText, Button, Row, Sheet, TextField } from '../../components';
+import { Button, Row, Sheet, TextField } from '../../components';
+import { askToConfirm } from '../../stores/dialogStore';
 import { usePackEdits } from './usePackEdits';
 
 const WORDING = {
-  item: { label: 'What you need to do', removal: 'Take this step off your checklist?' },
+  item: {
+    label: 'What you need to do',
+    removal: { title: 'Remove this step?', message: 'It comes off your checklist.' },
+  },
   exhibit: {
     label: 'What it is',
-    removal:
-      'Remove this exhibit? Later ones get new numbers, so check any you have already marked.',
+    removal: {
+      title: 'Remove this exhibit?',
+      message: 'Later ones get new numbers, so check any you have already marked.',
+    },
   },
   outline: {
     label: 'In your own words',
-    removal: 'Remove your words? This line goes back to how it started.',
+    removal: { title: 'Remove your words?', message: 'This line goes back to how it started.' },
   },
 };
 
@@ -40,21 +46,23 @@ export const EntrySheet = ({
 }: EntrySheetProps) => {
   const { write, erase } = usePackEdits();
   const [typed, setTyped] = useState(text ?? '');
-  // Asked in place, since iOS cannot open a dialog beside a sheet.
-  const [isRemoving, setIsRemoving] = useState(false);
   const { data: tidied, error } = prepEntryInputSchema.shape.text.safeParse(typed);
+  const { label, removal } = WORDING[kind];
 
-  const remove = () => {
-    if (!isRemoving) return setIsRemoving(true);
-    if (entryId) erase(entryId);
+  const saveAndClose = () => {
+    if (tidied && tidied !== text) write(entryId, { kind, target, text: tidied });
     onClose();
   };
 
+  const remove = async (id: string) => {
+    saveAndClose();
+    const choices = { confirmLabel: 'Yes, remove', cancelLabel: 'Keep', destructive: true };
+    if (await askToConfirm({ ...removal, ...choices })) erase(id);
+  };
+
   const finish = () => {
-    if (error) return setIsRemoving(false);
-    if (entryId && !tidied && !isRemoving) return setIsRemoving(true);
-    if (tidied && tidied !== text) write(entryId, { kind, target, text: tidied });
-    onClose();
+    if (error) return;
+    return entryId && !tidied ? remove(entryId) : saveAndClose();
   };
 
   return (
@@ -65,38 +73,22 @@ export const EntrySheet = ({
       footer={
         <Row>
           {entryId ? (
-            <Button
-              label={isRemoving ? 'Yes, remove' : 'Remove'}
-              kind={isRemoving ? 'destructive' : 'destructiveTint'}
-              fill
-              onPress={remove}
-            />
+            <Button label="Remove" kind="destructiveTint" fill onPress={() => remove(entryId)} />
           ) : null}
-          <Button
-            label={isRemoving ? 'Keep' : 'Done'}
-            kind={isRemoving ? 'tint' : 'brand'}
-            fill
-            onPress={finish}
-          />
+          <Button label="Done" fill onPress={finish} />
         </Row>
       }
     >
-      {isRemoving ? (
-        <AppText role="alert">{WORDING[kind].removal}</AppText>
-      ) : (
-        <>
-          <TextField
-            multiline
-            label={WORDING[kind].label}
-            hint={hint}
-            autoFocus={!children}
-            value={typed}
-            onChange={setTyped}
-            error={error?.issues[0]?.message}
-          />
-          {!tidied && children?.(setTyped)}
-        </>
-      )}
+      <TextField
+        multiline
+        label={label}
+        hint={hint}
+        autoFocus={!children}
+        value={typed}
+        onChange={setTyped}
+        error={error?.issues[0]?.message}
+      />
+      {!tidied && children?.(setTyped)}
     </Sheet>
   );
 };

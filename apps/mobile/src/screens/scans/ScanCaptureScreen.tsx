@@ -1,4 +1,3 @@
-import { useId } from 'react';
 import {
   Button,
   Column,
@@ -31,9 +30,9 @@ const NEW_VERSION = {
 
 export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) => {
   const navigation = useAppNavigation();
-  const ownDraftId = useId();
-  const { draftId = ownDraftId, ...options } = route.params ?? {};
-  const draft = useDraft(draftId);
+  const { draftId, ...options } = route.params ?? {};
+  // Named for what it is for, so that the same screen finds it again after a restart.
+  const draft = useDraft(draftId ?? [route.name, options.caseId, options.revisionOf].join('/'));
   const analysis = useAnalysis(draft, options);
   const scans = useScans();
 

@@ -1,8 +1,8 @@
 import type { ErrorCode, ScanSummary } from '@evenhand/api';
-import { format, parseISO } from 'date-fns';
 import { AppText, IconButton, RowCard } from '../../components';
 import type { Rating } from '../../constants/risk';
 import { useAppNavigation } from '../../navigation/routes';
+import { formatMadeOn } from '../../utils/dates';
 import { countOf } from '../../utils/words';
 import { useDeleteScan } from './useDeleteScan';
 import { isUnderWay } from './useScan';
@@ -21,7 +21,7 @@ const statusOf = (scan: ScanSummary): Rating => {
 };
 
 export const describeScan = ({ createdAt, pageCount }: ScanSummary) =>
-  `${format(parseISO(createdAt), 'MMM d, yyyy')} · ${countOf(pageCount, 'page')}`;
+  `${formatMadeOn(createdAt)} · ${countOf(pageCount, 'page')}`;
 
 export const ScanRow = ({ scan }: { scan: ScanSummary }) => {
   const navigation = useAppNavigation();

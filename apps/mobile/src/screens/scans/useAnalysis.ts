@@ -26,7 +26,7 @@ export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 
   // Sending the same thing again after a lost reply must not spend a second scan.
   const unanswered = useRef<{ content: string; requestId: string }>(null);
   const sending = useSendDraft(draft, async (request) => {
-    if (options.caseId) await sync.flush();
+    if (options.caseId) await sync.flush(options.caseId);
     const title = draft.attachment?.name.slice(0, LIMITS.titleCharacters).trim();
     const content = JSON.stringify([request.source, options]);
     if (unanswered.current?.content !== content) {
@@ -42,8 +42,10 @@ export const useAnalysis = (draft: Draft, options: Pick<ScanOptions, 'caseId' | 
 
   const finish = useEffectEvent(() => {
     draft.clear();
+    // Pages sent before a restart are only cleared, since the user has just opened this screen.
+    if (!isPushed || sending.uploadedShare === null) return;
     allowLeaving();
-    if (isPushed) navigation.dispatch(dropRoutes(({ key }) => key === route.key));
+    navigation.dispatch(dropRoutes(({ key }) => key === route.key));
   });
   const canBeCompleted = sent && hasGaps(sent) && draft.pages.length > 0;
   const isFinished = (sent?.status === 'done' && !canBeCompleted) || Boolean(sent?.paper);

@@ -1,4 +1,4 @@
-import { AppError, type Case, type Scan } from '@evenhand/api';
+import { AppError, caseInputSchema, type Case, type Scan } from '@evenhand/api';
 import { useState } from 'react';
 import { useServices } from '../../services/useServices';
 import { useProfile } from '../account/useProfile';
@@ -23,13 +23,13 @@ export const useSaveToCase = (scan: Scan) => {
       type: 'contract',
       title,
       state,
-      opposingParty: otherPartyOf(scan),
+      opposingParty: caseInputSchema.shape.opposingParty.safeParse(otherPartyOf(scan)).data,
     });
   };
 
   const moving = useScanMutation(async (scans, into: Case | null) => {
     const caseId = (into ?? makeCase()).id;
-    await sync.flush();
+    await sync.flush(caseId);
     return scans.change(scan.id, { caseId });
   });
 

@@ -1,5 +1,5 @@
-import { PAGE_SIZE } from '@evenhand/api';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { pagedQuery } from '../../services/pagedQuery';
 import { useServices } from '../../services/useServices';
 import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
 import { isUnderWay, SCAN_LISTS_KEY } from './useScan';
@@ -10,11 +10,7 @@ const POLL_MS = 3_000;
 export const useScans = (caseId?: string) => {
   const { api } = useServices();
   const scans = useInfiniteQuery({
-    queryKey: [...SCAN_LISTS_KEY, caseId],
-    queryFn: ({ pageParam }) => api.scans.list({ caseId, before: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => (page.length < PAGE_SIZE ? undefined : page.at(-1)?.id),
-    select: ({ pages }) => pages.flat(),
+    ...pagedQuery([...SCAN_LISTS_KEY, caseId], (before) => api.scans.list({ caseId, before })),
     refetchInterval: ({ state }) => (state.data?.pages.flat().some(isUnderWay) ? POLL_MS : false),
   });
   useRefetchOnFocus(scans);

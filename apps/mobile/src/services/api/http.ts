@@ -5,6 +5,8 @@ import { ConnectionError, hasErrorCode } from '../../utils/errors';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
+export type Download = { url: string; headers: Record<string, string> };
+
 type HttpOptions = {
   baseUrl: string;
   getToken: () => string | null;
@@ -33,12 +35,15 @@ const translate = (error: unknown): unknown => {
   );
 };
 
+const bearer = (token: string | null): Download['headers'] =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
 export const createHttp = ({ baseUrl, getToken, onSessionExpired }: HttpOptions) => {
   const client = axios.create({ baseURL: baseUrl, timeout: DEFAULT_TIMEOUT_MS });
 
   const request = async <Body>(config: AxiosRequestConfig): Promise<Body> => {
     const token = getToken();
-    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
+    const headers = { ...bearer(token), ...config.headers };
     try {
       return (await client.request<Body>({ ...config, headers })).data;
     } catch (thrown) {
@@ -69,6 +74,10 @@ export const createHttp = ({ baseUrl, getToken, onSessionExpired }: HttpOptions)
     delete: async (url: string, config?: AxiosRequestConfig) => {
       await request({ ...config, method: 'DELETE', url });
     },
+    downloadOf: (url: string): Download => ({
+      url: client.getUri({ url }),
+      headers: bearer(getToken()),
+    }),
     getBytes: async (url: string, config?: AxiosRequestConfig) =>
       new Uint8Array(await request<ArrayBuffer>({ ...config, url, responseType: 'arraybuffer' })),
   };

@@ -70,6 +70,9 @@ test("forgetting removes the app's copies and nothing else", () => {
   [shot, shot, original].forEach(({ uri }) => deviceCapture.forgetFile(uri));
   expect([shot.exists, picked.exists, original.exists]).toEqual([false, true, true]);
 
-  deviceCapture.forgetAllFiles();
+  expect(deviceCapture.keepOnlyFiles([shot.uri, picked.uri])).toEqual([picked.uri]);
+  expect(picked.exists).toBe(true);
+
+  deviceCapture.keepOnlyFiles([]);
   expect([picked.exists, original.exists]).toEqual([false, true]);
 });

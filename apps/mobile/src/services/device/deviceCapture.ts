@@ -46,5 +46,13 @@ export const deviceCapture: Capture = {
   forgetFile: (uri) => {
     if (uri.startsWith(Paths.cache.uri)) remove(new File(uri));
   },
-  forgetAllFiles: () => CACHE_FOLDERS.forEach((name) => remove(new Directory(Paths.cache, name))),
+  keepOnlyFiles: (uris) => {
+    const kept = uris.filter((uri) => new File(uri).exists);
+    const names = new Set(kept.map((uri) => new File(uri).name));
+    CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name))
+      .flatMap((folder) => (folder.exists ? folder.list() : []))
+      .filter(({ name }) => !names.has(name))
+      .forEach(remove);
+    return kept;
+  },
 };

@@ -4,8 +4,14 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../services';
 
-// The receiving app may read a file after the share sheet has closed, so it stays until sign-out.
+// Another app may read a file after the share sheet has closed, so it stays until the next launch.
 const outbox = () => new Directory(Paths.cache, 'outbox');
+
+const newFile = (name: string) => {
+  const file = new File(outbox(), name.replace(/[^\w.-]+/g, '-'));
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+};
 
 export const deviceSharing: Sharing = {
   shareText: async (message) => {
@@ -15,9 +21,12 @@ export const deviceSharing: Sharing = {
     await setStringAsync(text);
   },
   shareFile: async ({ name, mimeType, bytes }) => {
-    const file = new File(outbox(), name.replace(/[^\w.-]+/g, '-'));
-    file.create({ intermediates: true, overwrite: true });
+    const file = newFile(name);
     file.write(bytes);
+    await shareAsync(file.uri, { mimeType });
+  },
+  shareDownload: async ({ name, mimeType, url, headers }) => {
+    const file = await File.downloadFileAsync(url, newFile(name), { headers, idempotent: true });
     await shareAsync(file.uri, { mimeType });
   },
   forgetFiles: () => {

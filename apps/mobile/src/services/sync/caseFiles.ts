@@ -12,18 +12,18 @@ export const soonestDeadlines = ({ deadlines }: Pick<Records, 'deadlines'>): Dea
     (a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt) || a.id.localeCompare(b.id),
   );
 
-const gather = (records: Records, of: Case): CaseFile => ({
-  case: of,
-  deadlines: soonestDeadlines({
-    deadlines: records.deadlines.filter(({ caseId }) => caseId === of.id),
-  }),
-  entries: records.prepEntries.filter(({ caseId }) => caseId === of.id),
-});
+const filesOf = (records: Records, cases: Case[]): CaseFile[] => {
+  const files = new Map<string, CaseFile>(
+    cases.map((one) => [one.id, { case: one, deadlines: [], entries: [] }]),
+  );
+  for (const deadline of records.deadlines) files.get(deadline.caseId)?.deadlines.push(deadline);
+  for (const entry of records.prepEntries) files.get(entry.caseId)?.entries.push(entry);
+  return [...files.values()].map((file) => ({ ...file, deadlines: soonestDeadlines(file) }));
+};
 
-export const allFiles = (records: Records): CaseFile[] =>
-  newestCases(records).map((one) => gather(records, one));
+export const allFiles = (records: Records): CaseFile[] => filesOf(records, newestCases(records));
 
 export const fileOf = (records: Records, caseId?: string): CaseFile | null => {
-  const found = records.cases.find(({ id }) => id === caseId);
-  return found ? gather(records, found) : null;
+  const found = records.cases.filter(({ id }) => id === caseId);
+  return filesOf(records, found)[0] ?? null;
 };

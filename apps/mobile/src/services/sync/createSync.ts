@@ -1,6 +1,6 @@
 import { AppError } from '@evenhand/api';
 import type { StateStorage } from 'zustand/middleware';
-import { isTransient } from '../../utils/errors';
+import { hasErrorCode, isTransient } from '../../utils/errors';
 import { takeTurns } from '../../utils/takeTurns';
 import type { RecordsApi } from '../api/recordsApi';
 import type { Ids } from '../services';
@@ -49,7 +49,7 @@ export const createSync = ({ api, storage, ids, now = Date.now }: SyncOptions) =
   // Sending and listing take turns, so that a slow list never undoes an edit sent after it.
   const inTurn = takeTurns();
   void inTurn(async () => store.persist.rehydrate());
-  let comingFlush: Promise<void> | undefined;
+  let comingRound: Promise<Edit[]> | undefined;
   let timesCleared = 0;
 
   const read = () => withEdits(store.getState().known ?? NO_RECORDS, store.getState().queue);
@@ -59,22 +59,53 @@ export const createSync = ({ api, storage, ids, now = Date.now }: SyncOptions) =
   const settle = (edit: Edit, { confirmed, refusal }: Outcome) => {
     const { known, queue, refusals } = store.getState();
     // A sign-out or a deletion can drop an edit while it is on its way.
-    if (!queue.some(({ id }) => id === edit.id)) return;
+    const place = queue.findIndex(({ id }) => id === edit.id);
+    if (place < 0) return;
+    // An edit holds its whole record, so it replaces any earlier one that is still stuck.
+    const isReplaced = ({ record }: Edit, index: number) =>
+      confirmed && index < place && record.id === edit.record.id;
     store.setState({
       known: known && confirmed ? applyEdit(known, confirmed) : known,
-      queue: queue.filter(({ id }) => id !== edit.id),
+      queue: queue.filter((other, index) => index !== place && !isReplaced(other, index)),
       refusals: refusal
         ? [...refusals.filter(({ record }) => record.id !== edit.record.id), refusal]
         : refusals,
     });
   };
 
-  const oldestEdit = () => store.getState().queue[0];
-  const flush = () =>
-    (comingFlush ??= inTurn(async () => {
-      comingFlush = undefined;
-      for (let edit = oldestEdit(); edit; edit = oldestEdit()) settle(edit, await send(api, edit));
+  const hasCase = (id: string) => store.getState().known?.cases.some((one) => one.id === id);
+
+  /** Goes past the edits that the server fails on, which stay for the next try, and returns them. */
+  const sendQueue = async () => {
+    const stuck: Edit[] = [];
+    // Sent ahead of its new case, a deadline would be refused as that of a deleted one.
+    const mustWait = ({ id, record }: Edit) =>
+      stuck.some(
+        (other) =>
+          other.id === id ||
+          ('caseId' in record && record.caseId === other.record.id && !hasCase(record.caseId)),
+      );
+    const next = () => store.getState().queue.find((edit) => !mustWait(edit));
+
+    for (let edit = next(); edit; edit = next()) {
+      try {
+        settle(edit, await send(api, edit));
+      } catch (error) {
+        if (!hasErrorCode(error, 'internal')) throw error;
+        stuck.push(edit);
+      }
+    }
+    return store.getState().queue;
+  };
+
+  const flush = async (caseId?: string) => {
+    const unsent = await (comingRound ??= inTurn(() => {
+      comingRound = undefined;
+      return sendQueue();
     }));
+    if (unsent.some(({ record }) => !caseId || goesWith(record, caseId)))
+      throw new AppError('internal');
+  };
 
   // An edit that cannot be sent yet stays in the queue, which the screens show.
   const tryFlush = () => Promise.allSettled([flush()]);
@@ -87,7 +118,7 @@ export const createSync = ({ api, storage, ids, now = Date.now }: SyncOptions) =
   return {
     store,
     read,
-    /** Resolves once the server has answered every edit so far. Rejects if it cannot be reached. */
+    /** Sends the queue. Rejects if an edit is left unsent, of this case or, given none, of any. */
     flush,
 
     /** Sends the queue and lists the server's records. Rejects if either failed. */

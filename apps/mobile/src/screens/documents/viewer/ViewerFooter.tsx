@@ -13,8 +13,8 @@ type ViewerFooterProps = DocumentInCase & { onShare: () => void };
 export const ViewerFooter = ({ document, file, onShare }: ViewerFooterProps) => {
   const { api } = useServices();
   const isOnline = useIsOnline();
-  const regeneration = useGenerate(() => showToast('Regenerated at no charge'));
-  const finishing = useGenerate(() => showToast('Your final document is ready'));
+  const regeneration = useGenerate(file.case.id, () => showToast('Regenerated at no charge'));
+  const finishing = useGenerate(file.case.id, () => showToast('Your final document is ready'));
   const { id, caseId, kind, templateCode, state, answers, status } = document;
   const hasLooseEdits = useIsStarted()(id) && status !== 'filed';
   const disabled = !isOnline || regeneration.isPending || finishing.isPending;

@@ -22,8 +22,8 @@ export const GenerateFooter = ({ wizard, backButton }: GenerateFooterProps) => {
     navigation.popTo('DocumentViewer', { documentId: id });
     forgetDocumentDrafts(({ documentId }) => documentId === id);
   };
-  const free = useGenerate(openViewer);
-  const paid = useGenerate(openViewer);
+  const free = useGenerate(file.case.id, openViewer);
+  const paid = useGenerate(file.case.id, openViewer);
 
   const error = free.error ?? paid.error;
   const needsNewDocument =

@@ -87,7 +87,7 @@ export const FlagDetails = ({ scan, flag, onLeave }: FlagDetailsProps) => {
           onPress={() => sharing.shareText(asText(flag)).catch(showErrorToast)}
         />
         <Button
-          label="Ask Assistant"
+          label="Ask assistant"
           kind="text"
           size="small"
           icon="sparkles-outline"
