@@ -36,7 +36,7 @@ describe('court holidays', () => {
     ['NY', '06-18 11-26 12-24 12-31'],
     ['FL', '02-15 03-26 06-18 10-11'],
     ['IL', '02-12 03-01 03-26 06-18 07-05 11-26 12-24 12-31'],
-    ['AZ', '10-11 11-26'],
+    ['AZ', '06-18 10-11 11-26'],
   ])('%s warns of these further closures in 2027', (state, days) => {
     const { calendar } = lawOf(state);
     const certain = closedWeekdays(2027, calendar);

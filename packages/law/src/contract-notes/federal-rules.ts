@@ -1,4 +1,4 @@
-import { read } from '../sources';
+import { read, secondary } from '../sources';
 import { regulations, usCode } from '../states/federal';
 import type { ContractRule } from './contract-rule';
 import { ARBITRATION, CONSUMER, LENDING, LOAN_COSIGNER, RENEWALS, WORK } from './scopes';
@@ -49,7 +49,7 @@ export const FEDERAL_RULES: ContractRule[] = [
     kinds: LENDING,
     text: 'A federal rule bars a confession of judgment in consumer credit contracts.',
     comparison: CREDIT_RULE_REACH,
-    ...read(regulations(16, '444.2')),
+    ...secondary(regulations(16, '444.2')),
   },
   {
     topics: ['rights_waiver', 'setoff', 'self_help_seizure'],
@@ -57,12 +57,12 @@ export const FEDERAL_RULES: ContractRule[] = [
     wording: /exemption|homestead|\bwages?\b|household goods/i,
     text: 'A federal rule bars consumer credit contracts from waiving your property exemptions, from most wage assignments that you cannot cancel, and from claiming household goods that the loan did not buy.',
     comparison: CREDIT_RULE_REACH,
-    ...read(regulations(16, '444.2')),
+    ...secondary(regulations(16, '444.2')),
   },
   {
     ...LOAN_COSIGNER,
     text: 'Under a federal rule, most consumer lenders other than banks must give a co-signer a separate notice before signing. It warns that the co-signer may owe the whole debt and may be pursued first.',
-    ...read(regulations(16, '444.3')),
+    ...secondary(regulations(16, '444.3')),
   },
   {
     topics: ['prepayment_penalty', 'penalty_rate'],

@@ -13,29 +13,27 @@ export const RESPONSE_DEADLINES = {
 } as const;
 
 /** A packet often prints a later conference date, which is easily taken for the answer's. */
-export const warnOfEarlierCount = (facts: CaseFacts): string | null => {
+export const countBeforePrintedDate = (facts: CaseFacts): AnswerDue | null => {
+  if (!facts.appearOn || courtFor(facts).count?.placeholder) return null;
   const counted = countAnswerDays(facts);
-  if (
-    !counted ||
-    !facts.appearOn ||
-    counted.dueOn >= facts.appearOn ||
-    courtFor(facts).count?.placeholder
-  )
-    return null;
-  return `If the printed date is for a hearing, a written answer may still be due by ${formatDay(counted.dueOn)}. Ask the clerk.`;
+  return counted && counted.dueOn < facts.appearOn ? counted : null;
 };
+
+export const warnOfEarlierCount = ({ dueOn }: AnswerDue): string =>
+  `If the printed date is for a hearing, a written answer may still be due by ${formatDay(dueOn)}. Ask the clerk.`;
 
 /** When a defendant must answer or appear. Null when neither a count nor a printed date says. */
 export const answerDueFor = (given: CaseFacts): AnswerDue | null => {
   const facts = withPlausibleDays(given);
   if (!isDefending(facts)) return null;
   if (!facts.appearOn) return countAnswerDays(facts);
+  const earlier = countBeforePrintedDate(facts);
   return {
     dueOn: facts.appearOn,
     dueTime: facts.appearTime ?? courtFor(facts).count?.dueTime ?? null,
     steps: [
       `Your papers print ${formatDay(facts.appearOn)}, so we use that date.`,
-      warnOfEarlierCount(facts),
+      earlier && warnOfEarlierCount(earlier),
     ].filter((step) => step !== null),
     estimate: false,
     citation: 'Your court papers',

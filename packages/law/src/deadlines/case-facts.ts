@@ -14,12 +14,13 @@ export const packKindOf = ({ type, role, servedOn }: CaseFacts): PrepPack['kind'
 
 export const isDefending = (facts: CaseFacts): boolean => packKindOf(facts).endsWith('defendant');
 
-/** The court whose rules govern the case. A key that the state lacks counts as "I'm not sure". */
+/** The court whose rules govern the case. With none of the state's named, the case's type decides. */
 export const courtFor = (facts: CaseFacts): Court => {
   const { courts, unknownCourt, smallClaimsCourt } = lawOf(facts.state);
-  const named = courts.find(({ key }) => key === facts.court) ?? unknownCourt;
-  if (!isDefending(facts)) return named.smallClaimsPart ?? smallClaimsCourt;
-  return (facts.type === 'small_claims' && named.smallClaimsPart) || named;
+  const named = [...courts, unknownCourt, smallClaimsCourt].find(({ key }) => key === facts.court);
+  if (!isDefending(facts)) return named?.smallClaimsPart ?? smallClaimsCourt;
+  if (facts.type !== 'small_claims') return named ?? unknownCourt;
+  return named?.smallClaimsPart ?? named ?? smallClaimsCourt;
 };
 
 /** Whether the summons itself calls a defendant to court. */

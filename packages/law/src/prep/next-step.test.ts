@@ -33,7 +33,21 @@ describe('the next step', () => {
       'Tomorrow',
     ],
     [{ ...PRETRIAL, state: 'IL' }, [], 'file-appearance', '15 days left'],
+    [{ ...PRETRIAL, state: 'IL', filedOn: '2027-01-05' }, [], 'serve-answer', undefined],
+    [{ ...TEXAS_SUIT, appearOn: '2027-04-20' }, [], 'write-answer', '4 days left'],
     [CALIFORNIA_DEPOSIT, [], 'send-demand', undefined],
+    [
+      { ...CALIFORNIA_DEPOSIT, hearingOn: '2027-02-09', servedOn: '2027-01-05' },
+      [],
+      'prove-claim-served',
+      '28 days left',
+    ],
+    [
+      { ...CALIFORNIA_DEPOSIT, state: 'FL', filedOn: '2027-01-05', hearingOn: '2027-02-09' },
+      [],
+      'serve-claim',
+      undefined,
+    ],
     [{ ...CALIFORNIA_DEPOSIT, hearingOn: '2027-02-09' }, [], 'serve-claim', '13 days left'],
     [{ ...CALIFORNIA_DEPOSIT, hearingOn: '2027-01-05' }, [], 'get-judgment', undefined],
   ])('leads with the right milestone and its countdown (%#)', (facts, ticked, itemId, label) => {
@@ -79,6 +93,21 @@ describe('a deadline that has passed', () => {
     const pack = packFor({ ...MISSED, judgment: 'entered', judgmentOn: '2026-12-29' });
     expect(byId(pack.timeline, 'set-aside').on).toBe('2027-01-12');
     expect(pack.nextStep.nearness.label).toBe('5 days left');
+  });
+
+  it('leads to an appeal instead when the user lost at a hearing that they went to', () => {
+    const lost = {
+      ...PRETRIAL,
+      state: 'CA',
+      appearOn: '2027-01-04',
+      judgment: 'entered',
+      judgmentOn: '2027-01-04',
+    };
+    expect(packFor(lost).nextStep.itemId).toBe('get-default-papers');
+    expect(packFor(lost, { entries: ticks('attend') }).nextStep).toMatchObject({
+      itemId: 'appeal',
+      nearness: { label: '27 days left' },
+    });
   });
 
   it('has its own path for a missed court date', () => {

@@ -1,5 +1,6 @@
 import type { PrepItem, PrepPack, PrepSection, TimelineEvent } from '@evenhand/api';
 import { daysBetween } from '../calendar/days';
+import { mustAttend } from '../deadlines/case-facts';
 import type { Situation } from './situation';
 
 // The next step is a milestone. The items between two milestones are its details.
@@ -26,11 +27,12 @@ const TO_PREPARE = [
 const AFTER_JUDGMENT = ['appeal', 'collect'];
 
 /** What must be filed and sent before anything else matters. */
-const openingOf = ({ defending, acted, court }: Situation) => {
+const openingOf = ({ facts, defending, acted, court }: Situation) => {
+  if (!defending && facts.servedOn) return ['prove-claim-served'];
   if (!defending) return acted ? TO_SERVE : [...TO_SUE, ...TO_SERVE];
   const duty = court.response.value;
   const serving = duty !== 'appear' || court.answerFee ? ['serve-answer'] : [];
-  if (acted) return serving;
+  if (acted || facts.filedOn) return mustAttend(court) ? ['find-date', ...serving] : serving;
   return ['find-date', ...(duty === 'unsure' ? ['find-court'] : []), ...TO_RESPOND, ...serving];
 };
 
@@ -51,13 +53,15 @@ const milestonesOf = (situation: Situation) => {
 const nearnessFor = (
   { id }: PrepItem,
   isLate: boolean,
-  { facts }: Situation,
+  { facts, earlierCount, hearing }: Situation,
   timeline: TimelineEvent[],
 ) => {
   const governs = (event: TimelineEvent) => {
     if (isLate && facts.judgmentOn) return event.id === 'set-aside' || event.id === 'appeal';
-    if (isLate || id === 'find-court' || TO_RESPOND.includes(id)) return event.id === 'response';
+    if (isLate || id === 'find-court' || TO_RESPOND.includes(id))
+      return event.id === (earlierCount ? 'counted-answer' : 'response');
     if (TO_PREPARE.includes(id)) return ['hearing', 'response'].includes(event.id);
+    if (TO_SERVE.includes(id) && hearing && event.on && event.on > hearing.on) return false;
     return event.id.startsWith(id);
   };
   const countdowns = timeline.filter(governs).flatMap(({ nearness }) => nearness ?? []);

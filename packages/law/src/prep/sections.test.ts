@@ -53,6 +53,33 @@ describe('the fee for this amount', () => {
   });
 });
 
+describe("the court's own rules", () => {
+  it.each([
+    ['CA', null, 'Small Claims Court', null],
+    ['CA', 'nyc_civil', 'Small Claims Court', null],
+    ['CA', 'unknown', 'court not chosen', '2027-01-25'],
+    ['NY', 'small_claims', 'Small Claims Court', null],
+    ['TX', null, 'Justice Court', '2027-01-11'],
+    ['AZ', null, '(small claims)', '2027-01-15'],
+  ])('govern a small claims defendant in %s who names %s', (state, court, name, dueOn) => {
+    const pack = packFor({ ...TEXAS_SUIT, type: 'small_claims', state, court });
+    expect([pack.subtitle, pack.answerDue?.dueOn ?? null]).toEqual([
+      expect.stringContaining(name),
+      dueOn,
+    ]);
+  });
+
+  it.each([
+    ['TX', 'district'],
+    ['AZ', 'superior'],
+  ])("keep a justice court's proof out of %s %s", (state, court) => {
+    const proofIn = (key) =>
+      byId(itemsOf(packFor({ ...TEXAS_SUIT, state, court: key })), 'check-their-proof').reason;
+    expect(proofIn('justice')).toContain('justice court');
+    expect(proofIn(court)).not.toContain('justice court');
+  });
+});
+
 describe("the user's entries", () => {
   it('keeps ticks when the facts change', () => {
     const entries = ticks('write-answer', 'serve-answer');

@@ -9,7 +9,7 @@ import type {
 import { toCourtTime } from '../calendar/court-time';
 import { courtZoneOf } from '../calendar/court-zones';
 import { formatDay } from '../calendar/days';
-import { answerDueFor, toResponseDeadline } from '../deadlines/answer-due';
+import { answerDueFor, countBeforePrintedDate, toResponseDeadline } from '../deadlines/answer-due';
 import { courtFor, isDefending, packKindOf, type CaseFacts } from '../deadlines/case-facts';
 import { nearnessOf } from '../deadlines/nearness';
 import { knownTimeOf } from '../deadlines/propose-deadline';
@@ -29,12 +29,14 @@ export type Situation = Omit<PackInput, 'case'> & {
   zone: string;
   today: string;
   response: { due: AnswerDue; deadline: ProposedDeadline; nearness: Nearness } | null;
+  /** Our count for an answer not yet filed, where a later printed date has replaced it. */
+  earlierCount: AnswerDue | null;
   hearing: { on: string; time: string | null } | null;
   /** The user has filed their claim or answer, or has gone to the date on their papers. */
   acted: boolean;
   /** The day to answer or appear, once it has gone by with nothing done. */
   missedOn: string | null;
-  /** That day was missed, or there is a judgment against the user. */
+  /** That day was missed, or a judgment was entered without the user in court. */
   late: boolean;
   judgment: NonNullable<CaseFacts['judgment']>;
 };
@@ -83,27 +85,28 @@ const findAnswerDue = ({ case: facts, deadlines }: PackInput, zone: string): Ans
   };
 };
 
-const hasActed = (
-  { case: facts, entries, deadlines }: PackInput,
-  hearing: Situation['hearing'],
-  today: string,
-) => {
+const isDone = (deadlines: Deadline[], kind: Deadline['kind']) =>
+  deadlines.some((deadline) => deadline.kind === kind && deadline.done);
+
+const hasAppeared = ({ entries, deadlines }: PackInput) =>
+  isTicked(entries, 'attend') || isDone(deadlines, 'hearing');
+
+const hasActed = (input: PackInput, hearing: Situation['hearing'], today: string) => {
+  const { case: facts, entries, deadlines } = input;
   if (!isDefending(facts))
     return (
-      Boolean(facts.filedOn ?? hearing) ||
+      Boolean(facts.filedOn ?? facts.servedOn ?? hearing) ||
       facts.status === 'filed' ||
       isTicked(entries, 'file-claim')
     );
 
-  const isDone = (kind: Deadline['kind']) =>
-    deadlines.some((deadline) => deadline.kind === kind && deadline.done);
   // A status of "filed" can mean that the other side filed, so it never hides a missed deadline.
   const answered =
-    Boolean(facts.filedOn) || isTicked(entries, 'file-answer') || isDone('answer_due');
+    Boolean(facts.filedOn) || isTicked(entries, 'file-answer') || isDone(deadlines, 'answer_due');
   const hasLaterDate = Boolean(
     hearing && facts.appearOn && facts.appearOn < today && hearing.on > facts.appearOn,
   );
-  const appeared = isTicked(entries, 'attend') || isDone('hearing');
+  const appeared = hasAppeared(input);
   return {
     answer: answered,
     appear: appeared || hasLaterDate,
@@ -133,7 +136,9 @@ export const situationOf = (input: PackInput): Situation => {
   const missedOn = atRisk && !acted ? passedOn : null;
   // A case begun from a default paper has a judgment in question, but no date that was missed.
   const inDefault = Boolean(facts.judgment) && !response && !acted;
-  const late = Boolean(missedOn) || (atRisk && (inDefault || facts.judgment === 'entered'));
+  const lostUnheard = facts.judgment === 'entered' && !hasAppeared(input);
+  const late = Boolean(missedOn) || (atRisk && (inDefault || lostUnheard));
+  const awaitsPrintedDate = atRisk && !acted && !late && due?.dueOn === facts.appearOn;
 
   return {
     ...given,
@@ -145,6 +150,7 @@ export const situationOf = (input: PackInput): Situation => {
     zone,
     today,
     response,
+    earlierCount: awaitsPrintedDate ? countBeforePrintedDate(facts) : null,
     hearing,
     acted,
     missedOn,

@@ -16,9 +16,9 @@ const BY_DEBT: Record<DebtKind, Periods> = {
 const BY_CLAIM: Record<ClaimKind, Periods> = {
   deposit: CONTRACTS,
   unpaid_loan: CONTRACTS,
-  bad_work: CONTRACTS,
+  bad_work: [...CONTRACTS, 'deception'],
   damage: ['propertyDamage'],
-  refund: [...CONTRACTS, 'goods'],
+  refund: [...CONTRACTS, 'goods', 'deception'],
   other: CONTRACTS,
 };
 
@@ -31,20 +31,19 @@ export const limitationsFor = ({ facts, kind, law }: Situation): Limitation[] =>
   return known.length > 0 || periods.includes('propertyDamage') ? known : [limitations.written];
 };
 
-/** When the time to sue ends, on the shortest and the longest reading. */
+/** When the time to sue ends, on the shortest reading, the longest, and the next still ahead. */
 export const timeToSueEnds = (
   situation: Situation,
-): { earliest: string; latest: string } | null => {
+): { earliest: string; latest: string; next: string } | null => {
   const { aroseOn } = situation.facts;
   const years = limitationsFor(situation).flatMap(({ value }) => [
     value.atLeast ?? value.years,
     value.atMost ?? value.years,
   ]);
-  if (!aroseOn || years.length === 0) return null;
-  return {
-    earliest: plusYears(aroseOn, Math.min(...years)),
-    latest: plusYears(aroseOn, Math.max(...years)),
-  };
+  const ends = aroseOn ? years.map((period) => plusYears(aroseOn, period)).sort() : [];
+  const [earliest, latest] = [ends[0], ends.at(-1)];
+  if (!earliest || !latest) return null;
+  return { earliest, latest, next: ends.find((end) => end >= situation.today) ?? earliest };
 };
 
 /** The landlord's last day to return a deposit, where it can be counted from moving out. */

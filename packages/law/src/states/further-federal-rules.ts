@@ -56,7 +56,7 @@ export const FURTHER_FEDERAL_RULES = {
     ...recalled(usCode(15, '1673(a)'), usCode(29, '206(a)(1)')),
   },
   otherBenefits: {
-    text: "SSI, federal student aid and money in an employer's pension plan are exempt too. Child support, taxes and federal debts can reach some benefits.",
+    text: "SSI, federal student aid and money in an employer's pension plan are exempt too. Some benefits can still be taken for child support, taxes or federal debts.",
     ...recalled(usCode(42, '659, 1383(d)(1)'), usCode(20, '1095a(d)'), usCode(29, '1056(d)(1)')),
   },
   clickToCancel: {
@@ -72,7 +72,7 @@ export const FURTHER_FEDERAL_RULES = {
     ...read(regulations(16, '429.0, 429.1')),
   },
   hiddenFees: {
-    text: 'The federal rule against hidden fees covers only live-event tickets and short-term lodging.',
+    text: 'The federal rule against hidden fees is limited to short-term lodging and tickets to live events.',
     ...recalled('16 Code of Federal Regulations, Part 464'),
   },
   classWaivers: {

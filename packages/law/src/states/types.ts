@@ -39,6 +39,8 @@ export type Court = {
   count?: DayCount;
   /** In cents. Absent where the court has no ceiling. */
   limit?: Fact<number>;
+  /** In cents. A suit for no more than this usually belongs to a court that prints a date. */
+  printsDateUpTo?: Fact<number>;
   answerFee?: Fact<Fee>;
   claimFee?: Fact<Fee>;
   /** Where the same court hears small claims under other rules. */
@@ -54,7 +56,7 @@ export type StateFacts = {
   smallClaimsLimit: Fact<number>;
   limitations: { written: Limitation } & Partial<
     Record<
-      'oral' | 'creditCard' | 'consumerLoan' | 'medical' | 'goods' | 'propertyDamage',
+      'oral' | 'creditCard' | 'consumerLoan' | 'medical' | 'goods' | 'deception' | 'propertyDamage',
       Limitation
     >
   >;
@@ -75,12 +77,13 @@ export type StateRules = Record<
   | 'redaction'
   | 'smallClaimsVenue'
   | 'interpreter'
-  | 'debtProof'
   | 'revival'
   | 'wages'
   | 'protectedProperty',
   Rule
 > & {
+  /** What a debt suit must state or attach, in every court or only in some. */
+  debtProof: Rule & { onlyIn?: Conditions['courts'] };
   /** Whether a small claim must be preceded by a demand. */
   demandFirst: Fact<boolean>;
   /** The address of the courts' own site for filing online. */

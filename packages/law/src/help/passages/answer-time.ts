@@ -37,7 +37,10 @@ const describeCount = (count: DayCount, wasLeft: boolean): Passage => {
 /** What a person who is sued must do, and how soon. */
 export const timeToRespond = (asking: Asking): AnswerPart[] => {
   const { state, court, record } = asking;
-  const own = [caseChecks(record, 'deadline', 'printed-date'), caseDates(record, 'response')];
+  const own = [
+    caseChecks(record, 'deadline', 'printed-date', 'served-contract', 'small-amount'),
+    caseDates(record, 'response'),
+  ];
   if (state && !isSupportedState(state)) {
     return [
       own,

@@ -48,6 +48,21 @@ it.each([
     suit({ state: 'CA', court: 'superior', appearOn: '2027-06-01' }),
   ],
   ['unknown-court', 'warning', 'sooner date', suit({ state: 'FL', court: 'unknown' })],
+  [
+    'small-amount',
+    'warning',
+    'pretrial',
+    suit({ state: 'FL', court: 'county', amountCents: 800_000 }),
+  ],
+  ['small-amount', 'warning', '21 days', suit({ state: 'IL', court: 'over_50k' })],
+  ['served-contract', 'urgent', 'deadline is running', suit({ type: 'contract' })],
+  ['age', 'info', 'shorter limit', suit({ state: 'AZ', debtKind: null, aroseOn: '2023-06-01' })],
+  [
+    'age',
+    'warning',
+    'misled you',
+    claim({ state: 'TX', claimKind: 'refund', aroseOn: '2024-06-01' }),
+  ],
   ['service-day', 'warning', 'in the future', suit({ servedOn: '2027-12-26' })],
   ['service-day', 'info', 'Sunday', suit({ servedOn: '2026-12-27' })],
 ])('the %s check is %s and says "%s"', (id, tone, words, facts) => {

@@ -6,14 +6,18 @@ import {
   checkDeadline,
   checkPastHearing,
   checkPrintedDate,
+  checkServedContract,
   checkServiceDay,
+  checkSmallAmount,
   checkUnknownCourt,
 } from './date-checks';
 
 const CHECKS = {
   deadline: checkDeadline,
   'printed-date': checkPrintedDate,
+  'served-contract': checkServedContract,
   'unknown-court': checkUnknownCourt,
+  'small-amount': checkSmallAmount,
   'service-day': checkServiceDay,
   'past-hearing': checkPastHearing,
   demand: checkDemand,

@@ -71,7 +71,7 @@ export const checkAge: Check = (situation) => {
     return {
       tone: 'info',
       title: 'Check the time limit to sue',
-      text: `We do not have the limit for damage claims in ${STATE_NAMES[facts.state]}. It is often shorter than for contracts. Ask legal aid or a law library.`,
+      text: `We do not have the limit for ${STATE_NAMES[facts.state]} damage claims. It is often shorter than for contracts. Ask legal aid or a law library.`,
     };
   }
   const periods = [
@@ -119,6 +119,14 @@ export const checkAge: Check = (situation) => {
       title: 'Within the time limit for a written contract',
       text,
       sources: limitations,
+    };
+  if (kind === 'debt_defendant' && !facts.debtKind)
+    return {
+      tone: 'info',
+      title: 'Add the kind of debt to finish checking its age',
+      text: `${text} Other kinds of debt can have a shorter limit.`,
+      sources: limitations,
+      action: editCase('debtKind', 'Add the kind of debt'),
     };
   return {
     tone: defending ? 'info' : 'ok',

@@ -58,18 +58,35 @@ export const checkDeadline: Check = ({
   };
 };
 
-export const checkPrintedDate: Check = ({ facts, court, defending, acted }) => {
-  const text = defending && !acted && warnOfEarlierCount(facts);
-  return text
+export const checkPrintedDate: Check = ({ earlierCount, court }) =>
+  earlierCount && {
+    tone: 'urgent',
+    title: 'Your answer may be due before the printed date',
+    text: warnOfEarlierCount(earlierCount),
+    sources: [court.count?.source],
+    action: editCase('appearOn', 'Check the printed date'),
+  };
+
+export const checkSmallAmount: Check = ({ facts, court: { printsDateUpTo: rule }, acted, late }) =>
+  rule && facts.amountCents && facts.amountCents <= rule.value && !facts.appearOn && !acted && !late
     ? {
-        tone: 'urgent',
-        title: 'Your answer may be due before the printed date',
-        text,
-        sources: [court.count?.source],
-        action: editCase('appearOn', 'Check the printed date'),
+        tone: 'warning',
+        title: 'A case of this size usually has a date to come to court',
+        text: `${rule.text} Read your summons again, and go by what it says.`,
+        sources: [rule],
+        action: editCase('court', 'Check the court'),
       }
     : null;
-};
+
+export const checkServedContract: Check = ({ facts }) =>
+  facts.type === 'contract' && facts.servedOn
+    ? {
+        tone: 'urgent',
+        title: 'If you were sued, a court deadline is running',
+        text: 'This pack is for settling before court, and counts no deadline. Change the case to a debt lawsuit or a small claim to see yours.',
+        action: editCase('type', 'Change the case type'),
+      }
+    : null;
 
 export const checkUnknownCourt: Check = ({ court, response, acted, late }) =>
   court.response.value === 'unsure' && response?.due.estimate && !acted && !late

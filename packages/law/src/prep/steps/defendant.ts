@@ -8,10 +8,15 @@ import { clerkOf, clerkSteps, redactStep } from './at-the-clerk';
 import { COPY_EXHIBITS, towardHearing } from './hearing';
 import { stateSteps, type PlannedSection, type PlannedStep } from './plan';
 
-const byWhen = ({ response, acted, late, judgment }: Situation) => {
+const byWhen = ({ response, earlierCount, acted, late, judgment, today }: Situation) => {
   if (late && judgment === 'entered') return 'when you ask to undo the judgment';
   if (!response) return 'by the deadline on your papers';
   if (response.nearness.status === 'passed' && !acted) return 'right away';
+  if (earlierCount) {
+    const { dueOn, dueTime } = earlierCount;
+    const when = dueOn < today ? 'right away' : `by ${formatWhen(dueOn, dueTime)}`;
+    return `${when}, unless the clerk says that you have until the date on your papers`;
+  }
   return `by ${formatWhen(response.due.dueOn, response.due.dueTime)}`;
 };
 
@@ -30,8 +35,8 @@ const findDateStep = ({ law, court, facts, response, hearing }: Situation): Plan
     id: 'find-date',
     text: 'Find the date to answer or appear on your papers, and add it today.',
     reason: law.rules
-      ? 'In this court there is no day count. The papers print the date, and it can be soon.'
-      : `We do not count deadlines for ${STATE_NAMES[facts.state]}. If the papers give a number of days, call the clerk and ask for the exact date.`,
+      ? 'In this court there is no day count. The papers print the date, and it can be soon. If yours give a number of days to answer instead, you may be in another court: check its name today.'
+      : `We do not count deadlines for ${STATE_NAMES[facts.state]} courts. If the papers give a number of days, call the clerk and ask for the exact date.`,
     source: court.response,
     action: ADD_DATE.printed,
   };
@@ -52,18 +57,19 @@ const planToAttendStep = ({ court, response, hearing, today }: Situation): Plann
 };
 
 const filingSteps = (situation: Situation): PlannedStep[] => {
-  const { law, court } = situation;
+  const { law, court, facts } = situation;
   const duty = court.response.value;
   const answers = duty !== 'appear';
 
+  const courtInDoubt = court === law.unknownCourt || !facts.court;
   const ifAsked = duty === 'unsure' ? ', if your papers ask for one' : '';
   return [
     findDateStep(situation),
-    court.key === 'unknown' &&
+    courtInDoubt &&
       law.rules && {
         id: 'find-court',
         text: 'Find out which court you are in. The steps and dates depend on it.',
-        ...because(court.howToTell),
+        ...because(law.unknownCourt.howToTell),
         action: editCase('court', 'Choose the court'),
       },
     planToAttendStep(situation),

@@ -18,6 +18,15 @@ export const COPY_EXHIBITS: Step = {
   source: recalled(PRACTICE),
 };
 
+const CHECK_THEIR_PROOF: Step = {
+  id: 'check-their-proof',
+  packs: DEBT_DEFENDANTS,
+  text: 'Read the lawsuit, and note what proof is missing.',
+  reason:
+    'The side that sued must prove what you deny. Look for the contract, statements that add up to the amount, and a record of each sale of the debt.',
+  source: recalled(PRACTICE),
+};
+
 const USUAL_INTERPRETER = {
   text: 'Tell the clerk as soon as you have a date. Ask whether there is a form or a charge.',
   ...recalled(PRACTICE),
@@ -68,12 +77,8 @@ const evidenceSteps = (situation: Situation): PlannedStep[] => {
   } = situation;
   const claimUnknown = kind !== 'debt_defendant' && !facts.claimKind;
   return [
-    rules && {
-      id: 'check-their-proof',
-      packs: DEBT_DEFENDANTS,
-      text: 'Read the lawsuit, and note what proof is missing.',
-      ...because(rules.debtProof),
-    },
+    rules && { ...CHECK_THEIR_PROOF, courts: rules.debtProof.onlyIn, ...because(rules.debtProof) },
+    CHECK_THEIR_PROOF,
     {
       id: 'list-exhibits',
       text: 'Gather your proof, and add each piece to your exhibit list.',

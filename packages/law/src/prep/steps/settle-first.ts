@@ -15,7 +15,7 @@ export const settleFirstSections = ({ law, facts, hearing }: Situation): Planned
         reason:
           'Trying to settle does not cancel a court date. Ask the clerk whether you must file anything first.',
       },
-      facts.type === 'other' && {
+      (facts.type === 'other' || Boolean(facts.servedOn)) && {
         id: 'other-papers',
         text: 'If you got eviction or other court papers, call the clerk and legal aid today.',
         reason:

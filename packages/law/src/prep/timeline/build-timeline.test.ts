@@ -36,6 +36,24 @@ it.each([
   expect(byId(packFor({ ...WITH_HEARING, state }).timeline, id).on).toBe(on);
 });
 
+it('keeps the counted day in view when the papers print a later one', () => {
+  const pack = packFor({ ...TEXAS_SUIT, state: 'CA', court: 'superior', appearOn: '2027-06-01' });
+  expect(pack.answerDue.dueOn).toBe('2027-06-01');
+  expect(byId(pack.timeline, 'counted-answer')).toMatchObject({
+    on: '2027-01-25',
+    action: { type: 'save_deadline' },
+  });
+  expect(byId(itemsOf(pack), 'file-answer').text).toContain('by Mon, Jan 25, 2027, unless');
+});
+
+it.each([
+  ['CA', '2026-11-30', '2028-11-30'],
+  ['CA', '2023-03-01', '2027-03-01'],
+  ['OH', '2026-11-30', undefined],
+])('gives the next end of the time to sue that we know: %s from %s', (state, aroseOn, on) => {
+  expect(byId(packFor({ ...CALIFORNIA_DEPOSIT, state, aroseOn }).timeline, 'sue-by')?.on).toBe(on);
+});
+
 it('offers a date once, and offers to move it when the hearing moves', () => {
   const serveIn = (facts, deadlines = []) =>
     byId(packFor(facts, { deadlines }).timeline, 'serve-claim');

@@ -40,7 +40,8 @@ const countFrom = (
   const start = {
     served: facts.servedOn,
     filed: facts.filedOn,
-    printed: facts.appearOn ?? hearing?.on,
+    // The hearing may be a later one, so no time is added to it.
+    printed: facts.appearOn ?? (days < 0 ? hearing?.on : null),
     hearing: hearing?.on,
     judgment: facts.judgmentOn,
   }[from];
@@ -60,6 +61,7 @@ const countFrom = (
       : '';
   const settled =
     (doneWith && isTicked(entries, doneWith)) ||
+    (doneWith === 'serve-claim' && facts.servedOn) ||
     (days < 0 && start < today) ||
     (from !== 'judgment' && facts.judgmentOn);
   return {
@@ -105,10 +107,28 @@ const responseEvents = ({ defending, response, court, acted, hearing }: Situatio
   ];
 };
 
+const earlierCountEvents = ({ earlierCount }: Situation): CaseEvent[] => {
+  if (!earlierCount) return [];
+  const { dueOn, dueTime, steps, ...basis } = earlierCount;
+  return [
+    {
+      id: 'counted-answer',
+      title: 'Answer may be due',
+      note: ['This applies if the date on your papers is for a hearing.', ...steps].join(' '),
+      on: dueOn,
+      time: dueTime,
+      kind: 'filing',
+      ...basis,
+    },
+  ];
+};
+
 const claimEvents = (situation: Situation): CaseEvent[] => {
-  const { returnDays } = situation.law.facts.deposit;
+  const { law, defending, acted } = situation;
+  const { returnDays } = law.facts.deposit;
   const deposit = depositDue(situation);
-  const sueBy = situation.defending || situation.acted ? null : timeToSueEnds(situation);
+  // Elsewhere we hold only the period for written contracts, which can be years too long.
+  const sueBy = defending || acted || !law.rules ? null : timeToSueEnds(situation);
   const events: CaseEvent[] = [];
   if (deposit)
     events.push({
@@ -120,11 +140,14 @@ const claimEvents = (situation: Situation): CaseEvent[] => {
       ...cite(returnDays),
     });
   if (sueBy) {
-    const on = rollToCourtDay(sueBy.earliest, -1, situation.law.calendar);
+    const on = rollToCourtDay(sueBy.next, -1, withEveryClosure(law.calendar));
     events.push({
       id: 'sue-by',
       title: 'The time to sue may end',
-      note: 'We used the shortest period that we know could apply. File well before it.',
+      note:
+        sueBy.next === sueBy.earliest
+          ? 'We used the shortest period that we know could apply. File well before it.'
+          : 'A shorter period that could apply has already ended. This is the next one.',
       on,
       estimate: true,
       kind: 'filing',
@@ -193,6 +216,7 @@ export const listEvents = (situation: Situation): CaseEvent[] => {
     ...historyEvents(situation),
     ...claimEvents(situation),
     ...counted('printed'),
+    ...earlierCountEvents(situation),
     ...responseEvents(situation),
     ...counted('served'),
     ...counted('filed'),

@@ -6,7 +6,7 @@ import { statute } from './citations';
 export const calendar: CourtCalendar = {
   holidays: [...days.KEPT_EVERYWHERE, days.KING_DAY, days.PRESIDENTS_DAY, days.VETERANS_DAY],
   observed: { friday: true, monday: true },
-  // A county may open on the first and close on the second instead.
-  doubtful: [days.COLUMBUS_DAY, days.DAY_AFTER_THANKSGIVING],
+  // Juneteenth is not in the statute, and a county may swap Columbus Day for the other.
+  doubtful: [days.JUNETEENTH, days.COLUMBUS_DAY, days.DAY_AFTER_THANKSGIVING],
   source: read(statute('1-301')),
 };

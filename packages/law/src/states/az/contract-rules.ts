@@ -17,7 +17,7 @@ import {
   TENANT_WAIVERS,
   WORKER_RESTRAINTS,
 } from '../../contract-notes/scopes';
-import { read, recalled, secondary } from '../../sources';
+import { read, recalled } from '../../sources';
 import { statute } from './citations';
 
 export const contractRules: ContractRule[] = [
@@ -44,7 +44,7 @@ export const contractRules: ContractRule[] = [
   },
   {
     topics: ['confession_of_judgment'],
-    text: 'In Arizona, a power to confess judgment works only if it is signed after the debt has come due.',
+    text: 'Arizona does not honor a confession of judgment that was signed before the debt came due.',
     comparison: DOUBTFUL,
     ...read(statute('44-143')),
   },
@@ -69,7 +69,7 @@ export const contractRules: ContractRule[] = [
   {
     ...entryNoticeUnder(2),
     text: 'Outside emergencies, an Arizona landlord generally must give 2 days of notice and enter only at reasonable times. A lease cannot waive this.',
-    ...secondary(statute('33-1315, 33-1343(D)')),
+    ...read(statute('33-1315, 33-1343(D)')),
   },
   {
     topics: ['one_way_attorney_fees'],

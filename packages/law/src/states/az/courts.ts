@@ -60,7 +60,7 @@ export const courts: Court[] = [
     key: 'justice',
     name: 'Justice Court (regular civil case)',
     howToTell: {
-      text: 'The heading names a justice court precinct. A "Notice to Defendant" comes with the summons.',
+      text: 'The heading says Justice Court and gives its precinct. Look for a page titled "Notice to Defendant."',
       ...read(justiceRule('108(a), 112(d)')),
     },
     ...twentyDays(justiceRule('108(e), 114(a), 115(a)')),

@@ -1,7 +1,7 @@
 import { read, recalled, secondary } from '../../sources';
 import type { StateFacts, StateRules } from '../types';
 import { civilRule, judicialCode, justiceRule, smallClaimsRule, statute } from './citations';
-import { smallClaimsCourt } from './courts';
+import { JUSTICE, smallClaimsCourt } from './courts';
 
 export const facts: StateFacts = {
   smallClaimsCourt: {
@@ -87,6 +87,7 @@ export const rules: StateRules = {
     ...read(smallClaimsRule('14')),
   },
   debtProof: {
+    onlyIn: [...JUSTICE, 'unknown'],
     text: 'In justice court, a debt buyer must name the first owner of the debt in its complaint. Even to win by default without a hearing, it needs a sworn statement and proof of the amount.',
     ...read(justiceRule('110(b)(2), 140(e)')),
   },

@@ -12,7 +12,7 @@ export const furtherRules: FurtherRules = {
     ...read(justiceRule('114(a)'), civilRule('4.2(m), 12(a)(1)(A)')),
   },
   notary: {
-    text: 'You do not need a notary. In justice court, it is safest to sign under penalty of perjury. A superior court answer generally need not be sworn.',
+    text: 'You do not need a notary. In justice court, some denials may have to be signed under penalty of perjury. A superior court answer generally need not be sworn.',
     ...read(justiceRule('109(c)'), civilRule('8(h)')),
   },
   arbitrationDefense: {

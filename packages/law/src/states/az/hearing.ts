@@ -47,7 +47,8 @@ export const bothSides: Steps = {
       id: 'appeal',
       courts: [...JUSTICE, 'unknown'],
       text: 'If you lose in justice court, you have 14 days to appeal.',
-      reason: 'Count from the judgment. Ask the clerk that day what to file and pay.',
+      reason:
+        'Count from the judgment. Ask the clerk that day what to file and pay. A small claims case has no appeal.',
       source: JUSTICE_APPEAL,
     },
     {

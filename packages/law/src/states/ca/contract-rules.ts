@@ -77,7 +77,7 @@ export const contractRules: ContractRule[] = [
     kinds: CONSUMER,
     text: 'California generally upholds arbitration clauses. It says that a consumer contract made from 2025 cannot send your claim out of state and must leave small claims court open.',
     comparison: FEDERAL_OVERRIDE,
-    ...read(procedureCode('1281'), civilCode('1799.208, 1799.209'), usCode(9, '2')),
+    ...secondary(procedureCode('1281'), civilCode('1799.208, 1799.209'), usCode(9, '2')),
   },
   {
     ...LOAN_COSIGNER,
@@ -163,11 +163,11 @@ export const contractRules: ContractRule[] = [
     topics: ['confession_of_judgment'],
     text: 'Since 2023, California courts may not enter a judgment by confession.',
     comparison: 'In California, this clause may not be enforceable.',
-    ...secondary(procedureCode('1132')),
+    ...read(procedureCode('1132')),
   },
   {
     topics: ['one_way_attorney_fees'],
-    text: "In California, an attorney's fee clause works for whoever wins a suit on the contract, even if it names only one side.",
+    text: "In California, whoever wins a suit on the contract can use its attorney's fee clause, even if it names only one side.",
     ...read(civilCode('1717')),
   },
   {

@@ -44,7 +44,7 @@ export const defendant: Steps = {
       text: "If you would rather fill in a form, get the court's free PLD-C-010.",
       reason:
         'A typed answer is fine too. Take care with box 3b: it admits everything that you do not list. Box 3a cannot be used for a verified complaint over $1,000.',
-      source: recalled(form('PLD-C-010')),
+      source: read(form('PLD-C-010')),
       action: link('Open the form', 'https://selfhelp.courts.ca.gov/jcc-form/PLD-C-010'),
     },
     {
@@ -75,7 +75,7 @@ export const defendant: Steps = {
       courts: SMALL_CLAIMS,
       text: 'If this is the wrong court, write to it before the hearing.',
       reason:
-        'Say why, and send the other side a copy. Go to the hearing unless the court tells you not to.',
+        'Say why. Send the other side a copy, and say in the letter that you did. Go to the hearing unless the court tells you not to.',
       source: read(procedureCode('116.370'), form('SC-100')),
     },
     {
@@ -110,7 +110,7 @@ export const defendant: Steps = {
       courts: SUPERIOR,
       text: 'Have that person sign a proof of service, and file it with your answer.',
       reason: 'It says what was mailed, when, where and to whom. Form POS-030 does this.',
-      source: recalled(procedureCode('1013a(1)'), form('POS-030')),
+      source: read(procedureCode('1013a(1)'), form('POS-030')),
     },
   ],
   deadlines: [
@@ -156,6 +156,16 @@ export const defendant: Steps = {
       reason:
         "You cannot be sued until 180 days after that. A collector's complaint must attach the hospital's financial aid papers.",
       source: read(civilCode('1788.185'), 'California Health and Safety Code § 127425'),
+    },
+  ],
+  afterwards: [
+    {
+      id: 'list-assets',
+      courts: SMALL_CLAIMS,
+      text: 'If you lose and do not pay or challenge it, send them a list of what you own within 30 days.',
+      reason:
+        'The law requires it. Use form SC-133, and count from the day the decision is mailed.',
+      source: recalled(procedureCode('116.830'), form('SC-133')),
     },
   ],
 };

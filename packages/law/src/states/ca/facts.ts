@@ -74,7 +74,7 @@ export const rules: StateRules = {
   },
   eFiling: {
     value: 'https://selfhelp.courts.ca.gov',
-    text: 'Many counties let you file online, but you never have to. A paper filed online by 11:59 p.m. on a court day counts that day.',
+    text: 'Many counties let you file online, but you never have to. Online, a court day lasts until 11:59 p.m.',
     ...read(courtRule('2.253'), procedureCode('1010.6')),
   },
   redaction: {

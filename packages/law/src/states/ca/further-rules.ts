@@ -12,11 +12,11 @@ export const furtherRules: FurtherRules = {
     ...read(procedureCode('415.40, 415.50'), governmentCode('6064')),
   },
   moreTime: {
-    text: 'The two sides may agree on one 15-day extension, but that rule leaves out collections cases. The judge can give more time.',
+    text: 'Outside collections cases, the two sides can agree once to a 15-day extension. The judge can give more time.',
     ...read(courtRule('3.110'), procedureCode('473(a)(1)')),
   },
   courtLimits: {
-    text: "A limited civil case is for up to $35,000, not counting interest, attorney's fees and costs. Above that it is an unlimited civil case.",
+    text: "A civil case is limited if it asks for $35,000 or less, and unlimited if it asks for more. Interest, costs and attorney's fees are left out of that sum.",
     ...read(procedureCode('85')),
   },
   filingByMail: {

@@ -17,7 +17,7 @@ export const late: StateLaw['late'] = {
       id: 'undo-default',
       text: 'If a default was already entered, ask the judge to set it aside.',
       reason:
-        'Ask promptly, and never more than 6 months after the default. Attach the answer you want to file.',
+        'If you missed the date by mistake, ask promptly and within 6 months of the default. Attach the answer you want to file.',
       source: read(procedureCode('473(b)')),
     },
   ],
@@ -27,7 +27,7 @@ export const late: StateLaw['late'] = {
       courts: ['small_claims'],
       text: 'You have 30 days from the day the decision was mailed to ask the judge to cancel it.',
       reason:
-        'Use form SC-135. If you were not properly served, you have 180 days from when you found out, or should have.',
+        'If you missed the hearing, use form SC-135. If you were not properly served, you have 180 days from when you found out, or should have. If the judge says no, you have 10 days to appeal. If you did go to the hearing, appeal on form SC-140 instead.',
       source: read(procedureCode('116.730, 116.740'), form('SC-100')),
     },
     {
@@ -59,7 +59,7 @@ export const late: StateLaw['late'] = {
       packs: DEBT_DEFENDANTS,
       text: 'If a debt buyer won without your knowing, note the day you found out.',
       reason:
-        'You have 180 days from that day, up to 6 years after the default or judgment. For identity theft or mistaken identity, only the 180 days apply.',
+        'You have 180 days from that day, up to 6 years after the default or judgment. The 6-year limit falls away if your identity was stolen or they sued the wrong person.',
       source: read(civilCode('1788.61')),
     },
   ],

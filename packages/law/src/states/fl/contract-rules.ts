@@ -37,14 +37,14 @@ export const contractRules: ContractRule[] = [
     topics: ['term_renewal'],
     kinds: ['service', 'subscription'],
     when: isLongRenewal(2),
-    text: 'When a consumer service contract of 12 months or more renews for over a month, Florida requires a notice 30 to 60 days before the deadline to cancel. Banks, insurers, gyms and electric utilities are exempt.',
+    text: 'When a consumer service contract of 12 months or more renews for over a month, Florida requires a notice 30 to 60 days before the deadline to cancel. The rule does not reach gyms, banks, insurers or power companies.',
     comparison: 'Without that notice, this renewal may not be enforceable.',
     ...read(statute('501.165')),
   },
   {
     ...RENEWALS,
     kinds: ['service', 'subscription'],
-    text: 'Florida requires a consumer service contract to show its automatic renewal clearly, and to let you cancel the same way you signed up. Banks, insurers, gyms and electric utilities are exempt.',
+    text: 'Florida requires a consumer service contract to show its automatic renewal clearly, and to let you cancel the same way you signed up. The rule does not reach gyms, banks, insurers or power companies.',
     comparison: 'Otherwise the renewal may not be enforceable.',
     ...read(statute('501.165')),
   },
@@ -55,7 +55,7 @@ export const contractRules: ContractRule[] = [
     text: 'A Florida home lease cannot require more than 60 days of notice that you are leaving at the end of the term.',
     comparison: ({ figures }) =>
       `This one requires ${figures.noticeDays} days, so it may not be enforceable.`,
-    ...secondary(statute('83.575(1)')),
+    ...read(statute('83.575(1)')),
   },
   {
     ...ARBITRATION,
@@ -86,13 +86,13 @@ export const contractRules: ContractRule[] = [
   {
     ...entryNoticeUnder(1),
     text: 'A Florida landlord must give 24 hours of notice before entering for repairs, but may enter at any time to protect the property. A lease cannot waive this.',
-    ...secondary(statute('83.47, 83.53(2)')),
+    ...read(statute('83.47, 83.53(2)')),
   },
   {
     ...HABITABILITY,
     text: "A Florida home lease cannot waive the rights that the state's tenant law gives you, though for a house or duplex the duty to repair can be changed in writing.",
     comparison: DOUBTFUL_IN_PART,
-    ...secondary(statute('83.47, 83.51')),
+    ...read(statute('83.47, 83.51')),
   },
   {
     ...TENANT_WAIVERS,
@@ -103,6 +103,6 @@ export const contractRules: ContractRule[] = [
   {
     ...rateOver(18),
     text: 'Florida limits interest to 18% a year on loans of up to $500,000. Some lenders and kinds of loan have other limits.',
-    ...read(statute('687.02, 687.03')),
+    ...secondary(statute('687.02, 687.03')),
   },
 ];

@@ -61,6 +61,11 @@ export const courts: Court[] = [
     ...civilCourt,
     key: 'county',
     name: 'County Court (over $8,000)',
+    printsDateUpTo: {
+      value: smallClaimsCourt.limit.value,
+      text: 'A Florida claim of $8,000 or less is a small claim. You must go to its pretrial conference, even if you file an answer.',
+      ...read(smallClaimsRule('7.010(b), 7.090')),
+    },
     howToTell: {
       text: "The heading says County Court, and the summons gives you 20 days to respond in writing. Go by the heading, not the clerk's signature.",
       ...read(SUMMONS_FORM),

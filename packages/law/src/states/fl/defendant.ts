@@ -31,6 +31,14 @@ export const defendant: Steps = {
       source: read(civilRule('1.140(b), (h)')),
     },
     {
+      id: 'ask-to-arbitrate',
+      courts: CIVIL,
+      text: 'If the contract has an arbitration clause, decide now whether you want to use it.',
+      reason:
+        'Arbitration puts a private decision maker in place of the court. An answer that does not ask for it can give up that right.',
+      source: recalled('Raymond James v. Saldukas, 896 So. 2d 707 (Fla. 2005)'),
+    },
+    {
       id: 'own-claim',
       courts: CIVIL,
       text: 'Decide whether to add a claim of your own, or ask for a jury.',
@@ -133,6 +141,16 @@ export const defendant: Steps = {
       reason:
         "Before suing, it must check whether you qualify for aid, send an itemized bill, bill your insurer and give you 30 days' written notice.",
       source: read(statute('395.3011(2)')),
+    },
+  ],
+  afterwards: [
+    {
+      id: 'list-assets',
+      courts: SMALL_CLAIMS,
+      text: 'If you lose, check whether the judgment orders a Fact Information Sheet.',
+      reason:
+        'That is Form 7.343, a list of what you earn and own. You have 45 days to send it to the other side.',
+      source: read(smallClaimsRule('7.221')),
     },
   ],
 };

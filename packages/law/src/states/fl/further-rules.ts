@@ -56,7 +56,7 @@ export const furtherRules: FurtherRules = {
     ...read(generalRule('2.515(d)')),
   },
   non_competition: {
-    text: 'A Florida non-compete needs a signed writing and a legitimate business interest. Hardship to the worker is not weighed.',
+    text: 'A Florida non-compete must be written and signed, and must protect a legitimate business interest. The court does not ask what hardship it causes the worker.',
     ...recalled(statute('542.335(1)')),
   },
 };

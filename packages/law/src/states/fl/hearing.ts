@@ -27,7 +27,7 @@ export const bothSides: Steps = {
       courts: SMALL_CLAIMS,
       text: 'Expect two court dates: a pretrial conference, then a trial.',
       reason:
-        "Bring your papers to the first. You may meet a mediator, who helps you talk about a deal. If there is none, the trial comes within 60 days, with at least 10 days' notice. Lawyers are allowed.",
+        "Bring your papers to the first, but no witnesses. Anyone who goes for a business must be allowed to settle. You may meet a mediator, who helps you talk about a deal. If there is none, the trial comes within 60 days, with at least 10 days' notice. Lawyers are allowed.",
       source: read(smallClaimsRule('7.090'), smallClaimsForm('7.322')),
     },
   ],

@@ -83,7 +83,7 @@ export const contractRules: ContractRule[] = [
     topics: ['usage_fee', 'recurring_fee'],
     kinds: HOME_LEASES,
     wording: /\bpa(?:y|id)[^.]{0,40}(?:portal|online)|(?:portal|online) (?:payment|fee)/i,
-    text: 'In Illinois, a rent portal that charges a fee must come with a free way to pay.',
+    text: 'An Illinois landlord whose rent portal adds a fee has to offer a free way to pay too.',
     ...read(statute('765 ILCS 705/3.5')),
   },
   {

@@ -56,6 +56,11 @@ export const courts: Court[] = [
   {
     key: 'over_50k',
     name: 'Circuit Court (30-day summons)',
+    printsDateUpTo: {
+      value: dollars(50_000),
+      text: 'For $50,000 or less, an Illinois summons usually prints a day to appear. It can come just 21 days after service.',
+      ...read(courtRule('101(b)(1), 102(b), 283')),
+    },
     howToTell: {
       text: 'The summons prints no date, and says to answer within 30 days after service. The claim is usually over $50,000, but the wording is what counts.',
       ...read(courtRule('101(d), (g)')),

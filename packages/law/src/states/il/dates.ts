@@ -15,6 +15,17 @@ export const dates: DateRule[] = [
     source: read(courtRule('102(b), 284')),
   },
   {
+    id: 'answer-after-appearance',
+    courts: ['up_to_50k'],
+    late: false,
+    doneWith: 'file-answer',
+    title: 'Answer due, if you filed only an Appearance',
+    from: 'printed',
+    days: 10,
+    note: '10 days after the date on your summons, unless a rule or the judge sets another. The Appearance must be on file by that first date.',
+    source: read(courtRule('181(b)(1)')),
+  },
+  {
     id: 'set-aside',
     late: true,
     title: 'Last day to ask to undo a default judgment',

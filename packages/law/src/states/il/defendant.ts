@@ -106,6 +106,7 @@ export const defendant: Steps = {
   deadlines: [
     {
       id: 'cook-county',
+      courts: [...SMALL_CLAIMS, 'up_to_50k', 'unknown'],
       text: 'In Cook County, ask the clerk what your printed date is for.',
       reason: 'It may be a "return date" for filing your Appearance, and not a hearing.',
       source: recalled(PRACTICE),

@@ -36,7 +36,7 @@ export const furtherRules: FurtherRules = {
     ...recalled(statute('820 ILCS 105/4')),
   },
   judgments: {
-    text: 'An Illinois consumer judgment of $25,000 or less earns 5% interest, and others 9%. Consumer judgments entered from 2026 last 15 years and cannot be revived.',
+    text: 'An Illinois consumer judgment of $25,000 or less earns 5% interest, and others 9%. A consumer judgment dated 2026 or later ends for good after 15 years.',
     ...read(procedureCode('2-1303', '2-1602')),
   },
   lawyers: {

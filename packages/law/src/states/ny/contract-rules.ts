@@ -27,7 +27,7 @@ import {
   SALES,
   WORKER_RESTRAINTS,
 } from '../../contract-notes/scopes';
-import { CASE_LAW, read, recalled, sectionsOf } from '../../sources';
+import { CASE_LAW, read, recalled, secondary, sectionsOf } from '../../sources';
 import { usCode } from '../federal';
 import { dollars } from '../shorthand';
 import { businessLaw, obligationsLaw } from './citations';
@@ -71,7 +71,7 @@ export const contractRules: ContractRule[] = [
   },
   {
     ...RENEWALS,
-    text: 'In New York, canceling a consumer plan must be as easy as signing up. If a term of a year or more renews for 6 months or more, you must get a notice 15 to 45 days before the deadline to cancel.',
+    text: 'In New York, canceling a consumer plan must be as easy as signing up. When a plan lasts at least a year and each renewal at least 6 months, you must get a notice 15 to 45 days before the deadline to cancel.',
     ...read(businessLaw('527-a')),
   },
   {
@@ -84,7 +84,7 @@ export const contractRules: ContractRule[] = [
     kinds: SALES,
     text: 'A New York law bars mandatory arbitration in contracts for consumer goods and services.',
     comparison: FEDERAL_OVERRIDE,
-    ...read(businessLaw('399-c'), usCode(9, '2')),
+    ...secondary(businessLaw('399-c'), usCode(9, '2')),
   },
   {
     ...LOAN_COSIGNER,

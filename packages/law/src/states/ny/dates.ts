@@ -1,4 +1,4 @@
-import { read } from '../../sources';
+import { read, secondary } from '../../sources';
 import { DEFENDANTS } from '../shorthand';
 import type { DateRule } from '../types';
 import { cityCourtAct, civilCourtAct, districtCourtAct, practiceLaw } from './citations';
@@ -9,6 +9,14 @@ const amend = {
   id: 'amend',
   title: 'Last day to change your answer without permission',
   from: 'filed',
+} as const;
+
+const appeal = {
+  id: 'appeal',
+  late: false,
+  title: 'Last day to appeal',
+  from: 'judgment',
+  days: 30,
 } as const;
 
 export const dates: DateRule[] = [
@@ -44,12 +52,14 @@ export const dates: DateRule[] = [
     note: 'Only if they owe you money. You can file it later, but the hearing may then be put off.',
     source: read(civilCourtAct('1803(c)')),
   }),
+  {
+    ...appeal,
+    courts: CIVIL,
+    note: '30 days after you are served with the judgment and notice of its entry. We count from its date.',
+    source: secondary(practiceLaw('5513(a)')),
+  },
   ...inEveryPart<DateRule>({
-    id: 'appeal',
-    late: false,
-    title: 'Last day to appeal',
-    from: 'judgment',
-    days: 30,
+    ...appeal,
     note: "30 days after the judgment is given to you. We count from the judgment's date.",
     source: read(civilCourtAct('1703(b)')),
   }),

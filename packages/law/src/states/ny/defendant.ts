@@ -1,4 +1,4 @@
-import { read, secondary } from '../../sources';
+import { PRACTICE, read, recalled, secondary } from '../../sources';
 import { link } from '../shorthand';
 import type { Steps } from '../types';
 import { civilCourtAct, courtRule, justiceCourtAct, practiceLaw } from './citations';
@@ -16,6 +16,13 @@ export const defendant: Steps = {
       source: read(practiceLaw('3213')),
     },
     {
+      id: 'no-complaint',
+      courts: ['supreme', 'unknown'],
+      text: 'If the summons came with no complaint, have a "demand for the complaint" served instead of an answer.',
+      reason: 'It is due by the same date. A consumer credit case must come with a complaint.',
+      source: read(practiceLaw('320(a), 3012(a), (b)')),
+    },
+    {
       id: 'respond-to-claims',
       courts: CIVIL,
       text: 'Say which claims you deny, and which you do not know enough about.',
@@ -30,6 +37,14 @@ export const defendant: Steps = {
       reason:
         'You lose some by leaving them out. These include that the claim is too old, that you paid, bankruptcy, and that you were not properly served.',
       source: read(practiceLaw('3018(b), 3211(e)')),
+    },
+    {
+      id: 'move-case',
+      courts: ['supreme'],
+      text: 'If the county is wrong, have a written demand to change it served before or with your answer.',
+      reason:
+        'You then have 15 days to ask the court. A consumer credit case belongs where you live or where the deal was made.',
+      source: read(practiceLaw('503(f), 511')),
     },
     {
       id: 'sworn-denial',
@@ -71,6 +86,13 @@ export const defendant: Steps = {
       reason:
         'The top must show the court, county, names and index number (case number). Print your name, address and phone under your signature. Use black ink on one side of white paper.',
       source: read(practiceLaw('2101'), courtRule('130-1.1a, 202.5(a)')),
+    },
+    {
+      id: 'county-clerk',
+      courts: ['supreme'],
+      text: "Find the County Clerk's office.",
+      reason: 'In Supreme Court, that is the clerk who takes your answer.',
+      source: recalled(PRACTICE),
     },
     ...inEveryPart({
       id: 'own-claim',

@@ -79,7 +79,7 @@ export const rules: StateRules = {
   },
   demandFirst: {
     value: false,
-    text: "New York does not require a person to ask first, but a letter may get you paid. A business suing a consumer must mail the court's own demand letter 10 to 180 days before.",
+    text: "New York does not require a person to ask first, but a letter may get you paid. Before a business sues a consumer, it has to send the court's own demand letter, 10 to 180 days ahead.",
     ...read(civilCourtAct('1803, 1803-A(b)')),
   },
   interpreter: {

@@ -1,6 +1,7 @@
-import { read } from '../../sources';
+import { read, secondary } from '../../sources';
 import type { Steps } from '../types';
-import { civilCourtAct, courtRule } from './citations';
+import { civilCourtAct, courtRule, practiceLaw } from './citations';
+import { CIVIL } from './courts';
 import { NYC_SMALL_CLAIMS, inEveryPart } from './small-claims-parts';
 
 export const bothSides: Steps = {
@@ -27,11 +28,22 @@ export const bothSides: Steps = {
       source: read(civilCourtAct('1804'), courtRule('208.41(n)')),
     }),
   ],
-  afterwards: inEveryPart({
-    id: 'appeal',
-    text: 'If a judge rules against you, you have 30 days to appeal.',
-    reason:
-      'Count from the day the judgment is given to you, or 35 days if it is mailed. You must show that real justice was not done.',
-    source: read(civilCourtAct('1703(b), 1807')),
-  }),
+  afterwards: [
+    {
+      id: 'appeal',
+      courts: CIVIL,
+      late: false,
+      text: 'If you lose, you have 30 days to appeal.',
+      reason:
+        'Count from the day you are served with the judgment and written notice that it was entered.',
+      source: secondary(practiceLaw('5513(a)')),
+    },
+    ...inEveryPart({
+      id: 'appeal',
+      text: 'If a judge rules against you, you have 30 days to appeal.',
+      reason:
+        'Count from the day the judgment is given to you, or 35 days if it is mailed. You must show that real justice was not done.',
+      source: read(civilCourtAct('1703(b), 1807')),
+    }),
+  ],
 };

@@ -82,7 +82,7 @@ export const townPart: Court = {
 };
 
 export const NYC_SMALL_CLAIMS = [nycPart.key];
-const SMALL_CLAIMS = [smallClaimsCourt, nycPart, cityPart, townPart].map(({ key }) => key);
+export const SMALL_CLAIMS = [smallClaimsCourt, nycPart, cityPart, townPart].map(({ key }) => key);
 
 /** Procedure was read in New York City's act. The other acts mirror it, but were not checked. */
 export const inEveryPart = <Entry extends Step | DateRule>(entry: Entry): Entry[] => [

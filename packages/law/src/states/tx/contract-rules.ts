@@ -16,7 +16,7 @@ import {
   KEPT_HOME_DEPOSIT,
   WORK,
 } from '../../contract-notes/scopes';
-import { read, recalled, sectionsOf } from '../../sources';
+import { read, recalled, secondary, sectionsOf } from '../../sources';
 import { usCode } from '../federal';
 import { businessCode, financeCode, propertyCode, remediesCode } from './citations';
 
@@ -41,14 +41,14 @@ export const contractRules: ContractRule[] = [
   {
     ...ARBITRATION,
     kinds: CONSUMER,
-    text: "The Texas arbitration law does not cover a person's purchase or credit of $50,000 or less unless both sides and their lawyers sign.",
+    text: "When a person buys or borrows for $50,000 or less, the Texas arbitration law applies only if each side and each side's lawyer signed.",
     comparison: FEDERAL_OVERRIDE,
-    ...read(remediesCode('171.002'), usCode(9, '2')),
+    ...secondary(remediesCode('171.002'), usCode(9, '2')),
   },
   {
     ...GUARANTY,
     wording: /of payment|without first|waive/i,
-    text: 'In Texas a guarantee must be written and signed. A guarantee of payment usually lets the creditor sue the guarantor without trying the borrower first, and courts uphold waivers of defenses.',
+    text: 'In Texas a guarantee must be written and signed. Someone who guarantees payment can usually be sued before the borrower is, and is held to any defenses they gave up.',
     ...recalled(
       businessCode('26.01(b)(2)'),
       'Moayedi v. Interstate 35/Chisam Road, 438 S.W.3d 1 (Tex. 2014)',

@@ -64,7 +64,7 @@ export const defendant: Steps = {
       id: 'free-form',
       text: 'If you would rather fill in a form, get a free one.',
       reason:
-        'Texas has no required answer form, so a typed answer is fine. TexasLawHelp has free ones, including CV-ANS-103 for a debt case in justice court.',
+        'Texas has no required answer form, so a typed answer is fine. TexasLawHelp has free ones: CV-ANS-103 for a debt case in justice court, and CV-ANS-102.',
       source: secondary('TexasLawHelp.org, forms CV-ANS-102 and CV-ANS-103'),
       action: link('Open TexasLawHelp', 'https://texaslawhelp.org'),
     },
@@ -151,7 +151,7 @@ export const defendant: Steps = {
       debts: ['medical'],
       text: 'Find the date of the first bill you were sent.',
       reason:
-        'A provider must bill by the first day of the 11th month after your care. If it bills later, it loses the part that insurance would have paid.',
+        'The bill is late if it went out after day 1 of the 11th month following your care. A provider that bills late cannot collect the share that insurance would have covered.',
       source: read(remediesCode('146.002, 146.003')),
     },
   ],

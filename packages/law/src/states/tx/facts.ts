@@ -8,7 +8,7 @@ import {
   propertyCode,
   remediesCode,
 } from './citations';
-import { justice } from './courts';
+import { JUSTICE, justice } from './courts';
 
 const debt = {
   value: { years: 4 },
@@ -36,6 +36,11 @@ export const facts: StateFacts = {
       value: { years: 4, atMost: 6 },
       text: 'Texas allows 4 years to sue on most loans, and 6 on some promissory notes.',
       ...read(remediesCode('16.004'), businessCode('3.118')),
+    },
+    deception: {
+      value: { years: 2 },
+      text: 'A claim that a business misled you gets only 2 years.',
+      ...read(businessCode('17.565')),
     },
     propertyDamage: {
       value: { years: 2 },
@@ -71,7 +76,7 @@ export const rules: StateRules = {
   },
   eFiling: {
     value: 'https://www.efiletexas.gov',
-    text: 'Filing online is your choice, but not every justice court offers it. Send an unlocked PDF that shows your email address. A paper sent on a weekend or holiday counts on the next working day.',
+    text: 'Filing online is your choice, but not every justice court offers it. Send an unlocked PDF that shows your email address. Sign any sworn paper by hand. A paper sent on a weekend or holiday counts on the next working day.',
     ...read(civilRule('21(f), 502.1')),
   },
   redaction: {
@@ -92,6 +97,7 @@ export const rules: StateRules = {
     ...read(governmentCode('57.002'), civilRule('183')),
   },
   debtProof: {
+    onlyIn: [...JUSTICE, 'unknown'],
     text: 'In justice court, the petition must name the account and the amount owed on a set date. If the debt was sold, it must name the first creditor, the earlier owners and the date of the transfer.',
     ...read(civilRule('508.2')),
   },

@@ -12,8 +12,8 @@ export const furtherRules: FurtherRules = {
     ...read(civilRule('114, 502.5(e)')),
   },
   filingByMail: {
-    text: 'A mailed paper is in time if it is mailed by the last day and reaches the clerk within 10 days. The postmark is your proof.',
-    ...read(civilRule('5, 500.4(b)')),
+    text: 'A mailed paper is in time if it is mailed by the last day and reaches the clerk within 10 days. The postmark is your proof. But in county and district court an answer is due by 10:00 a.m., and a default judgment can be signed while it is in the mail.',
+    ...read(civilRule('5, 99(b), 239, 500.4(b)')),
   },
   notary: {
     text: 'You do not need a notary. An "unsworn declaration" does the same job: give your name, birth date and address, and sign under penalty of perjury.',
@@ -32,7 +32,7 @@ export const furtherRules: FurtherRules = {
     ...read(remediesCode('34.001')),
   },
   lawyers: {
-    text: 'Lawyers are allowed in justice court but are not required. A business may send an employee or officer.',
+    text: 'Lawyers are allowed in justice court but are not required. An officer or employee can speak for a business.',
     ...read(civilRule('500.3')),
   },
   deception: {

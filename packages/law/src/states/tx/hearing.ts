@@ -1,7 +1,7 @@
 import { read } from '../../sources';
 import { DEFENDANTS, PLAINTIFFS } from '../shorthand';
 import type { Steps } from '../types';
-import { appellateRule, civilRule } from './citations';
+import { appellateRule, civilRule, localCode } from './citations';
 import { HIGHER, JUSTICE } from './courts';
 
 export const bothSides: Steps = {
@@ -29,7 +29,7 @@ export const bothSides: Steps = {
       courts: JUSTICE,
       text: 'Know what will happen at the trial.',
       reason:
-        "You normally get 45 days' notice. Each side tells its story and shows its papers, and the judge may ask questions. Formal evidence rules apply only if the judge says so. Lawyers are allowed, but you do not need one.",
+        "You normally get 45 days' notice. Each side tells its story and shows its papers, and the judge may ask questions. It is up to the judge whether to use formal rules of evidence. Lawyers are allowed, but you do not need one.",
       source: read(civilRule('500.1(e), 500.3, 500.5, 503.3(a)')),
     },
   ],
@@ -40,8 +40,8 @@ export const bothSides: Steps = {
       packs: DEFENDANTS,
       text: 'If you lose, you have 21 days to appeal.',
       reason:
-        'Count from the day the judgment is signed. You must post a bond or cash for twice the judgment, or file a Statement of Inability to pay. Tell the other side within 7 days of posting it.',
-      source: read(civilRule('506.1')),
+        'Count from the day the judgment is signed. You must post a bond or cash for twice the judgment, or file a Statement of Inability to pay. Tell the other side within 7 days of posting it. Unless costs are waived, pay $54 to appeal, then the county court costs within 20 days of its notice.',
+      source: read(civilRule('143a, 506.1'), localCode('133.151(a-1), 135.103')),
     },
     {
       id: 'appeal',
@@ -49,8 +49,8 @@ export const bothSides: Steps = {
       packs: PLAINTIFFS,
       text: 'If you lose, you have 21 days to appeal.',
       reason:
-        'Count from the day the judgment is signed. You must post a $500 bond or cash, or file a Statement of Inability to pay. Tell the other side within 7 days of posting it.',
-      source: read(civilRule('506.1')),
+        'Count from the day the judgment is signed. You must post a $500 bond or cash, or file a Statement of Inability to pay. Tell the other side within 7 days of posting it. Unless costs are waived, pay $54 to appeal, then the county court costs within 20 days of its notice.',
+      source: read(civilRule('143a, 506.1'), localCode('133.151(a-1), 135.103')),
     },
     {
       id: 'appeal',

@@ -1,6 +1,6 @@
 import { read } from '../../../sources';
 import { practiceLaw } from '../../../states/ny/citations';
-import { cityPart, nycPart, townPart } from '../../../states/ny/small-claims-parts';
+import { SMALL_CLAIMS } from '../../../states/ny/small-claims-parts';
 import { DEFENSES, OBJECTIONS, unlicensed } from '../../debt-answers/defense-list';
 import { defensesOf } from '../../debt-answers/defenses';
 import {
@@ -134,7 +134,7 @@ export const newYorkAnswerV1: TemplateVersion = {
   version: 1,
   kind: 'answer',
   states: ['NY'],
-  closedCourts: [nycPart.key, cityPart.key, townPart.key],
+  closedCourts: SMALL_CLAIMS,
   steps: () => steps,
   nextSteps: [
     `${SIGN_IT} No notary is needed.`,
