@@ -70,6 +70,13 @@ export const DEFENSES = {
     plea: 'Any agreement was obtained by fraud or duress.',
     needsFacts: true,
   },
+  skipped_step: {
+    question: 'Did they skip a step that the contract requires before suing?',
+    prompt: 'Which step, such as a notice, was required, and what happened instead?',
+    title: 'Failure of a Condition Precedent',
+    plea: 'Defendant specifically denies that the condition precedent described below was performed or has occurred.',
+    needsFacts: true,
+  },
   setoff: {
     question: 'Do they owe you money that should come off the total?',
     prompt: 'How much do they owe you, and why?',

@@ -1,8 +1,19 @@
 import { STATE_CODES, type StateCode } from '@evenhand/api';
 import { formatDay, plusDays } from '../../calendar/days';
+import { lawOf } from '../../states';
 import { address, claimKind, senderStep } from '../questions/common';
 import { exampleAddress, examplePerson } from '../questions/examples';
-import { answered, choice, is, money, name, onlyIf, pastDate, story } from '../questions/kinds';
+import {
+  answered,
+  choice,
+  is,
+  money,
+  name,
+  onlyIf,
+  pastDate,
+  story,
+  warn,
+} from '../questions/kinds';
 import type { QuestionStep, TemplateVersion } from '../types';
 import { ownWords, paragraph } from '../writing/blocks';
 import type { Given } from '../writing/given';
@@ -12,6 +23,14 @@ import { MAILING_STEPS, writeLetter } from './letter';
 const DEPOSIT = is('claimKind', 'deposit');
 const NOT_DEPOSIT = is('claimKind', 'unpaid_loan', 'refund', 'bad_work', 'damage', 'other');
 
+/** Some states make a claim of deception wait longer than an ordinary demand. */
+const specialNotices = (state: StateCode) =>
+  (lawOf(state).plaintiff.before ?? [])
+    .filter(({ id }) => id === 'special-notice')
+    .map(({ text, reason, source, claims = [] }) =>
+      warn(`${text} ${reason}`, source, is('claimKind', ...claims)),
+    );
+
 const steps = (state: StateCode): QuestionStep[] => [
   {
     key: 'demand',
@@ -19,11 +38,12 @@ const steps = (state: StateCode): QuestionStep[] => [
     questions: [
       claimKind,
       money('amount', 'How much are you asking for?'),
-      choice('daysToPay', 'How long will you give them to pay?', {
-        10: '10 days',
-        14: '14 days',
-        30: '30 days',
-      }),
+      choice(
+        'daysToPay',
+        'How long will you give them to pay?',
+        { 10: '10 days', 14: '14 days', 30: '30 days', 60: '60 days' },
+        { warnings: specialNotices(state) },
+      ),
     ],
   },
   {

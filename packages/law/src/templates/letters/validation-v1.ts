@@ -146,7 +146,7 @@ export const validationLetterV1: TemplateVersion = {
         ),
         isCollector && STATE_RIGHTS[state] && paragraph(STATE_RIGHTS[state]),
         paragraph(
-          'This letter is not an acknowledgment of any debt or a promise to pay.',
+          'This letter admits nothing. It is not an acknowledgment of the alleged debt, and it promises no payment.',
           'It is not an answer to any lawsuit, and it gives up no right or defense.',
           'Please reply in writing to the address above.',
         ),

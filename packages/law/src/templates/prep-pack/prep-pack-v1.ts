@@ -20,6 +20,9 @@ const sourceOf = ({
 
 const cover = (given: Given, { pack, case: facts, today }: Background): Maybe<Block>[] => {
   const { answerDue, nextStep, progress } = pack;
+  const whenOf = (eventId: string) => pack.timeline.find(({ id }) => id === eventId)?.when;
+  // A hearing that the summons sets is in the timeline as the response.
+  const hearing = whenOf('hearing') ?? ((facts.hearingOn ?? facts.appearOn) && whenOf('response'));
   const rows = present([
     given.text('yourName') && ['Prepared for', given.text('yourName')],
     facts.opposingParty && ['Other side', facts.opposingParty],
@@ -33,10 +36,7 @@ const cover = (given: Given, { pack, case: facts, today }: Background): Maybe<Bl
         answerDue.estimate && ESTIMATE,
       ]).join('. '),
     ],
-    pack.kind !== 'settle_first' && [
-      'Hearing',
-      facts.hearingOn ? formatWhen(facts.hearingOn, facts.hearingTime ?? null) : NOT_SET,
-    ],
+    pack.kind !== 'settle_first' && ['Hearing', hearing ?? NOT_SET],
     [
       'Progress',
       `${progress.done} of ${progress.total} steps done, as of ${formatDay(today, 'long')}`,

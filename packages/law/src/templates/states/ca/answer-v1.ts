@@ -31,7 +31,7 @@ const defenses = defensesOf({
     ...DEFENSES,
     too_old: {
       ...DEFENSES.too_old,
-      plea: "Plaintiff's claims are barred by Code of Civil Procedure section 337, subdivisions (a) and (b), and section 339, subdivision 1.",
+      plea: "Plaintiff's claims are barred by one or more of the following: Code of Civil Procedure section 337, subdivisions (a) and (b), section 339, subdivision 1, and section 361; and Commercial Code section 2725, subdivision (1), and section 3118, subdivision (a).",
     },
   },
   scope: 'This defense is asserted against Plaintiff as to every cause of action.',

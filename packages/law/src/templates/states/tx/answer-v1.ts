@@ -100,7 +100,16 @@ const steps = withoutAccountDigits([
     ]),
   ),
   defenses.step,
-  filerStep(emailConsent),
+  {
+    ...filerStep(emailConsent),
+    warnings: [
+      warn(
+        'County and district courts require an email address on your answer.',
+        read(civilRule('57')),
+        HIGHER,
+      ),
+    ],
+  },
   serviceStep(
     serviceMethod(
       { certified_mail: [], hand: [], email: [], mail: [HIGHER], efiling: [HIGHER] },
