@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { completeAddress } from './db/address';
 
 const KEY = /^([\w-]{1,32}):([A-Za-z0-9+/]{43}=)$/;
 
@@ -21,7 +22,10 @@ const languageModelSchema = z.object({
 });
 
 const settingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address'),
+  DATABASE_URL: z
+    .string()
+    .transform((address) => completeAddress(address))
+    .pipe(z.string('must be a postgresql:// address')),
   ENCRYPTION_KEYS: z
     .string()
     .transform((list) => list.split(','))

@@ -1,12 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
+import { completeAddress } from '@evenhand/server/db/address';
 import { StartupError } from '@evenhand/server/settings';
 import pg from 'pg';
 
 const MISSING_DATABASE = '3D000';
-// Where Debian and Homebrew put the socket. Over TCP, Debian would ask for a password.
-const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
 const LOGIN_REFUSED =
   'PostgreSQL refused the login: run `sudo -u postgres createuser --createdb "$USER"`, or set DATABASE_URL.';
@@ -17,23 +14,11 @@ const REMEDIES: Record<string, string> = {
     'Your PostgreSQL user may not create databases: run `sudo -u postgres psql -c "alter role \\"$USER\\" createdb"`, or set DATABASE_URL.',
 };
 
-/** The local server as the current user, as psql would reach it. */
-const localUrl = () => {
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
-  const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
-  const query = new URLSearchParams({
-    host: PGHOST ?? socket ?? 'localhost',
-    port: PGPORT,
-    user: PGUSER,
-  });
-  return `postgresql:///evenhand_dev?${query}`;
-};
-
 const configuredUrl = () => {
-  const url = URL.parse(process.env.DATABASE_URL || localUrl());
+  const url = completeAddress(process.env.DATABASE_URL || 'postgresql:///evenhand_dev');
   if (!url)
     throw new StartupError('Set DATABASE_URL to an address like postgresql://user@host/name.');
-  return url;
+  return new URL(url);
 };
 
 const urlOf = (database: string) =>
