@@ -89,6 +89,7 @@ test.each([
 
 test.each([
   ['unreadable', ' . '],
+  ['not_a_contract', 'Mash the bananas, stir in the butter and bake for one hour. '.repeat(4)],
   [
     'not_english',
     'El inquilino pagará la renta el primer día de cada mes y no podrá subarrendar la vivienda. '.repeat(

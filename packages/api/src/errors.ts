@@ -32,6 +32,10 @@ export const ERRORS = {
   ],
   unreadable: [422, 'No readable text was found. Retake the photos flat and in good light.'],
   not_english: [422, 'This does not look like English. Only contracts in English can be reviewed.'],
+  not_a_contract: [
+    422,
+    'This does not look like a contract. Check that it is the right file, and add every page.',
+  ],
   court_paper: [422, 'This is a court paper, not a contract. It may set a deadline, so act today.'],
   urgent_court_paper: [
     422,

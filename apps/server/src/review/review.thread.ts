@@ -8,7 +8,7 @@ import {
 } from '@evenhand/api';
 import { tidyPages } from '@evenhand/intake/text';
 import { serveTasks } from '@evenhand/intake/threads';
-import { paperKindOf, readPaper, stateNoteFor } from '@evenhand/law';
+import { paperKindOf, readPaper, stateNoteFor, statesNoTerms } from '@evenhand/law';
 import { type Lead, reviewContract } from '@evenhand/reviewer';
 import { randomUUID } from 'node:crypto';
 import { EMPTY_REPORT, failedOutcome, type Outcome } from './outcome';
@@ -43,6 +43,10 @@ const review = ({ reading, state, choice, leads }: Review): Outcome => {
     choice,
     leads,
   });
+  // Asked last, so that a real risk is shown whatever words it comes in.
+  if (findings.every(({ severity }) => severity === 1) && statesNoTerms(pages.join('\n'))) {
+    return failedOutcome(new AppError('not_a_contract'));
+  }
   return {
     status: 'done',
     errorCode: null,

@@ -3,6 +3,7 @@ import { loose, upTo } from './loose';
 // A cover sheet lists every type of case, evictions and judgments among them.
 const LIST_OF_CASE_TYPES = loose(/case type that best describes|case fits more than one type/);
 
+const MAIL_QUOTE = /^(?:> ?){1,4}/gm;
 const LINE_NUMBER = /^[12]?\d(\s|$)/gm;
 
 const withoutLineNumbers = (text: string) => {
@@ -21,10 +22,12 @@ export const openingOf = (pages: string[], length: number): string => {
     text
       .normalize('NFKC')
       .slice(0, length)
+      .replace(/\p{Cf}/gu, '')
+      .replace(MAIL_QUOTE, '')
       .replace(/[‘’`]/g, "'")
       .replace(/[‐-―−]/g, '-')
       .replace(/\s{2,}|[^\S \n]/g, (gap) => {
-        if (/[\n\r\f]/.test(gap)) return '\n';
+        if (/[\n\r\f\v\u2028\u2029]/.test(gap)) return '\n';
         return gap === '  ' ? ' ' : '\t';
       })
       .trim(),

@@ -20,6 +20,9 @@ const NOT_A_NAME = loose(
   /\bcourt(s|of|in|at)?\b|county( of|[,.]|$)|^(the )?(state|commonwealth) of|judicial|division|\b(precinct|department|district|dist|conference|part \w{1,3})\b/,
   /^((name|instructions|the|your|to|and|first|notice|page|form|attorneys?|civil|small|claims?|action|case|number|law|filed|copy|original|service|debt|limited|seal|styled?|plaintiffs?|endorsed|conformed|received)\W{0,3}){1,4}$|consumer credit transaction|attorneys? for|\bESQ\b|\byou\b/,
 );
+// A caption whose lines were joined or wrapped anew runs its labels and stamps into the name.
+const STRAY_LABEL =
+  /\b(?:(?:case|cause|index) no|plaintiff|summons|suite \d+)\b|(?:^|, )\d\d [AP]M\b|[a-z]\d{5}/i;
 const TRADE = loose(/\b(bank|apartments|hospital|association|company|trust)\b/);
 const TWO_PEOPLE = /^(\S{2,20} (?:\w\. )?\S{3,30}) \S{2,20} (?:\w\. )?\S{3,30}$/;
 const KEPT_IN_CAPITALS = /^([^AEIOUY]+|USA?|NA|II+|IV|VI*|[A-Z]?FCU|HOA)$/;
@@ -92,6 +95,7 @@ export const tidyName = (words: string): string | null => {
   const name = (companyAtStart(run) || ownWordsOf(run))
     .replace(/\b(inc|corp|ltd|N\.A)$/i, '$&.')
     .replace(/( (of|and|&)|, \d{1,5}|[,/-]{1,3}|(?<!\b(inc|corp|co|ltd|jr|sr|\w))\.)$/i, '');
+  if (STRAY_LABEL.test(name)) return null;
   if (!/\p{L}{3}/u.test(name) || isHeadingOrLabel(name) || /^\d+\.|, 20\d\d\b/.test(name))
     return null;
   return /\p{Ll}{3}/u.test(name) ? name : name.replace(/\p{L}+(?:'S\b)?/gu, inOrdinaryCapitals);

@@ -11,6 +11,11 @@ const SEED = 2027;
 
 describe.each([
   ['on one page', (text) => [text]],
+  ['quoted in an email', (text) => [text.replace(/^/gm, '> ')]],
+  [
+    'with invisible characters and Unicode line ends',
+    (text) => [text.replace(/\w{4}/g, '$&\u200b').replaceAll('\n', '\u2028')],
+  ],
   ['split into pages', (text) => text.split('\n\n')],
   [
     'indented, double-spaced and after a blank page',
@@ -21,6 +26,13 @@ describe.each([
     expect(readPaper(toPages(text))).toEqual(expected);
   });
 });
+
+test.each(samplePapers)(
+  '$name on one line gives its own plaintiff or none',
+  ({ text, expected }) => {
+    expect([expected.plaintiff, null]).toContain(readPaper([text.replace(/\s+/g, ' ')]).plaintiff);
+  },
+);
 
 test.each(SUPPORTED_STATES)("%s's signs name only its own courts", (state) => {
   const keys = courtsOf(state).map(({ key }) => key);

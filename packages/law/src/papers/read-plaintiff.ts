@@ -36,6 +36,8 @@ const IN_SENTENCE = loose(new RegExp(`${ROLE},?[ ](is[ ])?`));
 const ODD_DIVIDER = /^(?:plaintiffs?(?! :),?|-?vs?\.?-?|- ?against ?-) ([S$8IJl15:])(?: |$)/im;
 const MIXED_CASE = /^\P{Ll}{0,9}\p{Ll}{2}/u;
 const BLOCK_LINES = 7;
+// A longer line is several run together, so what stood above a label is lost.
+const LONGEST_CAPTION_LINE = 200;
 
 const nameIn = (lines: string[], sideBySide: boolean) => {
   // An address above the name is the court's.
@@ -88,6 +90,7 @@ const afterLabel = (line: string, at: number, lines: string[]) => {
 };
 
 const aboveLabel = (line: string, at: number, lines: string[]) => {
+  if (line.length > LONGEST_CAPTION_LINE) return null;
   if (!has(line, LABEL_ALONE) && !has(line, VERSUS_LINE)) return null;
   if (has(line, VERSUS_LINE)) return nameIn(blockAbove(lines, at - 1), false);
   const sideBySide = !leftColumnOf(line) && has(line, DEFENDANT_LABEL);
