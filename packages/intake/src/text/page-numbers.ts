@@ -78,3 +78,17 @@ export const findMissingPages = (printed: (PageNumber | undefined)[]) => {
   const missing = [...totals].flatMap((total) => missingFromSeries(trusted, total));
   return [...new Set(missing)].sort((a, b) => a - b);
 };
+
+/** Puts shuffled pages back, but only if each says which it is of the same total. Empty ones stay. */
+export const inPrintedOrder = <Page extends { text: string; printedNumber?: PageNumber }>(
+  pages: Page[],
+) => {
+  const numberOf = (page: Page) => page.printedNumber?.number ?? 0;
+  const sorted = pages.filter((page) => page.text).sort((a, b) => numberOf(a) - numberOf(b));
+  const total = sorted[0]?.printedNumber?.total;
+  const isWhole = sorted.every(
+    (page, index) => page.printedNumber?.total === total && numberOf(page) === index + 1,
+  );
+  if (!isWhole || total !== sorted.length) return pages;
+  return pages.map((page) => (page.text && sorted.shift()) || page);
+};

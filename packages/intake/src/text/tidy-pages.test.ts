@@ -186,3 +186,10 @@ test('gives storable text for every page, or a refusal, on any input', () => {
   });
   fc.assert(property, { seed: 5, numRuns: 300 });
 });
+
+test('shuffled pages are put back only when their numbers make one whole set', () => {
+  const numbered = (...numbers) =>
+    [THREE, ONE, TWO].map((page, index) => `${page}\n\nPage ${numbers[index]}`);
+  expect(tidyPages(numbered('3 of 3', '1 of 3', '2 of 3')).pages).toEqual([ONE, TWO, THREE]);
+  expect(tidyPages(numbered('2 of 2', '1 of 2', '2 of 2')).pages).toEqual([THREE, ONE, TWO]);
+});

@@ -5,7 +5,7 @@ import { isMarkedExact } from './exact-page';
 import { liftFootnotes } from './footnotes';
 import { countLetters, judgeText } from './judge-text';
 import { normalize } from './normalize';
-import { findMissingPages } from './page-numbers';
+import { findMissingPages, inPrintedOrder } from './page-numbers';
 import { findRepeatedPages } from './repeated-pages';
 import { stripRunningLines } from './running-lines';
 import { endsSentence } from './sentences';
@@ -64,7 +64,9 @@ export const tidyPages = (rawPages: string[]): TidyPages => {
 
   const duplicatePages = findRepeatedPages(judged);
   const isKept = (index: number) => !duplicatePages.includes(index);
-  const stripped = stripRunningLines(judged.map((page, index) => (isKept(index) ? page.text : '')));
+  const stripped = inPrintedOrder(
+    stripRunningLines(judged.map((page, index) => (isKept(index) ? page.text : ''))),
+  );
   const pages = stripped.map(({ text }, index) =>
     liftFootnotes(text, stripped[index + 1]?.text ?? ''),
   );
