@@ -58,6 +58,18 @@ test('a final takes one credit, and regenerating takes none', async () => {
   await expect.poll(() => [letter, again].map(isStored)).toEqual([false, true]);
 });
 
+test('regenerating takes only the corrections, or a whole new set of answers', async () => {
+  const author = await withCredits(1);
+  const { body: letter } = await author.generate('demand_letter');
+  const answersAfter = async (answers) =>
+    (await author.call('POST', `/documents/${letter.id}/regenerate`, { answers })).body.answers;
+  const { details, ...others } = letter.answers;
+  expect(await answersAfter(null)).toEqual(letter.answers);
+  expect(await answersAfter({})).toEqual(letter.answers);
+  expect(await answersAfter({ amount: '99' })).toEqual({ ...others, details, amount: '$99' });
+  expect(await answersAfter(others)).toEqual(others);
+});
+
 test('a draft is free and watermarked, and the same ID turns it into the final', async () => {
   const author = await newAuthor(server);
   const { body: draft } = await author.generate('demand_letter', { final: false });

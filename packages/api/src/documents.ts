@@ -17,7 +17,7 @@ export const documentRequestSchema = z.object({
   final: z.boolean().default(false),
 });
 
-export const regenerationSchema = z.object({ answers: typedAnswersSchema.optional() });
+export const regenerationSchema = z.object({ answers: typedAnswersSchema.nullish() });
 
 export const documentChangeSchema = z.object({ status: z.enum(['final', 'filed']) });
 

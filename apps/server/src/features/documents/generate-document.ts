@@ -116,13 +116,14 @@ export const generateDocument = async (
 export const regenerateDocument = async (
   services: Services,
   record: Owned,
-  answers?: TypedAnswers,
+  answers?: TypedAnswers | null,
 ) => {
   const earlier = await getDocument(services, record);
   return generateDocument(services, {
     ...earlier,
     ...record,
-    answers: answers ?? earlier.answers,
+    answers: answers && Object.keys(answers).length > 0 ? answers : earlier.answers,
+    savedAnswers: earlier.answers,
     final: false,
     again: true,
   });

@@ -1,4 +1,10 @@
-import { AppError, type Case, type DocumentRequest, type Template } from '@evenhand/api';
+import {
+  AppError,
+  type Case,
+  type DocumentRequest,
+  type Template,
+  type TypedAnswers,
+} from '@evenhand/api';
 import {
   checkAnswers,
   courtZoneOf,
@@ -13,7 +19,11 @@ import type { Services } from '../../services';
 import { getCase } from '../cases/read-cases';
 import { getPrepPack } from '../prep/get-prep-pack';
 
-export type DocumentOrder = DocumentRequest & { userId: string };
+export type DocumentOrder = DocumentRequest & {
+  userId: string;
+  /** They complete `answers` when those hold only the corrections. */
+  savedAnswers?: TypedAnswers;
+};
 
 /** A document keeps its version. It follows the case to another state only if its template can. */
 const chooseTemplate = (order: DocumentOrder, facts: Case, earlier?: DocumentRow) => {
@@ -28,7 +38,12 @@ const chooseTemplate = (order: DocumentOrder, facts: Case, earlier?: DocumentRow
 };
 
 const requireGoodAnswers = (template: Template, order: DocumentOrder, today: string) => {
-  const { answers, errors } = checkAnswers(template, order.answers, today);
+  // A whole set stands alone, so that an optional answer left out of it is removed.
+  const alone = checkAnswers(template, order.answers, today);
+  const { answers, errors } =
+    Object.keys(alone.errors).length > 0
+      ? checkAnswers(template, { ...order.savedAnswers, ...order.answers }, today)
+      : alone;
   const faulty = template.fields.find(({ key }) => key in errors);
   if (!faulty) return answers;
   const label = faulty.label.replace(/\??$/, (mark) => mark || ':');
