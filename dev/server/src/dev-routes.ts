@@ -10,7 +10,8 @@ import { buy, signInWithoutCode, TEST_LOGINS } from './test-logins';
 
 export const devRoutes = (services: Services, outbox: Outbox, reviewerModes: ReviewerModes) =>
   new Hono()
-    .get('/mail', (c) => c.json(outbox.mailTo(c.req.query('to'))))
+    // A "+" typed into a query arrives as a space.
+    .get('/mail', (c) => c.json(outbox.mailTo(c.req.query('to')?.trim().replaceAll(' ', '+'))))
     .get('/examples/:templateCode', (c) => {
       const template = findVersion(c.req.param('templateCode'));
       if (!template) throw new AppError('not_found');

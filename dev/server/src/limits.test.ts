@@ -123,18 +123,20 @@ test('a case keeps any text up to its limits exactly, and names the field that i
   const saved = await user.read(path);
   expect(saved.notes).toBe(notes);
 
-  for (const [field, value] of [
-    ['title', 'a'.repeat(121)],
-    ['title', ' '],
-    ['notes', 'a'.repeat(LIMITS.notesCharacters + 1)],
-    ['servedOn', '2027-02-30'],
+  for (const [field, value, message] of [
+    ['title', 'a'.repeat(121), 'Title: Use 120 characters at most'],
+    ['title', ' ', 'Enter a title'],
+    ['notes', 'a'.repeat(LIMITS.notesCharacters + 1), 'Notes: Use 10,000 characters at most'],
+    ['servedOn', '2027-02-30', 'Served on: Enter a real date'],
+    ['type', undefined, 'Type: This is required'],
+    ['role', 'judge', 'Role: Choose one of plaintiff, defendant'],
   ]) {
     const { status, body } = await user.call('PUT', path, {
       ...saved,
       [field]: value,
       updatedAt: fromNow(0),
     });
-    expect([status, body.error.message]).toEqual([400, expect.stringContaining(`(${field})`)]);
+    expect([status, body.error.message]).toEqual([400, message]);
   }
   expect(await user.read(path)).toEqual(saved);
 });

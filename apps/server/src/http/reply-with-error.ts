@@ -7,8 +7,15 @@ import type { Log } from '../adapters/log';
 const reply = (context: Context, { code, message }: AppError) =>
   context.json({ error: { code, message } }, ERRORS[code][0]);
 
-const describeFirstIssue = ({ issues: [issue] }: ZodError) =>
-  issue?.path.length ? `${issue.message} (${issue.path.join('.')})` : issue?.message;
+/** Names the field, unless the message already does. */
+const describeFirstIssue = ({ issues: [issue] }: ZodError) => {
+  const key = issue?.path.findLast((part) => typeof part === 'string');
+  if (!issue || !key) return issue?.message;
+  const words = key.split(/(?=[A-Z])/).map((word) => word.toLowerCase());
+  const isNamed = words.some((word) => word.length > 2 && issue.message.split(' ').includes(word));
+  const label = words.join(' ').replace(/^./, (first) => first.toUpperCase());
+  return isNamed ? issue.message : `${label}: ${issue.message}`;
+};
 
 const toAppError = (error: Error): AppError => {
   if (error instanceof AppError) return error;

@@ -1,5 +1,13 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+// Plain words for the usual faults that a schema has no message of its own for.
+z.config({
+  customError: (issue) => {
+    if (issue.input === undefined || issue.input === null) return 'This is required';
+    return issue.code === 'invalid_value' ? `Choose one of ${issue.values.join(', ')}` : undefined;
+  },
+});
 
 export interface SessionEnv {
   Variables: { userId: string; tokenHash: string };
