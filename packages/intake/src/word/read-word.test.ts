@@ -8,6 +8,8 @@ const recorded = (count) => ({
   'docProps/app.xml': `<Properties><Pages>${count}</Pages></Properties>`,
 });
 const cell = (text) => `<w:tc>${paragraph(text)}</w:tc>`;
+const BOX = `<w:txbxContent>${paragraph('No refunds.')}</w:txbxContent>`;
+const DRAWN_BOX = `<w:drawing><wps:txbx xmlns:wps="shapes">${BOX}</wps:txbx></w:drawing>`;
 const PAGE_BREAK = '<w:r><w:lastRenderedPageBreak/></w:r>';
 
 test('reads a plain file word for word', async () => {
@@ -27,6 +29,17 @@ test.each([
     'a text box',
     `<w:p><w:r><w:pict><v:shape><v:textbox><w:txbxContent>${paragraph('No refunds.')}</w:txbxContent></v:textbox></v:shape></w:pict></w:r></w:p>`,
     'No refunds.',
+  ],
+  ['a text box in a drawing', `<w:p><w:r>${DRAWN_BOX}</w:r></w:p>`, 'No refunds.'],
+  [
+    'a text box saved in both forms, once',
+    `<w:p><w:r><mc:AlternateContent xmlns:mc="http://schemas.openxmlformats.org/markup-compatibility/2006"><mc:Choice>${DRAWN_BOX}</mc:Choice><mc:Fallback><w:pict>${BOX}</w:pict></mc:Fallback></mc:AlternateContent></w:r></w:p>`,
+    'No refunds.',
+  ],
+  [
+    'a mail-merge field',
+    `<w:p>${run('The fee is ')}<w:fldSimple w:instr="MERGEFIELD fee">${run('$25.')}</w:fldSimple></w:p>`,
+    'The fee is $25.',
   ],
   [
     'a tracked move',

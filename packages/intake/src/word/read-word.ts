@@ -5,6 +5,7 @@ import { checkPageCount, checkRawLength } from '../refusals';
 import { couldBeTerm } from '../text/sentences';
 import { htmlToText, PICTURE } from './html-text';
 import { openWord } from './open-word';
+import { exposeSkippedText } from './skipped-text';
 import { markPageBreaks, splitIntoPages } from './word-pages';
 
 /** Smaller pictures are logos and icons. */
@@ -29,7 +30,7 @@ export const readWord = async (file: Uint8Array) => {
   const terms = await termsInMargins(archive);
   archive.file(
     bodyPath,
-    markPageBreaks(body).replace('</w:body>', (end) => terms + end),
+    markPageBreaks(exposeSkippedText(body)).replace('</w:body>', (end) => terms + end),
   );
 
   const pictures: Uint8Array[] = [];
