@@ -1,7 +1,7 @@
 import type { Entitlement, Offer, ProductId } from '@evenhand/api';
 
 /** `pending` means that checkout goes on outside the app, and the entitlement will tell. */
-export type PurchaseOutcome = 'purchased' | 'pending' | 'canceled' | 'unavailable';
+type PurchaseOutcome = 'purchased' | 'pending' | 'canceled' | 'unavailable';
 
 export type Billing = {
   getOffers: () => Promise<Offer[]>;

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-export type LocalFile = { uri: string; name: string; mimeType: string; size?: number };
+type LocalFile = { uri: string; name: string; mimeType: string; size?: number };
 
 /** Text that the phone read, or files for the server to read. */
 export type PageSource = { pages: string[] } | { files: LocalFile[] };
