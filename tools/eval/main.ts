@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { tidyPages } from '@evenhand/intake/text';
 import { reviewContract } from '@evenhand/reviewer';
+import { PLATFORM_TOPICS } from '@evenhand/reviewer/stages';
 import { flagByKeywords } from './keyword-baseline';
 import { readContractFolders, type ContractFolder } from './labelled-contract';
 import { readOriginals } from './originals';
@@ -45,17 +46,32 @@ const withTextPages = (contract: ContractFolder) => ({
   pages: contract.text.split('\f'),
 });
 
+const findFlags = (text: string) => reviewContract({ pages: [text] }).findings;
+
+const findFlagsForBothSides = (text: string) => {
+  const { findings, viewpoint } = reviewContract({ pages: [text] });
+  if (!viewpoint.otherParty) return findings;
+  const opposite = reviewContract({ pages: [text], choice: { userParty: viewpoint.otherParty } });
+  return [...findings, ...opposite.findings];
+};
+
 const printPublicScores = (dataFolder: string): void => {
-  const findFlags = (text: string) => reviewContract({ pages: [text] }).findings;
+  const documents = readTermsOfService(dataFolder, 'unfair_tos', 'dev');
   printReport(
-    'UNFAIR-ToS, dev split, by sentence',
-    readTermsOfService(dataFolder, 'unfair_tos', 'dev').flatMap((terms) =>
-      scoreTermsOfService(terms, findFlags),
+    'UNFAIR-ToS, dev split',
+    documents.flatMap((terms) => scoreTermsOfService(terms, findFlags)),
+  );
+  printReport(
+    'The same, with the four labels as one',
+    documents.flatMap((terms) =>
+      scoreTermsOfService(terms, findFlags, { one_sided: PLATFORM_TOPICS }),
     ),
   );
   printReport(
-    'CUAD Non-Compete, dev split',
-    readCuad(dataFolder, 'dev').flatMap((contract) => scoreCuadNonCompete(contract, findFlags)),
+    'CUAD Non-Compete, dev split, reviewed for each side',
+    readCuad(dataFolder, 'dev').flatMap((contract) =>
+      scoreCuadNonCompete(contract, findFlagsForBothSides),
+    ),
   );
 };
 

@@ -1,13 +1,13 @@
 import { join } from 'node:path';
-import type { Topic } from '@evenhand/api';
-import type { Span } from '@evenhand/reviewer/stages';
+import type { PLATFORM_TOPICS, Span } from '@evenhand/reviewer/stages';
 import { readJsonLines } from './json-lines';
 
 export const DEFAULT_DATA_FOLDER = '../shared/data';
 
+type PlatformTopic = (typeof PLATFORM_TOPICS)[number];
 type Split = 'train' | 'dev';
 
-export const TOPIC_OF_TERMS_LABEL = new Map<string, Topic>([
+const TOPIC_OF_TERMS_LABEL = new Map<string, PlatformTopic>([
   ['Limitation of liability', 'liability_limit'],
   ['Unilateral termination', 'unilateral_termination'],
   ['Unilateral change', 'unilateral_change'],
@@ -16,7 +16,7 @@ export const TOPIC_OF_TERMS_LABEL = new Map<string, Topic>([
 
 export interface TermsOfService {
   company: string;
-  sentences: { text: string; topics: Topic[] }[];
+  sentences: { text: string; topics: PlatformTopic[] }[];
 }
 
 /** One of the CLAUDETTE sets, as whole documents. */

@@ -1,34 +1,38 @@
-import type { Finding } from '@evenhand/api';
-import { skeletonOf } from '@evenhand/reviewer/stages';
-import { TOPIC_OF_TERMS_LABEL, type CuadContract, type TermsOfService } from './public-sets';
+import type { Finding, Topic } from '@evenhand/api';
+import { PLATFORM_TOPICS, skeletonOf } from '@evenhand/reviewer/stages';
+import type { CuadContract, TermsOfService } from './public-sets';
 import { scoreContract, type Outcome } from './score';
 
 type FindFlags = (text: string) => Finding[];
 
 const SHORTEST_QUOTE = 20;
 
-/** Reviews the terms as one document, then counts each sentence under each of the four one-sided labels. */
+const holds = (whole: string, part: string): boolean =>
+  part.length >= SHORTEST_QUOTE && whole.includes(part);
+
+/** Reviews the terms as one document, then counts each sentence under each group of labels. */
 export const scoreTermsOfService = (
   { sentences }: TermsOfService,
   findFlags: FindFlags,
+  groups: Record<string, readonly Topic[]> = Object.fromEntries(
+    PLATFORM_TOPICS.map((topic) => [topic, [topic]]),
+  ),
 ): Outcome[] => {
   const flags = findFlags(sentences.map(({ text }) => text).join('\n\n'));
   const sources = sentences.map((sentence) => ({
     ...sentence,
     skeleton: skeletonOf(sentence.text),
   }));
-  return [...TOPIC_OF_TERMS_LABEL.values()].flatMap((topic) => {
+  return Object.entries(groups).flatMap(([group, counted]) => {
     const quotes = flags
-      .filter((flag) => flag.topic === topic)
+      .filter((flag) => counted.includes(flag.topic))
       .flatMap((flag) => [flag, ...flag.repeats])
       .map(({ quote }) => skeletonOf(quote));
-    const holds = (whole: string, part: string) =>
-      part.length >= SHORTEST_QUOTE && whole.includes(part);
     return sources.flatMap(({ text, topics, skeleton }): Outcome[] => {
       const isFlagged = quotes.some((quote) => holds(quote, skeleton) || holds(skeleton, quote));
-      if (topics.includes(topic))
-        return [{ group: topic, result: isFlagged ? 'found' : 'missed', text }];
-      return isFlagged ? [{ group: topic, result: 'false', text }] : [];
+      const isLabelled = topics.some((topic) => counted.includes(topic));
+      if (isLabelled) return [{ group, result: isFlagged ? 'found' : 'missed', text }];
+      return isFlagged ? [{ group, result: 'false', text }] : [];
     });
   });
 };

@@ -1,4 +1,10 @@
-import { CATEGORY_OF_TOPIC, TOPICS_BY_CATEGORY, type Category, type Topic } from '@evenhand/api';
+import {
+  CATEGORIES,
+  CATEGORY_OF_TOPIC,
+  TOPICS_BY_CATEGORY,
+  type Category,
+  type Topic,
+} from '@evenhand/api';
 import type { Output, Wording } from '@evenhand/reviewer/stages';
 
 export interface Example {
@@ -17,6 +23,8 @@ export const withCategories = (topics: Topic[]): Output[] =>
 
 export const withTopics = (categories: Category[]): Output[] =>
   categories.flatMap((category) => [category, ...TOPICS_BY_CATEGORY[category]]);
+
+export const EVERYDAY_OUTPUTS = withTopics(CATEGORIES);
 
 export const truthsOf = (known: Output[], applying: Output[]): Example['truths'] =>
   new Map(known.map((output) => [output, applying.includes(output)]));

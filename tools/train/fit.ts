@@ -1,5 +1,5 @@
 import { CATEGORIES, TOPICS_BY_CATEGORY } from '@evenhand/api';
-import { OUTPUT_INDEX, type Output, type Weights } from '@evenhand/reviewer/stages';
+import { ONLINE_OUTPUTS, OUTPUT_INDEX, type Output, type Weights } from '@evenhand/reviewer/stages';
 import type { Example } from './example';
 import { createRandom } from './random';
 import { marginOf, solve } from './solve';
@@ -67,5 +67,6 @@ export const fit = (examples: Example[]): Weights => {
     );
     for (const topic of topics) fitOutput(topic, confusable);
   }
+  for (const output of ONLINE_OUTPUTS) fitOutput(output, encoded);
   return pack(features, columns);
 };

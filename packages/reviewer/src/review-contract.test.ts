@@ -87,6 +87,10 @@ describe('reviewContract', () => {
     ]);
   });
 
+  it('counts one fee once, though it fits two topics', () => {
+    expect(findingsIn('A nonrefundable cleaning fee of $400 is due at move-out.')).toHaveLength(1);
+  });
+
   it('keeps two different fees apart', () => {
     const page =
       'You shall pay a one-time activation fee of $40. A document fee of $95 is also due at signing.';

@@ -2,7 +2,7 @@
 export { createReviewer } from './create-reviewer';
 export { BIAS, createClassifier, featureValueOf, type Weights } from './model/classifier';
 export { emitFeatures, FAMILY, type Family, type Wording } from './model/features';
-export { OUTPUT_INDEX, OUTPUTS, type Output } from './model/outputs';
+export { ONLINE_OUTPUTS, OUTPUT_INDEX, PLATFORM_TOPICS, type Output } from './model/outputs';
 export { createWordingReader, mirrored } from './model/wordings';
 export { createWordReader } from './model/words';
 export { splitContract } from './text/clauses';
@@ -11,4 +11,4 @@ export { indexSkeleton, skeletonOf } from './text/skeleton';
 export { cut, overlapOf, type Span } from './text/span';
 export { readViewpoint } from './viewpoint/read-viewpoint';
 export { sidesOf } from './viewpoint/sides';
-export { hasOneSideAsSubject } from './model/grammar';
+export { ACTOR, firstSubjectOf } from './model/grammar';

@@ -10,7 +10,6 @@ import {
 import {
   createWordingReader,
   indexSkeleton,
-  OUTPUTS,
   overlapOf,
   readViewpoint,
   reflow,
@@ -21,7 +20,7 @@ import {
 } from '@evenhand/reviewer/stages';
 import { readJsonLines } from '../../eval/json-lines';
 import type { Label, LabelledContract } from '../../eval/labelled-contract';
-import { truthsOf, withCategories, withTopics, type Example } from '../example';
+import { EVERYDAY_OUTPUTS, truthsOf, withCategories, withTopics, type Example } from '../example';
 
 export interface CorpusContract extends LabelledContract {
   kind: ContractKind;
@@ -40,26 +39,30 @@ interface LabelRow {
 const FOLDER = join(import.meta.dirname, '..', 'labels');
 const WEIGHTS = { must: 2, may: 0.25, harmless: 0.8 };
 
-/** The labelled part of each labelled contract. */
+/** The labelled parts of each labelled contract. */
 export const readCorpus = (dataFolder: string): CorpusContract[] => {
   const rows = readJsonLines<{ id: string; text: string }>(
     join(dataFolder, 'corpus', 'contracts.jsonl'),
   );
   const texts = new Map(rows.map(({ id, text }) => [id, text]));
-  return readdirSync(FOLDER)
+  const parts = readdirSync(FOLDER)
     .sort()
     .flatMap((file) => readJsonLines<LabelRow>(join(FOLDER, file)))
-    .map(({ id, kind, user, read: [from, to], flags }) => ({
-      name: id,
-      kind,
-      user,
-      text: texts.get(id)?.slice(from, to) ?? '',
-      labels: flags.map(({ need, start, end, ...flag }) => {
-        const topic = topicSchema.safeParse(flag.topic).data;
-        const category = topic ? CATEGORY_OF_TOPIC[topic] : categorySchema.parse(flag.topic);
-        return { topic, category, need, start: start - from, end: end - from };
-      }),
-    }));
+    .sort((a, b) => a.read[0] - b.read[0]);
+
+  const contracts = new Map<string, CorpusContract>();
+  for (const { id, kind, user, read, flags } of parts) {
+    const contract = contracts.get(id) ?? { name: id, kind, user, text: '', labels: [] };
+    const shift = contract.text.length - read[0];
+    for (const { need, start, end, ...flag } of flags) {
+      const topic = topicSchema.safeParse(flag.topic).data;
+      const category = topic ? CATEGORY_OF_TOPIC[topic] : categorySchema.parse(flag.topic);
+      contract.labels.push({ topic, category, need, start: start + shift, end: end + shift });
+    }
+    contract.text += `${texts.get(id)?.slice(...read) ?? ''}\n\n`;
+    contracts.set(id, contract);
+  }
+  return [...contracts.values()];
 };
 
 export const corpusExamples = (contract: CorpusContract): Example[] => {
@@ -87,7 +90,7 @@ export const corpusExamples = (contract: CorpusContract): Example[] => {
     const covering = labels.filter((label) => label.sentences.includes(sentence));
     const open = withTopics(covering.map((label) => label.category));
     const truths = truthsOf(
-      OUTPUTS.filter((output) => !open.includes(output)),
+      EVERYDAY_OUTPUTS.filter((output) => !open.includes(output)),
       [],
     );
     return { ...origin, wordings: [sentence.wording], truths, weight: WEIGHTS.harmless };

@@ -3,15 +3,15 @@ import { join } from 'node:path';
 import { topicSchema, type Topic } from '@evenhand/api';
 import {
   createWordingReader,
-  hasOneSideAsSubject,
+  ACTOR,
+  firstSubjectOf,
   mirrored,
-  OUTPUTS,
   reflow,
   sidesOf,
   splitContract,
   type Wording,
 } from '@evenhand/reviewer/stages';
-import { truthsOf, withCategories, withTopics, type Example } from '../example';
+import { EVERYDAY_OUTPUTS, truthsOf, withCategories, withTopics, type Example } from '../example';
 
 export interface OwnClause {
   file: string;
@@ -25,7 +25,7 @@ export interface OwnClause {
 const FOLDER = join(import.meta.dirname, '..', 'clauses');
 const WEIGHT = 1.5;
 const MIRRORED_WEIGHT = 0.2;
-const HARMLESS = truthsOf(OUTPUTS, []);
+const HARMLESS = truthsOf(EVERYDAY_OUTPUTS, []);
 const RISKY_FOR_EITHER_SIDE = [
   ...withTopics(['auto_renewal', 'arbitration', 'personal_guarantee']),
   'jury_waiver',
@@ -79,9 +79,14 @@ export const ownExamples = ({ document, user, other, text, topics }: OwnClause):
   // With its sides exchanged, a burden on the user becomes a protection.
   const reversible = topics.some((topic) => RISKY_FOR_EITHER_SIDE.includes(topic))
     ? []
-    : wordings.filter(({ words }) => hasOneSideAsSubject(words));
+    : wordings.filter(({ words }) => [ACTOR.user, ACTOR.other].includes(firstSubjectOf(words)));
   return [
-    { ...origin, wordings, truths: truthsOf(OUTPUTS, withCategories(topics)), weight: WEIGHT },
+    {
+      ...origin,
+      wordings,
+      truths: truthsOf(EVERYDAY_OUTPUTS, withCategories(topics)),
+      weight: WEIGHT,
+    },
     ...reversible.map((wording) => harmless(mirrored(wording), MIRRORED_WEIGHT)),
   ];
 };

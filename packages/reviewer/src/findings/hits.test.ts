@@ -53,6 +53,7 @@ describe('finding risky clauses', () => {
     'There is no cancellation fee.',
     'Late fee     $0',
     'The price is $60 a month.',
+    'LUMBER $312.40\nNAILS $8.99\nSUBTOTAL $321.39\nTOTAL $347.90',
     'The parties may try non-binding arbitration, and either may then go to court.',
     'We guarantee your satisfaction or your money back.',
     'You are free to work for a competitor.',

@@ -1,8 +1,9 @@
 import { TOPICS_BY_CATEGORY, type Topic } from '@evenhand/api';
 import type { Classifier } from '../model/classifier';
-import { marginFor } from '../model/outputs';
+import { marginFor, PLATFORM_TOPICS } from '../model/outputs';
 import { mirrored } from '../model/wordings';
 import type { Clause } from '../text/clauses';
+import { PARAGRAPH_BREAK } from '../text/reflow';
 import type { Span } from '../text/span';
 import { createJudge } from './confidence';
 import { isOnlineTerms, platformTopicsIn } from './online-terms';
@@ -17,20 +18,26 @@ export interface Hit extends Span {
   clause: Clause;
 }
 
+const SURE = 0.4;
 const CLEAR_TOPIC_MARGIN = -0.2;
 const SECOND_TOPIC_MARGIN = 0.1;
-/** "You shall not:" is flagged through its list, unless it plainly states a term itself. */
-const LEAD_IN_MARGIN = 0.25;
 const FAIR_IF_RETURNED: Topic[] = ['one_way_indemnity', 'one_way_attorney_fees', 'gag_clause'];
-const RETURN_REACH = 3;
-const RETURN_MARGIN = 0.2;
+const FAIR_AT_WORK_IF_RETURNED: Topic[] = ['unilateral_termination', 'liability_limit'];
+const RETURN_REACH = 4;
+const RETURN_MARGIN = 1;
 
 const hitAt = (
-  { sentence: { start, end, clause }, margins }: Reading,
+  { sentence: { start, end, clause, leadIn }, margins }: Reading,
   topic: Topic,
   confidence: number,
 ): Hit => ({
-  start,
+  // The first item of a list is quoted with the words that introduce it.
+  start:
+    leadIn &&
+    clause.start - leadIn.end <= PARAGRAPH_BREAK.length &&
+    start - leadIn.start < 2 * (end - start)
+      ? leadIn.start
+      : start,
   end,
   clause,
   topic,
@@ -41,12 +48,13 @@ const hitAt = (
 /** The sentences that state risky terms, in reading order. */
 export const findHits = (contract: SidedContract, classify: Classifier): Hit[] => {
   const readings = readSentences(contract, classify);
-  const confidenceOf = createJudge(readings);
+  const confidenceOf = createJudge(readings, contract.isUserPaid);
   const isOnline = isOnlineTerms(contract.text);
 
   /** Whether this sentence or one near it puts the same duty on the other side. */
   const isReturned = (topic: Topic, index: number): boolean =>
-    FAIR_IF_RETURNED.includes(topic) &&
+    (FAIR_IF_RETURNED.includes(topic) ||
+      (contract.isUserPaid && FAIR_AT_WORK_IF_RETURNED.includes(topic))) &&
     readings
       .slice(Math.max(0, index - RETURN_REACH), index + RETURN_REACH + 1)
       .some(({ wording, margins }) => {
@@ -55,11 +63,9 @@ export const findHits = (contract: SidedContract, classify: Classifier): Hit[] =
       });
 
   return readings.flatMap((reading, index) => {
-    const opensList = readings[index + 1]?.sentence.leadIn === reading.sentence;
     const hits = reading.candidates.flatMap((candidate) => {
       const confidence = confidenceOf(candidate, reading, index);
       if (confidence <= 0 || isReturned(candidate.topic, index)) return [];
-      if (opensList && candidate.margin < LEAD_IN_MARGIN) return [];
       const topics: readonly Topic[] = TOPICS_BY_CATEGORY[candidate.category];
       return topics
         .filter(
@@ -75,9 +81,14 @@ export const findHits = (contract: SidedContract, classify: Classifier): Hit[] =
         );
     });
     if (!isOnline) return hits;
-    const further = platformTopicsIn(reading.margins).filter(
-      (topic) => !hits.some((hit) => hit.topic === topic),
+    const stated = platformTopicsIn(reading.margins);
+    const kept = hits.filter(
+      ({ topic, confidence }) =>
+        confidence > SURE ||
+        stated.includes(topic) ||
+        !PLATFORM_TOPICS.some((other) => other === topic),
     );
-    return [...hits, ...further.map((topic) => hitAt(reading, topic, 0))];
+    const further = stated.filter((topic) => !kept.some((hit) => hit.topic === topic));
+    return [...kept, ...further.map((topic) => hitAt(reading, topic, 0))];
   });
 };

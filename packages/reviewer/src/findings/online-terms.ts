@@ -1,18 +1,12 @@
 import type { Topic } from '@evenhand/api';
-import { marginFor, type Margins } from '../model/outputs';
+import { marginFor, PLATFORM_TOPICS, type Margins } from '../model/outputs';
 
 const OPENING_LENGTH = 20_000;
 const PLATFORM_WORD =
-  /\b(?:content|(?:web)?sites?|apps?|users?|post(?:ed|ing)?|upload|password|software|games?|platform)\b/gi;
+  /\b(?:content|(?:web)?sites?|apps?|users?|post(?:ed|ing)?|upload|password|software|games?|platform|copyrights?|privacy policy|intellectual)\b/gi;
 const LEAST_PLATFORM_WORDS = 12;
-const CHARACTERS_PER_PLATFORM_WORD = 480;
-const PLATFORM_TOPICS: Topic[] = [
-  'liability_limit',
-  'unilateral_termination',
-  'unilateral_change',
-  'content_removal',
-];
-const LEAST_MARGIN = -0.28;
+const CHARACTERS_PER_PLATFORM_WORD = 520;
+const LEAST_MARGIN = -0.33;
 
 export const isOnlineTerms = (text: string): boolean => {
   const opening = text.slice(0, OPENING_LENGTH);
@@ -25,4 +19,4 @@ export const isOnlineTerms = (text: string): boolean => {
  * unfair, narrow ones too. Other contracts are held to the main statements.
  */
 export const platformTopicsIn = (margins: Margins): Topic[] =>
-  PLATFORM_TOPICS.filter((topic) => marginFor(margins, topic) > LEAST_MARGIN);
+  PLATFORM_TOPICS.filter((topic) => marginFor(margins, `online_${topic}`) > LEAST_MARGIN);

@@ -18,6 +18,8 @@ export interface SidedContract {
   text: string;
   sentences: Sentence[];
   sides: Sides;
+  /** True of a job or a freelance contract. */
+  isUserPaid: boolean;
 }
 
 /** The likeliest topic of a category that a sentence may fall under, judged by its own words. */
@@ -35,7 +37,7 @@ export interface Reading {
   candidates: Candidate[];
 }
 
-const LEAST_MARGIN = -0.8;
+const LEAST_MARGIN = -0.9;
 
 export const jointMargin = (margins: Margins, topic: Topic): number =>
   0.6 * marginFor(margins, CATEGORY_OF_TOPIC[topic]) + 0.4 * marginFor(margins, topic);

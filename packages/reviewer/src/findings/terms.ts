@@ -10,16 +10,26 @@ export interface Term {
 }
 
 const LONGEST_QUOTE = 420;
-const MOST_TERMS_COMPARED = 150;
+/** Further fees from a long schedule are listed under the last of these. */
+const MOST_TERMS_PER_TOPIC = 12;
 const WORTH_OF_A_SUM = 0.5;
 
-const continues = (passage: Statement, next: Statement): boolean =>
+const follows = (passage: Statement, next: Statement): boolean =>
   passage.clause === next.clause &&
   next.start - passage.end <= 1 &&
-  (next.end <= passage.end || next.end - passage.start <= LONGEST_QUOTE) &&
-  CATEGORY_OF_TOPIC[passage.topic] === CATEGORY_OF_TOPIC[next.topic] &&
-  (isSameTerm(passage, next) ||
-    [passage, next].some(({ isTopicClear, sums }) => !isTopicClear && sums.length === 0));
+  next.end - passage.start <= LONGEST_QUOTE;
+
+const continues = (passage: Statement, next: Statement): boolean => {
+  const category = CATEGORY_OF_TOPIC[next.topic];
+  const overlaps = next.start < passage.end;
+  if (CATEGORY_OF_TOPIC[passage.topic] !== category || !(overlaps || follows(passage, next)))
+    return false;
+  // "A non-refundable cleaning fee of $400" has two topics and is one fee.
+  if (overlaps && category === 'hidden_fee' && next.sums.length < 2 && next.feeNames.length < 2)
+    return true;
+  const isVague = ({ isTopicClear, sums }: Statement) => !isTopicClear && sums.length === 0;
+  return isSameTerm(passage, next) || isVague(passage) || isVague(next);
+};
 
 /** Joins sentences that follow one another and state one term. */
 const passagesOf = (text: string, hits: Hit[]): Statement[] => {
@@ -55,7 +65,9 @@ export const groupTerms = (text: string, hits: Hit[], suggested: Hit[]): Term[] 
 
   const terms: Term[] = [];
   for (const passage of passages) {
-    const term = terms.slice(0, MOST_TERMS_COMPARED).find(({ main }) => isSameTerm(main, passage));
+    const sameTopic = terms.filter(({ main }) => main.topic === passage.topic);
+    const term =
+      terms.find(({ main }) => isSameTerm(main, passage)) ?? sameTopic[MOST_TERMS_PER_TOPIC - 1];
     if (term) term.repeats.push(passage);
     else terms.push({ main: passage, repeats: [] });
   }

@@ -17,7 +17,8 @@ export const readFromUsersSide = (
 ): { viewpoint: Viewpoint; hits: Hit[] } => {
   const readAs = (chosen: ViewpointChoice | undefined) => {
     const { viewpoint, sides, isSure } = readViewpoint(text, chosen);
-    return { viewpoint, isSure, hits: findHits({ text, sentences, sides }, classify) };
+    const isUserPaid = ['employment', 'contractor'].includes(viewpoint.contractKind);
+    return { viewpoint, isSure, hits: findHits({ text, sentences, sides, isUserPaid }, classify) };
   };
   const first = readAs(choice);
   const { otherParty } = first.viewpoint;

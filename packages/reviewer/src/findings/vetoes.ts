@@ -8,6 +8,8 @@ interface Veto {
 
 const STATES_NO_TERM: Veto[] = [
   { when: /\?$|^\S*$|^for example\b/ },
+  // "You shall not:" is flagged through the list that follows.
+  { when: /\b(?:not|to|may|indirectly),? ?:$/ },
   {
     when: /^[^"“]{0,20}["“][^"”]{1,50}["”] (?:shall )?means?\b/,
     unless: /\bmonths?\b|\byears?\b|[$%]/,

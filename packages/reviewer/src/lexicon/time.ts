@@ -8,12 +8,16 @@ export const TIME_CONCEPTS = {
   renew: `renew renewal autorenew auto_renew extend extension roll_over rollover roll_into roll_on
     roll roll_forward evergreen start_over start_again begin_again restart re_up reenroll re_enroll
     carry_over carry_forward anew afresh repeat recommence sign_you_up lock_in locked reenrollment
-    perpetuate revive reinstated loop reset carried_onto`,
+    perpetuate revive reinstated loop reset carried_onto reborn protract prolong respawn refresh
+    regenerate spring_up wake_back line_up rebook resubscribe carry_into roll_right run_again
+    go_again`,
   persist: `continue continuous ongoing keep_going carry_on go_on remain_in_effect remain_in_force
     remain_in_full stay_in_effect stay_in_force stay_active remain_active keep_running run_on
     keep_billing keep_charging keep_coming keep_sending keep_shipping indefinitely persist
     month_to_month year_to_year week_to_week open_ended stay_on stay_enrolled keep_getting recur
-    perpetual over_and_over endure again_and_again`,
+    perpetual over_and_over endure again_and_again keep_on keep_hitting keep_taking keep_showing
+    never_stop not_stop no_end_date no_last_date month_after_month year_after_year one_after_another
+    goes_on subsist`,
   another:
     'another successive subsequent further next new fresh like same_length consecutive following additional succeeding equal second again thereafter',
   automatic: `automatic automatically auto by_itself on_its_own without_further without_action
@@ -21,16 +25,21 @@ export const TIME_CONCEPTS = {
   silence: `do_nothing say_nothing silence silent not_hear hear_nothing inaction fail_to_notify
     fail_to_give no_notice absent unless_either neither_party_give not_heard stay_quiet speak_up
     say_otherwise tell_us_otherwise lack_of_reply failure_to_notify failure_to_give absence_of
-    doing_nothing nobody_say saying_nothing stay_silent not_filed not_tell not_told objects`,
+    doing_nothing nobody_say saying_nothing stay_silent not_filed not_tell not_told objects
+    unanswered omit no_word not_hear_from keep_quiet without_writing in_default_of slip_by forget_to
+    no_news no_reply tell_me_different tell_us_different hear_otherwise hear_no`,
   unless: 'unless until till til except_if absent if_not',
   stop: `cancel cancellation terminate termination end stop quit discontinue withdraw close opt_out
     nonrenewal not_to_renew revoke rescind call_off back_out walk_away drop pull_out cease
-    break_lease get_out exit let_you_go pull_plug turn_off switch_off`,
+    break_lease get_out exit let_you_go pull_plug turn_off switch_off countermand denounce renounce
+    rescission cut_short call_it_quits bail_out bow_out goodbye discontinuance revocation cessation
+    scrap`,
   leave:
     'leave vacate move_out depart resign resignation surrender separation quit abandon check_out checkout turn_in last_day',
   suspend: `suspend suspension disable deactivate block ban bar expel dismiss evict kick_out cut_off
     shut_off shut_down disconnect freeze restrict deny refuse revoke throw_out turn_off eject
-    discontinue decline`,
+    discontinue decline boot kick ax bump turf_out oust dispossess banish send_you_packing
+    show_you_door cut_you drop_you fire ask_you_to_leave`,
   expiry:
     'expire expiration expiry end_of conclusion lapse run_out be_up be_over last_day close_of maturity finish completion',
   early:

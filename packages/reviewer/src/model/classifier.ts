@@ -30,25 +30,42 @@ const bytesOf = (base64: string): Int8Array => {
   return bytes;
 };
 
+/** A slot of the table holds a feature's hash, its entries' start and end, and the turn it was last counted. */
+const [HASH, START, END, TURN, SLOT_SIZE] = [0, 1, 2, 3, 4];
+
+/** Open addressing in one typed array, since a long contract makes 200,000 look-ups. */
+const slotOf = (table: Int32Array, feature: number): number => {
+  const mask = table.length - 1;
+  let slot = (feature << 2) & mask;
+  while (table[slot + END] !== 0 && table[slot + HASH] !== feature)
+    slot = (slot + SLOT_SIZE) & mask;
+  return slot;
+};
+
+const tableOf = (features: Int32Array, counts: Int8Array): Int32Array => {
+  const table = new Int32Array(SLOT_SIZE * 2 ** Math.ceil(Math.log2(1.5 * features.length + 1)));
+  let start = 0;
+  features.forEach((feature, row) => {
+    const slot = slotOf(table, feature);
+    table[slot + HASH] = feature;
+    table[slot + START] = start;
+    start += 2 * (counts[row] ?? 0);
+    table[slot + END] = start;
+  });
+  return table;
+};
+
 export const createClassifier = (weights: Weights): Classifier => {
   const entries = bytesOf(weights.entries);
-  const counts = bytesOf(weights.counts);
-  const rows = new Map<number, number>();
-  const starts = new Int32Array(counts.length + 1);
-  new Int32Array(bytesOf(weights.features).buffer).forEach((feature, row) => {
-    rows.set(feature, row);
-    starts[row + 1] = (starts[row] ?? 0) + 2 * (counts[row] ?? 0);
-  });
+  const table = tableOf(new Int32Array(bytesOf(weights.features).buffer), bytesOf(weights.counts));
   const sums = new Int32Array(OUTPUTS.length);
-  // Marks the rows already counted for this sentence, so that nothing is cleared between sentences.
-  const countedIn = new Int32Array(counts.length);
   let turn = 0;
 
   const count = (feature: number): void => {
-    const row = rows.get(feature);
-    if (row === undefined || countedIn[row] === turn) return;
-    countedIn[row] = turn;
-    for (let at = starts[row] ?? 0, end = starts[row + 1] ?? 0; at < end; at += 2) {
+    const slot = slotOf(table, feature);
+    if (table[slot + TURN] === turn) return;
+    table[slot + TURN] = turn;
+    for (let at = table[slot + START] ?? 0, end = table[slot + END] ?? 0; at < end; at += 2) {
       const output = entries[at] ?? 0;
       sums[output] = (sums[output] ?? 0) + (entries[at + 1] ?? 0);
     }

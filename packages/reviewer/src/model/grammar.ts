@@ -9,14 +9,15 @@ export interface Usage {
   isCondition: boolean;
 }
 
-const [NOBODY, USER, OTHER, BOTH] = [0, 1, 2, 3];
-const [MUST, MAY, NOT] = [0, 1, 2];
+export const ACTOR = { nobody: 0, user: 1, other: 2, both: 3 };
+const MOOD = { must: 0, may: 1, not: 2 };
 
 const FUNCTION_WORDS = {
   user: '@user',
   other: '@other',
   each: 'either each both',
   side: 'party side',
+  third: 'third',
   possessive: "'s",
   may: 'may can could reserve entitled',
   must: 'shall will must agree',
@@ -49,20 +50,26 @@ const isParty = (part: Part | undefined): boolean => part === 'user' || part ===
 /** The party named at `at`, if it stands where the subject of a verb can. */
 const subjectAt = (parts: (Part | undefined)[], at: number): number => {
   const [part, before, after] = [parts[at], parts[at - 1], parts[at + 1]];
-  if (part === 'side') return before === 'each' || before === 'no' || at === 0 ? BOTH : NOBODY;
-  if (!isParty(part) || after === 'possessive') return NOBODY;
+  if (part === 'side')
+    return before === 'each' ||
+      before === 'no' ||
+      at === 0 ||
+      (isModal(after) && before !== 'third')
+      ? ACTOR.both
+      : ACTOR.nobody;
+  if (!isParty(part) || after === 'possessive') return ACTOR.nobody;
   if (before === 'preposition')
-    return parts[at - 2] === 'each' || parts[at - 2] === 'no' ? BOTH : NOBODY;
+    return parts[at - 2] === 'each' || parts[at - 2] === 'no' ? ACTOR.both : ACTOR.nobody;
   const isPaired = (step: number) =>
     parts[at + step] === 'and' && isParty(parts[at + 2 * step]) && parts[at + 2 * step] !== part;
-  if (isPaired(1) || isPaired(-1)) return BOTH;
-  return part === 'user' ? USER : OTHER;
+  if (isPaired(1) || isPaired(-1)) return ACTOR.both;
+  return part === 'user' ? ACTOR.user : ACTOR.other;
 };
 
 /** A shallow parse, in one pass: clauses end at commas and conjunctions, and so does negation. */
 export const usagesOf = (words: readonly number[]): Usage[] => {
   const parts = words.map((word) => PART_OF_WORD.get(word));
-  let usage: Usage = { actor: NOBODY, mood: MUST, isNegated: false, isCondition: false };
+  let usage: Usage = { actor: ACTOR.nobody, mood: MOOD.must, isNegated: false, isCondition: false };
   let main = usage;
   let negator: Part | undefined;
   let negatedUntil = -1;
@@ -73,17 +80,17 @@ export const usagesOf = (words: readonly number[]): Usage[] => {
     const next = parts[at + 1];
     const subject = subjectAt(parts, at);
 
-    if (subject !== NOBODY) {
+    if (subject !== ACTOR.nobody) {
       const opensClause = parts[at - 1] === 'comma' || parts[at - 1] === 'and';
       const hasVerb =
         isModal(next) || (opensClause && parts.slice(at, at + SUBJECT_REACH).some(isModal));
-      if (usage.actor === NOBODY && !opensClause) usage = { ...usage, actor: subject };
-      else if (usage.actor === NOBODY || hasVerb) {
-        usage = { actor: subject, mood: MUST, isNegated: false, isCondition: false };
+      if (usage.actor === ACTOR.nobody && !opensClause) usage = { ...usage, actor: subject };
+      else if (usage.actor === ACTOR.nobody || hasVerb) {
+        usage = { actor: subject, mood: MOOD.must, isNegated: false, isCondition: false };
       }
     } else if (part === 'condition') {
       if (!usage.isCondition) main = usage;
-      usage = { actor: NOBODY, mood: MUST, isNegated: false, isCondition: true };
+      usage = { actor: ACTOR.nobody, mood: MOOD.must, isNegated: false, isCondition: true };
     } else if (part === 'comma' && usage.isCondition) {
       usage = main;
     } else if (
@@ -92,15 +99,20 @@ export const usagesOf = (words: readonly number[]): Usage[] => {
     ) {
       usage = {
         ...usage,
-        mood: usage.mood === NOT ? MUST : usage.mood,
+        mood: usage.mood === MOOD.not ? MOOD.must : usage.mood,
         isNegated: false,
         isCondition: false,
       };
     } else if (isModal(part)) {
       // "No fee shall apply" stays negated past its verb; "rent not paid shall bear" does not.
       const isNegated = usage.isNegated && negator === 'no' && !usage.isCondition;
-      const mood = part === 'may' ? MAY : MUST;
-      usage = { actor: usage.actor, mood: isNegated ? NOT : mood, isNegated, isCondition: false };
+      const mood = part === 'may' ? MOOD.may : MOOD.must;
+      usage = {
+        actor: usage.actor,
+        mood: isNegated ? MOOD.not : mood,
+        isNegated,
+        isCondition: false,
+      };
     } else if (next !== 'comparison' && part === 'without' && !usage.isNegated) {
       negatedUntil = at + WITHOUT_REACH;
       const opening = usage;
@@ -112,18 +124,13 @@ export const usagesOf = (words: readonly number[]): Usage[] => {
     ) {
       negator = part;
       const opening = usage;
-      usage = { ...usage, mood: NOT, isNegated: true };
+      usage = { ...usage, mood: MOOD.not, isNegated: true };
       return opening;
     }
     return usage;
   });
 };
 
-const firstSubjectOf = (words: readonly number[]): number =>
-  usagesOf(words).find(({ actor, isCondition }) => actor !== NOBODY && !isCondition)?.actor ??
-  NOBODY;
-
-export const isMutual = (words: readonly number[]): boolean => firstSubjectOf(words) === BOTH;
-
-export const hasOneSideAsSubject = (words: readonly number[]): boolean =>
-  [USER, OTHER].includes(firstSubjectOf(words));
+export const firstSubjectOf = (words: readonly number[]): number =>
+  usagesOf(words).find(({ actor, isCondition }) => actor !== ACTOR.nobody && !isCondition)?.actor ??
+  ACTOR.nobody;

@@ -1,8 +1,18 @@
 import { CATEGORIES, TOPICS, type Category, type Topic } from '@evenhand/api';
 
-export type Output = Category | Topic;
+/** These have a second output each, which follows legal experts' labels on online terms. */
+export const PLATFORM_TOPICS = [
+  'liability_limit',
+  'unilateral_termination',
+  'unilateral_change',
+  'content_removal',
+] as const satisfies Topic[];
 
-export const OUTPUTS: Output[] = [...CATEGORIES, ...TOPICS];
+export type Output = Category | Topic | `online_${(typeof PLATFORM_TOPICS)[number]}`;
+
+export const ONLINE_OUTPUTS = PLATFORM_TOPICS.map((topic): Output => `online_${topic}`);
+
+export const OUTPUTS: Output[] = [...CATEGORIES, ...TOPICS, ...ONLINE_OUTPUTS];
 
 export const OUTPUT_INDEX = Object.fromEntries(
   OUTPUTS.map((output, index) => [output, index]),

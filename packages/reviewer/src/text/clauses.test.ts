@@ -11,6 +11,7 @@ describe('splitContract', () => {
     ['Section 2.1 Getting out early. It costs $50.', 'Getting out early', 'It costs $50.'],
     ['ARBITRATION\n\nAll claims are arbitrated.', 'ARBITRATION', 'All claims are arbitrated.'],
     ['Late fee: $25', 'Late fee', 'Late fee: $25'],
+    ['Late Payment\n\nUp to $25', 'Late Payment', 'Late Payment\n\nUp to $25'],
     ['Annual fee\t$40', null, 'Annual fee\t$40'],
     ['GUARANTOR FORGOES ANY RIGHT TO A JURY.', null, 'GUARANTOR FORGOES ANY RIGHT TO A JURY.'],
     ['STORAGE AGREEMENT\n\nRent is due monthly.', null, 'Rent is due monthly.'],

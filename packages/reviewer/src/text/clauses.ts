@@ -53,6 +53,7 @@ export const splitContract = (text: string): Sentence[] => {
 
     const clause = { start, end, heading, section };
     if (own && heading) labelStart = start + marker.length;
+    else if (marker) labelStart = null;
     const spans = splitSentences(paragraph, marker.length + (own?.length ?? 0));
     for (const [index, span] of spans.entries()) {
       const from =

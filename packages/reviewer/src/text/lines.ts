@@ -13,6 +13,8 @@ const INVISIBLE = /[^\P{C}\t]/gu;
 const RULE = /^[-=*|:+\s]{3,}$/;
 const MARKED_HEADING = /^#{1,6}\s/;
 const DOTTED_LEADER = /(?:\. ?){5,}/g;
+const INLINE_CLAUSE_NUMBER = / (?<=[.:!?)"”_] )(\d{1,2})\. (?=[A-Z])/g;
+const SHORTEST_RUN_TOGETHER = 600;
 const MOST_CELLS = 6;
 
 const plainCharacters = (line: string): string =>
@@ -53,10 +55,21 @@ const withFoldedSpaces = (line: string): string => {
   return `${marker.trim()} ${cells.join(isProse ? ' ' : '\t')}`.trim();
 };
 
+/** Pasted text can lose its line breaks, but its clauses still count up: "... due. 4. Pets ...". */
+const splitAtClauseNumbers = (line: string): string[] => {
+  if (line.length < SHORTEST_RUN_TOGETHER) return [line];
+  const found = [...line.matchAll(INLINE_CLAUSE_NUMBER)];
+  const numbers = new Set(found.map(([, number]) => Number(number)));
+  const starts = found
+    .filter(([, number]) => numbers.has(Number(number) - 1) || numbers.has(Number(number) + 1))
+    .map(({ index }) => index);
+  return [0, ...starts].map((start, index) => line.slice(start, starts[index]));
+};
+
 export const linesOf = (page: string, pageIndex: number): Line[] => {
   const lines: Line[] = [];
   let followsBlank = false;
-  for (const raw of page.split(LINE_BREAK)) {
+  for (const raw of page.split(LINE_BREAK).flatMap(splitAtClauseNumbers)) {
     const plain = plainCharacters(raw.trim());
     const text = RULE.test(plain)
       ? ''

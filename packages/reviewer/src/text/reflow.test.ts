@@ -20,6 +20,11 @@ describe('reflow', () => {
       'The tenant shall pay the rent on the\n\nfirst day.',
       'The tenant shall pay the rent on the first day.',
     ],
+    [
+      'a narrow column',
+      'shall indemnify and hold\nLandlord harmless for\n$250 a day.',
+      'shall indemnify and hold Landlord harmless for $250 a day.',
+    ],
     ['a broken word', 'It renews auto-\nmatically.', 'It renews automatically.'],
     ['a broken compound', 'The fee is non-\nrefundable.', 'The fee is non-refundable.'],
     [
@@ -46,6 +51,13 @@ describe('reflow', () => {
     ],
   ])('handles %s', (_, page, expected) => {
     expect(reflow([page]).text).toBe(expected);
+  });
+
+  it('finds the clauses of a contract pasted as one line', () => {
+    const clauses = [1, 2, 3].map(
+      (number) => `${number}. ${'Rent is due by June 2. '.repeat(10).trim()}`,
+    );
+    expect(reflow([clauses.join(' ')]).text).toBe(clauses.join('\n\n'));
   });
 
   it('says where each page begins, and joins nothing across an unread page', () => {

@@ -4,7 +4,7 @@ import { endsSentence, listMarkerOf, looksLikeTitle } from './markers';
 
 export const PARAGRAPH_BREAK = '\n\n';
 
-const NARROWEST_COLUMN = 28;
+const NARROWEST_COLUMN = 16;
 const WIDEST_COLUMN = 240;
 const NEARBY_LINES = 3;
 const FULL_LINE_SHARE = 0.7;
@@ -32,11 +32,13 @@ const continuesParagraph = (previous: Line, next: Line, width: number): boolean 
 
   const tail = body.slice(-16);
   const isWrapped = width >= NARROWEST_COLUMN && previous.text.length <= WIDEST_COLUMN;
-  const isFull = isWrapped && previous.text.length >= width * FULL_LINE_SHARE;
+  const lengthWithNextWord = previous.text.length + `${next.text} `.indexOf(' ');
+  const isFull =
+    isWrapped && (previous.text.length >= width * FULL_LINE_SHARE || lengthWithNextWord >= width);
   const marker = listMarkerOf(next.text);
 
   if (endsSentence(tail)) {
-    const nextWordWouldFit = previous.text.length + next.text.indexOf(' ') < width * 0.92;
+    const nextWordWouldFit = lengthWithNextWord < width * 0.92;
     return (
       isFull && !nextWordWouldFit && !next.followsBlank && !marker && !opensWithHeading(next.text)
     );

@@ -39,6 +39,7 @@ describe('readViewpoint', () => {
       'Plotholder',
       'Steward',
     ],
+    ['ROOM LEASE\n\nYou must pay by Friday. I can change the rules.', 'lease', 'you', 'I'],
     ['Bring a towel.', 'other', null, null],
   ])('reads %j', (text, contractKind, userParty, otherParty) => {
     expect(readViewpoint(text).viewpoint).toMatchObject({ contractKind, userParty, otherParty });

@@ -9,7 +9,7 @@ const LEAST_MENTIONS = 3;
 const SURE_LEANING = 2;
 
 const strongest = (parties: Party[], direction: 1 | -1): Party | undefined => {
-  const strength = (party: Party) => direction * party.leaning * party.mentions ** 0.3;
+  const strength = (party: Party) => direction * party.leaning * party.mentions ** 0.6;
   return parties.toSorted((a, b) => strength(b) - strength(a))[0];
 };
 
@@ -30,7 +30,7 @@ export const readViewpoint = (
   const rest = parties.filter((party) => party !== signer);
   // In a letter from "I" to "you", the writer is the other side.
   const drafter = strongest(
-    rest.filter(({ leaning, name }) => leaning < 1.5 || name === 'I'),
+    rest.filter(({ leaning, name }) => leaning < (name === 'I' ? 0.4 : 1.5)),
     -1,
   );
   const others = rest.filter((party) => party !== drafter && party.mentions >= LEAST_MENTIONS);

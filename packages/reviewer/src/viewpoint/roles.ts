@@ -12,22 +12,20 @@ export const ROLE_LEANINGS: ReadonlyMap<string, number> = new Map([
     cardmember applicant employee executive intern worker subscriber customer consumer buyer
     purchaser homeowner patient student participant guest releasor undersigned franchisee licensee
     freelancer traveler passenger boarder policyholder depositor guarantor cosigner
-    co-signer co-maker obligor promisor hirer leaseholder accountholder passholder mortgagor trainee`,
+    co-signer co-maker obligor promisor hirer leaseholder accountholder passholder mortgagor trainee
+    apprentice`,
   ),
   ...leaning(
     2,
-    'i user client rider player athlete patron camper attendee candidate stylist roommate',
+    'i user client rider player athlete patron camper attendee candidate stylist roommate subcontractor',
   ),
   ...leaning(
     1,
-    'parent guardian family merchant driver artist author creator talent shipper exhibitor',
+    'parent guardian family merchant driver artist author creator shipper exhibitor associate instructor',
   ),
-  ...leaning(0, 'owner holder'),
-  ...leaning(
-    -1,
-    'contractor subcontractor consultant advisor agent manager vendor supplier seller',
-  ),
-  ...leaning(-2, 'photographer trainer coach host operator carrier mover broker builder installer'),
+  ...leaning(0, 'owner holder operator trainer'),
+  ...leaning(-1, 'contractor consultant advisor agent manager vendor supplier seller'),
+  ...leaning(-2, 'photographer coach host carrier mover broker builder installer'),
   ...leaning(-2, 'management center facility firm agency association publisher venue school'),
   ...leaning(-2, 'salon shop store clinic academy university college marina resort camp kennel'),
   ...leaning(

@@ -18,10 +18,12 @@ const COMMON_NOUNS = new Set(
   ),
 );
 
+const OFTEN_SEVERAL = new Set('tenant lessee renter borrower guarantor landlord lessor'.split(' '));
+
 const usualNames = (direction: 1 | -1): string[] =>
   [...ROLE_LEANINGS]
     .filter(([role, leaning]) => direction * leaning >= 3 && !COMMON_NOUNS.has(role))
-    .map(([role]) => role);
+    .flatMap(([role]) => (OFTEN_SEVERAL.has(role) ? [role, `${role}s`] : [role]));
 
 const formsOf = (name: string): string[] =>
   PRONOUN_FORMS.get(name.toLowerCase()) ?? [name.toLowerCase()];
