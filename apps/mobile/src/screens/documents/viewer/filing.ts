@@ -4,7 +4,7 @@ import { saveCase } from '../../cases/saveCase';
 import type { DocumentInCase } from '../WithDocument';
 
 /** A defendant's own small claim starts another case, and leaves this one unanswered. */
-const isTheCasesFiling = ({ document, file }: DocumentInCase) =>
+export const isTheCasesFiling = ({ document, file }: DocumentInCase) =>
   document.kind === (isDefending(file.case) ? 'answer' : 'small_claims');
 
 export const deadlinesMetBy = ({ document, file }: DocumentInCase) =>

@@ -6,21 +6,25 @@ import { useServices } from '../../../services/useServices';
 import { forgetDocumentDrafts } from '../../../stores/documentDraftStore';
 import { describeError, hasErrorCode } from '../../../utils/errors';
 import { useIsOnline } from '../../../utils/useIsOnline';
+import { saveCase } from '../../cases/saveCase';
 import { FinalPrice } from '../FinalPrice';
 import { useGenerate } from '../useGenerate';
+import { factsLearnedFrom } from './factsLearnedFrom';
 import type { Wizard } from './useWizard';
 
 type GenerateFooterProps = { wizard: Wizard; backButton: ReactNode };
 
 export const GenerateFooter = ({ wizard, backButton }: GenerateFooterProps) => {
-  const { api } = useServices();
+  const { api, sync } = useServices();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { file, template, answers, existing } = wizard;
 
-  const openViewer = ({ id }: GeneratedDocument) => {
-    navigation.popTo('DocumentViewer', { documentId: id });
-    forgetDocumentDrafts(({ documentId }) => documentId === id);
+  const openViewer = (document: GeneratedDocument) => {
+    const learned = factsLearnedFrom({ document, file });
+    if (Object.keys(learned).length > 0) saveCase(sync, { ...file.case, ...learned });
+    navigation.popTo('DocumentViewer', { documentId: document.id });
+    forgetDocumentDrafts(({ documentId }) => documentId === document.id);
   };
   const free = useGenerate(file.case.id, openViewer);
   const paid = useGenerate(file.case.id, openViewer);
