@@ -8,7 +8,7 @@ const nextStep = (page) => page.getByRole('group', { name: 'Next step' });
 const enterService = async (page, servedOn) => {
   await press(page, 'New case');
   await page.getByLabel('Title').fill('Card suit');
-  await choose(page, 'Debt lawsuit');
+  await choose(page, /^Debt lawsuit/);
   await press(page, /^Kind of court/);
   await choose(page, /^Justice Court/);
   await press(page, /^How the papers came/);

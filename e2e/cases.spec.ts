@@ -39,7 +39,7 @@ test('a Texas debt suit gets an estimate that follows the case until it is edite
   };
   await page.clock.setSystemTime(A_MORNING);
   await openApp();
-  await startCase(page, 'Debt lawsuit');
+  await startCase(page, /^Debt lawsuit/);
   await expectAccessible(page);
   await serveOn('2026-12-26');
 
@@ -76,7 +76,9 @@ test('the editor names each mistake, questions a future date and guards what was
 }) => {
   await page.clock.setSystemTime(A_MORNING);
   await openApp();
-  await startCase(page, 'Debt lawsuit');
+  await startCase(page, /^Small claims/);
+  await choose(page, 'Small claims Tap to change');
+  await choose(page, /^Debt lawsuit/);
   await page.getByLabel('Amount they ask for').fill('1.200,50');
   await page.getByLabel('Served on').fill('0026-12-26');
   await press(page, 'Save');
@@ -109,7 +111,7 @@ test.describe('outside the six states', () => {
   }) => {
     await page.clock.setSystemTime(A_MORNING);
     await openApp();
-    await startCase(page, 'Debt lawsuit');
+    await startCase(page, /^Debt lawsuit/);
     await page.getByLabel('Served on').fill('2026-12-26');
     await expect(shown(page, 'We cannot count this deadline')).toBeVisible();
     await press(page, 'Save');

@@ -52,7 +52,7 @@ const CaseEditor = ({ existing, paper, field }: CaseEditorProps) => {
   return (
     <Screen
       header={<PlainHeader title={existing ? 'Edit case' : 'New case'} />}
-      footer={<Button label="Save" size="large" onPress={() => save(showErrors)} />}
+      footer={<Button label="Save" onPress={() => save(showErrors)} />}
     >
       {sought ? (
         <>

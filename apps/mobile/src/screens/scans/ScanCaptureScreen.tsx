@@ -11,6 +11,7 @@ import {
 import { useAppNavigation, type TabOrPushedProps } from '../../navigation/routes';
 import { DraftEditor } from '../capture/DraftEditor';
 import { useDraft } from '../capture/useDraft';
+import { PhotographPapersCard } from '../cases/PhotographPapersCard';
 import { AllowancePanel } from './AllowancePanel';
 import { AnalyzeFooter } from './AnalyzeFooter';
 import { SAMPLE_CONTRACT } from './sampleContract';
@@ -87,11 +88,7 @@ export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) =>
           />
         )}
         {showsHistory && (
-          <Button
-            label="Got court papers? Check them free"
-            kind="text"
-            onPress={() => navigation.navigate('PaperCapture')}
-          />
+          <PhotographPapersCard onPress={() => navigation.navigate('PaperCapture')} />
         )}
       </Column>
       {draft.attachment && <WhatWeCheck title="Every clause will be checked for:" />}

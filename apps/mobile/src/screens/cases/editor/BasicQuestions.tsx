@@ -1,18 +1,9 @@
-import type { Case } from '@evenhand/api';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, FormField, StatePicker, TextField } from '../../../components';
-import { CASE_TYPE_LABELS, ROLE_LABELS } from '../../../constants/cases';
+import { ROLE_LABELS } from '../../../constants/cases';
 import { optionsOf } from '../../../utils/options';
 import type { QuestionsProps } from './caseForm';
-
-const NOT_FOR_EVICTIONS = 'For an eviction, choose Other: its deadlines are different.';
-
-const TYPE_HINTS: Record<Case['type'], string> = {
-  debt_lawsuit: `You are being sued over a debt. ${NOT_FOR_EVICTIONS}`,
-  small_claims: `A dispute over a deposit, loan, repair or damage. ${NOT_FOR_EVICTIONS}`,
-  contract: 'An agreement to review, or a dispute over one that is not in court.',
-  other: 'Anything else, such as a collection letter or an eviction.',
-};
+import { CaseTypeField } from './CaseTypeField';
 
 export const BasicQuestions = ({ control }: Pick<QuestionsProps, 'control'>) => {
   const type = useWatch({ control, name: 'type' });
@@ -21,22 +12,9 @@ export const BasicQuestions = ({ control }: Pick<QuestionsProps, 'control'>) => 
       <FormField
         control={control}
         name="title"
-        render={(field) => (
-          <TextField label="Title" placeholder="A name you will recognize" {...field} />
-        )}
+        render={(field) => <TextField label="Title" placeholder="Name this case" {...field} />}
       />
-      <FormField
-        control={control}
-        name="type"
-        render={(field) => (
-          <ChoiceField
-            label="Type"
-            options={optionsOf(CASE_TYPE_LABELS)}
-            hint={TYPE_HINTS[type]}
-            {...field}
-          />
-        )}
-      />
+      <FormField control={control} name="type" render={(field) => <CaseTypeField {...field} />} />
       {type === 'small_claims' && (
         <FormField
           control={control}
