@@ -20,7 +20,7 @@ export const Field = ({ label, hint, error, children }: FieldProps & { children:
   useSpokenAlert(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
-      <AppText variant="label" color="soft" style={styles.label}>
+      <AppText variant="rowTitle" style={styles.label}>
         {label}
       </AppText>
       {children}
@@ -50,7 +50,7 @@ export const FieldWell = ({ icon, invalid, focused, children }: FieldWellProps) 
 
 const useStyles = makeStyles((palette) => ({
   field: { gap: SPACE.xs },
-  label: { marginBottom: SPACE.xs, letterSpacing: 0.3 },
+  label: { marginBottom: SPACE.xs },
   well: {
     minHeight: 52,
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DISCLAIMER } from '../constants/disclaimer';
 import { RADIUS, SPACE, tintOf, TOUCH_TARGET, usePalette, type Tone } from '../constants/theme';
@@ -20,9 +21,10 @@ type NoticeProps = {
   title?: string;
   message?: string;
   action?: { label: string; onPress: () => unknown };
+  children?: ReactNode;
 };
 
-export const Notice = ({ tone = 'brand', icon, title, message, action }: NoticeProps) => {
+export const Notice = ({ tone = 'brand', icon, title, message, action, children }: NoticeProps) => {
   const palette = usePalette();
   useSpokenAlert(tone === 'red' ? (title ?? message) : undefined);
   return (
@@ -42,6 +44,7 @@ export const Notice = ({ tone = 'brand', icon, title, message, action }: NoticeP
             {message}
           </AppText>
         ) : null}
+        {children}
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             <AppText

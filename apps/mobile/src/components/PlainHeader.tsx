@@ -6,6 +6,9 @@ import { makeStyles, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// The header never scrolls away, so large text must leave room for the content.
+const MAX_TEXT_SCALE = 1.2;
+
 type PlainHeaderProps = {
   title: string;
   /** With a caption the title is set smaller, to fit a record's name. */
@@ -32,11 +35,21 @@ export const PlainHeader = ({ title, caption, onBack, leading, actions }: PlainH
       )}
       {leading}
       <View style={styles.titles}>
-        <AppText role="heading" variant={caption ? 'cardTitle' : 'title'} numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={caption ? 'cardTitle' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {title}
         </AppText>
         {caption ? (
-          <AppText variant="caption" color="faint" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="faint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {caption}
           </AppText>
         ) : null}

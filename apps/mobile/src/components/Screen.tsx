@@ -11,7 +11,7 @@ export const Screen = ({ scrollRef, children, ...screen }: ScreenProps) => {
   const scroll = useScreenScroll(screen);
   return (
     <ScreenFrame statusBarFill={screen.hero ? 'deepTeal' : undefined} {...screen}>
-      <ScrollView ref={scrollRef} {...scroll}>
+      <ScrollView ref={scrollRef} tabIndex={0} {...scroll}>
         {screen.hero}
         <View style={styles.body}>{children}</View>
       </ScrollView>

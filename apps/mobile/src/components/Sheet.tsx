@@ -45,7 +45,7 @@ export const Sheet = ({ visible, title, onClose, tall, header, footer, children 
             <IconButton icon="close" label="Close" onPress={close} />
           </Row>
           {header ? <View style={styles.block}>{header}</View> : null}
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             <Column style={styles.block}>{children}</Column>
           </ScrollView>
           {footer ? (

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, RADIUS, SHADOW, SPACE } from '../constants/theme';
+import { makeStyles, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
 import { useToastStore } from '../stores/toastStore';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,8 +8,9 @@ import { Rise } from './Rise';
 
 const SHOWN_MS = 3_000;
 const FAILURE_SHOWN_MS = 7_000;
+const BELOW_HEADER = TOUCH_TARGET + SPACE.xxl;
 
-/** Draws the message given to `showToast`, at the top, where no keyboard or footer covers it. */
+/** Draws the message given to `showToast`, clear of the keyboard and of the Back button. */
 export const Toast = () => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -30,7 +31,7 @@ export const Toast = () => {
       key={toast.message}
       role="status"
       distance={-16}
-      style={[styles.toast, { top: top + SPACE.md }]}
+      style={[styles.toast, { top: top + BELOW_HEADER }]}
     >
       <Icon
         name={toast.failed ? 'alert-circle' : 'checkmark-circle'}

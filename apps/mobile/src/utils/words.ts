@@ -9,3 +9,7 @@ export const listOf = (items: readonly (string | number)[]): string =>
 /** "Page 2" or "Pages 2 and 5". */
 export const namePages = (numbers: readonly number[]): string =>
   `${numbers.length === 1 ? 'Page' : 'Pages'} ${listOf(numbers)}`;
+
+/** A stop after an initial or a short title, as in "U.S." or "Dr.", ends no sentence. */
+export const firstSentenceOf = (text: string): string =>
+  text.split(/(?<=\.)(?<![A-Z][a-z]?\.) (?=[A-Z])/, 1).join('');

@@ -18,9 +18,7 @@ export const ProfileEditorScreen = ({ navigation }: ScreenProps<'ProfileEditor'>
   return (
     <Screen
       header={<PlainHeader title="Profile" />}
-      footer={
-        <Button label="Save" size="large" busy={saving.isPending} onPress={() => submit(close)} />
-      }
+      footer={<Button label="Save" busy={saving.isPending} onPress={() => submit(close)} />}
     >
       <OfflineNotice message="Your profile can be saved once you are back online." />
       <ProfileFields control={control} />

@@ -6,6 +6,8 @@ import { makeStyles, RADIUS, SHADOW, SPACE } from '../../constants/theme';
 
 const TAIL_RADIUS = 4;
 
+const LEAD_IN = /^[A-Z][a-z ]{3,24}:(?=\s)/;
+
 const isSmallPrint = (paragraph: string) =>
   paragraph.startsWith(SOURCE_LABEL) || paragraph === NOT_ADVICE_NOTE;
 
@@ -45,16 +47,27 @@ export const WaitingBubble = () => {
   );
 };
 
+const Paragraph = ({ text }: { text: string }) => {
+  if (isSmallPrint(text)) {
+    return (
+      <AppText variant="caption" color="faint" selectable>
+        {text}
+      </AppText>
+    );
+  }
+  const leadIn = LEAD_IN.exec(text)?.[0] ?? '';
+  return (
+    <AppText selectable>
+      {leadIn ? <AppText style={{ fontWeight: '700' }}>{leadIn}</AppText> : null}
+      {text.slice(leadIn.length)}
+    </AppText>
+  );
+};
+
 export const AnswerBubble = ({ message, onLink }: AnswerBubbleProps) => (
   <AssistantBubble label="Answer">
     {message.content.split('\n\n').map((paragraph, index) => (
-      <AppText
-        key={index}
-        selectable
-        {...(isSmallPrint(paragraph) && { variant: 'caption', color: 'faint' })}
-      >
-        {paragraph}
-      </AppText>
+      <Paragraph key={index} text={paragraph} />
     ))}
     {message.links.map((link) => (
       <Button

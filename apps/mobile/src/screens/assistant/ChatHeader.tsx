@@ -1,7 +1,6 @@
 import { STATE_NAMES, type Case } from '@evenhand/api';
-import { StyleSheet, View } from 'react-native';
-import { IconButton, IconTile, Notice, PlainHeader } from '../../components';
-import { SPACE } from '../../constants/theme';
+import { AppText, Icon, IconButton, IconTile, PlainHeader, Row } from '../../components';
+import { makeStyles, SPACE } from '../../constants/theme';
 import { askToConfirm } from '../../stores/dialogStore';
 import { useProfile } from '../account/useProfile';
 import { useClearThread } from './useThread';
@@ -12,6 +11,7 @@ const BANNER =
 type ChatHeaderProps = { about?: Case; isTab: boolean; canClear: boolean };
 
 export const ChatHeader = ({ about, isTab, canClear }: ChatHeaderProps) => {
+  const styles = useStyles();
   const homeState = useProfile().data?.state;
   const clearing = useClearThread(about?.id);
 
@@ -38,13 +38,21 @@ export const ChatHeader = ({ about, isTab, canClear }: ChatHeaderProps) => {
           )
         }
       />
-      <View style={styles.banner}>
-        <Notice icon="shield-checkmark-outline" message={BANNER} />
-      </View>
+      <Row gap="sm" style={styles.banner}>
+        <Icon name="shield-checkmark-outline" size={18} />
+        <AppText variant="caption" color="brand" maxFontSizeMultiplier={1.3} style={styles.words}>
+          {BANNER}
+        </AppText>
+      </Row>
     </>
   );
 };
 
-const styles = StyleSheet.create({
-  banner: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
-});
+const useStyles = makeStyles((palette) => ({
+  banner: {
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    backgroundColor: palette.brandTint,
+  },
+  words: { flex: 1 },
+}));

@@ -15,7 +15,7 @@ type SuggestionsProps = { about?: Case; onAsk: (question: string) => void };
 
 export const Suggestions = ({ about, onAsk }: SuggestionsProps) => (
   <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-    <Column gap="xs" align="center" style={styles.intro}>
+    <Column gap="sm" align="center" style={styles.intro}>
       <IconTile icon="sparkles" size={48} round />
       <AppText role="heading" variant="title" align="center">
         {about ? 'Ask about this case' : 'Ask in your own words'}

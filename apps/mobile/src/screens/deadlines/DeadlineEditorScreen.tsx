@@ -57,9 +57,7 @@ const DeadlineEditor = ({ file, deadlineId }: DeadlineEditorProps) => {
           }
         />
       }
-      footer={
-        <Button label="Save" size="large" busy={form.formState.isSubmitting} onPress={save} />
-      }
+      footer={<Button label="Save" busy={form.formState.isSubmitting} onPress={save} />}
     >
       {due && (
         <DeadlineRow

@@ -1,14 +1,12 @@
 import type { OutlineLine } from '@evenhand/api';
 import { useState } from 'react';
 import { AppText, Card, MenuGroup, ProgressBar } from '../../components';
+import { countOf } from '../../utils/words';
 import { EntrySheet } from './EntrySheet';
 import { NumberedRow } from './NumberedRow';
 import { usePack } from './PackProvider';
 
 const TARGET_SECONDS = 120;
-
-const asClock = (seconds: number) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 export const OutlineView = () => {
   const { lines, speakingSeconds } = usePack().pack.outline;
@@ -19,7 +17,7 @@ export const OutlineView = () => {
     <>
       <Card>
         <AppText variant="cardTitle">
-          About {asClock(speakingSeconds)} of your {asClock(TARGET_SECONDS)}
+          About {countOf(speakingSeconds, 'second')} of your two minutes
         </AppText>
         <ProgressBar
           label="Speaking time"

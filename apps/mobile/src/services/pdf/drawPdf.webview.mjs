@@ -57,7 +57,8 @@ const toggleZoom = ({ pageX, pageY, clientX, clientY }) => {
 };
 
 const addPages = async (data) => {
-  const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false }).promise;
+  const verbosity = pdfjsLib.VerbosityLevel.ERRORS;
+  const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false, verbosity }).promise;
   status.remove();
   for (let number = 1; number <= pdf.numPages; number++) await addPage(pdf, number);
 };

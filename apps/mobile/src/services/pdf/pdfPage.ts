@@ -21,7 +21,7 @@ export const pdfPage = (bytes: Uint8Array, palette: Palette): string => `<!docty
 <title>Document</title>
 <style>
   body { margin: 0; background: ${palette.well}; color: ${palette.soft}; text-align: center;
-    font: ${TYPE.caption.fontSize}px/1.5 system-ui, sans-serif; }
+    font: ${TYPE.caption.fontSize}px/1.5 -apple-system, Roboto, system-ui, sans-serif; }
   main { box-sizing: border-box; padding: ${SPACE.sm}px; cursor: zoom-in;
     touch-action: manipulation; -webkit-tap-highlight-color: transparent; }
   main.zoomed { width: 220%; cursor: zoom-out; }

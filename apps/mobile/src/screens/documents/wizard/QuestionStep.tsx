@@ -1,24 +1,15 @@
-import type { TemplateWarning } from '@evenhand/api';
 import type { WizardStep } from '@evenhand/law';
 import type { Ref } from 'react';
 import { View } from 'react-native';
-import { Column, Notice } from '../../../components';
+import { Notice } from '../../../components';
 import { SPACE } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/routes';
-import { SourceLine } from '../../prep/SourceLine';
 import { Question } from './Question';
 import { StepTitle } from './StepTitle';
 import type { Wizard } from './useWizard';
+import { Warnings } from './Warnings';
 
 type QuestionStepProps = { step: WizardStep; wizard: Wizard; firstFaultRef: Ref<View> };
-
-const Warnings = ({ warnings }: { warnings?: TemplateWarning[] }) =>
-  warnings?.map((warning) => (
-    <Column key={warning.text} gap="xs">
-      <Notice tone="amber" message={warning.text} />
-      <SourceLine {...warning} />
-    </Column>
-  ));
 
 const OpeningNotices = ({ wizard: { template, similar } }: { wizard: Wizard }) => {
   const navigation = useAppNavigation();

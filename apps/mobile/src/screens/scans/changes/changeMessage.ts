@@ -18,7 +18,7 @@ export const writeChangeMessage = ({ flags, recipient, sender }: ChangeRequest) 
     .map((flag, index) =>
       [
         `${isSingle ? '' : `${index + 1}) `}${placeOf(flag)}`.trim(),
-        `It now says: “${shortened(flag.quote)}”`,
+        `It now says: “${shortened(flag.quote)}”\n`,
         `I suggest: “${flag.replacement}”`,
       ]
         .filter(Boolean)

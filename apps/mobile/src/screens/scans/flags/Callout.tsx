@@ -16,7 +16,7 @@ export const Callout = ({ icon, tone, title, text, source }: CalloutProps) => {
     >
       <Row gap="sm">
         <Icon name={icon} size={16} color={tone} />
-        <AppText variant="label" color={tone}>
+        <AppText variant="label" color={tone} style={{ flex: 1 }}>
           {title}
         </AppText>
       </Row>

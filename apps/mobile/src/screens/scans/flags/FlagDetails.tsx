@@ -62,6 +62,12 @@ export const FlagDetails = ({ scan, flag, onLeave }: FlagDetailsProps) => {
         onRead={() => read(flag)}
       />
       {flag.repeats.length > 0 && <Repeats flag={flag} onRead={read} />}
+      <Callout
+        icon="chatbubble-ellipses-outline"
+        tone="brand"
+        title="What to ask for"
+        text={flag.suggestedAsk}
+      />
       {stateNote && (
         <Callout
           icon="library-outline"
@@ -71,12 +77,6 @@ export const FlagDetails = ({ scan, flag, onLeave }: FlagDetailsProps) => {
           source={stateNote.citation}
         />
       )}
-      <Callout
-        icon="chatbubble-ellipses-outline"
-        tone="brand"
-        title="What to ask for"
-        text={flag.suggestedAsk}
-      />
       {reminder && <FlagReminder scan={scan} reminder={reminder} onLeave={onLeave} />}
       <Row gap="xs" justify="space-between" wrap>
         <Button

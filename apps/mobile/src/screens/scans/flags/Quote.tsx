@@ -14,17 +14,17 @@ export const Quote = ({ caption, text, tone, onRead }: QuoteProps) => {
     <>
       <View style={[styles.stripe, { backgroundColor: palette[tone] }]} />
       <Column fill gap="xs" style={styles.words}>
-        <Row gap="xs">
-          <AppText variant="label" color="faint" numberOfLines={1} style={styles.caption}>
+        <Row gap="xs" justify="space-between" wrap>
+          <AppText variant="label" color="faint" style={styles.caption}>
             {caption}
           </AppText>
           {onRead && (
-            <>
+            <Row gap="xs">
               <AppText variant="label" color="brand">
                 Read in place
               </AppText>
               <Icon name="chevron-forward" size={14} />
-            </>
+            </Row>
           )}
         </Row>
         <AppText color="soft" numberOfLines={onRead && PREVIEW_LINES}>
@@ -51,5 +51,5 @@ const useStyles = makeStyles((palette) => ({
   },
   stripe: { width: 4 },
   words: { padding: SPACE.md },
-  caption: { flex: 1 },
+  caption: { flexShrink: 1 },
 }));

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { CATEGORY_ICONS, severityOf } from '../../../constants/risk';
 import { SPACE } from '../../../constants/theme';
+import { firstSentenceOf } from '../../../utils/words';
 import { FlagSheet } from '../flags/FlagSheet';
 import { hasGaps } from '../verdict';
 import { WhatWeCheck } from '../WhatWeCheck';
@@ -49,11 +50,11 @@ export const TopFlags = ({ scan }: { scan: Scan }) => {
               <IconTile icon={CATEGORY_ICONS[flag.category]} tone={tone} />
               <Column fill gap="xs">
                 <AppText variant="rowTitle">{flag.title}</AppText>
-                <AppText variant="caption" color="soft" numberOfLines={2}>
+                <AppText variant="caption" color="soft">
                   <AppText variant="label" color={tone}>
                     {label}.{' '}
                   </AppText>
-                  {flag.explanation}
+                  {firstSentenceOf(flag.explanation)}
                 </AppText>
               </Column>
               <Icon name="chevron-forward" size={18} color="faint" />
