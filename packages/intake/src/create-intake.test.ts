@@ -23,7 +23,7 @@ import { tidyPages } from './text/tidy-pages';
 // A busy machine must not trip the time limit, which the pool's own test covers.
 vi.spyOn(AbortSignal, 'timeout').mockImplementation(() => new AbortController().signal);
 
-const intake = createIntake({ threads: 1 });
+const intake = createIntake();
 afterAll(() => intake.close());
 
 const read = async (...files) => tidyPages(await intake.read(files));
@@ -153,7 +153,7 @@ describe('read', () => {
   });
 
   test('checks and reads a text PDF while recognition is busy', async () => {
-    const photos = intake.read([await makeScan(textPage(CLAUSES[1]))]).then(() => 'photos');
+    const photos = intake.read([fixture('photo-3.jpg')]).then(() => 'photos');
     const pdf = intake.read([fixture('clean.pdf')]).then(() => 'pdf');
     expect(await Promise.race([photos, pdf])).toBe('pdf');
     await photos;

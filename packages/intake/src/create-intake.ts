@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { LIMITS, type Scan } from '@evenhand/api';
 import type { ExtractionTasks } from './extraction.thread';
 import { finishPages, type PlannedPage } from './finish-pages';
@@ -30,18 +29,15 @@ type Planner = (file: Uint8Array, pageCount: number) => Promise<PlannedPage[]>;
 /** A shorter PDF is read sooner by one thread than by two. */
 const MIN_PAGES_PER_THREAD = 10;
 
-/** Leaves a core for requests. More than three would take the process past 1 GB. */
-const defaultThreads = () => Math.min(Math.max(availableParallelism() - 1, 1), 3);
-
-/** `threads` is how many pages are recognized at once. */
-export const createIntake = ({ threads = defaultThreads() }: { threads?: number } = {}): Intake => {
+export const createIntake = (): Intake => {
   // A pool for each kind of work, so that quick work never waits behind slow work.
   const timeoutMs = LIMITS.scanStepMs;
   const keptWarm = { maxThreads: 2, idleMs: Infinity, timeoutMs };
   const inspection = createThreadPool<InspectionTasks>(import.meta.url, 'inspection', keptWarm);
   const extraction = createThreadPool<ExtractionTasks>(import.meta.url, 'extraction', keptWarm);
   const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
-    maxThreads: threads,
+    // It shares each page's lines among Tesseract's own threads.
+    maxThreads: 1,
     timeoutMs,
   });
 
@@ -96,7 +92,7 @@ export const createIntake = ({ threads = defaultThreads() }: { threads?: number 
       for (const { file, kind, pageCount } of (await inspectEach(files)).found) {
         planned.push(...(await planners[kind](file, pageCount)));
       }
-      return finishPages(planned.slice(0, firstPages), threads, onProgress);
+      return finishPages(planned.slice(0, firstPages), onProgress);
     },
 
     close: async () => {

@@ -6,6 +6,8 @@ export const median = (values: number[]) => quantile(values, 0.5);
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+export const mean = (values: number[]) => sum(values) / values.length;
+
 export const shareOf = <Item>(items: Item[], test: (item: Item) => boolean) =>
   items.length === 0 ? 0 : items.filter(test).length / items.length;
 

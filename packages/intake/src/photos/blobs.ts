@@ -1,4 +1,4 @@
-import { DARK, WHITE, type GrayImage } from './gray-image';
+import { WHITE, type GrayImage } from './gray-image';
 
 /** Dark pixels side by side in one row, from `left` up to but not including `right`. */
 export interface Run {
@@ -19,6 +19,9 @@ export interface Blob extends Box {
   runs: Run[];
   area: number;
 }
+
+/** On an evenly lit page, anything darker is ink. */
+export const DARK = 150;
 
 export const widthOf = (box: Box) => box.right - box.left;
 export const heightOf = (box: Box) => box.bottom - box.top;

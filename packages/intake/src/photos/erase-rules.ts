@@ -10,7 +10,7 @@ const MIN_CONTRAST = 25;
 /** Erases table rules, underlines and the paper's edge, which hide the words that touch them. */
 export const eraseRules = (image: GrayImage): GrayImage => {
   const { pixels, width, height } = image;
-  const erased = Uint8Array.from(pixels);
+  const erased = new Uint8Array(pixels);
   const isDark = (index: number) => (pixels[index] ?? WHITE) < FAINT;
 
   const eraseIfThin = (start: number, end: number, along: number, across: number) => {

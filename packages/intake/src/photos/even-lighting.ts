@@ -44,35 +44,47 @@ const brightestByCell = ({ pixels, width, height }: GrayImage): GrayImage => {
   return { pixels: cells, width: columns, height: rows };
 };
 
-const spread = (
-  image: GrayImage,
-  pick: (a: number, b: number) => number,
-  stride = 1,
-): GrayImage => {
-  let { pixels } = image;
+const spread = (image: GrayImage, winner: 'light' | 'dark', stride = 1): GrayImage => {
+  const pixels = image.pixels.slice();
+  const isLight = winner === 'light';
   for (const step of [stride, stride * image.width]) {
-    const source = pixels;
-    pixels = source.map((own, index) => {
-      let value = own;
-      for (let offset = -INK_REACH; offset <= INK_REACH; offset++) {
-        value = pick(value, source[index + offset * step] ?? own);
+    const source = pixels.slice();
+    for (let shift = -INK_REACH * step; shift <= INK_REACH * step; shift += step) {
+      const end = pixels.length - Math.max(shift, 0);
+      for (let index = Math.max(-shift, 0); index < end; index++) {
+        const own = pixels[index] ?? 0;
+        const other = source[index + shift] ?? 0;
+        pixels[index] = isLight ? Math.max(own, other) : Math.min(own, other);
       }
-      return value;
-    });
+    }
   }
   return { ...image, pixels };
 };
 
 const paperByCell = (image: GrayImage): GrayImage => {
-  const widened = spread(brightestByCell(image), Math.max);
-  const near = spread(widened, Math.min);
-  const far = spread(spread(spread(widened, Math.max, BAR_STRIDE), Math.min, BAR_STRIDE), Math.min);
+  const widened = spread(brightestByCell(image), 'light');
+  const near = spread(widened, 'dark');
+  const far = spread(spread(spread(widened, 'light', BAR_STRIDE), 'dark', BAR_STRIDE), 'dark');
   // A narrow band far darker than both its sides is no shadow, but a bar behind a heading.
   const pixels = near.pixels.map((own, index) => {
     const beside = far.pixels[index] ?? own;
     return own < beside / 2 ? beside : own;
   });
   return { ...near, pixels };
+};
+
+const againstPaper = (
+  lit: Uint8Array,
+  paper: Uint8Array,
+  { dimmest, white }: { dimmest: number; white: number },
+) => {
+  const pixels = new Uint8Array(lit.length);
+  for (let index = 0; index < pixels.length; index++) {
+    const bright = paper[index] ?? white;
+    const ink = Math.max(bright - (lit[index] ?? white), 0);
+    pixels[index] = white - (white * ink) / Math.max(bright, dimmest);
+  }
+  return pixels;
 };
 
 /** Stretches faint print to black, and the grain of the paper to white. */
@@ -89,21 +101,18 @@ const fullContrast = (pixels: Uint8Array) => {
   return pixels;
 };
 
-/** Makes the paper white and the text dark, under shadows and in dark mode alike. */
-export const evenLighting = async (photo: GrayImage): Promise<GrayImage> => {
-  const image = hasLightText(photo) ? await toGray(toSharp(photo).negate()) : photo;
+/** Inverts a screenshot in dark mode. */
+export const withDarkText = async (photo: GrayImage) =>
+  hasLightText(photo) ? toGray(toSharp(photo).negate()) : photo;
+
+/** Makes the paper white, under shadows too. */
+export const evenLighting = async (image: GrayImage): Promise<GrayImage> => {
   const { width, height } = image;
   const cells = paperByCell(image);
   const paper = await toGray(
     toSharp(cells).resize(width, height, { fit: 'fill', kernel: 'linear' }),
   );
   const dimmest = Math.max(quantile(cells.pixels, 0.9) * DEEPEST_SHADOW, 1);
-
-  const pixels = new Uint8Array(width * height);
-  for (let index = 0; index < pixels.length; index++) {
-    const bright = paper.pixels[index] ?? WHITE;
-    const ink = Math.max(bright - (image.pixels[index] ?? WHITE), 0);
-    pixels[index] = WHITE - (WHITE * ink) / Math.max(bright, dimmest);
-  }
+  const pixels = againstPaper(image.pixels, paper.pixels, { dimmest, white: WHITE });
   return { pixels: fullContrast(pixels), width, height };
 };

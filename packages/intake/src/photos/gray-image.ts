@@ -8,8 +8,6 @@ export interface GrayImage {
 }
 
 export const WHITE = 255;
-/** On an evenly lit page, anything darker is ink. */
-export const DARK = 150;
 
 // No image is opened twice.
 sharp.cache(false);
@@ -25,7 +23,8 @@ export const toGray = async (image: Sharp): Promise<GrayImage> => {
 /** Blends the four pixels around a point. Beyond the image lies white paper. */
 export const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y: number) => {
   if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return WHITE;
-  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const column = x | 0;
+  const row = y | 0;
   const index = row * width + column;
   const right = x - column;
   const upper = (pixels[index] ?? 0) * (1 - right) + (pixels[index + 1] ?? 0) * right;

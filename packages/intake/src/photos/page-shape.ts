@@ -1,4 +1,4 @@
-import type { Point } from './ink';
+import type { Ink } from './ink';
 
 /** How a flat page lies in a photo. */
 export interface PageShape {
@@ -18,18 +18,27 @@ const BIN_PIXELS = 4;
 /** Margins are corrected only on clear evidence, which centered text doesn't give. */
 const MIN_MARGIN_GAIN = 1.3;
 
-export const toPage = ({ angle, fan, lean, taper }: PageShape) => {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return (point: Point): Point => {
-    const across = point.x * cos + point.y * sin;
-    const y = (point.y * cos - point.x * sin) / (1 + fan * across);
-    return { x: (across - lean * y) / (1 + taper * y), y };
-  };
+export const toPage = (
+  { angle, fan, lean, taper }: PageShape,
+  ink: Ink,
+  placed = structuredClone(ink),
+) => {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  for (let index = 0; index < ink.x.length; index++) {
+    const x = ink.x[index] ?? 0;
+    const y = ink.y[index] ?? 0;
+    const across = x * cos + y * sin;
+    const down = (y * cos - x * sin) / (1 + fan * across);
+    placed.x[index] = (across - lean * down) / (1 + taper * down);
+    placed.y[index] = down;
+  }
+  return placed;
 };
 
 export const toPhoto = ({ angle, fan, lean, taper }: PageShape) => {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return ({ x, y }: Point): Point => {
+  return (x: number, y: number) => {
     const across = x * (1 + taper * y) + lean * y;
     const down = y * (1 + fan * across);
     return { x: across * cos - down * sin, y: across * sin + down * cos };
@@ -37,12 +46,10 @@ export const toPhoto = ({ angle, fan, lean, taper }: PageShape) => {
 };
 
 /** How abruptly the amount of ink changes along one axis: greatest when the page is square to it. */
-const sharpness = (ink: Point[], radius: number, shape: PageShape, axis: keyof Point) => {
-  const place = toPage(shape);
+const sharpness = (places: Float64Array, radius: number) => {
   const bins = new Uint16Array(Math.ceil((4 * radius) / BIN_PIXELS));
-  for (const point of ink) {
-    const { x, y } = place(point);
-    const bin = Math.floor(((axis === 'x' ? x : y) + 2 * radius) / BIN_PIXELS);
+  for (let index = 0; index < places.length; index++) {
+    const bin = Math.floor(((places[index] ?? 0) + 2 * radius) / BIN_PIXELS);
     bins[bin] = (bins[bin] ?? 0) + 1;
   }
   let total = 0;
@@ -82,9 +89,10 @@ const refine = (
 };
 
 /** Finds the shape under which the ink falls into the sharpest rows and margins. */
-export const findPageShape = (ink: Point[], radius: number): PageShape => {
-  const rows = (shape: PageShape) => sharpness(ink, radius, shape, 'y');
-  const margins = (shape: PageShape) => sharpness(ink, radius, shape, 'x');
+export const findPageShape = (ink: Ink, radius: number): PageShape => {
+  const scratch = structuredClone(ink);
+  const rows = (shape: PageShape) => sharpness(toPage(shape, ink, scratch).y, radius);
+  const margins = (shape: PageShape) => sharpness(toPage(shape, ink, scratch).x, radius);
   const turned = best(
     offsets(90).map((degrees) => ({ angle: degrees * DEGREE, fan: 0, lean: 0, taper: 0 })),
     rows,

@@ -19,7 +19,7 @@ const mendBars = (text: string, next = '') =>
 /** Recognizes a region, and places its words on the page. */
 export const readRegion = async (region: TextRegion): Promise<RecognizedWord[]> => {
   const isBlock = heightOf(region) <= region.letterHeight * MAX_BLOCK_HEIGHT;
-  const lines = await recognizeLines(region.cutOut(), isBlock ? 'block' : 'columns');
+  const lines = await recognizeLines(region.cutOut, isBlock ? 'block' : 'columns');
   return lines
     .flatMap(({ words, baseline, rowAttributes: { rowHeight } }) =>
       words.map(({ text, confidence, bbox }, index) => {

@@ -51,6 +51,14 @@ test.each([
     'on curled paper',
     () => redraw((image, x, y) => brightnessAt(image, x, y + 18 * Math.sin(x / 300))),
   ],
+  ['all a little out of focus', () => sharp(scan).blur(1.4)],
+  [
+    'above an empty shaded box',
+    () =>
+      redraw(
+        (image, x, y) => brightnessAt(image, x, y) * (y > 540 && x > 120 && x < 1480 ? 0.9 : 1),
+      ),
+  ],
 ])('reads a page %s', async (_, alter) => {
   const { text } = await recognize(await (await alter()).toBuffer());
   expect(distance(oneLine(text), TEXT)).toBeLessThanOrEqual(3);
@@ -104,13 +112,32 @@ test('reads two columns one after the other', async () => {
   expect(distance(oneLine(text), TEXT)).toBeLessThanOrEqual(3);
 });
 
-test('gives no text for a page whose lower half is out of focus', async () => {
-  const input = await sharp(scan)
-    .extract({ left: 0, top: 290, width: 1700, height: 310 })
-    .blur(4)
-    .toBuffer();
-  const photo = await sharp(scan)
-    .composite([{ input, left: 0, top: 290 }])
-    .toBuffer();
-  expect(await recognize(photo)).toEqual({ text: '', isBlank: false });
+const lamplight = (x) => 0.72 + x / 17_000;
+const ramp = (value) => Math.min(Math.max(value, 0), 1);
+const lowerHalf = (_, y) => ramp(y - 290);
+const spot = (x, y) => ramp((260 - Math.hypot(x - 800, y - 300)) / 120);
+
+const blurOver = async (area, radius) => {
+  const blurred = await toGray(sharp(scan).blur(radius));
+  return redraw(
+    (image, x, y) =>
+      brightnessAt(image, x, y) * (1 - area(x, y)) + brightnessAt(blurred, x, y) * area(x, y),
+  );
+};
+
+const glareOver = (area, strength, light = lamplight) =>
+  redraw((image, x, y) => {
+    const lit = brightnessAt(image, x, y) * light(x);
+    return lit + (255 - lit) * strength * area(x, y);
+  });
+
+test.each([
+  ['its lower half out of focus', () => blurOver(lowerHalf, 4)],
+  ['its lower half blurred to an even gray', () => blurOver(lowerHalf, 14)],
+  ['a smear on the lens', () => blurOver(spot, 14)],
+  ['its lower half washed out', () => glareOver(lowerHalf, 0.85)],
+  ['a spot of glare', () => glareOver(spot, 1)],
+  ['a spot of glare on pure white paper', () => glareOver(spot, 1, () => 1)],
+])('gives no text for a page with %s', async (_, alter) => {
+  expect(await recognize(await (await alter()).toBuffer())).toEqual({ text: '', isBlank: false });
 });

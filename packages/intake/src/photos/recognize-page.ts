@@ -1,8 +1,9 @@
 import { layOut } from '../layout/lay-out';
-import { median, shareOf } from '../statistics';
-import { blurredShare } from './blur';
-import { evenLighting } from './even-lighting';
+import { median } from '../statistics';
+import { evenLighting, withDarkText } from './even-lighting';
+import { fadesAway } from './faded-lines';
 import type { GrayImage } from './gray-image';
+import { hiddenShare } from './hidden-text';
 import { sampleInk } from './ink';
 import { readRegion, type RecognizedWord } from './read-region';
 import { straighten } from './straighten';
@@ -19,7 +20,8 @@ const MIN_INK = 100;
 const LIKELY_WORD = 70;
 const DOUBTFUL_WORD = 50;
 const MAX_DOUBTFUL_SHARE = 0.25;
-const MAX_BLURRED_SHARE = 0.15;
+const MAX_HIDDEN_SHARE = 0.05;
+const MAX_FADED_LINES = 3;
 
 /** A staple, a signature or the grain of the table, read as a few stray characters. */
 const isNoise = (words: RecognizedWord[]) =>
@@ -33,19 +35,20 @@ const evenSizes = (words: RecognizedWord[]) => {
   return words.map((word) => (word.size < usual * 1.5 ? { ...word, size: usual } : word));
 };
 
-export const recognizePage = async (photo: GrayImage): Promise<Recognition> => {
+export const recognizePage = async (given: GrayImage): Promise<Recognition> => {
+  const photo = await withDarkText(given);
   const image = await evenLighting(photo);
   const ink = sampleInk(image);
-  if (ink.length < MIN_INK) return { text: '', isBlank: true };
+  if (ink.x.length < MIN_INK) return { text: '', isBlank: true };
 
-  const { page, regions } = await findUprightText(straighten(image, ink));
-  const words: RecognizedWord[] = [];
-  for (const region of regions) {
-    const found = await readRegion(region);
-    if (!isNoise(found)) words.push(...found);
-  }
-  const doubtful = shareOf(words, (word) => word.confidence < DOUBTFUL_WORD);
+  const { page, regions, sample } = await findUprightText(straighten(image, ink, photo));
+  const read = await Promise.all(regions.map((region) => sample.get(region) ?? readRegion(region)));
+  const lines = read.filter((found) => !isNoise(found));
+  const words = lines.flat();
+  const trusted = words.filter((word) => word.confidence >= DOUBTFUL_WORD);
   const isLegible =
-    doubtful <= MAX_DOUBTFUL_SHARE && blurredShare(page, words) <= MAX_BLURRED_SHARE;
+    words.length - trusted.length <= words.length * MAX_DOUBTFUL_SHARE &&
+    lines.filter((line) => fadesAway(page, line)).length <= MAX_FADED_LINES &&
+    hiddenShare(page, trusted) <= MAX_HIDDEN_SHARE;
   return { text: isLegible ? layOut(evenSizes(words)) : '', isBlank: false };
 };

@@ -1,35 +1,49 @@
 import { quantile } from '../statistics';
 import { brightnessAt, type GrayImage } from './gray-image';
-import type { Point } from './ink';
+import type { Ink } from './ink';
+import type { LitPage } from './page-cells';
 import { findPageShape, toPage, toPhoto } from './page-shape';
+
+type Point = { x: number; y: number };
 
 const MARGIN = 60;
 /** Only a long strip turned diagonally, which is no page, needs more. */
 const MAX_PIXELS = 20_000_000;
 
-const extent = (values: number[]) => {
+const extent = (values: Float64Array) => {
   const start = Math.floor(quantile(values, 0)) - MARGIN;
   return { start, length: Math.ceil(quantile(values, 1)) + MARGIN - start };
 };
 
-/** The inked part of a page with its lines level and its margins upright. It may be upside down. */
-export const straighten = (image: GrayImage, ink: Point[]): GrayImage => {
+const pixelAt = ({ pixels, width }: GrayImage, { x, y }: Point) =>
+  x < 0 || x >= width ? NaN : (pixels[Math.floor(y) * width + Math.floor(x)] ?? NaN);
+
+const copyRow = (image: GrayImage, row: Uint8Array, from: Point, next: Point) => {
+  const [stepX, stepY] = [next.x - from.x, next.y - from.y];
+  for (let column = 0; column < row.length; column++) {
+    row[column] = brightnessAt(image, from.x + column * stepX, from.y + column * stepY);
+  }
+};
+
+/**
+ * The inked part of an evenly lit image of a photo, with its lines level and its margins upright.
+ * It may be upside down.
+ */
+export const straighten = (image: GrayImage, ink: Ink, photo: GrayImage): LitPage => {
   const shape = findPageShape(ink, Math.hypot(image.width, image.height) / 2);
-  const placed = ink.map(toPage(shape));
-  const { start: left, length: width } = extent(placed.map((point) => point.x));
-  const { start: top, length: height } = extent(placed.map((point) => point.y));
-  if (width * height > MAX_PIXELS) return image;
-  const locate = toPhoto(shape);
+  const placed = toPage(shape, ink);
+  const { start: left, length: width } = extent(placed.x);
+  const { start: top, length: height } = extent(placed.y);
+  if (width * height > MAX_PIXELS) return { ...image, lightAt: (x, y) => pixelAt(photo, { x, y }) };
+  const fromMiddle = toPhoto(shape);
+  const locate = (column: number, row: number) => {
+    const { x, y } = fromMiddle(left + column, top + row);
+    return { x: x + Math.floor(image.width / 2), y: y + Math.floor(image.height / 2) };
+  };
 
   const pixels = new Uint8Array(width * height);
   for (let row = 0; row < height; row++) {
-    const from = locate({ x: left, y: top + row });
-    const next = locate({ x: left + 1, y: top + row });
-    const [x, y] = [from.x + Math.floor(image.width / 2), from.y + Math.floor(image.height / 2)];
-    const [stepX, stepY] = [next.x - from.x, next.y - from.y];
-    for (let column = 0; column < width; column++) {
-      pixels[row * width + column] = brightnessAt(image, x + column * stepX, y + column * stepY);
-    }
+    copyRow(image, pixels.subarray(row * width, (row + 1) * width), locate(0, row), locate(1, row));
   }
-  return { pixels, width, height };
+  return { pixels, width, height, lightAt: (x, y) => pixelAt(photo, locate(x, y)) };
 };

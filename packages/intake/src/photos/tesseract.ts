@@ -1,9 +1,13 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { dirname } from 'node:path';
+import pLimit from 'p-limit';
 import Tesseract from 'tesseract.js';
 import type { GrayImage } from './gray-image';
 
 const MODEL = '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz';
+/** More would take the server past 1 GB. */
+const MAX_WORKERS = 4;
 
 const start = async () => {
   const worker = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
@@ -20,7 +24,8 @@ const start = async () => {
   return worker;
 };
 
-let started: ReturnType<typeof start> | undefined;
+const idleWorkers: Tesseract.Worker[] = [];
+const whenWorkerIsFree = pLimit(Math.min(availableParallelism(), MAX_WORKERS));
 
 const LAYOUTS = { block: Tesseract.PSM.SINGLE_BLOCK, columns: Tesseract.PSM.AUTO };
 
@@ -28,9 +33,14 @@ const LAYOUTS = { block: Tesseract.PSM.SINGLE_BLOCK, columns: Tesseract.PSM.AUTO
 const toPgm = ({ pixels, width, height }: GrayImage) =>
   Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
 
-export const recognizeLines = async (image: GrayImage, layout: keyof typeof LAYOUTS) => {
-  const worker = await (started ??= start());
-  await worker.setParameters({ tessedit_pageseg_mode: LAYOUTS[layout] });
-  const { data } = await worker.recognize(toPgm(image), {}, { text: false, blocks: true });
-  return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
-};
+export const recognizeLines = (cutOut: () => GrayImage, layout: keyof typeof LAYOUTS) =>
+  whenWorkerIsFree(async () => {
+    const worker = idleWorkers.pop() ?? (await start());
+    try {
+      await worker.setParameters({ tessedit_pageseg_mode: LAYOUTS[layout] });
+      const { data } = await worker.recognize(toPgm(cutOut()), {}, { text: false, blocks: true });
+      return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
+    } finally {
+      idleWorkers.push(worker);
+    }
+  });

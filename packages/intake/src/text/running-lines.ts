@@ -45,7 +45,7 @@ const isSameLine = (a: EdgeLine, b: EdgeLine) => {
     a.letters !== '' &&
     a.figures === b.figures &&
     Math.abs(a.letters.length - b.letters.length) <= slips &&
-    distance(a.letters, b.letters) <= slips
+    (a.letters === b.letters || distance(a.letters, b.letters) <= slips)
   );
 };
 
@@ -71,6 +71,7 @@ const findRunning = (edge: EdgeLine[], allEdges: EdgeLine[][]) => {
       running.push({ ...line, isLastCopy: holders.at(-1) === edge });
     } else if (line.letters.length > STRAY_LETTERS) break;
   }
+  if (running.every((line) => line.number)) return running;
   // Where the likeness never ends, the pages are two of one form, and these lines are their body.
   const isBody = edge.every((line) => line.number || holdersOf(line).length > 1);
   return running.filter(

@@ -13,8 +13,9 @@ interface ThreadPoolOptions {
   timeoutMs?: number;
 }
 
-const DEFAULT_IDLE_MS = 20_000;
-const HEAP_MB = 512;
+const DEFAULT_IDLE_MS = 5 * 60_000;
+/** Left to itself, each thread would keep 48 MB for new objects alone. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
 
 /** Runs the tasks of `<name>.thread.ts`, which sits beside the module at `moduleUrl`. */
 export const createThreadPool = <Tasks extends TaskMap>(
@@ -29,7 +30,7 @@ export const createThreadPool = <Tasks extends TaskMap>(
     minThreads,
     maxThreads,
     idleTimeout: idleMs,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+    resourceLimits: HEAP_LIMITS,
   });
   const whenThreadIsFree = pLimit(maxThreads);
 

@@ -1,0 +1,82 @@
+import type { Word } from '../layout/rows';
+import { range } from '../lists';
+import { median, quantile, sum } from '../statistics';
+import { CELL, type Cell, inspectCell, type LitPage, shadeAtMargin } from './page-cells';
+
+/** In cells past the text. Farther off, a gray or bright patch may be the table. */
+const PATCH_REACH = 3;
+const INK_REACH = 8;
+/** This much brighter than any paper on which print shows. */
+const GLARE = 1.04;
+/** Paper that varies less is a screenshot's, where white is only the page around a gray panel. */
+const MIN_UNEVENNESS = 3;
+/** More than print on the back of the sheet adds. */
+const MIN_INK_SHADE = 0.03;
+
+const spanOf = (values: number[]) => [quantile(values, 0.02), quantile(values, 0.98)] as const;
+
+/** Counts through the text's rows, and on past them for as long as something is found. */
+const countInAndBeside = (
+  [first, last]: readonly [number, number],
+  reach: number,
+  countIn: (row: number) => number,
+) => {
+  let total = sum(range(last - first + 1).map((offset) => countIn(first + offset)));
+  for (const step of [-1, 1]) {
+    for (let row = (step < 0 ? first : last) + step, gap = 0; gap < reach; row += step) {
+      const found = countIn(row);
+      total += found;
+      gap = found ? 0 : gap + 1;
+    }
+  }
+  return total;
+};
+
+/** The area in and next to the text where blur or glare may hide more, over the text's own. */
+export const hiddenShare = (page: LitPage, words: Word[]) => {
+  const [left] = spanOf(words.map((word) => Math.round(word.left)));
+  const right = quantile(
+    words.map((word) => word.right),
+    0.995,
+  );
+  const [first, last] = spanOf(words.map((word) => Math.floor(word.baseline / CELL)));
+  const columns = range((right - left) / CELL).map((column) => left + column * CELL);
+  const inspectRow = (row: number) => columns.map((x) => inspectCell(page, x, row * CELL));
+  const printedOf = (cells: Cell[]) => cells.filter((cell) => cell.isPrinted);
+
+  const rows = range(last - first + 1).map((offset) => inspectRow(first + offset));
+  const printed = printedOf(rows.flat());
+  const papers = printed.map((cell) => cell.paper);
+  const [, brightest] = spanOf(papers);
+  const glare = brightest - median(papers) < MIN_UNEVENNESS ? Infinity : brightest * GLARE;
+  const ink = median(printed.map((cell) => 1 - cell.light / cell.paper || 0));
+  const inkShade = Math.max(ink / 4, MIN_INK_SHADE);
+
+  const wasRead = (cell: Cell) =>
+    words.some(
+      (word) =>
+        Math.abs(word.baseline - word.size / 4 - cell.top - CELL / 2) < (word.size + CELL) / 2 &&
+        word.left < cell.left + CELL &&
+        cell.left < word.right,
+    );
+  const rowAt = (row: number) => rows[row - first] ?? inspectRow(row);
+  const isHidden = (cell: Cell) =>
+    (cell.isSmudged || (!cell.isPrinted && cell.light > glare)) && !wasRead(cell);
+  // Blur spreads ink but keeps it, so the row is still darker than both of the text's margins.
+  const holdsInk = (row: number) =>
+    printedOf(rowAt(row)).length === 0 &&
+    shadeAtMargin(page, left, 1, row * CELL) > inkShade &&
+    shadeAtMargin(page, right, -1, row * CELL) > inkShade;
+
+  const inPatches = countInAndBeside([first, last], PATCH_REACH, (row) => {
+    const { length } = rowAt(row).filter(isHidden);
+    return length > columns.length / 4 ? length : 0;
+  });
+  const inBlurredRows = countInAndBeside([first, last], INK_REACH, (row) =>
+    holdsInk(row) ? columns.length : 0,
+  );
+  return (
+    (Math.max(inPatches, inBlurredRows) * CELL ** 2) /
+    sum(words.map((word) => (word.right - word.left) * word.size))
+  );
+};
