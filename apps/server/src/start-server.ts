@@ -7,6 +7,7 @@ import { migrateDatabase } from './db/migrate';
 import type { Services } from './services';
 import { type Settings, StartupError } from './settings';
 import { requireDatabase, requireEveryKey, requireFilesFolder } from './startup-checks';
+import { warmUp } from './warm-up';
 import { startWorker } from './worker';
 
 type App = Pick<Parameters<typeof serve>[0], 'fetch'>;
@@ -27,11 +28,17 @@ const listen = async (app: App, { HOST, PORT }: Settings) => {
 };
 
 /** Migrates the database, then starts the API, the worker or both. */
-export const startServer = async (settings: Settings, services: Services, app: App) => {
+export const startServer = async (
+  settings: Settings,
+  services: Services,
+  app: App,
+  { warm = true } = {},
+) => {
   await requireFilesFolder(settings);
   await requireDatabase(services);
   await migrateDatabase(services.db);
   await requireEveryKey(services, settings);
+  if (warm) await warmUp(services);
   const api = settings.ROLE === 'worker' ? null : await listen(app, settings);
   const worker = settings.ROLE === 'api' ? null : await startWorker(services);
   services.log.info({ role: settings.ROLE, port: api?.port }, 'ready');

@@ -29,6 +29,8 @@ interface DevServerOptions {
   port?: number;
   /** Settings by their usual names. Without FILES_DIR, files last as long as the server. */
   environment?: Record<string, string | undefined>;
+  /** Starts the threads before the first request, as production does. */
+  warm?: boolean;
   standIns?: (real: Services) => Partial<Services>;
   onMail?: (mail: Mail) => void;
 }
@@ -60,7 +62,9 @@ export const startDevServer = async (options: DevServerOptions) => {
     .use(cors({ origin: (origin) => (LOCAL_PAGE.test(origin) ? origin : null), maxAge: 600 }))
     .all('*', (c) => app.fetch(c.req.raw, c.env));
 
-  const server = await startServer(settings, services, forBrowsers);
+  const server = await startServer(settings, services, forBrowsers, {
+    warm: options.warm ?? false,
+  });
   return {
     url: `http://${settings.HOST}:${server.port}`,
     app,

@@ -9,6 +9,7 @@ export const startLastingServer = async () => {
   const server = await startDevServer({
     databaseUrl: await ensureDevDatabase(),
     port: 4000,
+    warm: true,
     environment: { FILES_DIR, ...process.env },
     onMail: ({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`),
   });

@@ -11,6 +11,9 @@ export const parseCents = (typed: string): number | null => {
   return Number(dollars.replace(/[, ]/g, '')) * 100 + Number(cents.padEnd(2, '0'));
 };
 
+const WHOLE = new Intl.NumberFormat('en-US');
+const WITH_CENTS = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
+
 /** "$1,200" for whole dollars, and "$1,200.50" otherwise. */
 export const formatCents = (cents: number): string =>
-  `$${(cents / 100).toLocaleString('en-US', { minimumFractionDigits: cents % 100 === 0 ? 0 : 2 })}`;
+  `$${(cents % 100 === 0 ? WHOLE : WITH_CENTS).format(cents / 100)}`;

@@ -1,5 +1,3 @@
-import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { extractJsonMiddleware, generateText, Output, wrapLanguageModel } from 'ai';
 import type { z } from 'zod';
 
 interface ModelTask<Reply> {
@@ -20,27 +18,27 @@ export interface LanguageModelSettings {
   apiKey?: string;
 }
 
-export const createLanguageModel = (settings: LanguageModelSettings): LanguageModel => {
-  const provider = createOpenAICompatible({
-    name: 'operator',
-    baseURL: settings.baseUrl,
-    apiKey: settings.apiKey,
-    supportsStructuredOutputs: true,
-  });
-  const model = wrapLanguageModel({
-    model: provider(settings.model),
-    middleware: extractJsonMiddleware(),
-  });
-  return {
-    ask: async ({ instructions, input, schema, signal }) => {
-      const { output } = await generateText({
-        model,
-        system: instructions,
-        prompt: input,
-        output: Output.object({ schema }),
-        abortSignal: signal,
-      });
-      return output;
-    },
-  };
-};
+export const createLanguageModel = (settings: LanguageModelSettings): LanguageModel => ({
+  ask: async ({ instructions, input, schema, signal }) => {
+    // Slow to load, and most servers have no model.
+    const { createOpenAICompatible } = await import('@ai-sdk/openai-compatible');
+    const { extractJsonMiddleware, generateText, Output, wrapLanguageModel } = await import('ai');
+    const provider = createOpenAICompatible({
+      name: 'operator',
+      baseURL: settings.baseUrl,
+      apiKey: settings.apiKey,
+      supportsStructuredOutputs: true,
+    });
+    const { output } = await generateText({
+      model: wrapLanguageModel({
+        model: provider(settings.model),
+        middleware: extractJsonMiddleware(),
+      }),
+      system: instructions,
+      prompt: input,
+      output: Output.object({ schema }),
+      abortSignal: signal,
+    });
+    return output;
+  },
+});

@@ -1,12 +1,10 @@
-import {
-  addDays,
-  addYears,
-  differenceInCalendarDays,
-  format,
-  getDay,
-  lightFormat,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { getDay } from 'date-fns/getDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 export const SUNDAY = 0;
 export const MONDAY = 1;
