@@ -1,13 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { onServer, shown } from './support/cases';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, contractFile, pdfOf, pick } from './support/scanning';
-
-const paperFile = async (name) =>
-  pdfOf(
-    'papers.pdf',
-    await readFile(new URL(`../packages/law/fixtures/papers/${name}.txt`, import.meta.url), 'utf8'),
-  );
+import { button, contractFile, paperFile, pick } from './support/scanning';
 
 const readPapers = async (page, file) => {
   await button(page, /^Got court papers/).click();

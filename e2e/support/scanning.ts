@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { scanSchema } from '@evenhand/api';
@@ -31,6 +32,11 @@ export const pdfOf = async (name: string, text: string) => {
     .addPage([612, 1600])
     .drawText(text, { x: 50, y: 1550, size: 10, lineHeight: 13, maxWidth: 510 });
   return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
+};
+
+export const paperFile = async (name: string) => {
+  const path = join(import.meta.dirname, '../../packages/law/fixtures/papers', `${name}.txt`);
+  return pdfOf('papers.pdf', await readFile(path, 'utf8'));
 };
 
 /** Sends text for review, and waits until the review has ended. */
