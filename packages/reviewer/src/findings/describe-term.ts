@@ -45,13 +45,18 @@ const contextOf = (text: string, main: Hit): string => {
   );
 };
 
+const endsWithTheContract = (clause: string): boolean =>
+  /\b(?:during the (?:term|engagement)|while)\b/i.test(clause) &&
+  !/after|following|\bpost|\bmonths?\b|\byears?\b|period|anniversary|surviv/i.test(clause);
+
 export const describeTerm = (
   { main, repeats }: Term,
   { contract, viewpoint, glance }: { contract: ContractText; viewpoint: Viewpoint; glance: Glance },
 ): Finding => {
-  const { topic } = main;
   const passage = passageAt(contract, main);
   const context = contextOf(contract.text, main);
+  const topic =
+    main.topic === 'non_competition' && endsWithTheContract(context) ? 'exclusivity' : main.topic;
   return {
     ...passage,
     ...describeClause({ topic, quote: passage.quote, context, viewpoint, glance }),

@@ -41,12 +41,10 @@ export const locateLeads = (text: string, sentences: Sentence[], leads: readonly
 
     const at = skeleton.indexOf(match);
     const span = { start: offsets[at] ?? 0, end: (offsets[at + match.length - 1] ?? 0) + 1 };
-    const touched = sentences
-      .filter(
-        (sentence) =>
-          overlapOf(sentence, span) >= Math.min(SHORTEST_MATCH, sentence.end - sentence.start - 1),
-      )
-      .filter((sentence) => overlapOf(sentence, span) > 0);
+    const touched = sentences.filter(
+      (sentence) =>
+        overlapOf(sentence, span) >= Math.min(SHORTEST_MATCH, (sentence.end - sentence.start) / 2),
+    );
     const [first, last] = [touched[0], touched.at(-1)];
     if (!first || !last) return [];
     return [

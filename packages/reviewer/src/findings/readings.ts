@@ -12,7 +12,7 @@ import { createWordingReader } from '../model/wordings';
 import type { Sentence } from '../text/clauses';
 import { cut } from '../text/span';
 import type { Sides } from '../viewpoint/sides';
-import { isVetoed } from './vetoes';
+import { isOwedOnUsersInvoice, isVetoed } from './vetoes';
 
 export interface SidedContract {
   text: string;
@@ -37,6 +37,7 @@ export interface Reading {
   candidates: Candidate[];
 }
 
+const LEAD_UP_LENGTH = 300;
 const LEAST_MARGIN = -0.9;
 
 export const jointMargin = (margins: Margins, topic: Topic): number =>
@@ -53,8 +54,11 @@ const candidatesOf = (margins: Margins): Candidate[] =>
     })
     .filter(({ margin }) => margin > LEAST_MARGIN);
 
+const leadUpTo = (text: string, { start, end, clause }: Sentence): string =>
+  text.slice(Math.max(clause.start, start - LEAD_UP_LENGTH), end);
+
 export const readSentences = (
-  { text, sentences, sides }: SidedContract,
+  { text, sentences, sides, isUserPaid }: SidedContract,
   classify: Classifier,
 ): Reading[] => {
   const wordingOf = createWordingReader(text, sides);
@@ -62,7 +66,9 @@ export const readSentences = (
     const wording = wordingOf(sentence);
     const margins = classify(wording);
     const candidates = candidatesOf(margins).filter(
-      ({ category }) => !isVetoed(cut(text, sentence), category),
+      ({ category, topic }) =>
+        !isVetoed(cut(text, sentence), category) &&
+        !(isUserPaid && isOwedOnUsersInvoice(leadUpTo(text, sentence), topic)),
     );
     return { sentence, wording, margins, candidates };
   });

@@ -1,4 +1,4 @@
-import type { Category } from '@evenhand/api';
+import type { Category, Topic } from '@evenhand/api';
 
 /** Wording that rules a category out, unless the sentence also says what `unless` matches. */
 interface Veto {
@@ -18,6 +18,11 @@ const STATES_NO_TERM: Veto[] = [
 
 const VETOES: Partial<Record<Category, Veto[]>> = {
   auto_renewal: [
+    {
+      when: /\buntil (?:either party|(?:it is )?terminated by either party)/,
+      unless:
+        /renew|automatic|after|\bthen\b|month|year|bill|charg|\bpay|dues|\bfee|subscri|member/,
+    },
     {
       when: /\boptions? to (?:renew|extend)|\bmay (?:renew|extend)\b/,
       unless: /automatic|unless|otherwise|\bif not\b|\bfail|\bwe may/,
@@ -54,6 +59,11 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
       unless: /\b(?:unless|except|but)\b/,
     },
   ],
+  one_sided: [
+    {
+      when: /non-?exclusive.{0,300}\b(?:incorporated|included|embedded|built) in(?:to)? (?:the|any|a) (?:deliverable|work)/,
+    },
+  ],
   hidden_fee: [
     {
       when: /\b(?:no|never (?:be )?charged?(?: you)?(?: an?y?)?|not (?:be )?charged?(?: you)? an?y?) (?:[a-z-]{1,15} ){0,2}(?:fees?|charges?|penalt(?:y|ies))\b/,
@@ -67,6 +77,10 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
     { when: /\b(?:be|are) applied first\b/ },
   ],
 };
+
+/** In a work agreement, what is added to a late invoice goes to the user. */
+export const isOwedOnUsersInvoice = (clause: string, topic: Topic): boolean =>
+  (topic === 'late_fee' || topic === 'penalty_rate') && /invoice/i.test(clause);
 
 export const isVetoed = (sentence: string, category: Category): boolean => {
   const lowercase = sentence.toLowerCase();

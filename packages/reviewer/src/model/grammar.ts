@@ -46,20 +46,17 @@ const SUBJECT_REACH = 3;
 
 const isModal = (part: Part | undefined): boolean => part === 'may' || part === 'must';
 const isParty = (part: Part | undefined): boolean => part === 'user' || part === 'other';
+const coversBoth = (part: Part | undefined): boolean => part === 'each' || part === 'no';
 
 /** The party named at `at`, if it stands where the subject of a verb can. */
 const subjectAt = (parts: (Part | undefined)[], at: number): number => {
   const [part, before, after] = [parts[at], parts[at - 1], parts[at + 1]];
-  if (part === 'side')
-    return before === 'each' ||
-      before === 'no' ||
-      at === 0 ||
-      (isModal(after) && before !== 'third')
-      ? ACTOR.both
-      : ACTOR.nobody;
+  if (part === 'side') {
+    const isSubject = coversBoth(before) || at === 0 || (isModal(after) && before !== 'third');
+    return isSubject ? ACTOR.both : ACTOR.nobody;
+  }
   if (!isParty(part) || after === 'possessive') return ACTOR.nobody;
-  if (before === 'preposition')
-    return parts[at - 2] === 'each' || parts[at - 2] === 'no' ? ACTOR.both : ACTOR.nobody;
+  if (before === 'preposition') return coversBoth(parts[at - 2]) ? ACTOR.both : ACTOR.nobody;
   const isPaired = (step: number) =>
     parts[at + step] === 'and' && isParty(parts[at + 2 * step]) && parts[at + 2 * step] !== part;
   if (isPaired(1) || isPaired(-1)) return ACTOR.both;

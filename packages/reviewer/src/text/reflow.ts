@@ -7,6 +7,8 @@ export const PARAGRAPH_BREAK = '\n\n';
 const NARROWEST_COLUMN = 16;
 const WIDEST_COLUMN = 240;
 const NEARBY_LINES = 3;
+/** Letters differ in width, so a line can be full with fewer of them than its neighbors. */
+const USABLE_WIDTH = 0.9;
 const FULL_LINE_SHARE = 0.7;
 const DANGLING_END =
   /(?:,|\b(?:an?|and|any|are|as|at|be|by|for|from|if|in|is|its|may|not|of|on|or|shall|such|than|that|the|this|to|will|with|your))$/i;
@@ -32,13 +34,13 @@ const continuesParagraph = (previous: Line, next: Line, width: number): boolean 
 
   const tail = body.slice(-16);
   const isWrapped = width >= NARROWEST_COLUMN && previous.text.length <= WIDEST_COLUMN;
-  const lengthWithNextWord = previous.text.length + `${next.text} `.indexOf(' ');
+  const nextWordWouldFit =
+    previous.text.length + `${next.text} `.indexOf(' ') < width * USABLE_WIDTH;
   const isFull =
-    isWrapped && (previous.text.length >= width * FULL_LINE_SHARE || lengthWithNextWord >= width);
+    isWrapped && (previous.text.length >= width * FULL_LINE_SHARE || !nextWordWouldFit);
   const marker = listMarkerOf(next.text);
 
   if (endsSentence(tail)) {
-    const nextWordWouldFit = lengthWithNextWord < width * 0.92;
     return (
       isFull && !nextWordWouldFit && !next.followsBlank && !marker && !opensWithHeading(next.text)
     );

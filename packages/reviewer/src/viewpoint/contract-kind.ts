@@ -59,6 +59,9 @@ const CUES: [kind: ContractKind, title: RegExp, body: RegExp][] = [
 const BUSINESS_USE =
   /\b(?:commercial|office|store|retail|rentable|base rent|fixed rent|trade fixtures|operating expenses|square feet|business(?! day| hour))\b/g;
 const HOME_USE = /\b(?:residen(?:t|ce|tial)|apartment|dwelling|home|house|bedroom|pets?)\b/g;
+const BUSINESS_CLIENT =
+  /\b(?:inc|llc|corp|corporation|ltd)\b(?:(?! and )[^"“]){0,80}["“](?:client|company)["”]/;
+const HIRED_PERSON = /["“](?:consultant|contractor|freelancer|advisor)["”]/;
 
 const TITLE_LENGTH = 160;
 const OPENING_LENGTH = 12_000;
@@ -77,5 +80,7 @@ export const contractKindOf = (text: string): ContractKind => {
     const evidence = titleHits * TITLE_WEIGHT + Math.sqrt(count(body));
     if (evidence > most) [best, most] = [kind, evidence];
   }
+  if (best === 'service' && BUSINESS_CLIENT.test(opening) && HIRED_PERSON.test(opening))
+    return 'contractor';
   return best === 'lease' && count(BUSINESS_USE) > count(HOME_USE) + 1 ? 'commercial_lease' : best;
 };

@@ -40,6 +40,12 @@ describe('readViewpoint', () => {
       'Steward',
     ],
     ['ROOM LEASE\n\nYou must pay by Friday. I can change the rules.', 'lease', 'you', 'I'],
+    [
+      'SERVICES AGREEMENT\n\nHarbor Inc. ("Client") hires Robin ("Consultant"). Consultant will design. Client will pay.',
+      'contractor',
+      'Consultant',
+      'Client',
+    ],
     ['Bring a towel.', 'other', null, null],
   ])('reads %j', (text, contractKind, userParty, otherParty) => {
     expect(readViewpoint(text).viewpoint).toMatchObject({ contractKind, userParty, otherParty });
