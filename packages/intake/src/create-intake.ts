@@ -38,6 +38,7 @@ export const createIntake = (): Intake => {
   const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
     // It shares each page's lines among Tesseract's own threads.
     maxThreads: 1,
+    niceIncrement: 3,
     timeoutMs,
   });
 

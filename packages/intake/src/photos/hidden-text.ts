@@ -7,7 +7,7 @@ import { CELL, type Cell, inspectCell, type LitPage, shadeAtMargin } from './pag
 const PATCH_REACH = 3;
 const INK_REACH = 8;
 /** This much brighter than any paper on which print shows. */
-const GLARE = 1.04;
+const GLARE = 1.06;
 /** Paper that varies less is a screenshot's, where white is only the page around a gray panel. */
 const MIN_UNEVENNESS = 3;
 /** More than print on the back of the sheet adds. */
@@ -15,21 +15,19 @@ const MIN_INK_SHADE = 0.03;
 
 const spanOf = (values: number[]) => [quantile(values, 0.02), quantile(values, 0.98)] as const;
 
-/** Counts through the text's rows, and on past them for as long as something is found. */
-const countInAndBeside = (
-  [first, last]: readonly [number, number],
-  reach: number,
-  countIn: (row: number) => number,
-) => {
-  let total = sum(range(last - first + 1).map((offset) => countIn(first + offset)));
-  for (const step of [-1, 1]) {
-    for (let row = (step < 0 ? first : last) + step, gap = 0; gap < reach; row += step) {
-      const found = countIn(row);
-      total += found;
-      gap = found ? 0 : gap + 1;
+/** Counts outward from each row of text, for as long as something is found. */
+const countBeside = (textRows: Set<number>, reach: number, countIn: (row: number) => number) => {
+  const counts = new Map<number, number>();
+  for (const start of textRows) {
+    for (const step of [-1, 1]) {
+      for (let row = start, gap = 0; gap <= reach; row += step) {
+        const found = counts.get(row) ?? countIn(row);
+        counts.set(row, found);
+        gap = found ? 0 : gap + 1;
+      }
     }
   }
-  return total;
+  return sum([...counts.values()]);
 };
 
 /** The area in and next to the text where blur or glare may hide more, over the text's own. */
@@ -39,7 +37,9 @@ export const hiddenShare = (page: LitPage, words: Word[]) => {
     words.map((word) => word.right),
     0.995,
   );
-  const [first, last] = spanOf(words.map((word) => Math.floor(word.baseline / CELL)));
+  const wordRows = words.map((word) => Math.floor(word.baseline / CELL));
+  const [first, last] = spanOf(wordRows);
+  const textRows = new Set(wordRows.filter((row) => row >= first && row <= last));
   const columns = range((right - left) / CELL).map((column) => left + column * CELL);
   const inspectRow = (row: number) => columns.map((x) => inspectCell(page, x, row * CELL));
   const printedOf = (cells: Cell[]) => cells.filter((cell) => cell.isPrinted);
@@ -68,11 +68,11 @@ export const hiddenShare = (page: LitPage, words: Word[]) => {
     shadeAtMargin(page, left, 1, row * CELL) > inkShade &&
     shadeAtMargin(page, right, -1, row * CELL) > inkShade;
 
-  const inPatches = countInAndBeside([first, last], PATCH_REACH, (row) => {
+  const inPatches = countBeside(textRows, PATCH_REACH, (row) => {
     const { length } = rowAt(row).filter(isHidden);
     return length > columns.length / 4 ? length : 0;
   });
-  const inBlurredRows = countInAndBeside([first, last], INK_REACH, (row) =>
+  const inBlurredRows = countBeside(textRows, INK_REACH, (row) =>
     holdsInk(row) ? columns.length : 0,
   );
   return (

@@ -112,6 +112,21 @@ test('reads two columns one after the other', async () => {
   expect(distance(oneLine(text), TEXT)).toBeLessThanOrEqual(3);
 });
 
+test('reads a short page whose blank middle is better lit than its text', async () => {
+  const image = await toGray(
+    sharp(
+      await makeScan((page) => {
+        textPage(CLAUSES[1])(page);
+        page.drawText('Membership agreement, page 3 of 3', { x: 72, y: 40, size: 11 });
+      }),
+    ),
+  );
+  const pixels = image.pixels.map(
+    (value, index, { length }) => value * (0.9 - (index / length - 0.5) ** 2),
+  );
+  expect(oneLine((await recognizePage({ ...image, pixels })).text)).toContain(CLAUSES[1]);
+});
+
 const lamplight = (x) => 0.72 + x / 17_000;
 const ramp = (value) => Math.min(Math.max(value, 0), 1);
 const lowerHalf = (_, y) => ramp(y - 290);
