@@ -8,9 +8,10 @@ const JSON_BYTES = 2 * 1024 * 1024;
 
 const UPLOAD_PATHS = ['/scans', '/papers'];
 
-/** Uploads have larger limits, which are checked as they stream in. */
+/** A GET has no body, and uploads have larger limits, which are checked as they stream in. */
 export const limitBody = except(
-  (context) => UPLOAD_PATHS.includes(context.req.path) && isUpload(context),
+  (context) =>
+    context.req.method === 'GET' || (UPLOAD_PATHS.includes(context.req.path) && isUpload(context)),
   bodyLimit({
     maxSize: JSON_BYTES,
     onError: ({ req }) => {

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { AppError } from '@evenhand/api';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { sessions } from '../../db/schema/accounts';
 
@@ -17,24 +17,29 @@ export const startSession = async (db: Queryable, userId: string) => {
   return { token };
 };
 
-export const resumeSession = async (db: Queryable, token: string) => {
-  const now = new Date();
-  const tokenHash = hashOf(token);
-  const isThisSession = and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now));
-  const [session] = await db
+export const sessionResumer = (db: Queryable) => {
+  // Prepared, since nearly every request begins with it.
+  const selectSession = db
     .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
     .from(sessions)
-    .where(isThisSession);
-  if (!session) throw new AppError('no_session');
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session');
 
-  // Extended once a day, so that reads don't each cost a write.
-  if (session.expiresAt < addDays(now, IDLE_DAYS - 1)) {
-    await db
-      .update(sessions)
-      .set({ expiresAt: addDays(now, IDLE_DAYS) })
-      .where(isThisSession);
-  }
-  return { userId: session.userId, tokenHash };
+  return async (token: string) => {
+    const now = new Date();
+    const tokenHash = hashOf(token);
+    const [session] = await selectSession.execute({ tokenHash });
+    if (!session || session.expiresAt <= now) throw new AppError('no_session');
+
+    // Extended once a day, so that reads don't each cost a write.
+    if (session.expiresAt < addDays(now, IDLE_DAYS - 1)) {
+      await db
+        .update(sessions)
+        .set({ expiresAt: addDays(now, IDLE_DAYS) })
+        .where(eq(sessions.tokenHash, tokenHash));
+    }
+    return { userId: session.userId, tokenHash };
+  };
 };
 
 export const endSession = async (db: Queryable, tokenHash: string) => {
