@@ -29,6 +29,13 @@ type Planner = (file: Uint8Array, pageCount: number) => Promise<PlannedPage[]>;
 /** A shorter PDF is read sooner by one thread than by two. */
 const MIN_PAGES_PER_THREAD = 10;
 
+/** Threads read shared bytes in place. Others would be copied for every page. */
+const toShared = (bytes: Uint8Array) => {
+  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
+  shared.set(bytes);
+  return shared;
+};
+
 export const createIntake = (): Intake => {
   // A pool for each kind of work, so that quick work never waits behind slow work.
   const timeoutMs = LIMITS.scanStepMs;
@@ -38,7 +45,6 @@ export const createIntake = (): Intake => {
   const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
     // It shares each page's lines among Tesseract's own threads.
     maxThreads: 1,
-    niceIncrement: 3,
     timeoutMs,
   });
 
@@ -65,13 +71,15 @@ export const createIntake = (): Intake => {
     (await recognition.run('recognizePhoto', file)).text;
 
   const planners: Record<Scan['sourceType'], Planner> = {
-    pdf: async (file, pageCount) =>
-      (await readTextLayers(file, pageCount)).map((layer, index) =>
+    pdf: async (bytes, pageCount) => {
+      const file = toShared(bytes);
+      return (await readTextLayers(file, pageCount)).map((layer, index) =>
         layer.state === 'whole'
           ? markExact(layer.text)
           : async () =>
               chooseText(layer, await recognition.run('recognizePdfPage', { file, index })),
-      ),
+      );
+    },
     docx: async (file) =>
       (await extraction.run('readWord', file)).map(({ text, pictures }) =>
         pictures.length === 0

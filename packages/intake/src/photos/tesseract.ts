@@ -7,7 +7,7 @@ import type { GrayImage } from './gray-image';
 
 const MODEL = '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz';
 /** More would take the server past 1 GB. */
-const MAX_WORKERS = 4;
+const MAX_WORKERS = 3;
 
 const start = async () => {
   const worker = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {

@@ -11,8 +11,6 @@ interface ThreadPoolOptions {
   idleMs?: number;
   /** A task that runs longer fails with `timeout`. Time in the queue is not counted. */
   timeoutMs?: number;
-  /** On Linux, how far its threads give way to the others. */
-  niceIncrement?: number;
 }
 
 const DEFAULT_IDLE_MS = 5 * 60_000;
@@ -23,13 +21,7 @@ const HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 
 export const createThreadPool = <Tasks extends TaskMap>(
   moduleUrl: string,
   name: string,
-  {
-    maxThreads,
-    minThreads = 0,
-    idleMs = DEFAULT_IDLE_MS,
-    timeoutMs,
-    niceIncrement = 0,
-  }: ThreadPoolOptions,
+  { maxThreads, minThreads = 0, idleMs = DEFAULT_IDLE_MS, timeoutMs }: ThreadPoolOptions,
 ) => {
   const extension = extname(new URL(moduleUrl).pathname);
   const pool = new Piscina({
@@ -37,7 +29,6 @@ export const createThreadPool = <Tasks extends TaskMap>(
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
     minThreads,
     maxThreads,
-    niceIncrement,
     idleTimeout: idleMs,
     resourceLimits: HEAP_LIMITS,
   });
