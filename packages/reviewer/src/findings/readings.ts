@@ -54,6 +54,19 @@ const candidatesOf = (margins: Margins): Candidate[] =>
     })
     .filter(({ margin }) => margin > LEAST_MARGIN);
 
+const OPEN_ENDED_ENROLLMENT =
+  /\b(?:(?:stays?|remains?) enrolled|(?:place|spot|seat|enrollment) (?:is |will be |will |shall )?(?:held|reserved|continues?|continuous|ongoing))\b.{0,100}\b(?:until|unless)\b.{0,80}\b(?:drop|withdraw|cancel)/i;
+const SURE_MARGIN = 0.6;
+
+/** Enrollment with no end is billing with no end, though the sentence may never mention money. */
+const withSureRules = (sentence: string, candidates: Candidate[]): Candidate[] =>
+  OPEN_ENDED_ENROLLMENT.test(sentence)
+    ? [
+        ...candidates.filter(({ category }) => category !== 'auto_renewal'),
+        { category: 'auto_renewal', topic: 'recurring_billing', margin: SURE_MARGIN },
+      ]
+    : candidates;
+
 const leadUpTo = (text: string, { start, end, clause }: Sentence): string =>
   text.slice(Math.max(clause.start, start - LEAD_UP_LENGTH), end);
 
@@ -65,9 +78,9 @@ export const readSentences = (
   return sentences.map((sentence) => {
     const wording = wordingOf(sentence);
     const margins = classify(wording);
-    const candidates = candidatesOf(margins).filter(
+    const candidates = withSureRules(cut(text, sentence), candidatesOf(margins)).filter(
       ({ category, topic }) =>
-        !isVetoed(cut(text, sentence), category) &&
+        !isVetoed(cut(text, sentence), sentence.clause.heading, category) &&
         !(isUserPaid && isOwedOnUsersInvoice(leadUpTo(text, sentence), topic)),
     );
     return { sentence, wording, margins, candidates };

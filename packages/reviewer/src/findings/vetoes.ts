@@ -34,6 +34,11 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
   ],
   arbitration: [
     {
+      when: /\b(?:parties|both|we) (?:may|can) (?:then |also )?(?:agree|choose|consider|try|proceed)\b.{0,60}arbitrat/,
+      unless:
+        /\b(?:shall|must|requires?|compel|either|you or)\b|(?<!and )\bwe (?:may|can) (?!(?:then |also )?agree)/,
+    },
+    {
       when: /non-? ?binding|not (?:be )?bind|advisory|only if (?:we |you and we )?both|if both\b[^.]{0,20}agree|not required to arbitrate/,
       unless: /(?<!non-|non |not |not be )\bbinding\b|\bfinal/,
     },
@@ -61,6 +66,11 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
   ],
   one_sided: [
     {
+      when: /(?:^|, |\bthat |\b(?:event|circumstances?) (?:shall|will) )(?:any|all|no|each|either|neither|both|the) part(?:y|ies)\b(?![^.]{0,30}\bthat\b)/,
+      unless:
+        /\b(?:jury|judge|bench|class|bring|brought|commenced?|but|however|provided that|you|your|we|us|our|company|landlord|tenant)\b/,
+    },
+    {
       when: /non-?exclusive.{0,300}\b(?:incorporated|included|embedded|built) in(?:to)? (?:the|any|a) (?:deliverable|work)/,
     },
   ],
@@ -78,12 +88,17 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
   ],
 };
 
+const isUnderNonBindingHeading = (sentence: string, heading: string | null): boolean =>
+  /non-? ?binding/i.test(heading ?? '') &&
+  !/\b(?:shall|must|will) be\b.{0,80}(?<!non-|non )\bbinding/.test(sentence);
+
 /** In a work agreement, what is added to a late invoice goes to the user. */
 export const isOwedOnUsersInvoice = (clause: string, topic: Topic): boolean =>
   (topic === 'late_fee' || topic === 'penalty_rate') && /invoice/i.test(clause);
 
-export const isVetoed = (sentence: string, category: Category): boolean => {
+export const isVetoed = (sentence: string, heading: string | null, category: Category): boolean => {
   const lowercase = sentence.toLowerCase();
+  if (category === 'arbitration' && isUnderNonBindingHeading(lowercase, heading)) return true;
   return [...STATES_NO_TERM, ...(VETOES[category] ?? [])].some(
     ({ when, unless }) => when.test(lowercase) && !unless?.test(lowercase),
   );
