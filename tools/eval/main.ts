@@ -89,10 +89,11 @@ if (values.public) {
     `${folder} has no labelled contracts: each is a folder with text.txt and labels.json.`,
   );
   process.exitCode = 1;
-} else if (values.originals) {
-  const originals = await readOriginals(contracts);
-  printScores('PDF and Word originals', originals);
-  printScores('of the same contracts, from text.txt', originals.map(withTextPages));
 } else {
   printScores('contracts', contracts.map(withTextPages));
+  if (values.originals) {
+    const originals = await readOriginals(contracts);
+    printScores('PDF and Word originals', originals);
+    printScores('of the same contracts, from text.txt', originals.map(withTextPages));
+  }
 }
