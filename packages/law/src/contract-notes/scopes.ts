@@ -7,7 +7,7 @@ export const HOME_LEASES: ContractKind[] = ['lease'];
 export const ALL_LEASES: ContractKind[] = ['lease', 'commercial_lease'];
 export const WORK: ContractKind[] = ['employment', 'contractor'];
 export const LENDING: ContractKind[] = ['loan', 'credit'];
-export const SERVICES: ContractKind[] = ['service', 'subscription', 'membership'];
+const SERVICES: ContractKind[] = ['service', 'subscription', 'membership'];
 export const SALES: ContractKind[] = [...SERVICES, 'purchase', 'rental'];
 export const CONSUMER: ContractKind[] = [...SALES, ...LENDING];
 

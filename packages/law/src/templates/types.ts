@@ -11,7 +11,7 @@ export type QuestionStep = TemplateStep & { questions: Question[] };
 export type Background = { state: StateCode; today: string; case: CaseFacts; pack: PrepPack };
 
 /** As a person would type them. */
-export type Example = Record<string, unknown>;
+type Example = Record<string, unknown>;
 
 /** One version of one template. Once released, its printed wording never changes. */
 export type TemplateVersion = Pick<
