@@ -5,7 +5,7 @@ const PHRASE_EDGE = /[\n\t.:!|§()]/g;
 // An "l" may be a misread capital I.
 const STARTS_LOWERCASE = /^[a-km-z]/;
 const SENTENCE_WORD =
-  /\b(shall|will(?! county)|may(not|be)?(?! \d)|must|can|could|be|is|are|was|has|have|if|you|your|agrees?|waives?)\b/i;
+  /\b(shall|will(?! county)|may(not|be)?(?! \d)|must|can|could|be|is|are|was|has|have|if|you|your|do not use|agrees?|waives?)\b/i;
 const LEADS_IN =
   /(\b(an|(or|of|use)?[tf][hb][ec]|any|of|to|or|in|for|by|as|avoid|use)|[a-z]{2} a)\s?$/i;
 const RUNS_ON = /^,?\s(may|will|can|could|shall|being|or|cases|against you)\b/i;

@@ -11,12 +11,16 @@ const withoutLineNumbers = (text: string) => {
   return isPleadingPaper ? text.replace(LINE_NUMBER, '') : text;
 };
 
+// Titles are told from sentences by their capitals, so text without any is read as if all in capitals.
+const withCapitals = (text: string) => (/\p{Lu}/u.test(text) ? text : text.toUpperCase());
+
 /** The start of the pages as trimmed lines, with a tab wherever a wide gap may part two columns. */
 export const openingOf = (pages: string[], length: number): string => {
   let text = '';
   for (const page of pages) {
     if (text.length >= length) break;
-    text += `${upTo(page.trimStart().slice(0, length - text.length), LIST_OF_CASE_TYPES)}\n`;
+    const start = page.trimStart().slice(0, length - text.length);
+    text += `${withCapitals(upTo(start, LIST_OF_CASE_TYPES))}\n`;
   }
   return withoutLineNumbers(
     text

@@ -10,7 +10,7 @@ const OTHER_COLUMN = loose(
   /\b(vs?|versus)\.?\s(?<![A-Z]\w+ V\. (?=\w+,?$))|-against|\S{0,12}\d{5}|\d\d?\/\d\d?\/\d\d/,
 );
 const DESCRIPTION = loose(
-  /[,.;] \ban?\b(?![.&])|\b(as )?(an? )?(assignee|successor|subrogee)|(, as|\bas trustee|\bas agent)\b|\b(individually|et al|DBA|AKA|FKA)\b|\b[ADF]\/[BKSA]\/[AO]\b|doing business|, (by|its)\b/,
+  /[,.;] \ban?\b(?![.&])|\b(as )?((?<!\b\w\.[ ]?)an? )?(assignee|successor|subrogee)|(, as|\bas trustee|\bas agent)\b|\b(individually|et al|DBA|AKA|FKA)\b|\b[ADF]\/[BKSA]\/[AO]\b|doing business|, (by|its)\b/,
 );
 const COMPANY_ENDING =
   /\b(L\.?L\.?[CP]|P?LLC|L\.?P|[Il]nc|Corp(oration)?|Ltd|N\.A|P\.[AC]|FSB|Credit Union)\b\.?(,? (Inc|LLC)\b\.?| of( \w{2,12}){1,2}| [IVX]{1,4}\b(?!\.))?/gi;

@@ -4,7 +4,9 @@ import { linesOf } from './paper-text';
 import { winnerOf, type Vote } from './votes';
 
 const PART = '(?:[A-Z\\dlo]|cv){1,22}';
-const JOINED = `${PART}(?:(?: ?- ?|[/:.])${PART}){0,7}`;
+// Where a number's own hyphens are tight, a spaced one starts the next part of a stamp.
+const NEXT_FIELD = '(?<=\\w-\\w{1,22}) - [A-Z]{3}';
+const JOINED = `${PART}(?:(?!${NEXT_FIELD})(?: ?- ?|[/:.])${PART}){0,7}`;
 const SPACED =
   '(?:\\d{2,4}[ -](?:[A-Z]{1,4}|M[\\dl])|(?:C[VCA]|CIV|CV[A-Z]|SC|DC|LT|CACE|CO(?:CE|NO|SO|WE))(?: ?\\d{2,4})?) (?=\\d{2})';
 const NUMBER = new RegExp(
@@ -16,6 +18,11 @@ const OTHER_NUMBER =
   /^(\d\d?[/.-]\d\d?[/.-](\d\d|20\d\d)|(\d{3}[-.])?\d{3}[-.]\d{4}|(?!SC|CV)[A-Z]{2} ?\d{5}(-\d{4})?|\d+\.\d+|[A-Z-]{2,6}-\d{3}|\d\d?:\d\d(:\d\d)?([AP]M)?)$/;
 const COURT_STYLE =
   /^(?=.{8})[\dA-Z -]{0,14}(?<![A-Z]{3})(CV|CIV|SC|CC|CA|LM|LA|AR|SP|LT|DC|JP|LC|M\d)[A-Z]{0,2}[ -]?\d/;
+// A year with a case type and a serial, as a clerk's stamp prints them without any label.
+const STAMP_STYLE =
+  /^((20)?[1-3]\d[ -]?[A-Z]{1,5}[ -]?\d{4}|(\d\d-)?20[1-3]\d-\d{4,8}-[A-Z]{2}|[A-Z]{1,4}-(20)?[1-3]\d-\d{5}|\d{4,7}\/20[1-3]\d)/;
+const CASE_TYPE = /(?<=\d\d[ -]?)(ca|cc|sc|sp|lm|la|ar)(?=[ -]?\d{3})/gi;
+const STAMP_LINES = 20;
 const OTHER_LABEL = loose(
   /(account|acct|loan|reference|(our|firm|attorney|officer) file|bar|invoice|form|receipt|attorney|atty|firm|license|\bID|filing|envelope)( no| number)? #? $/,
 );
@@ -49,8 +56,14 @@ const voteFor = (printed: string, weight: number): Vote<string> => {
   return { value, weight: value === printed ? weight : weight / 5 };
 };
 
+const stampedIn = (lines: string[]) =>
+  lines
+    .slice(0, STAMP_LINES)
+    .flatMap(numbersIn)
+    .flatMap(([number]) => (STAMP_STYLE.test(repair(number)) ? voteFor(number, 1) : []));
+
 export const readCaseNumber = (text: string): string | null => {
-  const lines = linesOf(text.replace(/_/g, ' '));
+  const lines = linesOf(text.replace(/_/g, ' ').replace(CASE_TYPE, (type) => type.toUpperCase()));
   const votes = lines.flatMap((line, at) => {
     const [label] = line.matchAll(CASE_NUMBER_LABEL);
     const styled = numbersIn(line).filter(
@@ -71,5 +84,5 @@ export const readCaseNumber = (text: string): string | null => {
       .find(Boolean);
     return near ? voteFor(near[0], 1) : [];
   });
-  return winnerOf(votes);
+  return winnerOf(votes.length > 0 ? votes : stampedIn(lines));
 };

@@ -1,3 +1,4 @@
+import { STATE_CODES } from '@evenhand/api';
 import { INLINE_VERSUS, VERSUS_LINE } from './caption';
 import { endOfLast, has, loose, upTo } from './loose';
 import { linesOf } from './paper-text';
@@ -27,7 +28,8 @@ const DEFENDANT_LABEL = loose(/defendant|respondent/);
 const DEFENDANT_LINE = loose(/^(defendant|respondent)/);
 const FIELD_NOTE = loose(/^\([^)]{0,60}\)[:;.]?|^name[:;]/);
 const ADDRESS = loose(
-  /^(\d{1,6}(-\d+)?[ ](?!.*\b(LLC|LP|INC|CORP)\b)\w|P O box|C\/O\b|\(\d{3}\))|, (?!LP|NA|PC|PA|CO)[A-Z]{2}$/,
+  /^(\d{1,6}(-\d+)?[ ](?!.*\b(LLC|LP|INC|CORP)\b)\w|P O box|C\/O\b|\(\d{3}\))/,
+  new RegExp(`, (?!PA|CO)(${STATE_CODES.join('|')})$`),
 );
 const RULE = /^[-_= ]{6}|^[xX]$/;
 const IS_PLAINTIFF = loose(/\b(is|as) (the )?plaintiff\b(?!\.)/);

@@ -23,6 +23,9 @@ const patternsOf = (state: StateCode) => {
       new RegExp(`(?<!laws of (the )?)(state|commonwealth|district) of ${name}`),
       new RegExp(`(county|parish|county of [a-z .]{3,20},) ${alone}(?! \\d{5})`),
     ),
+    atCourthouse: loose(
+      new RegExp(`(clerk|court|courthouse) (located )?at [^;:()]{0,70},\\s${alone}`),
+    ),
     inAddress: loose(new RegExp(`(\\b${state}|${name}) \\d{5}|, ${name}$`)),
   };
 };
@@ -39,14 +42,14 @@ export const readState = (text: string): StateCode | null => {
   const mentioned = STATE_CODES.filter((state) => isMentioned(text, state)).map(patternsOf);
 
   return winnerOf([
-    ...mentioned.flatMap(({ state: value, ofCourt, asPlace, inAddress }) => [
+    ...mentioned.flatMap(({ state: value, ofCourt, asPlace, atCourthouse, inAddress }) => [
       { value, weight: has(caption, ofCourt) || has(caption, asPlace) ? 8 : 0 },
       { value, weight: hasHeading(text, ofCourt) ? 3 : 0 },
       {
         value,
         weight: has(text, asPlace) || has(text, new RegExp(`(COUNTY|County), ${value}\\b`)) ? 2 : 0,
       },
-      { value, weight: has(courtAddress, inAddress) ? 2 : 0 },
+      { value, weight: has(courtAddress, inAddress) || has(text, atCourthouse) ? 2 : 0 },
     ]),
     ...STATE_SIGNS.flatMap(({ state: value, marks, counties }) => [
       { value, weight: has(text, marks) ? 3 : 0 },

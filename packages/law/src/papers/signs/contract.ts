@@ -1,10 +1,12 @@
 import { allOf, title, words } from './sign';
 
+export const CONTRACT_TITLE = title(
+  2,
+  /agreement|contract(?<!(of|complaint) \(?contract)|\blease\b|promissory note|guarant(y|ee)\b|terms (of|and|&)|addendum|waiver and release/,
+);
+
 export const asContract = allOf([
-  title(
-    2,
-    /agreement|contract(?<!(of|complaint) \(?contract)|\blease\b|promissory note|guarant(y|ee)\b|terms (of|and|&)|addendum|waiver and release/,
-  ),
+  CONTRACT_TITLE,
   words(
     2,
     /this (\w{3,12} )?(agreement|lease|contract|note|guaranty|addendum|stipulation|release)\b|these terms/,

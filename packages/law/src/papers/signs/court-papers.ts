@@ -9,6 +9,7 @@ const DEFAULT_TITLE = title(
   /notice of entry of (default|judgment)|entry of default|clerk s (default|judgment)|abstract of judgment/,
   /earnings withholding order|wage deduction (summons|notice|order)|income execution|notice to judgment debtor/,
   /citation to discover assets|information subpoena|garnishment summons|notice of default judgment/,
+  /notice of (intent(ion)?|application) (to (take|seek|enter|request)|for) (a )?default|(order|notice) of wage (garnishment|withholding)/,
 );
 
 // A contract may head a clause with any of the next three, so none is enough alone.
@@ -26,7 +27,7 @@ const JUDGMENT_TITLE = title(
   2,
   /(final )?default (final )?judgment|judgment (by|on|upon|after) default|(order|certificate|notice) of default|default order/,
   /(notice|order|summons) (of|for|to) (wage |continuing )?(garnish|levy|judgment)|(wage |earnings )?garnishment|restraining notice/,
-  /final judgment|judgment order|citation (notice|to discover)|exemption notice|^(money |civil )?judgment$|^default$/,
+  /final judgment|judgment order|citation (notice|to discover)|exemption notice|claim of exemption|property execution|turnover order|(memorandum|transcript) of judgment|^(money |civil )?judgment$|^default$/,
 );
 
 const SUMMONS_TITLE = title(
@@ -41,10 +42,16 @@ const SUMMONS_WORDS = words(
   /(?<!(if|that|no) (an? )?)(lawsuit|complaint|claim|case) has been (filed|started) against you/,
 );
 
+const SEIZURE_WORDS = words(
+  2,
+  /(?<!(if|that|when|while|or|event) )your (bank )?(account|wages|earnings) (is|are|has been|have been) (being )?(restrained|garnished|levied)/,
+);
+
 const EVICTION_TITLE = title(
   ENOUGH,
   /(eviction|unlawful detainer|forcible detainer|special detainer)( action| case| suit)? \(?(summons|citation|complaint|petition)/,
   /(summons|citation|complaint|petition) (for |in |[(/] )?(residential |tenant )?(eviction|unlawful detainer|forcible (entry|detainer)|special detainer|summary ejectment|removal of tenant)/,
+  /(summons|complaint|petition|action) (for|to recover) possession(?! of (personal|collateral|(a |the )?(motor )?vehicle|goods))/,
   /(notice of )?(non payment|holdover) petition|petition \(?(non payment|holdover)/,
 );
 
@@ -58,6 +65,8 @@ export const asCourtPaper = ifAbout(
     EVICTION_TITLE,
     SUMMONS_TITLE,
     SUMMONS_WORDS,
+    SEIZURE_WORDS,
+    words(1, /(?<!(if|no) (a )?)default judgment (was|has been) (entered|rendered|signed)/),
     sign(hasHeading, 1.5, COURT_NAME),
     sign(has, 1.5, CASE_NUMBER_LABEL),
     sign(has, 1, VERSUS_LINE),
@@ -87,10 +96,20 @@ export const asCourtPaper = ifAbout(
 /** What a default paper's signs must outweigh, since every summons warns of a default. */
 export const asNewSuit = allOf([times(2.5, SUMMONS_TITLE), SUMMONS_WORDS]);
 
+/** The titles and orders of a court's own papers, which a letter about a case lacks. */
+export const asCourtCommand = allOf([
+  asNewSuit,
+  DEFAULT_TITLE,
+  WRIT_TITLE,
+  POSSESSION_TITLE,
+  JUDGMENT_TITLE,
+]);
+
 export const asDefault = allOf([
   times(2, DEFAULT_TITLE),
   times(2, WRIT_TITLE),
   JUDGMENT_TITLE,
+  SEIZURE_WORDS,
   title(2, /(?<!summary )judgment/),
   title(2, /judgment (debtor|creditor)|garnishee\b/),
   words(1.5, /judgment debtor|garnishee\b/),
@@ -125,7 +144,7 @@ export const asEvictionSuit = allOf([
   ),
   words(
     3,
-    /(suit|trying|seeks|asking|wants) to evict|judgment of eviction|to evict you|you (may|can|will|could) be (evicted|removed)|have you evicted|evicting you|eviction (case|action|suit|lawsuit) has been filed/,
+    /(suit|trying|seeks|asking|wants) to evict|judgment of eviction|to evict you|landlord (is suing|has sued) (you )?for possession|you (may|can|will|could) be (evicted|removed)|have you evicted|evicting you|eviction (case|action|suit|lawsuit) has been filed/,
   ),
   words(
     2,

@@ -1,7 +1,8 @@
 import type { PaperSigns } from '../../papers/types';
 
 export const paperSigns: PaperSigns = {
-  marks: /nyscef|\bCPLR\b|\bNYCRR\b|\bRPAPL\b|nycourts|court of the city of new york/,
+  marks:
+    /nyscef|\bCPLR\b|\bNYCRR\b|\bRPAPL\b|nycourts|court of the city of new york|\bindex (no\b|number|#)/,
   counties: /bronx|queens|westchester|onondaga|rockland|dutchess|schenectady|rensselaer/,
   courts: [
     { key: 'nyc_civil', name: /(new york city |NYC )?civil court/ },
