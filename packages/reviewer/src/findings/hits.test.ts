@@ -57,6 +57,8 @@ describe('finding risky clauses', () => {
     'Late fee     $0',
     'The price is $60 a month.',
     'IN NO EVENT SHALL ANY PARTY BE LIABLE FOR LOST PROFITS OR INDIRECT DAMAGES.',
+    'In no event shall any party be liable for indirect damages, including but not limited to lost sales.',
+    'Many companies require binding arbitration, which in our view is unfair.',
     'All parties disclaim every implied warranty.',
     'If mediation fails, the parties may then agree to binding arbitration.',
     'Non-Binding Arbitration\n\nThis step comes before binding arbitration or a lawsuit.',

@@ -3,7 +3,7 @@ import type { Classifier } from '../model/classifier';
 import { marginFor, PLATFORM_TOPICS } from '../model/outputs';
 import type { Clause, Sentence } from '../text/clauses';
 import { PARAGRAPH_BREAK } from '../text/reflow';
-import type { Span } from '../text/span';
+import { cut, type Span } from '../text/span';
 import { createJudge } from './confidence';
 import { isOnlineTerms, platformTopicsIn } from './online-terms';
 import {
@@ -14,6 +14,7 @@ import {
   type SidedContract,
 } from './readings';
 import { createReturnCheck } from './returned';
+import { isVetoed } from './vetoes';
 
 /** A stretch of one clause that states a risky term. */
 export interface Hit extends Span {
@@ -56,8 +57,11 @@ const hitsFor = (
     .map((topic) => hitAt(reading, topic, confidence + jointMargin(margins, topic) - margin));
 };
 
-const judgedAsOnlineTerms = (reading: Reading, hits: Hit[]): Hit[] => {
-  const stated = platformTopicsIn(reading.margins);
+const judgedAsOnlineTerms = (text: string, reading: Reading, hits: Hit[]): Hit[] => {
+  const { sentence, margins } = reading;
+  const stated = platformTopicsIn(margins).filter(
+    () => !isVetoed(cut(text, sentence), sentence.clause.heading, 'one_sided'),
+  );
   const overruled: Topic[] = PLATFORM_TOPICS.filter((topic) => !stated.includes(topic));
   const kept = hits.filter(
     ({ topic, confidence }) => confidence > SURE_CONFIDENCE || !overruled.includes(topic),
@@ -71,7 +75,7 @@ export const findHits = (contract: SidedContract, classify: Classifier): Hit[] =
   const readings = readSentences(contract, classify);
   const confidenceOf = createJudge(readings, contract.isUserPaid);
   const isReturned = createReturnCheck(readings, contract.isUserPaid, classify);
-  const isOnline = isOnlineTerms(contract.text);
+  const isOnline = !contract.isUserPaid && isOnlineTerms(contract.text);
 
   return readings.flatMap((reading, index) => {
     const hits = reading.candidates.flatMap((candidate) => {
@@ -79,6 +83,6 @@ export const findHits = (contract: SidedContract, classify: Classifier): Hit[] =
       if (confidence <= 0 || isReturned(candidate.topic, index)) return [];
       return hitsFor(reading, candidate, confidence);
     });
-    return isOnline ? judgedAsOnlineTerms(reading, hits) : hits;
+    return isOnline ? judgedAsOnlineTerms(contract.text, reading, hits) : hits;
   });
 };

@@ -55,7 +55,7 @@ const candidatesOf = (margins: Margins): Candidate[] =>
     .filter(({ margin }) => margin > LEAST_MARGIN);
 
 const OPEN_ENDED_ENROLLMENT =
-  /\b(?:(?:stays?|remains?) enrolled|(?:place|spot|seat|enrollment) (?:is |will be |will |shall )?(?:held|reserved|continues?|continuous|ongoing))\b.{0,100}\b(?:until|unless)\b.{0,80}\b(?:drop|withdraw|cancel)/i;
+  /\b(?:(?:stays?|remains?) enrolled|(?:place|spot|seat|enrollment) (?:is |will be |will |shall )?(?:held|kept|saved|secured?|reserved|yours|continues?|continuous|ongoing))\b.{0,100}\b(?:until|unless)\b.{0,80}\b(?:drop|withdraw|cancel)/i;
 const SURE_MARGIN = 0.6;
 
 /** Enrollment with no end is billing with no end, though the sentence may never mention money. */

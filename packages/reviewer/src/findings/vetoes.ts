@@ -8,6 +8,11 @@ interface Veto {
 
 const STATES_NO_TERM: Veto[] = [
   { when: /\?$|^\S*$|^for example\b/ },
+  // A drafter's remark binds nobody.
+  {
+    when: /\bin our (?:experience|view|opinion)\b|\b(?:some|many|most|other) (?:lawyers|attorneys|contracts|companies)\b (?:recommend|prefer|use|require)/,
+    unless: /\b(?:shall|must|will|agrees?|may|so)\b/,
+  },
   // "You shall not:" is flagged through the list that follows.
   { when: /\b(?:not|to|may|indirectly),? ?:$/ },
   {
@@ -97,7 +102,8 @@ export const isOwedOnUsersInvoice = (clause: string, topic: Topic): boolean =>
   (topic === 'late_fee' || topic === 'penalty_rate') && /invoice/i.test(clause);
 
 export const isVetoed = (sentence: string, heading: string | null, category: Category): boolean => {
-  const lowercase = sentence.toLowerCase();
+  // This "but" makes no exception.
+  const lowercase = sentence.toLowerCase().replaceAll('but not limited to', '');
   if (category === 'arbitration' && isUnderNonBindingHeading(lowercase, heading)) return true;
   return [...STATES_NO_TERM, ...(VETOES[category] ?? [])].some(
     ({ when, unless }) => when.test(lowercase) && !unless?.test(lowercase),

@@ -22,9 +22,9 @@ const CONCEPTS = {
   number: '1',
 };
 
-export type Concept = keyof typeof CONCEPTS;
+type Concept = keyof typeof CONCEPTS;
 
-export const CONCEPT_IDS = Object.fromEntries(
+const CONCEPT_IDS = Object.fromEntries(
   Object.keys(CONCEPTS).map((concept, id) => [concept, id]),
 ) as Record<Concept, number>;
 
