@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import type { Font } from 'fontkit';
 
 // pdfmake ships no types, and the published ones would add the browser's globals to the whole server.
 
@@ -8,7 +9,7 @@ export type ContentNode = Record<string, unknown>;
 export type Content = string | ContentNode | Content[];
 
 export const pdfmake: {
-  setFonts(families: Record<string, { normal: string; bold: string }>): void;
+  setFonts(families: Record<string, { normal: Font; bold: Font }>): void;
   setUrlAccessPolicy(allows: (url: string) => boolean): void;
   setLocalAccessPolicy(allows: (path: string) => boolean): void;
   createPdf(definition: ContentNode): { getBuffer(): Promise<Buffer> };

@@ -1,10 +1,9 @@
 import { describeUnprintable } from '@evenhand/law';
-import { openSync } from 'fontkit';
 import { expect, test } from 'vitest';
 import { FACES } from './typeface';
 
 test.each(Object.keys(FACES))('the %s face has every character that answers may hold', (face) => {
-  const font = openSync(FACES[face]);
+  const font = FACES[face];
   const accepted = Array.from({ length: 0x20000 }, (_, code) => String.fromCodePoint(code)).filter(
     (character) => !describeUnprintable(character),
   );

@@ -2,13 +2,20 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
 
-const fileOf = (face: string) =>
-  createRequire(import.meta.url).resolve(`@expo-google-fonts/tinos/${face}/Tinos_${face}.ttf`);
+const openFace = (face: string) =>
+  create(
+    readFileSync(
+      createRequire(import.meta.url).resolve(`@expo-google-fonts/tinos/${face}/Tinos_${face}.ttf`),
+    ),
+  ) as Font;
 
-/** Tinos has the measurements of Times New Roman, which court rules name. */
-export const FACES = { normal: fileOf('400Regular'), bold: fileOf('700Bold') };
+const regular = openFace('400Regular');
 
-const regular = create(readFileSync(FACES.normal)) as Font;
+/**
+ * Tinos has the measurements of Times New Roman, which court rules name. It is parsed once here,
+ * or every document would decode its tables again.
+ */
+export const FACES = { normal: regular, bold: openFace('700Bold') };
 
 /** The height of a line with no added spacing, for each point of type. */
 const NATURAL_HEIGHT = (regular.ascent - regular.descent) / regular.unitsPerEm;

@@ -6,7 +6,7 @@ import { FACES, spaced } from './typeface';
 
 pdfmake.setFonts({ Tinos: FACES });
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(FACES).includes(path));
+pdfmake.setLocalAccessPolicy(() => false);
 
 export const paperSection = (
   { footer, blocks }: Paper,
