@@ -2,6 +2,9 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MAC_APPS = ['Chromium', 'Google Chrome'].map(
+  (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
 
 export const QUIET_NETWORK_FLAGS = [
   '--disable-gpu',
@@ -14,9 +17,10 @@ export const QUIET_NETWORK_FLAGS = [
 
 export const findChromium = (): string => {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PROGRAM_NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
+  const onPath = PROGRAM_NAMES.flatMap((name) =>
+    PATH.split(delimiter).map((folder) => join(folder, name)),
+  );
+  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...MAC_APPS];
   const found = candidates.find((path) => existsSync(path));
   if (found) return found;
 

@@ -22,12 +22,6 @@ const CONCEPTS = {
   number: '1',
 };
 
-type Concept = keyof typeof CONCEPTS;
-
-const CONCEPT_IDS = Object.fromEntries(
-  Object.keys(CONCEPTS).map((concept, id) => [concept, id]),
-) as Record<Concept, number>;
-
 /** The phrases of each concept, by its id. */
 export const CONCEPT_PHRASES: string[][] = Object.values(CONCEPTS).map((phrases) =>
   phrases.split(/\s+/).map((phrase) => phrase.replaceAll('_', ' ')),
