@@ -1,5 +1,7 @@
 import * as api from '@evenhand/api';
+import { createLog } from '@evenhand/server/adapters/log';
 import { createApp } from '@evenhand/server/app';
+import { connectDatabase } from '@evenhand/server/db/connect';
 import { jsonReply } from '@evenhand/server/http/router';
 import type { Services } from '@evenhand/server/services';
 import { z } from 'zod';
@@ -40,8 +42,9 @@ const describeSchemas = (ids: string[]) => {
 
 export const describeApi = () => {
   nameSharedSchemas();
-  // Declaring the routes calls no service.
-  const app = createApp({ billing: {} } as Services);
+  // Declaring the routes builds queries but sends none, so this pool never connects.
+  const db = connectDatabase('', createLog('silent'));
+  const app = createApp({ db, billing: {} } as Services);
   for (const definition of app.openAPIRegistry.definitions) {
     if (definition.type !== 'route') continue;
     definition.route.tags = definition.route.path.split('/').slice(1, 2);

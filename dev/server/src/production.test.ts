@@ -126,6 +126,7 @@ test(
       ['api', 'api', 'worker', 'worker'].map((role, index) => startAs(role, role + index)),
     );
     const [apis, workers] = [processes.slice(0, 2), processes.slice(2)];
+    expect(model.received).toEqual([]);
 
     const [free, pro] = [await signIn(apis), await signIn(apis)];
     for (const [[user], productId] of [

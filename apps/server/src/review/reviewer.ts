@@ -10,6 +10,8 @@ export interface ReviewRequest {
   pages: string[];
   state: StateCode | null;
   choice?: ViewpointChoice;
+  /** For the warm-up: starting must not wait on the operator's model, or pay for it. */
+  builtInOnly?: boolean;
 }
 
 export interface Reviewer {
@@ -41,10 +43,12 @@ export const createReviewer = (
   };
 
   return {
-    review: async ({ pages, state, choice }) => {
+    review: async ({ pages, state, choice, builtInOnly }) => {
       const admitted = await threads.run('admit', pages);
       if ('refusal' in admitted) return admitted.refusal;
-      const leads = await askModel(admitted.reading.pages, choice?.userParty);
+      const leads = builtInOnly
+        ? undefined
+        : await askModel(admitted.reading.pages, choice?.userParty);
       return threads.run('review', { ...admitted, state, choice, leads });
     },
     close: threads.close,
