@@ -9,7 +9,9 @@ import {
 } from './support/cases';
 import { expect, test } from './support/fixtures';
 
-const THE_API = `${process.env.E2E_API_URL}/**`;
+// The exported build reaches the API through its own address.
+const THE_API = ({ origin, pathname }) =>
+  origin === process.env.E2E_API_URL || pathname.startsWith('/api/');
 
 test.describe('notes edited offline', () => {
   const notes = 'The clerk said Monday';
