@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -16,6 +17,8 @@ export default defineConfig({
         },
       },
     ],
+    // Each test server has a pool, and a stock PostgreSQL takes 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     // Generous, since tests recognize text and start servers, on machines of any speed.
     testTimeout: 180_000,
     hookTimeout: 120_000,
