@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { forgetDocumentDrafts } from '../stores/documentDraftStore';
+import { forgetFormDrafts } from '../stores/formDraftStore';
 import { forgetPageDrafts } from '../stores/pageDraftStore';
 import { useNotificationStore } from '../stores/notificationStore';
 import type { PdfLibrary } from './pdf/pdfLibrary';
@@ -21,7 +21,7 @@ const WIPES: ((holders: Holders) => unknown)[] = [
   ({ capture }) => capture.keepOnlyFiles([]),
   forgetPageDrafts,
   ({ pdfs }) => pdfs.keepOnly([]),
-  () => forgetDocumentDrafts(() => true),
+  () => forgetFormDrafts(() => true),
 ];
 
 /** A wipe that fails stops neither the others nor the next sign-in, which tries it again. */
