@@ -6,7 +6,9 @@ let events, isGranted;
 let lastId = 0;
 
 class ExpoCalendarEvent {
-  async update(details) {
+  async update(details, nullableFields) {
+    if (typeof details.startDate !== 'string' || !nullableFields)
+      throw new Error('The native module takes dates as text, and two arguments');
     Object.assign(this, details);
   }
   async delete() {
@@ -14,7 +16,17 @@ class ExpoCalendarEvent {
   }
 }
 
+// The native module lists bare events, without the methods that the library's JavaScript adds.
+const listEvents = async (ids, from, to) =>
+  events
+    .filter(({ calendarId }) => ids.includes(calendarId))
+    .filter(({ startDate }) => from <= startDate && startDate <= to)
+    .map((event) => Object.setPrototypeOf(event, ExpoCalendarEvent.prototype));
+
 class ExpoCalendar {
+  async listEvents(from, to) {
+    return listEvents([this.id], from, to);
+  }
   async createEvent(details) {
     const event = Object.assign(new ExpoCalendarEvent(), details, {
       id: String(++lastId),
@@ -46,11 +58,7 @@ provideNativeModules({
         calendarOf('personal', { isPrimary: true }),
       ];
     },
-    listEvents: async (ids, from, to) =>
-      events.filter(
-        ({ calendarId, startDate }) =>
-          ids.includes(calendarId) && from <= startDate && startDate <= to,
-      ),
+    listEvents,
   },
 });
 const { deviceCalendar } = require('./deviceCalendar');

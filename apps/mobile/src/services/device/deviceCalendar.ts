@@ -3,28 +3,31 @@ import {
   EntityTypes,
   getCalendars,
   getDefaultCalendarSync,
-  listEvents,
   requestCalendarPermissions,
 } from 'expo-calendar';
 import { Platform } from 'react-native';
 import type { Calendar, SavedEvent } from '../calendar';
 
+const listWritableCalendars = async () =>
+  (await getCalendars(EntityTypes.EVENT)).filter(({ allowsModifications }) => allowsModifications);
+
 const chooseCalendar = async () => {
   if (Platform.OS === 'ios') return getDefaultCalendarSync();
-  const usable = (await getCalendars(EntityTypes.EVENT)).filter(
-    ({ allowsModifications, isVisible }) => allowsModifications && isVisible,
-  );
+  const usable = (await listWritableCalendars()).filter(({ isVisible }) => isVisible);
   const calendar = usable.find(({ isPrimary }) => isPrimary) ?? usable[0];
   if (!calendar) throw new Error('This phone has no calendar that takes new events');
   return calendar;
 };
 
-// Not ExpoCalendarEvent.get: iOS looks up a different kind of ID than it hands out, and Android
-// also finds events that the user has deleted.
+// Not ExpoCalendarEvent.get, since iOS looks up a different kind of ID than it hands out. Nor the
+// library's own listEvents, whose events lack the wrapper that `update` needs.
 const findEvent = async ({ id, startsAt }: SavedEvent) => {
-  const calendars = await getCalendars(EntityTypes.EVENT);
-  const nearby = await listEvents(calendars, subYears(startsAt, 1), addYears(startsAt, 1));
-  return nearby.find((event) => event.id === id);
+  for (const calendar of await listWritableCalendars()) {
+    const nearby = await calendar.listEvents(subYears(startsAt, 1), addYears(startsAt, 1));
+    const found = nearby.find((event) => event.id === id);
+    if (found) return found;
+  }
+  return undefined;
 };
 
 export const deviceCalendar: Calendar = {
