@@ -28,7 +28,11 @@ provideNativeModules({
   ExpoNotificationsEmitter: taps,
   ExpoPushTokenManager: nativeEmitter({ getDevicePushTokenAsync: async () => 'platform-token' }),
   NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
-  ExpoNotificationChannelManager: { setNotificationChannelAsync: async (id) => channels.add(id) },
+  ExpoNotificationChannelManager: {
+    // Once a channel exists, only the user can change its importance.
+    setNotificationChannelAsync: async (id, wanted) => channels.set(id, channels.get(id) ?? wanted),
+    getNotificationChannelAsync: async (id) => channels.get(id) ?? null,
+  },
   ExpoNotificationPermissionsModule: {
     getPermissionsAsync: async () => permission,
     requestPermissionsAsync: async () => ({
@@ -64,7 +68,7 @@ const hoursToEach = () =>
 
 beforeEach(() => {
   pending.clear();
-  channels = new Set();
+  channels = new Map();
   lastTap = null;
 });
 
@@ -144,6 +148,32 @@ test('permission is asked for, read as the user left it, and followed by a token
   expect(await push.register()).toBe('platform-token');
   permission = { status: 'denied', granted: isAndroid };
   expect(await push.isAllowed()).toBe(false);
+});
+
+test("on Android, switching off the reminders' channel counts as a refusal", async () => {
+  permission = { status: 'granted' };
+  expect(await push.isAllowed()).toBe(true);
+
+  await push.askPermission();
+  const { AndroidImportance } = require('expo-notifications');
+  for (const channel of channels.values()) channel.importance = AndroidImportance.NONE;
+  expect(await push.isAllowed()).toBe(!isAndroid);
+  expect(await push.askPermission()).toBe(!isAndroid);
+});
+
+test('Android sets its reminders again once after each launch', async () => {
+  const deadlines = [dueIn(72)];
+  await holdReminders(push, deadlines);
+  const relaunched = require('./devicePush').createDevicePush();
+  const countSetAgain = async () => {
+    const before = [...pending.values()];
+    await holdReminders(relaunched, deadlines);
+    return [...pending.values()].filter((one) => !before.includes(one)).length;
+  };
+
+  expect(await countSetAgain()).toBe(isAndroid ? 2 : 0);
+  expect(await countSetAgain()).toBe(0);
+  expect(hoursToEach()).toEqual([48, 70]);
 });
 
 test('only Android 14 asks for exact times, and then sets its reminders again', async () => {

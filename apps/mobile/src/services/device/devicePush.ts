@@ -17,9 +17,14 @@ const openChannel = async () => {
   });
 };
 
+const isChannelBlocked = async () =>
+  Platform.OS === 'android' &&
+  (await Notifications.getNotificationChannelAsync(CHANNEL_ID))?.importance ===
+    Notifications.AndroidImportance.NONE;
+
 // On Android, `granted` can be true while the app's notifications are switched off.
-const isGranted = ({ status }: Notifications.NotificationPermissionsStatus) =>
-  status === Notifications.PermissionStatus.GRANTED;
+const isGranted = async ({ status }: Notifications.NotificationPermissionsStatus) =>
+  status === Notifications.PermissionStatus.GRANTED && !(await isChannelBlocked());
 
 const listScheduled = async () =>
   (await Notifications.getAllScheduledNotificationsAsync()).flatMap(
@@ -42,6 +47,11 @@ const schedule: PushGateway['schedule'] = async (deadlineId, at, content) => {
   });
 };
 
+const scheduleAllAgain = async () => {
+  for (const { deadlineId, at, ...content } of await listScheduled())
+    await schedule(deadlineId, at, content);
+};
+
 // From Android 14, an alarm may ring up to an hour late until the user allows this in Settings.
 const askForExactTimes = async () => {
   await Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
@@ -53,8 +63,7 @@ const askForExactTimes = async () => {
     });
   });
   // Those already set stay inexact until they are set again.
-  for (const { deadlineId, at, ...content } of await listScheduled())
-    await schedule(deadlineId, at, content);
+  await scheduleAllAgain();
 };
 
 export const createDevicePush = (): PushGateway => {
@@ -67,18 +76,27 @@ export const createDevicePush = (): PushGateway => {
     }),
   });
 
+  // A force stop or a move to a new phone drops Android's alarms, but the library still lists them.
+  let mayHaveLostAlarms = Platform.OS === 'android';
+
   return {
     // iOS holds 64 notifications for an app, and Android 500 alarms.
     capacity: Platform.OS === 'ios' ? 60 : 400,
-    listScheduled,
     schedule,
     ...(Platform.OS === 'android' && Platform.Version >= ANDROID_14 && { askForExactTimes }),
+
+    listScheduled: async () => {
+      if (mayHaveLostAlarms) await scheduleAllAgain();
+      mayHaveLostAlarms = false;
+      return listScheduled();
+    },
 
     isAllowed: async () => isGranted(await Notifications.getPermissionsAsync()),
 
     askPermission: async () => {
       await openChannel();
-      return isGranted(await Notifications.requestPermissionsAsync());
+      const ios = { allowAlert: true, allowSound: true };
+      return isGranted(await Notifications.requestPermissionsAsync({ ios }));
     },
 
     register: async () => String((await Notifications.getDevicePushTokenAsync()).data),
