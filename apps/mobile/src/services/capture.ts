@@ -8,6 +8,8 @@ export type PageSource = { pages: string[] } | { files: LocalFile[] };
 /** Edges as fractions of a photo's width and height, once it is turned. */
 export type Crop = { left: number; top: number; right: number; bottom: number };
 
+export const WHOLE_PHOTO: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
+
 export type PhotoEdit = {
   /** Clockwise. */
   quarterTurns: number;

@@ -31,8 +31,12 @@ const withRendered = async <Result>(
   return work(image).finally(() => image.release());
 };
 
+// iOS redraws the whole photo on the main thread for any turn, even one of no degrees.
+const turn = (photo: ImageManipulatorContext, quarterTurns: number) =>
+  quarterTurns === 0 ? photo : photo.rotate(quarterTurns * 90);
+
 export const editPhoto: Capture['editPhoto'] = async (uri, { quarterTurns, cropFor }) =>
-  withRendered(ImageManipulator.manipulate(uri).rotate(quarterTurns * 90), async (turned) => {
+  withRendered(turn(ImageManipulator.manipulate(uri), quarterTurns), async (turned) => {
     const uncroppedAspect = turned.width / turned.height;
     const crop = cropFor(uncroppedAspect);
     const area = inPixels(crop, turned);

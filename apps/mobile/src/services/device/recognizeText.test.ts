@@ -1,3 +1,12 @@
+jest.mock('./editPhoto', () => ({
+  editPhoto: async (_, { quarterTurns }) => {
+    const { File, Paths } = require('expo-file-system');
+    const copy = new File(Paths.cache, `turned-${quarterTurns}.jpg`);
+    copy.create();
+    return { uri: copy.uri };
+  },
+}));
+
 const TILT = 0.05;
 
 const blockOf = (left, top, ...texts) => ({
@@ -40,6 +49,26 @@ test('two columns of prose stay apart, though one names a sum', async () => {
   const left = blockOf(0, 0, 'The tenant keeps the home clean', 'and reports leaks.');
   const right = blockOf(500, 0, 'A late fee of $50 applies after the', 'fifth day.');
   expect(await textOf(left, right)).toBe(`${left.text}\n\n${right.text}`);
+});
+
+const turnedLeft = ({ x, y }, times) =>
+  times === 0 ? { x, y } : turnedLeft({ x: y, y: 2_000 - x }, times - 1);
+
+test.each([1, 2, 3])('a page that is %i quarter turns off is read in order', async (turns) => {
+  const upright = [blockOf(0, 0, 'This lease renews', 'each year.'), blockOf(0, 90, 'Signed')];
+  const asTaken = upright.toReversed().map(({ text, lines }) => ({
+    text,
+    lines: lines.toReversed().map((line) => ({
+      ...line,
+      cornerPoints: line.cornerPoints.map((corner) => turnedLeft(corner, turns)),
+    })),
+  }));
+  const recognize = async (uri) => ({
+    blocks: uri.includes(`turned-${turns}`) ? upright : asTaken,
+  });
+
+  expect(await recognizeWith({ recognize })).toBe('This lease renews\neach year.\n\nSigned');
+  expect(require('expo-file-system').Paths.cache.list()).toEqual([]);
 });
 
 test('a build without ML Kit rejects, where the library would throw at once', async () => {

@@ -2,6 +2,9 @@ import TextRecognition, {
   type TextBlock,
   type TextLine,
 } from '@react-native-ml-kit/text-recognition';
+import { File } from 'expo-file-system';
+import { WHOLE_PHOTO } from '../capture';
+import { editPhoto } from './editPhoto';
 
 const MAX_CELL_CHARACTERS = 28;
 
@@ -45,5 +48,31 @@ const inReadingOrder = (blocks: TextBlock[]) => {
     .join('\n\n');
 };
 
-export const recognizeText = async (uri: string) =>
-  inReadingOrder((await TextRecognition.recognize(uri)).blocks);
+/** The clockwise quarter turns that make most of the text run from left to right. */
+const turnsToUpright = (blocks: TextBlock[]) => {
+  const run = { across: 0, down: 0 };
+  for (const { cornerPoints } of blocks.flatMap((block) => block.lines)) {
+    if (!cornerPoints) continue;
+    const [start, end] = cornerPoints;
+    run.across += end.x - start.x;
+    run.down += end.y - start.y;
+  }
+  return (4 - Math.round(Math.atan2(run.down, run.across) / (Math.PI / 2))) % 4;
+};
+
+const findBlocks = async (uri: string) => (await TextRecognition.recognize(uri)).blocks;
+
+/**
+ * Android's camera goes by the phone's last tilt, so a page on a table can come out turned.
+ * ML Kit reads such a page, but gives its lines in the wrong order.
+ */
+export const recognizeText = async (uri: string) => {
+  const blocks = await findBlocks(uri);
+  const quarterTurns = turnsToUpright(blocks);
+  if (quarterTurns === 0) return inReadingOrder(blocks);
+
+  const upright = await editPhoto(uri, { quarterTurns, cropFor: () => WHOLE_PHOTO });
+  return inReadingOrder(
+    await findBlocks(upright.uri).finally(() => new File(upright.uri).delete()),
+  );
+};
