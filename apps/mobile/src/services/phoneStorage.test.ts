@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { useToastStore } from '../stores/toastStore';
 import { phoneStorage } from './phoneStorage';
 
 const rows = async () =>
@@ -7,8 +8,8 @@ const rows = async () =>
 
 beforeEach(() => AsyncStorage.clear());
 
-test('5 MB comes back whole, from rows that Android can read', async () => {
-  const value = `a${'🏠'.repeat(1_250_001)}`;
+test('20 MB comes back whole, from rows that Android can read', async () => {
+  const value = `a${'🏠'.repeat(5_000_001)}`;
   await phoneStorage.setItem('records', value);
 
   const asStored = (await rows()).map((row) => Buffer.from(row));
@@ -24,4 +25,10 @@ test('a shorter value leaves nothing of the one before', async () => {
 
   await phoneStorage.removeItem('records');
   expect(await phoneStorage.getItem('records')).toBeNull();
+});
+
+test('a write that finds no room is shown', async () => {
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+  await phoneStorage.setItem('records', '{}');
+  expect(useToastStore.getState().toast.message).toContain('could not store');
 });

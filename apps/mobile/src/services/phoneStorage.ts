@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { createJSONStorage } from 'zustand/middleware';
 import { showFailureToast } from '../stores/toastStore';
 
-// Android stores 6 MB in all, but cannot read back a row of more than 2 MB.
-const ROWS = Platform.OS === 'android' ? 8 : 1;
+// Android stores the 20 MB set in app.config.js, but cannot read back a row of more than 2 MB.
+const ROWS = Platform.OS === 'android' ? 32 : 1;
 
 const rowsOf = (key: string) =>
   Array.from({ length: ROWS }, (_, row) => (row === 0 ? key : `${key}.${row}`));
