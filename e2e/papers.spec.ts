@@ -1,6 +1,6 @@
 import { onServer, shown } from './support/cases';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, contractFile, paperFile, pick } from './support/scanning';
+import { blankPhoto, button, contractFile, paperFile, pick } from './support/scanning';
 
 const readPapers = async (page, file) => {
   await button(page, /^Got court papers/).click();
@@ -44,6 +44,18 @@ test('a default paper sent to Scan points to the clerk, with no score, deadline 
 
   await button(page, 'Back').click();
   await expect(shown(page, '0 of 3')).toBeVisible();
+});
+
+test('pages added after a reading are not discarded without a question', async ({ page }) => {
+  await readPapers(page, await paperFile('letter-validation-notice'));
+  await expect(button(page, 'Start a case')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Remove this file').click();
+  await pick(page, 'Photos', blankPhoto('page.svg', 300));
+  await expect(page.getByRole('heading', { name: '1 page' })).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(page.getByRole('dialog')).toContainText('Discard changes?');
 });
 
 test('a contract among the papers goes on to Scan without being picked again', async ({ page }) => {

@@ -26,6 +26,14 @@ export const pick = async (
   await (await chooser).setFiles(files);
 };
 
+export const blankPhoto = (name: string, width: number) => ({
+  name,
+  mimeType: 'image/svg+xml',
+  buffer: Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="400"><rect width="100%" height="100%" fill="#ddd"/></svg>`,
+  ),
+});
+
 export const pdfOf = async (name: string, text: string) => {
   const pdf = await PDFDocument.create();
   pdf

@@ -1,6 +1,7 @@
 import { LIMITS } from '@evenhand/api';
 import { AppText, Button, ErrorNotice, Notice, Row, Section } from '../../components';
 import { askToConfirm } from '../../stores/dialogStore';
+import { useIsOnline } from '../../utils/useIsOnline';
 import { countOf } from '../../utils/words';
 import { PageGrid } from './PageGrid';
 import { ReadingNotice } from './ReadingNotice';
@@ -21,6 +22,9 @@ export const DraftPages = ({
   sources,
 }: DraftProps & { sources: Sources }) => {
   const { pages } = draft;
+  const serverAction = useIsOnline()
+    ? { label: 'Analyze on server', onPress: onUseServer }
+    : undefined;
 
   const startOver = async () => {
     const agreed = await askToConfirm({
@@ -40,14 +44,14 @@ export const DraftPages = ({
         <Button label="Start over" kind="text" size="small" disabled={locked} onPress={startOver} />
       }
     >
-      <ErrorNotice error={sources.error} />
       {!locked && (
-        <ReadingNotice pages={pages} onRetake={sources.openCamera} onUseServer={onUseServer} />
+        <ReadingNotice pages={pages} onRetake={sources.openCamera} serverAction={serverAction} />
       )}
       <PageGrid draft={draft} locked={locked} />
       <AppText variant="caption" color="faint">
         Tap a page to crop or turn it. Hold and drag to reorder. Up to {LIMITS.scanPages} pages.
       </AppText>
+      <ErrorNotice error={sources.error} />
       <Row>
         <Button
           fill
@@ -72,9 +76,9 @@ export const DraftPages = ({
         <Notice
           tone="neutral"
           icon="lock-closed-outline"
-          title="Your photos stay on this phone"
-          message="Only their text is sent. If the phone struggles to read them, the server can try."
-          action={{ label: 'Analyze on server', onPress: onUseServer }}
+          title="Your photos are read on this phone"
+          message="Only their text is sent, unless you choose to have the server read them."
+          action={serverAction}
         />
       )}
     </Section>

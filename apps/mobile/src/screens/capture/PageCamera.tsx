@@ -17,10 +17,11 @@ import { makeStyles, RADIUS, SPACE } from '../../constants/theme';
 import type { PhotoEdit, Shutter } from '../../services/capture';
 import { useServices } from '../../services/useServices';
 import { showErrorToast } from '../../stores/toastStore';
-import { countOf, namePages } from '../../utils/words';
+import { countOf } from '../../utils/words';
 import { cropToFrame } from './crop';
 import { pageNumbersWhere } from './draftActions';
 import { FittedFrame } from './FittedFrame';
+import { nameFewPages } from './nameFewPages';
 import { PagePhoto } from './PagePhoto';
 import { useDraft } from './useDraft';
 
@@ -83,7 +84,7 @@ export const PageCamera = ({ draftId, retakeId, onFailure, onClose }: PageCamera
             variant="cardTitle"
             color="onFill"
             title={isFull ? `All ${LIMITS.scanPages} pages taken` : title}
-            caption={isFull ? 'Send any more separately' : 'Fit the whole page in the frame'}
+            caption={isFull ? 'Send any more separately' : 'Frame the whole page'}
           />
           <IconButton
             icon={torch ? 'flash' : 'flash-off-outline'}
@@ -111,7 +112,7 @@ export const PageCamera = ({ draftId, retakeId, onFailure, onClose }: PageCamera
           color={unclear.length > 0 ? 'gold' : 'onFillSoft'}
         >
           {unclear.length > 0
-            ? `${namePages(unclear)} will need a retake`
+            ? `${nameFewPages(unclear)} will need a retake`
             : taken.length > 0
               ? `${countOf(taken.length, 'page')} so far`
               : 'Lay it flat, in good light'}

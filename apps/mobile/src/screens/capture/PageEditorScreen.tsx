@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Column, PlainHeader, Row, ScreenFrame } from '../../components';
 import { SPACE } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
+import { WHOLE_PHOTO } from '../../services/capture';
 import { useDiscardGuard } from '../../utils/useDiscardGuard';
-import { turnCrop, WHOLE_PHOTO } from './crop';
+import { turnCrop } from './crop';
 import { CropBox } from './CropBox';
 import { FittedFrame, type Size } from './FittedFrame';
 import { PagePhoto } from './PagePhoto';
@@ -55,7 +56,7 @@ export const PageEditorScreen = ({ route, navigation }: ScreenProps<'PageEditor'
       header={
         <PlainHeader
           title={`Page ${index + 1}`}
-          caption="Drag the corners to crop"
+          caption="Drag to crop"
           actions={<Button label="Retake" kind="text" size="small" onPress={retake} />}
         />
       }

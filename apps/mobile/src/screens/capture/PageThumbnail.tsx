@@ -12,6 +12,8 @@ import {
 import type { DraftPage } from '../../stores/pageDraftStore';
 import { PagePhoto } from './PagePhoto';
 
+const DISC_SIZE = 28;
+
 const READINGS: Record<DraftPage['reading'], { label: string; tone: Tone }> = {
   waiting: { label: 'Reading', tone: 'neutral' },
   read: { label: 'Read', tone: 'green' },
@@ -51,15 +53,11 @@ export const PageThumbnail = ({
         style={styles.page}
       >
         <View style={styles.page}>{photo && <PagePhoto uri={photo.uri} />}</View>
-        <AppText
-          variant="label"
-          color="onFill"
-          align="center"
-          maxFontSizeMultiplier={1.3}
-          style={styles.number}
-        >
-          {number}
-        </AppText>
+        <View style={styles.number}>
+          <AppText variant="label" color="onFill" maxFontSizeMultiplier={1.3}>
+            {number}
+          </AppText>
+        </View>
         <View style={[styles.reading, { backgroundColor: palette[tintOf(tone)] }]}>
           {reading === 'waiting' ? (
             <ActivityIndicator aria-hidden color={palette.soft} style={styles.spinner} />
@@ -74,7 +72,7 @@ export const PageThumbnail = ({
       <View style={styles.remove}>
         <IconButton
           icon="close"
-          size={28}
+          size={DISC_SIZE}
           label={`Remove page ${number}`}
           disabled={locked}
           onPress={onRemove}
@@ -113,10 +111,11 @@ const useStyles = makeStyles((palette) => ({
     position: 'absolute',
     top: SPACE.sm,
     left: SPACE.sm,
-    minWidth: 28,
-    padding: 5.5,
-    overflow: 'hidden',
-    borderRadius: RADIUS.control,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
     backgroundColor: palette.brandFill,
   },
   reading: {

@@ -1,4 +1,5 @@
-import { cropToFrame, moveCorner, turnCrop, WHOLE_PHOTO } from './crop';
+import { WHOLE_PHOTO } from '../../services/capture';
+import { cropToFrame, moveCorner, turnCrop } from './crop';
 
 test('a photo is cut to the part that the frame showed', () => {
   expect(cropToFrame(2, 1)).toEqual({ left: 0.25, top: 0, right: 0.75, bottom: 1 });

@@ -4,8 +4,6 @@ export type Corner = { x: 'left' | 'right'; y: 'top' | 'bottom' };
 
 const MIN_SIDE = 0.2;
 
-export const WHOLE_PHOTO: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
-
 export const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));
 

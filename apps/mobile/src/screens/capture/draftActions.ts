@@ -1,5 +1,5 @@
 import { LIMITS } from '@evenhand/api';
-import type { PhotoEdit } from '../../services/capture';
+import { WHOLE_PHOTO, type PhotoEdit } from '../../services/capture';
 import type { Services } from '../../services/services';
 import {
   EMPTY_DRAFT,
@@ -9,7 +9,6 @@ import {
   type PageDraft,
 } from '../../stores/pageDraftStore';
 import { takeTurns } from '../../utils/takeTurns';
-import { WHOLE_PHOTO } from './crop';
 
 const UNEDITED: PhotoEdit = { quarterTurns: 0, cropFor: () => WHOLE_PHOTO };
 

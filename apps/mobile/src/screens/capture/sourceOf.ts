@@ -2,8 +2,9 @@ import { AppError } from '@evenhand/api';
 import type { PageSource } from '../../services/capture';
 import { askToConfirm } from '../../stores/dialogStore';
 import type { DraftPage } from '../../stores/pageDraftStore';
-import { countOf, namePages } from '../../utils/words';
+import { countOf } from '../../utils/words';
 import { pageNumbersWhere } from './draftActions';
+import { nameFewPages } from './nameFewPages';
 import type { Draft } from './useDraft';
 
 /** Where photos are turned into text. */
@@ -29,7 +30,7 @@ const textIfAgreed = async (pages: DraftPage[]): Promise<PageSource | null> => {
   const agreed =
     unread.length === 0 ||
     (await askToConfirm({
-      title: `${namePages(unread)} could not be read`,
+      title: `${nameFewPages(unread)} could not be read`,
       message: 'What is not read is not checked. For a full result, retake the photo first.',
       confirmLabel: 'Continue anyway',
       cancelLabel: 'Back to pages',

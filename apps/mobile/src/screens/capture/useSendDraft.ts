@@ -10,7 +10,7 @@ type Post = (request: Pick<PagesRequest, 'source' | 'onProgress'>) => Promise<vo
 /** For the screen that owns a draft: sends it, and discards it when the user leaves. */
 export const useSendDraft = (draft: Draft, post: Post) => {
   const [uploadedShare, setUploadedShare] = useState<number | null>(null);
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: async (reader: Reader) => {
       setUploadedShare(null);
       const source = await sourceOf(draft, reader);
@@ -29,11 +29,12 @@ export const useSendDraft = (draft: Draft, post: Post) => {
     [clear],
   );
 
-  // A refusal is about what was sent, so it goes when that changes.
+  // A reply is about what was sent, so it goes when that changes.
   const contents = draft.attachment ?? draft.pages.map(({ id }) => id).join();
   useEffect(() => reset(), [contents, reset]);
 
-  return { send: mutate, isPending, error, uploadedShare };
+  const isSent = isSuccess && uploadedShare !== null;
+  return { send: mutate, isPending, isSent, error, uploadedShare };
 };
 
 export type Sending = ReturnType<typeof useSendDraft>;

@@ -2,6 +2,7 @@ import { AppError, LIMITS } from '@evenhand/api';
 import { useMutation } from '@tanstack/react-query';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
+import { showFailureToast } from '../../stores/toastStore';
 import { countOf } from '../../utils/words';
 import type { Draft } from './useDraft';
 
@@ -23,8 +24,8 @@ export const useSources = (draft: Draft) => {
   const addPhotos = async () => {
     const extra = draft.add(await capture.pickPhotos(LIMITS.scanPages - draft.pages.length));
     if (extra > 0) {
-      throw new AppError(
-        'too_many_pages',
+      // A toast, since a notice above or below a full grid may be screens away.
+      showFailureToast(
         `${LIMITS.scanPages} pages is the most that fits, which leaves out ${countOf(extra, 'photo')}. Send the rest separately.`,
       );
     }

@@ -10,12 +10,11 @@ import { useSendDraft } from '../capture/useSendDraft';
 export const PaperCaptureScreen = ({ route, navigation }: ScreenProps<'PaperCapture'>) => {
   const { api } = useServices();
   const draft = useDraft(route.name);
-  const allowLeaving = useDiscardGuard(draft.pages.length > 0);
   const sending = useSendDraft(draft, async (request) => {
     const paper = await api.papers.identify(request);
-    allowLeaving();
     if (navigation.isFocused()) navigation.navigate('PaperResult', { paper, draftId: draft.id });
   });
+  useDiscardGuard(draft.pages.length > 0 && !sending.isSent);
 
   return (
     <Screen

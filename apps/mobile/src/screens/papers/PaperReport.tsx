@@ -24,7 +24,7 @@ type PaperReportProps = { paper: Paper; header: ReactNode; note?: string; draftI
 /** What a paper is, what it says, and the way on from it. */
 export const PaperReport = ({ paper, header, note, draftId }: PaperReportProps) => {
   const navigation = useAppNavigation();
-  const { icon, tone, title, meaning, askTheClerk } = PAPER_KINDS[paper.kind];
+  const { icon, tone, title, meaning, askTheClerk, startLabel } = PAPER_KINDS[paper.kind];
   const isContract = paper.kind === 'contract';
 
   const startCase = () => {
@@ -45,10 +45,7 @@ export const PaperReport = ({ paper, header, note, draftId }: PaperReportProps) 
             onPress={() => navigation.replace('ScanCapture', { draftId })}
           />
         ) : (
-          <Button
-            label={paper.kind === 'unknown' ? 'Enter the details myself' : 'Confirm the details'}
-            onPress={startCase}
-          />
+          <Button label={startLabel ?? 'Confirm the details'} onPress={startCase} />
         )
       }
     >

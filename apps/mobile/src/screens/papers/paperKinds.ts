@@ -9,6 +9,8 @@ type PaperKind = {
   meaning: string;
   /** Set on papers that cannot wait: what to ask the court's clerk. */
   askTheClerk?: string;
+  /** The button that starts a case, where "Confirm the details" would not fit the paper. */
+  startLabel?: string;
 };
 
 export const PAPER_KINDS: Record<Paper['kind'], PaperKind> = {
@@ -41,6 +43,7 @@ export const PAPER_KINDS: Record<Paper['kind'], PaperKind> = {
     title: "A debt collector's letter",
     meaning:
       'This is not a lawsuit. You can dispute the debt in writing and ask for proof, best by the date that the letter gives. Start a case to write that letter.',
+    startLabel: 'Start a case',
   },
   contract: {
     icon: 'document-text-outline',
@@ -55,5 +58,6 @@ export const PAPER_KINDS: Record<Paper['kind'], PaperKind> = {
     title: 'A paper we do not recognize',
     meaning:
       'Make sure the first page is there and easy to read. If it names a court, it may set a deadline: call that court’s clerk today.',
+    startLabel: 'Enter the details myself',
   },
 };
