@@ -67,7 +67,7 @@ test('with no free scans left, Analyze opens the Paywall, and goes on after a pu
   expect(await onServer(api, '/scans')()).toHaveLength(4);
 });
 
-test('a failed review shows Retry and spends nothing', async ({ page, api, openApp }) => {
+test('a failed review shows Retry and spends nothing', async ({ page, context, api, openApp }) => {
   await api.post('/dev/reviewer', { data: { mode: 'failing' } });
   await openApp('Scan');
   await button(page, 'Try a sample contract').click();
@@ -77,10 +77,33 @@ test('a failed review shows Retry and spends nothing', async ({ page, api, openA
   expect(await onServer(api, '/scans')()).toMatchObject([{ status: 'failed' }]);
   expect(await freeScansUsed(api)).toBe(0);
 
+  await context.setOffline(true);
+  await expect(button(page, 'Retry')).toBeDisabled();
+  await context.setOffline(false);
+
   await api.post('/dev/reviewer', { data: { mode: 'real' } });
   await button(page, 'Retry').click();
   await expect(page.getByRole('img', { name: /^Risk score/ })).toBeVisible();
   expect(await freeScansUsed(api)).toBe(1);
+});
+
+test('a scan in progress counts its pages, and says when the server stops answering', async ({
+  page,
+  api,
+  openApp,
+}) => {
+  const scan = await review(api, 'Long lease', [leaseWith('renewal')]);
+  const underWay = { ...scan, status: 'extracting', pageCount: 12, pagesDone: 5 };
+  const address = `**/scans/${scan.id}`;
+  await page.route(address, (route) => route.fulfill({ json: underWay }));
+  await openApp('Scan');
+  await button(page, /^Long lease/).click();
+  await expect(shown(page, '5 of 12 pages')).toBeVisible();
+
+  await page.route(address, (route) => route.abort());
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  await page.unroute(address);
+  await expect(page.getByRole('img', { name: /^Risk score/ })).toBeVisible();
 });
 
 test('a locked, wrong or oversized file is refused with its cause, and spends nothing', async ({

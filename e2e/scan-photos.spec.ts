@@ -1,17 +1,9 @@
 import { onServer, shown } from './support/cases';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, contractFile, pick } from './support/scanning';
+import { blankPhoto, button, contractFile, pick } from './support/scanning';
 
 const PHOTOS = [1, 2, 3].map((number) => contractFile(`photo-${number}.jpg`));
 const WHILE_READING = { timeout: 240_000 };
-
-const blankPhoto = (name, width) => ({
-  name,
-  mimeType: 'image/svg+xml',
-  buffer: Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="400"><rect width="100%" height="100%" fill="#ddd"/></svg>`,
-  ),
-});
 
 const thumbnailSizes = (page) =>
   button(page, /^Page \d/)
@@ -103,6 +95,46 @@ test('pages with no text ask for a retake, and can be reordered and removed', as
   await button(page, 'Remove page 2').click();
   await button(page, 'Remove').click();
   await expect.poll(widths).toEqual([303, 301]);
+});
+
+test('an unopened photo hides no retake warning, and the server is offered only online', async ({
+  page,
+  context,
+}) => {
+  const broken = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no photo') };
+  await pick(page, 'Photos', [broken, blankPhoto('blank.svg', 300)]);
+  await expect(shown(page, "This phone can't read page 1")).toBeVisible();
+  await expect(button(page, 'Retake page 2')).toBeVisible(WHILE_READING);
+
+  await expect(button(page, 'Analyze on server')).toBeVisible();
+  await context.setOffline(true);
+  await expect(button(page, 'Analyze on server')).toBeHidden();
+});
+
+test('pages kept after a partial review hide neither past scans nor a failed sending', async ({
+  page,
+}) => {
+  await pick(page, 'Photos', PHOTOS[0]);
+  await button(page, 'Analyze').click();
+  await button(page, 'Back to your pages').click();
+  await expect(shown(page, 'Analyzing again uses another scan')).toBeVisible();
+  await expect(button(page, 'Delete Membership')).toBeVisible();
+
+  await page.route('**/scans', (route) => route.abort());
+  await button(page, 'Analyze on server').click();
+  await button(page, 'Send photos').click();
+  await expect(shown(page, 'could not be reached')).toBeInViewport();
+});
+
+test('photos past the thirtieth are left out, and the user is told', async ({ page }) => {
+  await pick(
+    page,
+    'Photos',
+    Array.from({ length: 32 }, (_, index) => blankPhoto(`${index}.svg`, 30)),
+  );
+  await expect(shown(page, 'leaves out 2 photos')).toBeInViewport();
+  await expect(page.getByRole('heading', { name: '30 pages' })).toBeVisible();
+  await expect(button(page, 'Add pages from photos')).toBeDisabled();
 });
 
 test('a page is cropped and turned, and the crop can be undone', async ({ page }) => {

@@ -25,6 +25,7 @@ test('a result leads to a shared message, and then to a check of the revision', 
     leaseWith('renewal', 'entry', 'lateFee', 'arbitration'),
   );
   await expect(page.getByRole('img', { name: `Risk score ${riskScore} out of 100` })).toBeVisible();
+  await expect(shown(page, '1 more flag below')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Ask for changes').click();
@@ -116,11 +117,17 @@ test('one severe clause is named beside a low score', async ({ page, openReviewO
   await expect(card(page, 'Risk score')).toContainText('Low overall, 1 severe clause');
 });
 
-test('an unread page is named beside the score', async ({ page, openReviewOf }) => {
+test('an unread page is named beside the score and in the reader', async ({
+  page,
+  openReviewOf,
+}) => {
   await openReviewOf(leaseWith(), '');
   await expect(card(page, 'Risk score')).toContainText(
     /Low in the pages read.*1 of 2 pages read.*Page 2 could not be read/,
   );
+  await button(page, 'Read the contract').click();
+  await expect(shown(page, 'No flagged passages')).toBeVisible();
+  await expect(shown(page, 'Page 2 could not be read')).toBeInViewport();
 });
 
 test('a fair contract has no flags, and still shows the disclaimer', async ({
@@ -184,4 +191,31 @@ test('a scan is renamed and saved to a case', async ({ page, api, openReviewOf }
   await button(page, 'Save to a case').click();
   await button(page, /^Moving house/).click();
   await expect.poll(onServer(api, '/scans')).toMatchObject([{ title: 'Apartment 4', caseId }]);
+});
+
+test('a failed move is shown beside the case that was chosen', async ({
+  page,
+  api,
+  openReviewOf,
+}) => {
+  for (let number = 1; number <= 15; number++) await seedCase(api, { title: `Case ${number}` });
+  const { id } = await openReviewOf(leaseWith());
+  await button(page, 'More actions').click();
+  await button(page, 'Save to a case').click();
+  await page.route(`**/scans/${id}`, (route) => route.abort());
+  await button(page, /^Case \d/)
+    .nth(11)
+    .click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('a scan deleted on another phone leads back to the list', async ({ page, api, openApp }) => {
+  const { id } = await review(api, 'Old lease', [leaseWith()]);
+  await openApp('Scan');
+  await expect(button(page, /^Old lease/)).toBeVisible();
+  await api.delete(`/scans/${id}`);
+  await button(page, /^Old lease/).click();
+  await button(page, 'Go to my scans').click();
+  await expect(button(page, /^PDF/)).toBeVisible();
+  await expect(button(page, /^Old lease/)).toBeHidden();
 });

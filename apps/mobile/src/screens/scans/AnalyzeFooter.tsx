@@ -10,13 +10,21 @@ export const AnalyzeFooter = ({ draft, analysis }: { draft: Draft; analysis: Ana
   const usesLanguageModel = useServiceInfo().data?.usesLanguageModel;
   const { sending, existingScan, analyze } = analysis;
 
-  if (existingScan) {
+  if (existingScan && !sending.isPending) {
     return (
-      <Button
-        label="See the review"
-        kind="outline"
-        onPress={() => navigation.navigate('ScanResult', { scanId: existingScan.id })}
-      />
+      <>
+        <ErrorNotice error={sending.error} />
+        {draft.pages.length > 0 && (
+          <AppText variant="caption" color="soft" align="center">
+            Analyzing again uses another scan.
+          </AppText>
+        )}
+        <Button
+          label="See the review"
+          kind="outline"
+          onPress={() => navigation.navigate('ScanResult', { scanId: existingScan.id })}
+        />
+      </>
     );
   }
   return (

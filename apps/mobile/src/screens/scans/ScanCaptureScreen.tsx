@@ -38,7 +38,7 @@ export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) =>
   const scans = useScans();
 
   const isTab = route.name === 'Scan';
-  const showsHistory = isTab && draft.isEmpty;
+  const showsHistory = isTab && (draft.isEmpty || draft.sentAs !== undefined);
   const history = (showsHistory && scans.data) || [];
   const { title, subtitle } = options.revisionOf ? NEW_VERSION : NEW_CONTRACT;
 
@@ -56,7 +56,7 @@ export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) =>
       footer={!draft.isEmpty && <AnalyzeFooter draft={draft} analysis={analysis} />}
       items={history}
       renderItem={(scan) => <ScanRow scan={scan} />}
-      empty={showsHistory && !scans.data && !scans.isPaused && <QueryState query={scans} />}
+      empty={showsHistory && !scans.data && <QueryState query={scans} />}
       after={
         history.length > 0 && (
           <ErrorNotice
@@ -87,12 +87,14 @@ export const ScanCaptureScreen = ({ route }: TabOrPushedProps<'ScanCapture'>) =>
             onPress={() => draft.attach(SAMPLE_CONTRACT)}
           />
         )}
-        {showsHistory && (
+        {isTab && draft.isEmpty && (
           <PhotographPapersCard onPress={() => navigation.navigate('PaperCapture')} />
         )}
       </Column>
-      {draft.attachment && <WhatWeCheck title="Every clause will be checked for:" />}
-      {history.length > 0 && <Section title="Past scans" />}
+      {draft.attachment && !showsHistory && (
+        <WhatWeCheck title="Every clause will be checked for:" />
+      )}
+      {showsHistory && scans.data?.length !== 0 && <Section title="Past scans" />}
     </ListScreen>
   );
 };

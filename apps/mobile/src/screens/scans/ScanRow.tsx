@@ -31,12 +31,10 @@ export const ScanRow = ({ scan }: { scan: ScanSummary }) => {
     <RowCard
       stripe={tone}
       title={scan.title}
-      caption={
-        describeScan(scan) + (scan.riskScore === null ? '' : ` · Score\u00A0${scan.riskScore}`)
-      }
+      caption={describeScan(scan)}
       badges={
         <AppText variant="label" color={tone}>
-          {label}
+          {scan.riskScore === null ? label : `Score ${scan.riskScore} · ${label}`}
         </AppText>
       }
       actions={

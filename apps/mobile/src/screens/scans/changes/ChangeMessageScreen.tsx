@@ -23,7 +23,6 @@ const MessageEditor = ({ scan, flagIds }: { scan: Scan; flagIds: string[] }) => 
   });
   const [message, setMessage] = useState(written);
   const [lastSent, setLastSent] = useState(written);
-  const [textHeight, setTextHeight] = useState(0);
   useDiscardGuard(message !== lastSent);
 
   const sendBy = (way: (text: string) => Promise<void>) => () =>
@@ -60,8 +59,7 @@ const MessageEditor = ({ scan, flagIds }: { scan: Scan; flagIds: string[] }) => 
         scrollEnabled={false}
         value={message}
         onChange={setMessage}
-        onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-        style={{ minHeight: textHeight, lineHeight: TYPE.body.lineHeight }}
+        style={{ lineHeight: TYPE.body.lineHeight }}
       />
       <CheckRevisionCard scan={scan} />
       <DisclaimerNotice />

@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS, STATE_NAMES, type Flag, type Passage, type Scan } from '@evenhand/api';
 import { AppText, Badge, Button, Row } from '../../../components';
 import { severityOf } from '../../../constants/risk';
+import { SPACE } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/useServices';
 import { showErrorToast } from '../../../stores/toastStore';
@@ -78,7 +79,7 @@ export const FlagDetails = ({ scan, flag, onLeave }: FlagDetailsProps) => {
         />
       )}
       {reminder && <FlagReminder scan={scan} reminder={reminder} onLeave={onLeave} />}
-      <Row gap="xs" justify="space-between" wrap>
+      <Row gap="xs" justify="space-between" wrap style={{ marginHorizontal: -SPACE.lg }}>
         <Button
           label="Share"
           kind="text"

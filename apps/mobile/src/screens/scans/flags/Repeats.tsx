@@ -13,6 +13,7 @@ export const Repeats = ({ flag, onRead }: { flag: Flag; onRead: (passage: Passag
     <>
       <Button
         label={`Also in ${countOf(flag.repeats.length, 'other place')}`}
+        aria-expanded={isOpen}
         kind="text"
         size="small"
         icon={isOpen ? 'chevron-up' : 'chevron-down'}

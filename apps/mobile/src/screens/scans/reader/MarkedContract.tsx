@@ -1,11 +1,12 @@
 import type { ContractText, Flag, Scan } from '@evenhand/api';
 import { useMemo, useState, type ReactNode } from 'react';
-import { AppText, Column, IconButton, Row, ScreenFrame } from '../../../components';
-import { countOf } from '../../../utils/words';
+import { Notice, ScreenFrame } from '../../../components';
+import { nameFewPages } from '../../capture/nameFewPages';
 import { FlagSheet } from '../flags/FlagSheet';
 import { AnchoredList } from './AnchoredList';
 import { ContractBlock } from './ContractBlock';
 import { blocksOf } from './contractBlocks';
+import { PassageStepper } from './PassageStepper';
 
 type MarkedContractProps = {
   scan: Scan;
@@ -27,39 +28,18 @@ export const MarkedContract = ({
   const blocks = useMemo(() => blocksOf(contract, scan.flags), [contract, scan.flags]);
   const anchor = blocks.findLastIndex((block) => block.start <= start);
   const current = blocks[anchor];
-
-  const passages = blocks.filter(({ flags }) => flags.length > 0);
-  const position = passages.findIndex((passage) => passage === current) + 1;
-  const previous = passages.findLast((passage) => passage.end <= start);
-  const next = passages.find((passage) => passage.start > start);
+  const unread = scan.unreadPages.map((index) => index + 1);
 
   return (
     <ScreenFrame
       header={header}
       footer={
-        <Row>
-          <IconButton
-            icon="chevron-up"
-            size={44}
-            label="Previous flagged passage"
-            disabled={!previous}
-            onPress={() => previous && onJump(previous.start)}
-          />
-          <Column fill>
-            <AppText aria-live="polite" variant="rowTitle" align="center">
-              {position > 0
-                ? `Passage ${position} of ${passages.length}`
-                : countOf(passages.length, 'flagged passage')}
-            </AppText>
-          </Column>
-          <IconButton
-            icon="chevron-down"
-            size={44}
-            label="Next flagged passage"
-            disabled={!next}
-            onPress={() => next && onJump(next.start)}
-          />
-        </Row>
+        <>
+          {unread.length > 0 && (
+            <Notice tone="amber" title={`${nameFewPages(unread)} could not be read`} />
+          )}
+          <PassageStepper blocks={blocks} current={current} start={start} onJump={onJump} />
+        </>
       }
     >
       <AnchoredList

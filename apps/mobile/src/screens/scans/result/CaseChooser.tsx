@@ -1,11 +1,14 @@
 import type { Case, Scan } from '@evenhand/api';
-import { ErrorNotice, MenuGroup, MenuRow, QueryState } from '../../../components';
+import { Fragment } from 'react';
+import { ErrorNotice, MenuGroup, MenuRow, OfflineNotice, QueryState } from '../../../components';
 import { useCases } from '../../../services/sync/useRecords';
 import { showToast } from '../../../stores/toastStore';
+import { useIsOnline } from '../../../utils/useIsOnline';
 import { useSaveToCase } from '../useSaveToCase';
 
 export const CaseChooser = ({ scan, onDone }: { scan: Scan; onDone: () => void }) => {
   const cases = useCases();
+  const isOnline = useIsOnline();
   const { moving } = useSaveToCase(scan);
   if (!cases.data) return <QueryState query={cases} />;
 
@@ -13,28 +16,30 @@ export const CaseChooser = ({ scan, onDone }: { scan: Scan; onDone: () => void }
     onDone();
     showToast('Saved to the case');
   };
-  const choice = (into: Case | null) => ({
-    busy: moving.isPending && moving.variables?.id === into?.id,
-    disabled: moving.isPending,
-    onPress: () => moving.mutate(into, { onSuccess }),
-  });
+  // A failure shows under the row that was pressed, since the top of a long list is out of sight.
+  const rowFor = (into: Case | null) => {
+    const isChosen = moving.variables?.id === into?.id;
+    return (
+      <Fragment key={into?.id}>
+        <MenuRow
+          icon={into ? 'briefcase-outline' : 'add'}
+          label={into?.title ?? 'New case for this contract'}
+          caption={into?.opposingParty}
+          busy={isChosen && moving.isPending}
+          disabled={moving.isPending || !isOnline}
+          onPress={() => moving.mutate(into, { onSuccess })}
+        />
+        {isChosen && <ErrorNotice error={moving.error} />}
+      </Fragment>
+    );
+  };
 
   return (
     <>
-      <ErrorNotice error={moving.error} />
+      <OfflineNotice />
       <MenuGroup>
-        <MenuRow icon="add" label="New case for this contract" {...choice(null)} />
-        {cases.data
-          .filter(({ id }) => id !== scan.caseId)
-          .map((other) => (
-            <MenuRow
-              key={other.id}
-              icon="briefcase-outline"
-              label={other.title}
-              caption={other.opposingParty}
-              {...choice(other)}
-            />
-          ))}
+        {rowFor(null)}
+        {cases.data.filter(({ id }) => id !== scan.caseId).map(rowFor)}
       </MenuGroup>
     </>
   );

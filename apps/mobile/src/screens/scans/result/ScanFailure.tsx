@@ -8,6 +8,7 @@ import {
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useIsDraftKept } from '../../../stores/pageDraftStore';
+import { useIsOnline } from '../../../utils/useIsOnline';
 import { useScanMutation } from '../useScan';
 import { useScanAllowance } from '../useScanAllowance';
 
@@ -16,6 +17,7 @@ export const ScanFailure = ({ scan }: { scan: Scan }) => {
   const { spend } = useScanAllowance();
   const retry = useScanMutation((scans) => scans.retry(scan.id));
   const pagesAreKept = useIsDraftKept(scan.id);
+  const isOnline = useIsOnline();
 
   const [httpStatus, usualMessage] = ERRORS[scan.errorCode ?? 'review_failed'];
   const isOurFault = httpStatus >= 500;
@@ -31,12 +33,12 @@ export const ScanFailure = ({ scan }: { scan: Scan }) => {
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice message="You can retry when you are back online." />
       <EmptyState
         icon="alert-circle-outline"
         tone="red"
         title="This scan failed"
-        message={`${cause} ${isOurFault ? 'The fault is on our side, so try again.' : 'No scan was used.'}`}
+        message={`${cause}\n${isOurFault ? 'The fault is on our side, so try again.' : 'No scan was used.'}`}
       >
         <ErrorNotice error={retry.error} />
         {!isOurFault && (
@@ -50,6 +52,7 @@ export const ScanFailure = ({ scan }: { scan: Scan }) => {
           icon="refresh"
           kind={isOurFault ? 'brand' : 'outline'}
           busy={retry.isPending}
+          disabled={!isOnline}
           onPress={() => spend((callbacks) => retry.mutate(undefined, callbacks))}
         />
       </EmptyState>

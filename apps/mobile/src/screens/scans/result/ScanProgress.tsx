@@ -4,6 +4,7 @@ import {
   Card,
   Column,
   EmptyState,
+  ErrorNotice,
   Icon,
   OfflineNotice,
   ProgressBar,
@@ -12,11 +13,13 @@ import {
 } from '../../../components';
 import { usePalette } from '../../../constants/theme';
 import { countOf } from '../../../utils/words';
+import { useScan } from '../useScan';
 
 const MARK_SIZE = 24;
 
-export const ScanProgress = ({ scan: { status, pagesDone, pageCount } }: { scan: Scan }) => {
+export const ScanProgress = ({ scan: { id, status, pagesDone, pageCount } }: { scan: Scan }) => {
   const palette = usePalette();
+  const polling = useScan(id);
   const stages = [
     { status: 'uploading', title: 'Sending', caption: 'Stored encrypted' },
     {
@@ -35,6 +38,7 @@ export const ScanProgress = ({ scan: { status, pagesDone, pageCount } }: { scan:
   return (
     <>
       <OfflineNotice message="The review goes on. The result will show when you are back online." />
+      {!polling.isPaused && <ErrorNotice error={polling.error} onRetry={polling.refetch} />}
       <EmptyState
         icon="document-text-outline"
         title="Reviewing your contract"

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { CATEGORY_ICONS, severityOf } from '../../../constants/risk';
 import { SPACE } from '../../../constants/theme';
-import { firstSentenceOf } from '../../../utils/words';
+import { countOf, firstSentenceOf } from '../../../utils/words';
 import { FlagSheet } from '../flags/FlagSheet';
 import { hasGaps } from '../verdict';
 import { WhatWeCheck } from '../WhatWeCheck';
@@ -62,6 +62,11 @@ export const TopFlags = ({ scan }: { scan: Scan }) => {
           );
         })}
       </MenuGroup>
+      {scan.flags.length > SHOWN && (
+        <AppText variant="label" color="soft" align="center">
+          {countOf(scan.flags.length - SHOWN, 'more flag')} below
+        </AppText>
+      )}
       {opened && <FlagSheet scan={scan} flag={opened} onClose={() => setOpened(null)} />}
     </Section>
   );
