@@ -33,16 +33,23 @@ const drawWhileNear = (page, pageWidth, sheet) => {
   new IntersectionObserver(follow, { root: document, rootMargin: '100%' }).observe(sheet);
 };
 
+// Not getTextContent, which loops over this stream in a way that iOS's web view cannot.
+const readText = async (page) => {
+  let text = '';
+  const write = ({ items }) => {
+    for (const { str, hasEOL } of items) text += hasEOL ? `${str} ` : str;
+  };
+  await page.streamTextContent().pipeTo(new WritableStream({ write }));
+  return text;
+};
+
 const addPage = async (pdf, number) => {
   const page = await pdf.getPage(number);
   const { width, height } = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
+  const textContent = await readText(page);
   const figure = append(main, 'figure');
   drawWhileNear(page, width, append(figure, 'div', { style: `aspect-ratio: ${width / height}` }));
-  append(figure, 'p', {
-    className: 'spoken',
-    textContent: items.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join(''),
-  });
+  append(figure, 'p', { className: 'spoken', textContent });
   append(figure, 'figcaption', { textContent: `Page ${number} of ${pdf.numPages} · Tap to zoom` });
 };
 
