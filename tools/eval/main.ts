@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { tidyPages } from '@evenhand/intake/text';
 import { reviewContract } from '@evenhand/reviewer';
@@ -7,10 +5,11 @@ import { PLATFORM_TOPICS } from '@evenhand/reviewer/stages';
 import { flagByKeywords } from './keyword-baseline';
 import { readContractFolders, type ContractFolder } from './labelled-contract';
 import { readOriginals } from './originals';
-import { DEFAULT_DATA_FOLDER, readCuad, readTermsOfService } from './public-sets';
+import { readCuad, readTermsOfService } from './public-sets';
 import { printReport } from './report';
 import { scoreContract } from './score';
 import { scoreCuadNonCompete, scoreTermsOfService } from './score-public-sets';
+import { requirePath } from './scoring-command';
 import { countStatedFigures } from './stated-figures';
 
 const printScores = (title: string, contracts: (ContractFolder & { pages: string[] })[]): void => {
@@ -79,8 +78,8 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { originals: { type: 'boolean' }, public: { type: 'boolean' } },
 });
-const folder = positionals[0] ?? join(DEFAULT_DATA_FOLDER, values.public ? '' : 'contracts');
-const contracts = existsSync(folder) ? readContractFolders(folder) : [];
+const folder = requirePath(positionals[0], 'npm run eval -- [--originals | --public] FOLDER');
+const contracts = readContractFolders(folder);
 
 if (values.public) {
   printPublicScores(folder);

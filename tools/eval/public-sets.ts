@@ -2,8 +2,6 @@ import { join } from 'node:path';
 import type { PLATFORM_TOPICS, Span } from '@evenhand/reviewer/stages';
 import { readJsonLines } from './json-lines';
 
-export const DEFAULT_DATA_FOLDER = '../shared/data';
-
 type PlatformTopic = (typeof PLATFORM_TOPICS)[number];
 type Split = 'train' | 'dev';
 

@@ -1,18 +1,20 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-/** Reads `[--misses] PATH`, or ends with a line of usage. */
+/** Ends with a line of usage unless the path exists. */
+export const requirePath = (path: string | undefined, usage: string): string => {
+  if (path && existsSync(path)) return path;
+  console.error(`${path ? `${path} was not found. ` : ''}Usage: ${usage}`);
+  process.exit(2);
+};
+
+/** Reads `[--misses] PATH`. */
 export const readArguments = (usage: string) => {
   const { values, positionals } = parseArgs({
     options: { misses: { type: 'boolean', default: false } },
     allowPositionals: true,
   });
-  const [path] = positionals;
-  if (!path || !existsSync(path)) {
-    console.error(`${path ? `${path} was not found. ` : ''}Usage: ${usage}`);
-    process.exit(2);
-  }
-  return { path, showMisses: values.misses };
+  return { path: requirePath(positionals[0], usage), showMisses: values.misses };
 };
 
 export const shareOf = (right: number, all: number) =>

@@ -1,14 +1,15 @@
 import { createClassifier, createReviewer } from '@evenhand/reviewer/stages';
 import type { LabelledContract } from '../eval/labelled-contract';
-import { DEFAULT_DATA_FOLDER } from '../eval/public-sets';
 import { printReport } from '../eval/report';
 import { scoreContract } from '../eval/score';
 import { scoreTermsOfService } from '../eval/score-public-sets';
+import { requirePath } from '../eval/scoring-command';
 import { fit } from './fit';
 import { foldsOf } from './folds';
 import { examplesOf, readTrainingData } from './training-data';
 
-const data = readTrainingData(process.argv[2] ?? DEFAULT_DATA_FOLDER);
+const folder = requirePath(process.argv[2], 'npm run cross-validate -- DATA_FOLDER');
+const data = readTrainingData(folder);
 const examples = examplesOf(data);
 
 const results = foldsOf(data).map(({ contracts, ownContracts, terms, documents }) => {

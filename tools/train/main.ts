@@ -1,11 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DEFAULT_DATA_FOLDER } from '../eval/public-sets';
+import { requirePath } from '../eval/scoring-command';
 import { fit } from './fit';
 import { examplesOf, readTrainingData } from './training-data';
 
 const WEIGHTS_PATH = join(import.meta.dirname, '../../packages/reviewer/src/model/weights.json');
 
-const examples = examplesOf(readTrainingData(process.argv[2] ?? DEFAULT_DATA_FOLDER));
+const folder = requirePath(process.argv[2], 'npm run train -- DATA_FOLDER');
+const examples = examplesOf(readTrainingData(folder));
 writeFileSync(WEIGHTS_PATH, `${JSON.stringify(fit(examples), null, 2)}\n`);
 console.log(`Trained on ${examples.length} examples.`);

@@ -35,7 +35,7 @@ const RISKY_FOR_EITHER_SIDE = [
 const parseContract = (block: string, file: string, index: number): OwnClause[] => {
   const [header = '', ...lines] = block.split('\n').filter((line) => line.trim());
   const [, user = '', other = ''] =
-    /user=(?:the )?([^;]*); other=(?:the )?([^;]*)/i.exec(header) ?? [];
+    /user=(?:the )?([^;]{0,200}); other=(?:the )?([^;]*)/i.exec(header) ?? [];
   return lines.map((line) => {
     const divider = line.indexOf('|');
     const labels = line.slice(0, divider).match(/~?\w+/g) ?? [];
