@@ -6,7 +6,7 @@ import { spaced, wrapText } from './typeface';
 const GUTTER = 12;
 
 const countLines = (texts: string[], { fontSize }: Page, width: number) =>
-  texts.flatMap((text) => wrapText(text, fontSize, width)).length;
+  texts.flatMap((text) => wrapText(text, fontSize, width).lines).length;
 
 const drawCorner = ({ corner = [], headingLine }: Caption, page: Page): Content => {
   if (!headingLine) return corner.map((text) => ({ text, bold: true, marginBottom: page.gap }));

@@ -1,7 +1,7 @@
 import type { Block, Entry } from '@evenhand/law';
 import { BARE, COLORS, line, type Page } from './page';
 import type { Content, ContentNode } from './pdfmake';
-import { spaced } from './typeface';
+import { inLines, spaced } from './typeface';
 
 export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
 
@@ -15,10 +15,14 @@ const padded = (across: number, down: number) => ({
   paddingBottom: () => down,
 });
 
-const drawEntry = ({ text, note, source }: Entry, bold = true): Content[] => [
-  { text, bold },
-  note ? { text: note, ...spaced(10, 12.5), color: COLORS.soft, marginTop: 1 } : [],
-  source ? { text: source, ...spaced(8.5, 11), color: COLORS.brand, marginTop: 1 } : [],
+const drawEntry = (
+  { text, note, source }: Entry,
+  { width, fontSize }: Pick<Page, 'width' | 'fontSize'>,
+  bold = true,
+): Content[] => [
+  inLines(text, width, { fontSize, bold }),
+  note ? inLines(note, width, { ...spaced(10, 12.5), color: COLORS.soft, marginTop: 1 }) : [],
+  source ? inLines(source, width, { ...spaced(8.5, 11), color: COLORS.brand, marginTop: 1 }) : [],
 ];
 
 export const drawHandoutHeading = (text: string, { width }: Page): Content => ({
@@ -53,24 +57,28 @@ export const drawBanner = (
   marginBottom: 14,
 });
 
-export const drawCallout = ({ entry, urgent }: BlockOf<'callout'>, { width }: Page): Content => ({
-  table: {
-    widths: [width - 27],
-    dontBreakRows: true,
-    body: [[{ stack: drawEntry(entry), fillColor: COLORS.well }]],
-  },
-  layout: {
-    ...padded(12, 8),
-    vLineWidth: (index: number) => (index === 0 ? 3 : 0),
-    vLineColor: urgent ? COLORS.urgent : COLORS.brand,
-  },
-  marginBottom: 8,
-});
+export const drawCallout = ({ entry, urgent }: BlockOf<'callout'>, page: Page): Content => {
+  const width = page.width - 27;
+  return {
+    table: {
+      widths: [width],
+      dontBreakRows: true,
+      body: [[{ stack: drawEntry(entry, { ...page, width }), fillColor: COLORS.well }]],
+    },
+    layout: {
+      ...padded(12, 8),
+      vLineWidth: (index: number) => (index === 0 ? 3 : 0),
+      vLineColor: urgent ? COLORS.urgent : COLORS.brand,
+    },
+    marginBottom: 8,
+  };
+};
 
 export const drawTable = (
   { columns, shares, rows }: BlockOf<'table'>,
-  { width }: Page,
+  { width, fontSize }: Page,
 ): Content => {
+  const widths = shares.map((share) => share * width - 12);
   const head = columns?.map((text) => ({
     text,
     bold: true,
@@ -79,11 +87,16 @@ export const drawTable = (
     fillColor: COLORS.well,
   }));
   const body = rows.map((row) =>
-    row.map((cell) => (typeof cell === 'string' ? cell || ' ' : drawEntry(cell))),
+    widths.map((width, column) => {
+      const cell = row[column] || ' ';
+      return typeof cell === 'string'
+        ? inLines(cell, width, { fontSize })
+        : drawEntry(cell, { width, fontSize });
+    }),
   );
   return {
     table: {
-      widths: shares.map((share) => share * width - 12),
+      widths,
       headerRows: head ? 1 : 0,
       keepWithHeaderRows: head ? 1 : 0,
       dontBreakRows: true,
@@ -113,7 +126,10 @@ const tickBox = (done: boolean): ContentNode => {
   };
 };
 
-export const drawChecklist = ({ title, items }: BlockOf<'checklist'>, { width }: Page): Content =>
+export const drawChecklist = (
+  { title, items }: BlockOf<'checklist'>,
+  { width, fontSize }: Page,
+): Content =>
   items.map((item, index) => ({
     stack: [
       index === 0
@@ -122,7 +138,7 @@ export const drawChecklist = ({ title, items }: BlockOf<'checklist'>, { width }:
       {
         columns: [
           { ...tickBox(item.done), width: 20 },
-          { stack: drawEntry(item, false), width: width - 20 },
+          { stack: drawEntry(item, { width: width - 20, fontSize }, false), width: width - 20 },
         ],
       },
     ],
@@ -131,11 +147,14 @@ export const drawChecklist = ({ title, items }: BlockOf<'checklist'>, { width }:
   }));
 
 /** The user's reply, or lines on which to write one. */
-export const drawPrompt = ({ entry, reply }: BlockOf<'prompt'>, { width }: Page): Content => ({
+export const drawPrompt = (
+  { entry, reply }: BlockOf<'prompt'>,
+  { width, fontSize }: Page,
+): Content => ({
   stack: [
-    ...drawEntry(entry),
+    ...drawEntry(entry, { width, fontSize }),
     reply
-      ? { text: reply, ...spaced(13, 18), marginTop: 4 }
+      ? inLines(reply, width, { ...spaced(13, 18), marginTop: 4 })
       : {
           canvas: [1, 2].map((row) =>
             line([0, row * WRITING_LINE], [width, row * WRITING_LINE], COLORS.rule),

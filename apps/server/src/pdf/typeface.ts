@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
+import { withPairKerning } from './kerning';
+import type { ContentNode } from './pdfmake';
 
-const openFace = (face: string) =>
-  create(
-    readFileSync(
-      createRequire(import.meta.url).resolve(`@expo-google-fonts/tinos/${face}/Tinos_${face}.ttf`),
-    ),
-  ) as Font;
+const pathOf = (face: string) =>
+  createRequire(import.meta.url).resolve(`@expo-google-fonts/tinos/${face}/Tinos_${face}.ttf`);
+
+const openFace = (face: string) => withPairKerning(create(readFileSync(pathOf(face))) as Font);
 
 const regular = openFace('400Regular');
 
@@ -26,17 +26,42 @@ export const spaced = (fontSize: number, leading: number) => ({
   lineHeight: leading / (fontSize * NATURAL_HEIGHT),
 });
 
-export const widthOf = (text: string, fontSize: number): number =>
-  (regular.glyphsForString(text).reduce((sum, glyph) => sum + glyph.advanceWidth, 0) * fontSize) /
-  regular.unitsPerEm;
+export const widthOf = (text: string, fontSize: number, face = regular): number =>
+  (face.layout(text).advanceWidth * fontSize) / face.unitsPerEm;
 
-/** Breaks only between words, so a single long word can still be too wide. */
-export const wrapText = (text: string, fontSize: number, width: number): string[] =>
-  text.split(/\n+/).flatMap((paragraph) =>
-    paragraph.split(' ').reduce<string[]>((lines, word) => {
-      const joined = `${lines.at(-1)} ${word}`;
-      return lines.length > 0 && widthOf(joined, fontSize) <= width
-        ? lines.with(-1, joined)
-        : [...lines, word];
-    }, []),
-  );
+/** After a space, or after a dash or slash that joins two words. */
+const LINE_BREAK = /(?<= )|(?<=\S[-–—/])(?=\p{L})/u;
+
+/** Each line keeps its closing space. `fits` is false if a single word is too wide. */
+export const wrapText = (text: string, fontSize: number, width: number, face = regular) => {
+  const space = widthOf(' ', fontSize, face);
+  const lines: string[] = [];
+  let fits = true;
+  for (const paragraph of text.split('\n')) {
+    let [line, used] = ['', 0];
+    for (const word of paragraph.split(LINE_BREAK)) {
+      const needed = widthOf(word, fontSize, face);
+      const room = word.endsWith(' ') ? width + space : width;
+      if (line && used + needed > room) {
+        lines.push(line);
+        [line, used] = ['', 0];
+      }
+      line += word;
+      used += needed;
+      fits &&= needed <= room;
+    }
+    lines.push(line);
+  }
+  return { lines, fits };
+};
+
+/** pdfmake styles and draws each word by itself, unless it is handed finished lines. */
+export const inLines = (
+  text: string,
+  width: number,
+  style: ContentNode & { fontSize: number },
+): ContentNode => {
+  const face = style.bold ? FACES.bold : FACES.normal;
+  const { lines, fits } = wrapText(text, style.fontSize, width, face);
+  return { ...style, text: fits ? lines.join('\n') : text, noWrap: fits };
+};
