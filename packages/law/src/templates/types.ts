@@ -8,16 +8,20 @@ export type Question = Omit<TemplateField, 'step'>;
 export type QuestionStep = TemplateStep & { questions: Question[] };
 
 /** What a document is written from, besides its answers. */
-export type Background = { state: StateCode; today: string; case: CaseFacts; pack: PrepPack };
+type Background = { state: StateCode };
+
+export type PackBackground = Background & { today: string; case: CaseFacts; pack: PrepPack };
+
+type Wording<Kind, From> = {
+  kind: Kind;
+  write: (given: Given, background: From) => DocumentContent;
+};
 
 /** As a person would type them. */
 type Example = Record<string, unknown>;
 
 /** One version of one template. Once released, its printed wording never changes. */
-export type TemplateVersion = Pick<
-  Template,
-  'code' | 'version' | 'kind' | 'states' | 'nextSteps'
-> & {
+export type TemplateVersion = Pick<Template, 'code' | 'version' | 'states' | 'nextSteps'> & {
   note?: string;
   steps: (state: StateCode) => QuestionStep[];
   /** Set where the court insists on its own form. Without that form's blank, we give a worksheet. */
@@ -25,5 +29,7 @@ export type TemplateVersion = Pick<
   /** Keys of the state's courts that take no such paper. */
   closedCourts?: string[];
   examples: { usual: Example } & Record<string, Example>;
-  write: (given: Given, background: Background) => DocumentContent;
-};
+} & (
+    | Wording<'prep_pack', PackBackground>
+    | Wording<Exclude<Template['kind'], 'prep_pack'>, Background>
+  );

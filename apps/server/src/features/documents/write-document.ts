@@ -57,20 +57,25 @@ export const writeDocument = async (
   earlier?: DocumentRow,
 ) => {
   const ofCase = { userId: order.userId, id: order.caseId };
-  const [facts, pack] = await Promise.all([
-    getCase(services, ofCase),
-    getPrepPack(services, ofCase),
-  ]);
+  const facts = await getCase(services, ofCase);
   const { version, template, state } = chooseTemplate(order, facts, earlier);
   const today = toCourtTime(new Date(), courtZoneOf(state, facts.county)).day;
   const answers = requireGoodAnswers(template, order, today);
   const given = readGiven(answers);
-  const content = requirePrintable(version.write(given, { state, today, case: facts, pack }));
+  const content =
+    version.kind === 'prep_pack'
+      ? version.write(given, {
+          state,
+          today,
+          case: facts,
+          pack: await getPrepPack(services, ofCase),
+        })
+      : version.write(given, { state });
   return {
     version,
     state,
     answers,
-    content,
+    content: requirePrintable(content),
     party: given.text('opposingParty') || facts.opposingParty,
   };
 };

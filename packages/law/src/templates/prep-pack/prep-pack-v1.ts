@@ -2,7 +2,7 @@ import { formatCents, STATE_CODES, type PrepPack } from '@evenhand/api';
 import { formatDay } from '../../calendar/days';
 import { formatWhen, NOT_SET } from '../../prep/wording';
 import { text } from '../questions/kinds';
-import type { Background, TemplateVersion } from '../types';
+import type { PackBackground, TemplateVersion } from '../types';
 import { pageHeading, paper, paragraph, present, type Maybe } from '../writing/blocks';
 import type { Block } from '../writing/content';
 import type { Given } from '../writing/given';
@@ -18,7 +18,7 @@ const sourceOf = ({
   confirmWithClerk: boolean;
 }) => present([citation, confirmWithClerk && 'Confirm with the clerk']).join('. ');
 
-const cover = (given: Given, { pack, case: facts, today }: Background): Maybe<Block>[] => {
+const cover = (given: Given, { pack, case: facts, today }: PackBackground): Maybe<Block>[] => {
   const { answerDue, nextStep, progress } = pack;
   const whenOf = (eventId: string) => pack.timeline.find(({ id }) => id === eventId)?.when;
   // A hearing that the summons sets is in the timeline as the response.
