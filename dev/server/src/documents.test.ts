@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { documentSchema } from '@evenhand/api';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { findVersion, TEMPLATE_VERSIONS } from '../../../packages/law/src/templates/versions';
 import { LONG_STATEMENT, newAuthor, NUMBERED_WORDS } from './testing/document-author';
 import { startTestServer } from './testing/test-server';
 
@@ -68,6 +69,36 @@ test('regenerating takes only the corrections, or a whole new set of answers', a
   expect(await answersAfter({})).toEqual(letter.answers);
   expect(await answersAfter({ amount: '99' })).toEqual({ ...others, details, amount: '$99' });
   expect(await answersAfter(others)).toEqual(others);
+});
+
+test('a document keeps the version that made it after a newer one is released', async () => {
+  const author = await withCredits(3);
+  const { body: final } = await author.generate('demand_letter');
+  const { body: draft } = await author.generate('demand_letter', { final: false });
+  const wording = await author.textOf(final);
+
+  const first = findVersion('demand_letter');
+  const papers = [{ footer: '', blocks: [{ type: 'paragraph', text: LONG_STATEMENT }] }];
+  TEMPLATE_VERSIONS.push({
+    ...first,
+    version: first.version + 1,
+    steps: (state) => first.steps(state).filter(({ key }) => key === 'recipient'),
+    write: () => ({ title: 'Reworded', format: { style: 'letter' }, papers }),
+  });
+  onTestFinished(() => TEMPLATE_VERSIONS.pop());
+
+  const { body: newer } = await author.generate('demand_letter');
+  expect(newer).toMatchObject({ templateVersion: first.version + 1, title: 'Reworded' });
+  for (const { body } of [
+    await regenerate(author, final),
+    await author.generate('demand_letter', {
+      id: draft.id,
+      templateVersion: newer.templateVersion,
+    }),
+  ]) {
+    expect(body).toMatchObject({ templateVersion: first.version, answers: final.answers });
+    expect(await author.textOf(body)).toBe(wording);
+  }
 });
 
 test('a draft is free and watermarked, and the same ID turns it into the final', async () => {
