@@ -1,4 +1,5 @@
-import { Modal, Platform, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { makeStyles, RADIUS, SHADOW, SPACE } from '../constants/theme';
 import { useDialogStore } from '../stores/dialogStore';
@@ -9,19 +10,22 @@ import { Rise } from './Rise';
 /** Draws the question put by `askToConfirm`. */
 export const ConfirmDialog = () => {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   const question = useDialogStore((store) => store.question);
   if (!question) return null;
 
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   const dialog = (
-    <View style={styles.scrim}>
+    <View style={[styles.scrim, { paddingVertical: Math.max(top, bottom) + SPACE.gutter }]}>
       <Rise distance={8} style={styles.dialog}>
-        <AppText role="heading" variant="section">
-          {title}
-        </AppText>
-        <AppText color="soft" style={styles.message}>
-          {message}
-        </AppText>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.question}>
+          <AppText role="heading" variant="section">
+            {title}
+          </AppText>
+          <AppText color="soft" style={styles.message}>
+            {message}
+          </AppText>
+        </ScrollView>
         <Button
           label={confirmLabel}
           kind={destructive ? 'destructive' : 'brand'}
@@ -52,12 +56,13 @@ const useStyles = makeStyles((palette) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.gutter,
+    paddingHorizontal: SPACE.gutter,
     backgroundColor: palette.scrim,
   },
   dialog: {
     width: '100%',
     maxWidth: 380,
+    flexShrink: 1,
     gap: SPACE.sm,
     padding: SPACE.gutter,
     paddingBottom: SPACE.md,
@@ -65,5 +70,6 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: SHADOW.high,
   },
-  message: { marginBottom: SPACE.md },
+  question: { flexGrow: 0, marginBottom: SPACE.md },
+  message: { marginTop: SPACE.sm },
 }));

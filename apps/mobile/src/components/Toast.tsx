@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { makeStyles, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
 import { useToastStore } from '../stores/toastStore';
 import { AppText } from './AppText';
@@ -10,11 +11,24 @@ const SHOWN_MS = 3_000;
 const FAILURE_SHOWN_MS = 7_000;
 const BELOW_HEADER = TOUCH_TARGET + SPACE.xxl;
 
+// A sheet covers the app's toast, so it holds one of its own. Only the newest is drawn.
+const useLayers = create<string[]>(() => []);
+
+const useIsTopLayer = () => {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState((layers) => [...layers, id], true);
+    return () => useLayers.setState((layers) => layers.filter((layer) => layer !== id), true);
+  }, [id]);
+  return useLayers((layers) => layers.at(-1) === id);
+};
+
 /** Draws the message given to `showToast`, clear of the keyboard and of the Back button. */
 export const Toast = () => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useToastStore((store) => store.toast);
+  const isTopLayer = useIsTopLayer();
 
   useEffect(() => {
     if (!toast) return;
@@ -25,7 +39,7 @@ export const Toast = () => {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || !isTopLayer) return null;
   return (
     <Rise
       key={toast.message}
