@@ -22,13 +22,7 @@ export const HeroHeader = ({ title, subtitle, onBack, actions, children }: HeroH
       <Column gap="xs">
         <Row gap="sm">
           {onBack && <IconButton icon="arrow-back" label="Back" kind="glass" onPress={onBack} />}
-          <AppText
-            role="heading"
-            variant="hero"
-            color="onFill"
-            numberOfLines={2}
-            style={styles.title}
-          >
+          <AppText role="heading" variant="hero" color="onFill" style={styles.title}>
             {title}
           </AppText>
           {actions}

@@ -30,6 +30,7 @@ export const ListScreen = <Item extends { id: string }>({
   return (
     <ScreenFrame statusBarFill={screen.hero ? 'deepTeal' : undefined} {...screen}>
       <FlatList
+        tabIndex={0}
         data={items}
         renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
         ListHeaderComponent={

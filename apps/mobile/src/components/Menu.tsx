@@ -35,7 +35,12 @@ export const MenuRow = ({ label, caption, icon, tone, busy, disabled, onPress }:
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Touchable aria-busy={busy} disabled={disabled || busy} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={[styles.row, busy && { opacity: 1 }]}
+    >
       {icon && <IconTile icon={icon} size={36} tone={tone} />}
       <TitleBlock title={label} caption={caption} color={tone === 'red' ? 'red' : 'ink'} />
       {busy ? (

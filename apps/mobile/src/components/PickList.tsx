@@ -81,7 +81,7 @@ export const PickList = <Value extends string>({
           )
         }
       >
-        <View role="radiogroup">
+        <View role="radiogroup" aria-label={field.label}>
           {matches.map((option) => (
             <Touchable
               key={option.value}
@@ -92,7 +92,11 @@ export const PickList = <Value extends string>({
             >
               <TitleBlock title={option.label} caption={option.caption} />
               {option.badge ? <Badge label={option.badge} tone="green" /> : null}
-              {option === chosen && <Icon name="checkmark" />}
+              {option === chosen ? (
+                <Icon name="checkmark-circle" />
+              ) : (
+                <Icon name="ellipse-outline" color="outline" />
+              )}
             </Touchable>
           ))}
         </View>

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 type RowCardProps = {
   title: string;
+  /** Cuts short a title that has no limit of its own. */
+  titleLines?: number;
   caption?: string | null;
   icon?: IconName;
   /** A colored edge, as on a date row. */
@@ -21,6 +23,7 @@ type RowCardProps = {
 
 export const RowCard = ({
   title,
+  titleLines,
   caption,
   icon,
   stripe,
@@ -36,7 +39,7 @@ export const RowCard = ({
       {icon && <Icon name={icon} size={22} />}
       <Column gap="sm" fill>
         <Row>
-          <TitleBlock title={title} caption={caption} titleLines={3} />
+          <TitleBlock title={title} caption={caption} titleLines={titleLines} />
         </Row>
         {badges ? (
           <Row gap="sm" wrap>
@@ -66,6 +69,9 @@ const useStyles = makeStyles((palette) => ({
   card: {
     flexDirection: 'row',
     borderRadius: RADIUS.control,
+    // Its only edge on a sheet, which has the card's color.
+    borderWidth: 1,
+    borderColor: palette.hairline,
     backgroundColor: palette.card,
     boxShadow: SHADOW.low,
   },

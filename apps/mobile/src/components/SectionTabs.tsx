@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, RADIUS, SHADOW, SPACE } from '../constants/theme';
+import { makeStyles, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -43,7 +43,7 @@ export const SectionTabs = <Value extends string>({
 const useStyles = makeStyles((palette) => ({
   strip: {
     flexDirection: 'row',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.control,
     backgroundColor: palette.card,
     boxShadow: SHADOW.low,
@@ -51,6 +51,7 @@ const useStyles = makeStyles((palette) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,
     paddingTop: SPACE.md,

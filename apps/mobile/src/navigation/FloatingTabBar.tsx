@@ -49,7 +49,7 @@ const useStyles = makeStyles((palette) => ({
     right: 14,
     height: TAB_BAR.height,
     flexDirection: 'row',
-    padding: SPACE.sm,
+    padding: SPACE.xs,
     borderRadius: 34,
     borderWidth: 0.8,
     borderColor: palette.barBorder,

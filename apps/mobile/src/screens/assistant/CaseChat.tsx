@@ -20,6 +20,7 @@ export const CaseChat = ({ caseId }: { caseId: string }) => {
           key={id}
           icon="chatbubble-ellipses-outline"
           title={content}
+          titleLines={3}
           caption={formatMadeOn(createdAt)}
           onPress={open}
         />
