@@ -20,7 +20,21 @@ test('Account shows the plan and allowance, with or without the server', async (
   await expect(page.getByText(user.email)).toBeVisible();
   await expect(page.getByText('0 of 3 free scans used').filter({ visible: true })).toBeVisible();
   await expect(page.getByLabel('Free scans left: 3')).toBeVisible();
-  await expect(page.getByLabel('Credits: 0')).toBeVisible();
+  await expect(page.getByLabel('Document credits: 0')).toBeVisible();
+});
+
+test('a plan that did not load is not shown as the free plan', async ({ page, api, openApp }) => {
+  await api.post('/dev/purchases', { data: { productId: 'pro_monthly' } });
+  await page.addInitScript(() => localStorage.removeItem('evenhand.cache'));
+  await page.route('**/entitlement', (route) => route.abort());
+  await openApp('Account');
+  await expect(page.getByRole('alert')).toContainText('Your plan did not load');
+  await expect(page.getByRole('button', { name: 'Get Pro' })).toBeHidden();
+
+  await page.unroute('**/entitlement');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: 'Evenhand Pro' }).click();
+  await expect(page.getByText('To change or cancel Pro')).toBeVisible();
 });
 
 test('a profile edit is not lost without a question, and shows once saved', async ({ page }) => {
@@ -42,6 +56,42 @@ test('the dark appearance outlasts a restart', async ({ page, openApp }) => {
   await openApp('Account');
   await expect(page.getByText('Edit profile')).toHaveCSS('color', 'rgb(226, 232, 240)');
   await expectAccessible(page);
+});
+
+test('a sheet closes when it is pulled down far enough', async ({ page }) => {
+  const title = page.getByRole('heading', { name: 'Appearance' });
+  const pull = async (distance) => {
+    await title.hover();
+    const { x, y } = await title.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x, y + distance, { steps: 10 });
+    await page.mouse.up();
+  };
+  await page.getByRole('button', { name: 'Appearance' }).click();
+  await pull(50);
+  await expect(title).toBeVisible();
+  await pull(200);
+  await expect(title).toBeHidden();
+});
+
+test('a failure is shown above a sheet that was opened meanwhile', async ({ page }) => {
+  const sheet = page.getByRole('dialog');
+  await page.route('**/account/export', (route) => sheet.waitFor().then(() => route.abort()));
+  await page.getByRole('button', { name: 'Export all data' }).click();
+  await page.getByRole('button', { name: 'Appearance' }).click();
+  await expect(sheet.getByText('The export did not finish')).toBeVisible();
+  await expect(page.getByText('The export did not finish')).toHaveCount(1);
+});
+
+test('a question too long for the window scrolls, and keeps its buttons in reach', async ({
+  page,
+}) => {
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.setViewportSize({ width: 320, height: 280 });
+  await expect(page.getByRole('heading', { name: 'Delete your account?' })).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
 });
 
 test('the app says where text goes on this server', async ({ page }) => {

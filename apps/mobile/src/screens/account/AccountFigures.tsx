@@ -8,12 +8,17 @@ type AccountFiguresProps = { profile: Profile; entitlement: Entitlement | undefi
 
 export const AccountFigures = ({ profile, entitlement }: AccountFiguresProps) => {
   const styles = useStyles();
+  const freeScansLeft = Math.max(0, LIMITS.freeScans - profile.freeScansUsed);
   const scans = entitlement?.pro
     ? { label: 'Scans a month', value: LIMITS.proScansPerMonth }
-    : { label: 'Free scans left', value: Math.max(0, LIMITS.freeScans - profile.freeScansUsed) };
+    : { label: 'Free scans left', value: entitlement ? freeScansLeft : '–' };
   const figures = [
     { icon: 'scan-outline', ...scans },
-    { icon: 'document-text-outline', label: 'Credits', value: entitlement?.documentCredits ?? '–' },
+    {
+      icon: 'document-text-outline',
+      label: 'Document credits',
+      value: entitlement?.documentCredits ?? '–',
+    },
     { icon: 'location-outline', label: 'State', value: profile.state },
   ] as const;
 

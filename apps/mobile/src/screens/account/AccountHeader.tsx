@@ -24,7 +24,7 @@ export const AccountHeader = ({ profile }: { profile: Profile }) => {
             {initialsOf(profile.displayName ?? '')}
           </AppText>
         </View>
-        <AppText role="heading" variant="title" color="onFill" align="center" numberOfLines={2}>
+        <AppText role="heading" variant="title" color="onFill" align="center">
           {profile.displayName}
         </AppText>
         <AppText variant="caption" color="onFillSoft" align="center">

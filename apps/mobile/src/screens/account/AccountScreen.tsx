@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
-import { AppText, MenuGroup, MenuRow, Screen } from '../../components';
+import { AppText, MenuGroup, MenuRow, Notice, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 import { showErrorToast } from '../../stores/toastStore';
+import { describeError } from '../../utils/errors';
 import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
 import { useEntitlement } from '../billing/useEntitlement';
 import { NotificationsDeniedNotice, NotificationSwitch } from '../deadlines/NotificationSettings';
@@ -24,8 +25,18 @@ export const AccountScreen = () => {
   return (
     <Screen
       hero={profile.data && <AccountHeader profile={profile.data} />}
-      onRefresh={() => Promise.all([profile.refetch(), entitlement.refetch()])}
+      onRefresh={() =>
+        Promise.all([profile, entitlement].map(({ refetch }) => refetch({ throwOnError: true })))
+      }
     >
+      {entitlement.isLoadingError && (
+        <Notice
+          tone="red"
+          title="Your plan did not load"
+          message={describeError(entitlement.error)}
+          action={{ label: 'Retry', onPress: entitlement.refetch }}
+        />
+      )}
       <NotificationsDeniedNotice />
       <MenuGroup title="Profile and plan">
         <MenuRow

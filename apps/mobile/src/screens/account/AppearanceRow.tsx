@@ -21,7 +21,7 @@ export const AppearanceRow = () => {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title="Appearance" onClose={() => setIsOpen(false)}>
-        <Column role="radiogroup">
+        <Column role="radiogroup" aria-label="Appearance">
           {CHOICES.map(({ appearance, ...card }) => (
             <OptionCard
               key={appearance}
