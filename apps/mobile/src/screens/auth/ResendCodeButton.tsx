@@ -6,6 +6,7 @@ import { AppText, Button } from '../../components';
 import { SPACE } from '../../constants/theme';
 import { useServices } from '../../services/useServices';
 import { showErrorToast, showToast } from '../../stores/toastStore';
+import { countOf } from '../../utils/words';
 
 export const ResendCodeButton = ({ email, onSent }: { email: string; onSent: () => void }) => {
   const { api } = useServices();
@@ -32,7 +33,7 @@ export const ResendCodeButton = ({ email, onSent }: { email: string; onSent: () 
   if (secondsLeft > 0) {
     return (
       <AppText color="faint" align="center" style={{ padding: SPACE.md }}>
-        You can ask for a new code in {secondsLeft} s
+        No email? Check your spam folder, or ask for a new code in {countOf(secondsLeft, 'second')}.
       </AppText>
     );
   }

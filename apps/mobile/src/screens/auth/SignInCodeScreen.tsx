@@ -5,6 +5,7 @@ import { AppText, Button, Column, ErrorNotice, IconTile } from '../../components
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 import { hasErrorCode, isTransient } from '../../utils/errors';
+import { useKeyboardShown } from '../../utils/useKeyboardShown';
 import { CodeBoxes } from './CodeBoxes';
 import { ResendCodeButton } from './ResendCodeButton';
 import { SignInLayout } from './SignInLayout';
@@ -12,6 +13,7 @@ import { SignInLayout } from './SignInLayout';
 export const SignInCodeScreen = ({ navigation, route }: SignedOutScreenProps<'SignInCode'>) => {
   const { email } = route.params;
   const { api, session, SignInAid } = useServices();
+  const keyboardShown = useKeyboardShown();
   const [code, setCode] = useState('');
   // A code works once, so a retry after it was accepted must reuse the token.
   const token = useRef<string>(undefined);
@@ -37,7 +39,8 @@ export const SignInCodeScreen = ({ navigation, route }: SignedOutScreenProps<'Si
   return (
     <SignInLayout onBack={() => navigation.goBack()}>
       <Column gap="lg" align="center">
-        <IconTile icon="shield-checkmark" size={80} round />
+        {/* On a small phone the keyboard would cover the boxes and their error. */}
+        {!keyboardShown && <IconTile icon="shield-checkmark" size={80} round />}
         <AppText role="heading" variant="hero" align="center">
           Check your email
         </AppText>

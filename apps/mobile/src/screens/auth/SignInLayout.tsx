@@ -11,7 +11,13 @@ export const SignInLayout = ({ backLabel = 'Back', onBack, children }: SignInLay
   return (
     <Screen
       header={
-        <View style={{ paddingTop: top + SPACE.md, paddingHorizontal: SPACE.gutter }}>
+        <View
+          style={{
+            paddingTop: top + SPACE.md,
+            paddingBottom: SPACE.sm,
+            paddingHorizontal: SPACE.gutter,
+          }}
+        >
           <IconButton icon="arrow-back" label={backLabel} size={44} onPress={onBack} />
         </View>
       }

@@ -76,6 +76,14 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
             </AppText>
           </Column>
 
+          {sessionExpired && (
+            <Notice
+              tone="amber"
+              title="Your session has ended"
+              message="Sign in with the same email to pick up where you left off."
+            />
+          )}
+
           <Column>
             {BENEFITS.map(({ icon, ...text }, index) => (
               <Rise key={icon} delayMs={index * 200}>
@@ -90,13 +98,6 @@ export const WelcomeScreen = ({ navigation }: SignedOutScreenProps<'Welcome'>) =
           </Column>
 
           <Column gap="lg">
-            {sessionExpired && (
-              <Notice
-                tone="amber"
-                title="Your session has ended"
-                message="Sign in with the same email to pick up where you left off."
-              />
-            )}
             <Card style={styles.disclaimer}>
               <Row>
                 <IconTile icon="shield-checkmark" size={36} />
