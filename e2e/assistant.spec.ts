@@ -38,6 +38,17 @@ test('a question is answered, followed up, kept, and leads to the screen that he
   await expect(page.getByRole('checkbox').first()).toBeVisible();
 });
 
+test('cases that did not load are not taken for no cases', async ({ page, api, openApp }) => {
+  await seedCase(api);
+  await page.route(/\/cases(\?|$)/, (route) => route.abort());
+  await openApp('Assistant');
+  await ask(page, 'how do I write a demand letter');
+  await press(page, 'Write a demand letter');
+  await expect(page.getByRole('dialog', { name: 'For which case?' })).toContainText(
+    'This did not load',
+  );
+});
+
 test('a flag sent from Scan Result gets one answer, about that clause', async ({
   page,
   api,

@@ -6,6 +6,7 @@ import { apiUrl } from './apiUrl';
 import { createFakeBilling } from './billing/fakeBilling';
 import { FakeCheckoutSheet } from './billing/FakeCheckoutSheet';
 import { browserServices } from './browser';
+import './browser/inputs.css';
 import { DevSignInAid } from './DevSignInAid';
 import { fakePush } from './push/fakePush';
 

@@ -41,7 +41,6 @@ export const Composer = ({ draft, setDraft, sendDraft, isOnline, pending, error 
             onChange={setDraft}
             invalid={isTooLong}
             multiline
-            numberOfLines={draft ? undefined : 1}
             style={styles.input}
           />
         </View>
@@ -65,5 +64,11 @@ export const Composer = ({ draft, setDraft, sendDraft, isOnline, pending, error 
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  input: { minHeight: 0, maxHeight: 100, paddingVertical: SPACE.md, textAlignVertical: 'center' },
+  input: {
+    minHeight: 0,
+    maxHeight: 100,
+    marginVertical: SPACE.xs,
+    paddingVertical: SPACE.md,
+    textAlignVertical: 'center',
+  },
 });

@@ -72,6 +72,7 @@ export const MessageList = ({ thread, pending, onLink }: MessageListProps) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: SPACE.sm },
+  // The list is upside down, so this starts a short thread at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: SPACE.sm },
   row: { paddingVertical: SPACE.md / 2, paddingHorizontal: SPACE.lg },
 });

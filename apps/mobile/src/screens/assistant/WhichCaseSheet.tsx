@@ -1,4 +1,4 @@
-import { AppText, Button, RowCard, Sheet } from '../../components';
+import { AppText, Button, QueryState, RowCard, Sheet } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCases } from '../../services/sync/useRecords';
 import type { useChatLinks } from './useChatLinks';
@@ -9,7 +9,7 @@ export const WhichCaseSheet = ({
   stopWaiting,
 }: ReturnType<typeof useChatLinks>) => {
   const navigation = useAppNavigation();
-  const cases = useCases().data ?? [];
+  const cases = useCases();
 
   const startCase = () => {
     stopWaiting();
@@ -19,14 +19,15 @@ export const WhichCaseSheet = ({
   return (
     <Sheet
       visible={waiting !== null}
-      title={cases.length > 0 ? 'For which case?' : 'Start a case first'}
+      title={cases.data?.length === 0 ? 'Start a case first' : 'For which case?'}
       onClose={stopWaiting}
       footer={<Button label="New case" icon="add" onPress={startCase} />}
     >
       <AppText color="soft">
         A case keeps your letters, court papers and prep pack together.
       </AppText>
-      {cases.map(({ id, title, opposingParty }) => (
+      {!cases.data && <QueryState query={cases} />}
+      {cases.data?.map(({ id, title, opposingParty }) => (
         <RowCard
           key={id}
           icon="briefcase-outline"

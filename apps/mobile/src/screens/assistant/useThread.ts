@@ -1,5 +1,6 @@
 import { type ChatMessage, type ChatRequest } from '@evenhand/api';
 import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { pagedQuery } from '../../services/pagedQuery';
 import { useServices } from '../../services/useServices';
 import { showErrorToast } from '../../stores/toastStore';
@@ -27,6 +28,7 @@ export const useAsk = (caseId?: string) => {
       return api.chat.ask({ ...request, caseId });
     },
     onSuccess: async (answer, { message }) => {
+      AccessibilityInfo.announceForAccessibility(answer.content);
       await queryClient.cancelQueries({ queryKey });
       const held = queryClient.getQueryData<InfiniteData<ChatMessage[]>>(queryKey);
       if (!held) return queryClient.invalidateQueries({ queryKey });
