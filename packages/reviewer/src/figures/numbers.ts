@@ -37,7 +37,7 @@ export const NUMBER = `(?:${[
 ].join('|')})`;
 
 const LAST_FRACTION =
-  /(?:\b(a|one|two|three)[-\s]{1,2})?(half|third|quarter|[a-z]+th)s?$|(\d{1,2}|no|xx)\/(\d{1,3})(?:ths)?$/;
+  /(?:\b(a|one|two|three)[-\s]{1,2})?(half|third|quarter|[a-z]{3,5}th)s?$|(\d{1,2}|no|xx)\/(\d{1,3})(?:ths)?$/;
 
 const wholeOf = (written: string): number => {
   let total = 0;

@@ -62,13 +62,14 @@ const measure = (count: RegExpExecArray, following: string): [Quantity, number] 
 const fold = (text = '') => text.replace(/ ?\n ?/g, ' ');
 
 /** Every sum, rate, length of time and distance in tidied text, in order. */
-export const readFigures = (text: string): Figure[] => {
+export const readFigures = (text: string, most = Infinity): Figure[] => {
   // "İ" is the one letter that grows in lower case, which would shift the offsets.
   const lower = text.replaceAll('İ', 'I').toLowerCase();
   const figures: Figure[] = [];
   let end = 0;
 
   for (const count of lower.matchAll(COUNT)) {
+    if (figures.length >= most) break;
     const start = count.index;
     if (start < end) continue;
     const countEnd = start + count[0].length;

@@ -3,6 +3,7 @@ import { restoreAcronyms } from './phrases';
 
 const LONGEST_LABEL = 70;
 
+const LEADER = /(?<![\s.:=|…_—(-])[\s.:=|…_—(-]+$/;
 const SENTENCE_LIKE =
   /\b(?:is|are|be|will|shall|may|must|you|we|i|pays?|agrees?|costs|runs|adds|has|have)\b|\b(?:of|a|an|the|to|at|than|and|or|by|for|plus|under|over|exceeds|additional|extra|another)$|^(?:if|an?|the|for|at|in |any|when|disputes?)\b|\. |[$%;]/i;
 
@@ -12,7 +13,7 @@ export const rowLabelOf = (cell: string): string | null => {
   const label = cell
     .slice(listMarkerOf(cell).length)
     .replace(/^[\s|•-]+|(?:up to |at least |either )$/gi, '')
-    .replace(/[\s.:=|…_—(-]+$/, '');
+    .replace(LEADER, '');
   if (!/^\p{L}.{2}/u.test(label) || label.length > LONGEST_LABEL || SENTENCE_LIKE.test(label))
     return null;
   return label === label.toUpperCase() ? restoreAcronyms(label.toLowerCase()) : label;

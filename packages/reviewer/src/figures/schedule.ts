@@ -23,10 +23,13 @@ const OTHER_SCHEDULES = [
 
 /** How often a sum falls due, by its own words or else those around it. */
 export const periodOf = ({ text, before, after }: Amount): string | undefined =>
-  /.*\b(?:per|an?|each|every) (.+)$/.exec(text)?.[1] ??
+  text
+    .split(/\b(?:per|an?|each|every) (?=.)/)
+    .slice(1)
+    .at(-1) ??
   /^[^$;]{0,60}?\b(?:each|every|per) (?:calendar )?(week|month|quarter)\b/.exec(after)?.[1] ??
   /(?<![\w-])(month|week)ly\b[^,;$]{0,50}$/.exec(before)?.[1] ??
-  /\b(?:each|every) (?:calendar )?(week|month|quarter)\b[^;$]*$/.exec(before)?.[1];
+  /\b(?:each|every) (?:calendar )?(week|month|quarter)\b[^;$]{0,130}$/.exec(before)?.[1];
 
 export const TIMES_A_YEAR: ReadonlyMap<string | undefined, number> = new Map([
   ['day', 365],

@@ -20,7 +20,7 @@ const OCCASIONS: [string, RegExp][] = [
   ],
   [
     'Early termination fee',
-    /(?:terminat|cancel|leav|\bend|break|mov)\w*.{0,40}\bearly\b|\bearly (?:terminat|cancel)/,
+    /(?:terminat|cancel|leav|\bend|break|mov)\w{0,8}\b.{0,40}\bearly\b|\bearly (?:terminat|cancel)/,
   ],
   ['Overage charge', /\boverages?\b|\bexcess (?:mile|usage|use)/],
   ['Holdover charge', /\bhold(?:s|ing)? ?over/],

@@ -15,6 +15,8 @@ const HAS_AMOUNT =
 
 /** A paragraph this short may be a table row, whose dots and abbreviations end no sentence. */
 const LONGEST_ROW = 100;
+/** Thirty pages of nothing but tables. A text of bare sums can hold 25 times as many. */
+const MOST_FIGURES = 6000;
 
 export const sentencesWith = (cue: RegExp, paragraph: string): string[] => {
   if (!cue.test(paragraph)) return [];
@@ -25,9 +27,15 @@ export const sentencesWith = (cue: RegExp, paragraph: string): string[] => {
 };
 
 /** Only the sentences that may hold a sum are read closely, which keeps a long contract quick. */
-export const readParagraphs = (contract: string): Paragraph[] =>
-  contract.split(PARAGRAPH_BREAK).map((text) => {
-    const priced = tidyText(sentencesWith(HAS_AMOUNT, text).join(' '));
-    const amounts = priced ? readAmounts(readFigures(priced)) : [];
+export const readParagraphs = (contract: string): Paragraph[] => {
+  let figuresLeft = MOST_FIGURES;
+  return contract.split(PARAGRAPH_BREAK).map((text) => {
+    const sentences = figuresLeft > 0 ? sentencesWith(HAS_AMOUNT, text) : [];
+    if (sentences.length === 0) return { text, amounts: [], lead: '' };
+    const priced = tidyText(sentences.join(' '));
+    const figures = readFigures(priced, figuresLeft);
+    figuresLeft -= figures.length;
+    const amounts = readAmounts(figures);
     return { text, amounts, lead: priced.slice(0, amounts[0]?.figures[0].start) };
   });
+};

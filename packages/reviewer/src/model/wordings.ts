@@ -1,5 +1,5 @@
 import type { Sentence } from '../text/clauses';
-import { cut } from '../text/span';
+import { cut, type Span } from '../text/span';
 import type { Sides } from '../viewpoint/sides';
 import type { Wording } from './features';
 import { createWordReader, OTHER, USER } from './words';
@@ -23,10 +23,16 @@ const gistOf = (leadIn: string): string => {
 /** Reads a contract's sentences for the model; a list item is read with the words that introduce it. */
 export const createWordingReader = (text: string, sides: Sides) => {
   const readWords = createWordReader(sides);
+  const gists = new Map<Span, string>();
+  const gistAt = (leadIn: Span): string => {
+    const gist = gists.get(leadIn) ?? gistOf(cut(text, leadIn));
+    gists.set(leadIn, gist);
+    return gist;
+  };
   return (sentence: Sentence): Wording => {
     const own = cut(text, sentence);
     const { leadIn, clause } = sentence;
-    const lead = leadIn && !STANDS_ALONE.test(own) ? gistOf(cut(text, leadIn)) : '';
+    const lead = leadIn && !STANDS_ALONE.test(own) ? gistAt(leadIn) : '';
     return { words: readWords(`${lead} ${own}`), headingWords: readWords(clause.heading ?? '') };
   };
 };

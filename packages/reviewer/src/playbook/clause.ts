@@ -56,7 +56,7 @@ export const readClause = ({ quote, context, viewpoint, glance }: ClauseSource):
   const written = oneLine(quote);
   const surroundings = oneLine(context) || written;
   const text = written.toLowerCase();
-  const figures = readFigures(written).slice(0, MOST_FIGURES);
+  const figures = readFigures(written, MOST_FIGURES);
 
   return {
     text,

@@ -45,7 +45,7 @@ const unilateral_change: Entry = {
         Number(isAnnounced && canLeave),
       says: [
         `${clause.them} can change ${changesTerms ? 'the terms' : 'parts of this deal'} after you sign${warningOf(clause).replace(/^ /, ', ')}.`,
-        clause.has(/continu\w+ (?:to )?(?:use|using|access)/) &&
+        clause.has(/continu\w{1,8} (?:to )?(?:use|using|access)/) &&
           'If you keep using it, that counts as agreeing.',
       ],
       ask: 'Ask for changes to need your written consent, or at least for advance notice and a free way out.',

@@ -128,7 +128,7 @@ const end_of_term_fee: Entry = {
     const [occasion = ''] = clause.which({
       'If you return an item, ': /restock/,
       'If something is not returned, ':
-        /unreturned|(?:\bnot|n't|\b(?:do|does|did|is|wo)nt|fail\w* to) (?:\w+ )?(?:return|hand|bring|brought|sen[dt]|back)/,
+        /unreturned|(?:\bnot|n't|\b(?:do|does|did|is|wo)nt|fail\w{0,8} to) (?:\w+ )?(?:return|hand|bring|brought|sen[dt]|back)/,
       'When you move out, ': /mov(?:e|es|ing)[- ]out|vacat/,
       'When this ends, ': /\bend|\bleav|expir|terminat|conclusion|depart|clos(?:e|ing)/,
     });

@@ -17,7 +17,7 @@ const FIRST_TERM = {
 const MONTH_TO_MONTH =
   /month[- ]{1,2}(?:to|by)[- ]{1,2}month|monthly (?:basis|tenancy)|(?:on|renews?|continues?) (?:monthly|(?:each|every) month)(?! or|,)|(?:your|the|my) monthly (?:plan|subscription|membership) (?:will|renews)/;
 const YEAR_TO_YEAR =
-  /year[- ](?:to|after)[- ]year|renew\w* (?:automatically )?(?:annually|yearly|each year|every year)|(?:successive|additional) (?:annual|yearly)|(?:next|following) (?:school |calendar )?year/;
+  /year[- ](?:to|after)[- ]year|renew\w{0,8} (?:automatically )?(?:annually|yearly|each year|every year)|(?:successive|additional) (?:annual|yearly)|(?:next|following) (?:school |calendar )?year/;
 const SAME_LENGTH =
   /\b(?:same|equal|like|identical|equivalent) (?:length|term|period|duration)|equal (?:in length )?to the (?:initial|original|expiring|prior)/;
 
