@@ -3,10 +3,12 @@ import {
   inDays,
   onServer,
   press,
+  remindersOn,
   seedCase,
   seedDeadline,
   shown,
 } from './support/cases';
+import { buyCredit, openDocuments, seedDocument } from './support/documents';
 import { expect, test } from './support/fixtures';
 
 // The exported build reaches the API through its own address.
@@ -95,6 +97,38 @@ test('weeks later and with no server, a case opens and its edits outlast a resta
 
   await page.unroute(THE_API);
   await expect.poll(onServer(api, '/prep-entries')).toMatchObject([{ kind: 'tick', done: true }]);
+});
+
+test('an answer marked filed with no signal meets its deadline, and syncs after a restart', async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  const caseId = await seedCase(api);
+  await seedDeadline(api, { caseId, kind: 'answer_due' });
+  await buyCredit(api);
+  await seedDocument(api, { caseId, templateCode: 'answer_tx', final: true });
+  await openApp();
+  await openDocuments(page);
+  await press(page, /^Defendant's Original Answer/);
+  await context.setOffline(true);
+  await press(page, 'Mark filed');
+  await answerDialog(page, 'Update case');
+  await expect.poll(remindersOn(page)).toEqual([]);
+  await page.waitForFunction(() => localStorage['evenhand.cache'].includes('"filed"'));
+
+  await page.route(THE_API, (route) => route.abort());
+  await context.setOffline(false);
+  await page.reload();
+  await openDocuments(page);
+  await expect(page.getByRole('button', { name: /^Defendant's.*Filed$/ })).toBeVisible();
+  expect(await onServer(api, '/documents')()).toMatchObject([{ status: 'final' }]);
+
+  await page.unroute(THE_API);
+  await expect.poll(onServer(api, '/documents')).toMatchObject([{ status: 'filed' }]);
+  await expect.poll(onServer(api, '/cases')).toMatchObject([{ status: 'filed' }]);
+  await expect.poll(onServer(api, '/deadlines')).toMatchObject([{ done: true }]);
 });
 
 test("a form left open does not undo another phone's edit", async ({

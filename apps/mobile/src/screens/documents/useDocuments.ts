@@ -14,7 +14,11 @@ export const useDocuments = () => {
     queryFn: async () => {
       // Otherwise the documents of a case just deleted would come back.
       await Promise.allSettled([sync.flush()]);
-      return api.documents.list();
+      const marks = sync.unsentMarks();
+      return (await api.documents.list()).map((document) => ({
+        ...document,
+        status: marks.get(document.id) ?? document.status,
+      }));
     },
   });
 };

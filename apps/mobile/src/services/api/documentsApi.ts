@@ -2,7 +2,6 @@ import {
   documentSchema,
   templateSchema,
   type Answers,
-  type DocumentChange,
   type DocumentRequest,
   type StateCode,
 } from '@evenhand/api';
@@ -17,7 +16,5 @@ export const createDocumentsApi = (http: Http) => ({
   generate: (request: DocumentRequest) => http.post('/documents', documentSchema, request),
   regenerate: (id: string, answers?: Answers) =>
     http.post(`/documents/${id}/regenerate`, documentSchema, { answers }),
-  mark: (id: string, change: DocumentChange) =>
-    http.patch(`/documents/${id}`, documentSchema, change),
   remove: (id: string) => http.delete(`/documents/${id}`),
 });

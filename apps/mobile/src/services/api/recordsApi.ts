@@ -1,4 +1,5 @@
-import { RECORD_SCHEMAS, type Kind, type RecordOf, type Records } from '../sync/records';
+import { documentSchema } from '@evenhand/api';
+import { RECORD_SCHEMAS, type Kind, type Mark, type RecordOf, type Records } from '../sync/records';
 import type { Http } from './http';
 
 const PATHS = { cases: '/cases', deadlines: '/deadlines', prepEntries: '/prep-entries' };
@@ -18,6 +19,7 @@ export const createRecordsApi = (http: Http) => {
     save: <K extends Kind>(kind: K, record: RecordOf[K]) =>
       http.put<RecordOf[K]>(`${PATHS[kind]}/${record.id}`, RECORD_SCHEMAS[kind], record),
     remove: (kind: Kind, id: string) => http.delete(`${PATHS[kind]}/${id}`),
+    mark: ({ id, status }: Mark) => http.patch(`/documents/${id}`, documentSchema, { status }),
   };
 };
 

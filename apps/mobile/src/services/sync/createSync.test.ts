@@ -20,11 +20,27 @@ beforeEach(async () => {
         if (record.caseId && !onServer.has(record.caseId)) throw new AppError('not_found');
         return onServer.set(record.id, record).get(record.id);
       },
+      mark: async ({ title }) => {
+        throw new AppError(title === failsOn ? 'internal' : 'not_found');
+      },
     },
     storage: { getItem: () => null, setItem: jest.fn() },
     ids: { uuid: randomUUID, nanoid: randomUUID },
   });
   await sync.refresh();
+});
+
+test("a document's latest mark waits through a failure, and is refused if the document is gone", async () => {
+  const mark = { id: randomUUID(), caseId: sync.save('cases', A_CASE).id, title: 'Cursed' };
+  sync.mark({ ...mark, status: 'final' });
+  sync.mark({ ...mark, status: 'filed' });
+  await expect(sync.flush(mark.caseId)).rejects.toThrow();
+  expect(sync.unsentMarks().get(mark.id)).toBe('filed');
+
+  failsOn = null;
+  await sync.flush();
+  expect(sync.store.getState()).toMatchObject({ queue: [], refusals: [{ record: mark }] });
+  expect(sync.read().cases).toMatchObject([A_CASE]);
 });
 
 describe('an edit that the server keeps failing on', () => {

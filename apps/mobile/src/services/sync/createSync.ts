@@ -10,9 +10,11 @@ import {
   NO_RECORDS,
   RECORD_SCHEMAS,
   withEdits,
+  type Change,
   type Draft,
   type Edit,
   type Kind,
+  type Mark,
   type RecordOf,
 } from './records';
 import { createRecordStore, EMPTY_STORE, type Refusal } from './recordStore';
@@ -28,17 +30,17 @@ const isRefusal = (error: unknown): error is AppError =>
   !['no_session', 'too_often'].includes(error.code);
 
 const send = async (api: RecordsApi, edit: Edit): Promise<Outcome> => {
-  const { action, kind, record } = edit;
   try {
-    if (action === 'save') return { confirmed: { ...edit, record: await api.save(kind, record) } };
-    await api.remove(kind, record.id);
+    if (edit.action === 'save')
+      return { confirmed: { ...edit, record: await api.save(edit.kind, edit.record) } };
+    await (edit.action === 'mark' ? api.mark(edit.record) : api.remove(edit.kind, edit.record.id));
     return { confirmed: edit };
   } catch (error) {
     if (!isRefusal(error)) throw error;
     if (error.code !== 'not_found') return { refusal: { ...edit, reason: error.message } };
-    if (action === 'remove') return { confirmed: edit };
+    if (edit.action === 'remove') return { confirmed: edit };
     return {
-      confirmed: { ...edit, action: 'remove' },
+      confirmed: edit.action === 'mark' ? edit : { ...edit, action: 'remove' },
       refusal: { ...edit, reason: 'It was deleted on another phone.' },
     };
   }
@@ -110,8 +112,8 @@ export const createSync = ({ api, storage, ids, now = Date.now }: SyncOptions) =
   // An edit that cannot be sent yet stays in the queue, which the screens show.
   const tryFlush = () => Promise.allSettled([flush()]);
 
-  const enqueue = (edit: Omit<Edit, 'id'>, earlier = store.getState().queue) => {
-    store.setState({ queue: [...earlier, { id: ids.nanoid(), ...edit }] });
+  const enqueue = (change: Change, earlier = store.getState().queue) => {
+    store.setState({ queue: [...earlier, { id: ids.nanoid(), ...change }] });
     void tryFlush();
   };
 
@@ -154,6 +156,17 @@ export const createSync = ({ api, storage, ids, now = Date.now }: SyncOptions) =
       const stillNeeded = store.getState().queue.filter((edit) => !goesWith(edit.record, id));
       if (record) enqueue({ action: 'remove', kind, record }, stillNeeded);
     },
+
+    mark: (record: Mark) => enqueue({ action: 'mark', record }),
+
+    /** By document ID. */
+    unsentMarks: () =>
+      new Map(
+        store
+          .getState()
+          .queue.filter((edit) => edit.action === 'mark')
+          .map(({ record }) => [record.id, record.status]),
+      ),
 
     dismissRefusals: () => store.setState({ refusals: [] }),
 

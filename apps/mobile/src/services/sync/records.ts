@@ -4,6 +4,8 @@ import {
   prepEntrySchema,
   type Case,
   type Deadline,
+  type DocumentChange,
+  type GeneratedDocument,
   type PrepEntry,
 } from '@evenhand/api';
 import type { z } from 'zod';
@@ -21,22 +23,26 @@ export type Draft<K extends Kind> = { id?: string } & Omit<
   'id' | 'createdAt' | 'updatedAt'
 >;
 
-export type Edit<K extends Kind = Kind> = {
-  id: string;
-  action: 'save' | 'remove';
-  kind: K;
-  record: RecordOf[K];
-};
+/** A document's status, which is all of it that can be changed offline. */
+export type Mark = DocumentChange & Pick<GeneratedDocument, 'id' | 'caseId' | 'title'>;
+
+export type Change =
+  | { action: 'save' | 'remove'; kind: Kind; record: RecordOf[Kind] }
+  | { action: 'mark'; record: Mark };
+
+export type Edit = Change & { id: string };
 
 export const RECORD_SCHEMAS: { [K in Kind]: z.ZodType<RecordOf[K]> } = SCHEMAS;
 
 export const NO_RECORDS: Records = { cases: [], deadlines: [], prepEntries: [] };
 
 /** Whether a record is the one with this ID, or belongs to the case with this ID. */
-export const goesWith = (record: RecordOf[Kind], id: string): boolean =>
+export const goesWith = (record: Edit['record'], id: string): boolean =>
   record.id === id || ('caseId' in record && record.caseId === id);
 
-export const applyEdit = (records: Records, { action, kind, record }: Edit): Records => {
+export const applyEdit = (records: Records, edit: Edit): Records => {
+  if (edit.action === 'mark') return records;
+  const { action, kind, record } = edit;
   if (action === 'remove') {
     const stays = (other: RecordOf[Kind]) => !goesWith(other, record.id);
     return {

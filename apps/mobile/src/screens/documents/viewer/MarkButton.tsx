@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '../../../components';
 import { DOCUMENT_KINDS } from '../../../constants/documents';
+import type { Mark } from '../../../services/sync/records';
 import { useServices } from '../../../services/useServices';
 import { askToConfirm } from '../../../stores/dialogStore';
-import { showErrorToast, showToast } from '../../../stores/toastStore';
+import { showToast } from '../../../stores/toastStore';
 import { showDocument } from '../useDocuments';
 import type { DocumentInCase } from '../WithDocument';
 import { deadlinesMetBy, hasFilingDay, needsFilingDay, undoFiling } from './filing';
@@ -12,9 +12,9 @@ import { FilingSheet } from './FilingSheet';
 
 /** Marks a final as filed or sent, or takes that back, and offers to bring the case into line. */
 export const MarkButton = ({ disabled, ...found }: DocumentInCase & { disabled: boolean }) => {
-  const { api, queryClient, sync } = useServices();
+  const { queryClient, sync } = useServices();
   const [offersUpdate, setOffersUpdate] = useState(false);
-  const { id, kind, status } = found.document;
+  const { id, caseId, title, kind, status } = found.document;
   const { done } = DOCUMENT_KINDS[kind];
   const isMarked = status === 'filed';
 
@@ -29,16 +29,22 @@ export const MarkButton = ({ disabled, ...found }: DocumentInCase & { disabled: 
     if (agreed) undoFiling(sync, found);
   };
 
-  const marking = useMutation({
-    mutationFn: () => api.documents.mark(id, { status: isMarked ? 'final' : 'filed' }),
-    onSuccess: (marked) => {
-      showDocument(queryClient, marked);
-      if (marked.status !== 'filed') return void (hasFilingDay(found) && offerUndo());
-      if (needsFilingDay(found) || deadlinesMetBy(found).length > 0) setOffersUpdate(true);
-      else showToast(`Marked as ${done}`);
-    },
-    onError: showErrorToast,
-  });
+  const mark = (marked: Mark['status']) => {
+    sync.mark({ id, caseId, title, status: marked });
+    showDocument(queryClient, { ...found.document, status: marked });
+  };
+
+  const markDone = () => {
+    mark('filed');
+    if (needsFilingDay(found) || deadlinesMetBy(found).length > 0) setOffersUpdate(true);
+    else showToast(`Marked as ${done}`);
+  };
+
+  const markNotDone = async () => {
+    mark('final');
+    if (hasFilingDay(found)) await offerUndo();
+    else showToast(`Marked as not ${done}`);
+  };
 
   if (!done) return null;
   return (
@@ -47,9 +53,8 @@ export const MarkButton = ({ disabled, ...found }: DocumentInCase & { disabled: 
         label={isMarked ? `Mark not ${done}` : `Mark ${done}`}
         kind={isMarked ? 'tint' : 'brand'}
         fill
-        busy={marking.isPending}
         disabled={disabled}
-        onPress={() => marking.mutate()}
+        onPress={isMarked ? markNotDone : markDone}
       />
       {offersUpdate && <FilingSheet {...found} onClose={() => setOffersUpdate(false)} />}
     </>

@@ -17,7 +17,8 @@ export const ViewerFooter = ({ document, file, onShare }: ViewerFooterProps) => 
   const finishing = useGenerate(file.case.id, () => showToast('Your final document is ready'));
   const { id, caseId, kind, templateCode, state, answers, status } = document;
   const hasLooseEdits = useIsStarted()(id) && status !== 'filed';
-  const disabled = !isOnline || regeneration.isPending || finishing.isPending;
+  const isBusy = regeneration.isPending || finishing.isPending;
+  const disabled = !isOnline || isBusy;
 
   const regenerate = () => {
     finishing.reset();
@@ -31,7 +32,7 @@ export const ViewerFooter = ({ document, file, onShare }: ViewerFooterProps) => 
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice message="Only for making a new PDF." />
       {hasLooseEdits && (
         <Notice
           tone="amber"
@@ -60,7 +61,7 @@ export const ViewerFooter = ({ document, file, onShare }: ViewerFooterProps) => 
             onPress={makeFinal}
           />
         ) : (
-          <MarkButton document={document} file={file} disabled={disabled} />
+          <MarkButton document={document} file={file} disabled={isBusy} />
         )}
         {kind === 'prep_pack' && status !== 'draft' && (
           <Button label="Print or share" fill onPress={onShare} />
