@@ -2,6 +2,7 @@ import {
   A_MORNING,
   answerDialog,
   choose,
+  inDays,
   onServer,
   press,
   remindersOn,
@@ -99,6 +100,35 @@ test('the editor names each mistake, questions a future date and guards what was
   await expect
     .poll(onServer(api, '/cases'))
     .toMatchObject([{ amountCents: 120_050, servedOn: '2026-12-26' }]);
+});
+
+test("neither a stray tick nor a planned filing day ends the answer's reminders", async ({
+  page,
+  api,
+  openApp,
+}) => {
+  await seedDeadline(api, { caseId: await seedCase(api), kind: 'answer_due' });
+  await openApp();
+  await press(page, /^Card suit/);
+  await page.getByRole('checkbox', { name: /^Done/ }).click();
+  await answerDialog(page, 'Not yet');
+
+  await press(page, 'Edit case');
+  await page.getByLabel('Day you filed').fill(inDays(3).slice(0, 10));
+  await press(page, 'Save');
+  await expect(shown(page, 'This date cannot be in the future')).toBeVisible();
+  await expect.poll(remindersOn(page)).toHaveLength(3);
+});
+
+test('a contract case takes a court and a case number too', async ({ page, api, openApp }) => {
+  await openApp();
+  await startCase(page, /^Contract/);
+  await page.getByLabel('Court name').fill('Justice Court');
+  await page.getByLabel('Case number').fill('JP-42');
+  await press(page, 'Save');
+  await expect
+    .poll(onServer(api, '/cases'))
+    .toMatchObject([{ courtName: 'Justice Court', caseNumber: 'JP-42' }]);
 });
 
 test.describe('outside the six states', () => {

@@ -15,4 +15,7 @@ export const showToast = (message: string) => show({ message, failed: false });
 
 export const showFailureToast = (message: string) => show({ message, failed: true });
 
+/** For a form whose faulty field may be scrolled out of sight. */
+export const showInvalidToast = () => showFailureToast('Check the answers marked in red');
+
 export const showErrorToast = (error: unknown) => showFailureToast(describeError(error));

@@ -1,17 +1,8 @@
 import type { Case } from '@evenhand/api';
 import { useState } from 'react';
-import {
-  Button,
-  ChoiceField,
-  FormField,
-  PlainHeader,
-  Screen,
-  Section,
-  TextField,
-} from '../../components';
+import { Button, ChoiceField, FormField, PlainHeader, Screen, Section } from '../../components';
 import { CASE_STATUS_LABELS } from '../../constants/cases';
 import { useAppNavigation, type ScreenProps, type SignedInRoutes } from '../../navigation/routes';
-import { showFailureToast } from '../../stores/toastStore';
 import { optionsOf } from '../../utils/options';
 import { useProfile } from '../account/useProfile';
 import { BasicQuestions } from './editor/BasicQuestions';
@@ -19,6 +10,7 @@ import { caseFromPaper, factsSoFar } from './editor/caseForm';
 import { PaperNotice } from './editor/PaperNotice';
 import { questionGroupsFor } from './editor/questionGroups';
 import { useCaseEditor } from './editor/useCaseEditor';
+import { KeptTextField } from './KeptTextField';
 import { PhotographPapersCard } from './PhotographPapersCard';
 import { WithCase } from './WithCase';
 
@@ -29,30 +21,31 @@ const CaseEditor = ({ existing, paper, field }: CaseEditorProps) => {
   const homeState = useProfile().data?.state ?? undefined;
   const start = existing ?? (paper ? caseFromPaper(paper, homeState) : { state: homeState });
   const { form, save } = useCaseEditor(start, existing, field);
-  const { control } = form;
+  const { control, formState } = form;
   const [soughtField, setSoughtField] = useState(field);
   const facts = factsSoFar(form.watch());
 
   const groups = facts ? questionGroupsFor(facts, !existing) : [];
   const sought = groups.find(({ fields }) => soughtField && fields.includes(soughtField));
-  const shown = sought
+  const wanted = sought
     ? [sought]
     : groups.filter(
         ({ isNeeded, fields }) =>
           isNeeded || fields.some((name) => name !== 'court' && start[name]),
       );
+  const shown = groups.filter(
+    (group) => wanted.includes(group) || group.fields.some((name) => name in formState.errors),
+  );
   const questions =
     facts &&
     shown.map(({ Questions, fields }) => (
       <Questions key={fields[0]} control={control} facts={facts} />
     ));
 
-  const showErrors = () => showFailureToast('Check the answers marked in red');
-
   return (
     <Screen
       header={<PlainHeader title={existing ? 'Edit case' : 'New case'} />}
-      footer={<Button label="Save" onPress={() => save(showErrors)} />}
+      footer={<Button label="Save" onPress={save} />}
     >
       {sought ? (
         <>
@@ -86,10 +79,11 @@ const CaseEditor = ({ existing, paper, field }: CaseEditorProps) => {
             control={control}
             name="notes"
             render={(notes) => (
-              <TextField
+              <KeptTextField
+                caseId={existing?.id}
+                name="notes"
                 label="Notes"
                 placeholder="What happened, and who said what"
-                multiline
                 {...notes}
               />
             )}

@@ -1,7 +1,9 @@
+import type { Deadline } from '@evenhand/api';
 import { Button, Column, EmptyState, TickBox } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import type { CaseFile } from '../../services/sync/caseFiles';
 import { useServices } from '../../services/useServices';
+import { confirmMet } from './confirmMet';
 import { zoneOf } from './courtDates';
 import { DeadlineRow } from './DeadlineRow';
 
@@ -10,6 +12,10 @@ export const CaseDeadlines = ({ file }: { file: CaseFile }) => {
   const { sync } = useServices();
   const edit = (deadlineId?: string) =>
     navigation.navigate('DeadlineEditor', { caseId: file.case.id, deadlineId });
+
+  const setDone = async (deadline: Deadline, done: boolean) => {
+    if (!done || (await confirmMet(deadline.kind))) sync.save('deadlines', { ...deadline, done });
+  };
 
   return (
     <Column>
@@ -25,7 +31,7 @@ export const CaseDeadlines = ({ file }: { file: CaseFile }) => {
               labelHidden
               label={`Done: ${deadline.title}`}
               value={deadline.done}
-              onChange={(done) => sync.save('deadlines', { ...deadline, done })}
+              onChange={(done) => void setDone(deadline, done)}
             />
           }
         />

@@ -21,6 +21,8 @@ export const describeDue = ({ dueAt }: Pick<Deadline, 'dueAt'>, zone: string): s
   return `${formatDay(day)} at ${formatTime(time)} ${zoneNameOf(zone)}`;
 };
 
+export const NOT_IN_THE_FUTURE = 'This date cannot be in the future';
+
 /** Refuses a year such as 0026, which a date field gives when only "26" has been typed. */
 export const typedDaySchema = daySchema.refine(
   (day) => day >= '1950' && day < '2200',

@@ -1,5 +1,6 @@
 import { deadlineInputSchema, REMINDER_OFFSETS, timeSchema, type Deadline } from '@evenhand/api';
 import { CLERK_HOUR, fromCourtTime, toCourtTime } from '@evenhand/law';
+import { isSameMinute } from 'date-fns';
 import { z } from 'zod';
 import { typedDaySchema } from './courtDates';
 
@@ -28,7 +29,7 @@ export const toDue = (
   zone: string,
 ) => {
   const dueAt = fromCourtTime(day, time, zone);
-  const isKept = Date.parse(dueAt) === Date.parse(start.dueAt ?? '');
+  const isKept = start.dueAt !== undefined && isSameMinute(dueAt, start.dueAt);
   return {
     dueAt,
     estimate: isKept && Boolean(start.estimate),

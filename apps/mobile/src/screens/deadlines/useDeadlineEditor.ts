@@ -8,7 +8,7 @@ import type { CaseFile } from '../../services/sync/caseFiles';
 import { useServices } from '../../services/useServices';
 import { useCalendarStore } from '../../stores/calendarStore';
 import { askToConfirm } from '../../stores/dialogStore';
-import { showFailureToast, showToast } from '../../stores/toastStore';
+import { showFailureToast, showInvalidToast, showToast } from '../../stores/toastStore';
 import { useDiscardGuard } from '../../utils/useDiscardGuard';
 import { zoneOf } from './courtDates';
 import { deadlineFormSchema, toDeadlineForm, toDue } from './deadlineForm';
@@ -54,7 +54,7 @@ export const useDeadlineEditor = (file: CaseFile, start: Partial<Deadline>) => {
       showFailureToast('Deadline saved, but your calendar could not be changed');
     }
     leave();
-  });
+  }, showInvalidToast);
 
   const confirmDeletion = async () => {
     const confirmed = await askToConfirm({

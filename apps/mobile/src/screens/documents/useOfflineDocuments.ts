@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useCases } from '../../services/sync/useRecords';
 import { useServices } from '../../services/useServices';
-import { forgetDocumentDrafts } from '../../stores/documentDraftStore';
+import { forgetFormDrafts } from '../../stores/formDraftStore';
 import { dropDocuments, useDocuments } from './useDocuments';
 
 /** Keeps every document's PDF on the phone, and nothing of a deleted document or case. */
@@ -15,8 +15,9 @@ export const useOfflineDocuments = () => {
 
   useEffect(() => {
     if (caseIds === undefined) return;
-    const hasNoCase = ({ caseId }: { caseId: string }) => !caseIds.includes(caseId);
-    forgetDocumentDrafts(hasNoCase);
+    const hasNoCase = ({ caseId }: { caseId?: string }) =>
+      caseId !== undefined && !caseIds.includes(caseId);
+    forgetFormDrafts(hasNoCase);
     dropDocuments(queryClient, hasNoCase);
   }, [caseIds, queryClient]);
 

@@ -1,7 +1,10 @@
 import { prepEntryInputSchema, type PrepEntry } from '@evenhand/api';
 import { useState, type ReactNode } from 'react';
-import { Button, Row, Sheet, TextField } from '../../components';
+import { Button, Row, Sheet } from '../../components';
 import { askToConfirm } from '../../stores/dialogStore';
+import { showFailureToast } from '../../stores/toastStore';
+import { KeptTextField } from '../cases/KeptTextField';
+import { usePack } from './PackProvider';
 import { usePackEdits } from './usePackEdits';
 
 const WORDING = {
@@ -44,9 +47,11 @@ export const EntrySheet = ({
   onClose,
   children,
 }: EntrySheetProps) => {
+  const { file } = usePack();
   const { write, erase } = usePackEdits();
   const [typed, setTyped] = useState(text ?? '');
   const { data: tidied, error } = prepEntryInputSchema.shape.text.safeParse(typed);
+  const fault = error?.issues[0]?.message;
   const { label, removal } = WORDING[kind];
 
   const saveAndClose = () => {
@@ -61,7 +66,7 @@ export const EntrySheet = ({
   };
 
   const finish = () => {
-    if (error) return;
+    if (fault) return showFailureToast(fault);
     return entryId && !tidied ? remove(entryId) : saveAndClose();
   };
 
@@ -79,16 +84,17 @@ export const EntrySheet = ({
         </Row>
       }
     >
-      <TextField
-        multiline
+      <KeptTextField
+        caseId={file.case.id}
+        name={entryId ?? `${kind}/${target}`}
         label={label}
         hint={hint}
         autoFocus={!children}
         value={typed}
         onChange={setTyped}
-        error={error?.issues[0]?.message}
+        error={fault}
       />
-      {!tidied && children?.(setTyped)}
+      {!typed.trim() && children?.(setTyped)}
     </Sheet>
   );
 };

@@ -1,23 +1,16 @@
-import type { PrepEntry, PrepItem } from '@evenhand/api';
+import type { Deadline, PrepEntry, PrepItem } from '@evenhand/api';
 import { nearnessOf } from '@evenhand/law';
 import { useServices } from '../../services/useServices';
-import { askToConfirm } from '../../stores/dialogStore';
 import { followCase } from '../cases/followCase';
+import { confirmMet } from '../deadlines/confirmMet';
 import { zoneOf } from '../deadlines/courtDates';
 import { usePack } from './PackProvider';
 
 type EntryChange = Pick<PrepEntry, 'kind' | 'target'> & Partial<Pick<PrepEntry, 'text' | 'done'>>;
 
-/** Ticks that can end a deadline's reminders, which a stray tap must not do. */
-const WEIGHTY_TICKS: Partial<Record<string, { title: string; confirmLabel: string }>> = {
-  'file-answer': { title: 'Does the court have your answer?', confirmLabel: 'Yes, it is filed' },
-  attend: { title: 'Have you been to court?', confirmLabel: 'Yes, I went' },
-};
-
-const confirmTick = ({ id }: PrepItem) => {
-  const question = WEIGHTY_TICKS[id];
-  const message = 'Tick this only once it has happened. We then treat that deadline as met.';
-  return !question || askToConfirm({ ...question, message, cancelLabel: 'Not yet' });
+const DEADLINE_MET_BY: Partial<Record<string, Deadline['kind']>> = {
+  'file-answer': 'answer_due',
+  attend: 'hearing',
 };
 
 export const usePackEdits = () => {
@@ -41,10 +34,11 @@ export const usePackEdits = () => {
     write,
 
     tick: async (item: PrepItem, done: boolean) => {
-      if (done && !(await confirmTick(item))) return;
+      const met = DEADLINE_MET_BY[item.id];
+      if (done && met && !(await confirmMet(met))) return;
       write(item.entryId, { kind: 'tick', target: item.id, ...entryWith(item.entryId), done });
       if (done && item.id === 'attend') closeAttendedHearings();
-      if (item.id in WEIGHTY_TICKS) followCase(sync, caseId, file);
+      if (met) followCase(sync, caseId, file);
       haptics.tap();
     },
 

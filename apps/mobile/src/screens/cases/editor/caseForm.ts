@@ -10,7 +10,7 @@ import { isDefending, type CaseFacts } from '@evenhand/law';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { typedCentsSchema } from '../../../components';
-import { typedDaySchema } from '../../deadlines/courtDates';
+import { courtToday, NOT_IN_THE_FUTURE, typedDaySchema } from '../../deadlines/courtDates';
 
 const typedDay = typedDaySchema.nullable().default(null);
 
@@ -34,6 +34,13 @@ export const caseFormSchema = caseInputSchema
   .refine((values) => !(mayPrintDate(values) && values.printsDate && !values.appearOn), {
     path: ['appearOn'],
     error: 'Enter the date, or choose No above',
+  })
+  // A planned filing day would end the answer's reminders, and a late judgment day add time to appeal.
+  .superRefine((values, context) => {
+    for (const name of ['filedOn', 'judgmentOn'] as const) {
+      if (values[name] && values[name] > courtToday(values))
+        context.addIssue({ code: 'custom', path: [name], message: NOT_IN_THE_FUTURE });
+    }
   });
 
 export type CaseFormInput = z.input<typeof caseFormSchema>;

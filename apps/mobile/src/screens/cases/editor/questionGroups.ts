@@ -33,7 +33,7 @@ export const questionGroupsFor = (facts: CaseFacts, isNew: boolean): Group[] => 
     {
       Questions: CourtQuestions,
       fields: ['courtName', 'county', 'caseNumber', 'court'],
-      isNeeded: facts.type !== 'contract',
+      isNeeded: true,
     },
     {
       Questions: FilingQuestions,

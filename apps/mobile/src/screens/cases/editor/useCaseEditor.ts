@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/useServices';
 import { askToConfirm } from '../../../stores/dialogStore';
+import { showInvalidToast } from '../../../stores/toastStore';
 import { useDiscardGuard } from '../../../utils/useDiscardGuard';
 import { courtToday } from '../../deadlines/courtDates';
 import { saveCase } from '../saveCase';
@@ -62,23 +63,22 @@ export const useCaseEditor = (start: Partial<Case>, existing?: Case, field?: key
     }).unsubscribe;
   }, [watch, setValue]);
 
-  const save = (onInvalid: () => void) =>
-    form.handleSubmit(async (values) => {
-      const draft = fromCaseForm(values, opened);
-      const { servedOn } = draft;
-      const isDoubtful = servedOn && servedOn !== opened?.servedOn && servedOn > courtToday(draft);
-      if (isDoubtful && !(await confirmFutureService(servedOn))) return;
+  const save = form.handleSubmit(async (values) => {
+    const draft = fromCaseForm(values, opened);
+    const { servedOn } = draft;
+    const isDoubtful = servedOn && servedOn !== opened?.servedOn && servedOn > courtToday(draft);
+    if (isDoubtful && !(await confirmFutureService(servedOn))) return;
 
-      saveCase(sync, {
-        ...draft,
-        ...(opened && existing && keptFrom(existing, opened, draft)),
-        id,
-      });
-      allowLeaving();
-      if (!navigation.isFocused()) return;
-      if (existing) navigation.goBack();
-      else navigation.replace('CaseDetail', { caseId: id });
-    }, onInvalid)();
+    saveCase(sync, {
+      ...draft,
+      ...(opened && existing && keptFrom(existing, opened, draft)),
+      id,
+    });
+    allowLeaving();
+    if (!navigation.isFocused()) return;
+    if (existing) navigation.goBack();
+    else navigation.replace('CaseDetail', { caseId: id });
+  }, showInvalidToast);
 
   return { form, save };
 };

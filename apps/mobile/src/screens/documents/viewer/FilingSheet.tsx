@@ -13,7 +13,13 @@ import {
 } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { showToast } from '../../../stores/toastStore';
-import { courtToday, describeDue, typedDaySchema, zoneOf } from '../../deadlines/courtDates';
+import {
+  courtToday,
+  describeDue,
+  NOT_IN_THE_FUTURE,
+  typedDaySchema,
+  zoneOf,
+} from '../../deadlines/courtDates';
 import type { DocumentInCase } from '../WithDocument';
 import { deadlinesMetBy, needsFilingDay, recordFiling } from './filing';
 
@@ -22,7 +28,7 @@ const filingSchema = (today: string) =>
     filedOn: z
       .string('Enter the day you filed')
       .pipe(typedDaySchema)
-      .refine((day) => day <= today, 'This date cannot be in the future'),
+      .refine((day) => day <= today, NOT_IN_THE_FUTURE),
   });
 
 export const FilingSheet = ({ onClose, ...found }: DocumentInCase & { onClose: () => void }) => {

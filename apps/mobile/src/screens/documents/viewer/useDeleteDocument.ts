@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/useServices';
 import { askToConfirm } from '../../../stores/dialogStore';
-import { forgetDocumentDrafts } from '../../../stores/documentDraftStore';
+import { forgetFormDrafts } from '../../../stores/formDraftStore';
 import { showErrorToast, showToast } from '../../../stores/toastStore';
 import { dropDocuments, refreshDocuments } from '../useDocuments';
 
@@ -17,7 +17,7 @@ export const useDeleteDocument = ({ id, title, paid }: GeneratedDocument) => {
     onSuccess: () => {
       if (navigation.isFocused()) navigation.goBack();
       dropDocuments(queryClient, (document) => document.id === id);
-      forgetDocumentDrafts(({ key, documentId }) => [key, documentId].includes(id));
+      forgetFormDrafts(({ key, documentId }) => [key, documentId].includes(id));
       haptics.removed();
       showToast('Document deleted');
     },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, ErrorNotice, Notice, OfflineNotice, Row } from '../../../components';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/useServices';
-import { forgetDocumentDrafts } from '../../../stores/documentDraftStore';
+import { forgetFormDrafts } from '../../../stores/formDraftStore';
 import { describeError, hasErrorCode } from '../../../utils/errors';
 import { useIsOnline } from '../../../utils/useIsOnline';
 import { saveCase } from '../../cases/saveCase';
@@ -24,7 +24,7 @@ export const GenerateFooter = ({ wizard, backButton }: GenerateFooterProps) => {
     const learned = factsLearnedFrom({ document, file });
     if (Object.keys(learned).length > 0) saveCase(sync, { ...file.case, ...learned });
     navigation.popTo('DocumentViewer', { documentId: document.id });
-    forgetDocumentDrafts(({ documentId }) => documentId === document.id);
+    forgetFormDrafts(({ documentId }) => documentId === document.id);
   };
   const free = useGenerate(file.case.id, openViewer);
   const paid = useGenerate(file.case.id, openViewer);
@@ -61,9 +61,7 @@ export const GenerateFooter = ({ wizard, backButton }: GenerateFooterProps) => {
   return (
     <>
       <OfflineNotice message="Your answers are saved on this phone." />
-      {isOnline && !error && !isFinal && (
-        <FinalPrice templateCode={template.code} state={file.case.state} />
-      )}
+      {isOnline && !isFinal && <FinalPrice templateCode={template.code} state={file.case.state} />}
       {isOnline && !needsNewDocument && <ErrorNotice error={error} />}
       {needsNewDocument && (
         <Notice

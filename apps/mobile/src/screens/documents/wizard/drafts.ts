@@ -1,12 +1,12 @@
 import type { Template } from '@evenhand/api';
 import { askToConfirm } from '../../../stores/dialogStore';
-import { forgetDocumentDrafts, useDocumentDraftStore } from '../../../stores/documentDraftStore';
+import { forgetFormDrafts, useFormDraftStore } from '../../../stores/formDraftStore';
 
 /** For a new document. Corrections to an existing one are kept under its ID. */
 export const draftKeyOf = (caseId: string, { code }: Template) => `${caseId}/${code}`;
 
 export const useIsStarted = () => {
-  const drafts = useDocumentDraftStore((store) => store.drafts);
+  const drafts = useFormDraftStore((store) => store.drafts);
   return (key: string) =>
     drafts.some((draft) => draft.key === key && Object.keys(draft.entered).length > 0);
 };
@@ -18,5 +18,5 @@ export const askToDiscard = async (key: string) => {
     confirmLabel: 'Discard',
     destructive: true,
   });
-  if (agreed) forgetDocumentDrafts((draft) => draft.key === key);
+  if (agreed) forgetFormDrafts((draft) => draft.key === key);
 };

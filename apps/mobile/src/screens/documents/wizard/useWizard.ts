@@ -4,11 +4,11 @@ import { useState } from 'react';
 import type { CaseFile } from '../../../services/sync/caseFiles';
 import { useServices } from '../../../services/useServices';
 import {
-  findDocumentDraft,
-  saveDocumentDraft,
-  useDocumentDraftStore,
-  type DocumentDraft,
-} from '../../../stores/documentDraftStore';
+  findFormDraft,
+  saveFormDraft,
+  useFormDraftStore,
+  type FormDraft,
+} from '../../../stores/formDraftStore';
 import { useProfile } from '../../account/useProfile';
 import { courtToday } from '../../deadlines/courtDates';
 import { useDocuments } from '../useDocuments';
@@ -23,7 +23,7 @@ export const useWizard = ({ file, template, correcting }: WizardSubject) => {
   const { ids } = useServices();
   const caseId = file.case.id;
   const key = correcting?.id ?? draftKeyOf(caseId, template);
-  const draft = useDocumentDraftStore(() => findDocumentDraft(key));
+  const draft = useFormDraftStore(() => findFormDraft(key));
   const profile = useProfile().data;
   const documents = useDocuments().data?.filter((document) => document.caseId === caseId) ?? [];
   /** How often this step has been refused. Its errors show from the first time. */
@@ -49,12 +49,12 @@ export const useWizard = ({ file, template, correcting }: WizardSubject) => {
     .slice(position + 1)
     .find((later) => isFaulty(later) || !reviewed.includes(JSON.stringify(later)));
 
-  const save = (change: Partial<DocumentDraft>) => {
-    const before = findDocumentDraft(key);
+  const save = (change: Partial<FormDraft>) => {
+    const before = findFormDraft(key);
     const documentId = before?.documentId ?? correcting?.id ?? ids.uuid();
     const entered = { ...before?.entered, ...change.entered };
     const saved = { ...before, key, caseId, documentId, ...change, entered };
-    saveDocumentDraft(saved);
+    saveFormDraft(saved);
     return saved;
   };
 
