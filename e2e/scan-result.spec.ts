@@ -112,6 +112,15 @@ test('flags are filtered, shared and shown with their points', async ({ page, op
   await expect.poll(() => clipboardOf(page)).toMatch(/late fee of \$200[^]*not legal advice/);
 });
 
+test('a clause is quoted whole on a small phone', async ({ page, openReviewOf }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openReviewOf(
+    `${leaseWith()}\n\nDisputes. Any dispute between Landlord and Tenant that arises from this Lease, the home, the deposit, a repair or any charge, whether during the term or after Tenant has moved out, and whether it rests on contract, statute or any other ground, shall be decided only by final and binding arbitration.`,
+  );
+  const quote = shown(page, /^“Any dispute/);
+  expect(await quote.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});
+
 test('one severe clause is named beside a low score', async ({ page, openReviewOf }) => {
   await openReviewOf(leaseWith('guarantee'));
   await expect(card(page, 'Risk score')).toContainText('Low overall, 1 severe clause');

@@ -1,4 +1,6 @@
-import { AppText, Button, Column, ProgressBar } from '../../components';
+import { ActivityIndicator } from 'react-native';
+import { AppText, Button, Column, ProgressBar, Row } from '../../components';
+import { usePalette } from '../../constants/theme';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { pageNumbersWhere } from './draftActions';
 import type { Draft } from './useDraft';
@@ -8,6 +10,7 @@ type SendButtonProps = { label: string; draft: Draft; sending: Sending; onPress:
 
 /** Once pressed, it gives way to the progress of the reading and then of the upload. */
 export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendButtonProps) => {
+  const palette = usePalette();
   const isOnline = useIsOnline();
   const read = pages.length - pageNumbersWhere(pages, 'waiting').length;
   const isAskingUser = sending.uploadedShare === null && read === pages.length;
@@ -36,9 +39,12 @@ export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendBu
         };
   return (
     <Column gap="sm" style={{ minHeight: 48 }}>
-      <AppText aria-live="polite" variant="rowTitle" align="center">
-        {step.label}
-      </AppText>
+      <Row gap="sm" justify="center">
+        <ActivityIndicator aria-hidden color={palette.brand} />
+        <AppText aria-live="polite" variant="rowTitle" style={{ flexShrink: 1 }}>
+          {step.label}
+        </AppText>
+      </Row>
       <ProgressBar {...step} />
     </Column>
   );

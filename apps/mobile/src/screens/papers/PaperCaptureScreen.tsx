@@ -47,7 +47,7 @@ export const PaperCaptureScreen = ({ route, navigation }: ScreenProps<'PaperCapt
         locked={sending.isPending}
         onUseServer={() => sending.send('server')}
       />
-      {draft.isEmpty && (
+      {draft.pages.length === 0 && (
         <Notice
           icon="bulb-outline"
           title="The first few pages are enough"

@@ -1,10 +1,11 @@
 import { REMINDER_OFFSETS, type Scan } from '@evenhand/api';
 import { CLERK_HOUR, formatDay, fromCourtTime, toCourtTime } from '@evenhand/law';
 import { useState } from 'react';
-import { Button, ErrorNotice, Notice } from '../../../components';
+import { Button, Notice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useCaseFile } from '../../../services/sync/useRecords';
 import { useServices } from '../../../services/useServices';
+import { describeError } from '../../../utils/errors';
 import { zoneOf } from '../../deadlines/courtDates';
 import { useSaveToCase } from '../useSaveToCase';
 import { ReminderForm, type Reminder } from './ReminderForm';
@@ -56,7 +57,14 @@ export const FlagReminder = ({ scan, reminder, onLeave }: FlagReminderProps) => 
             action={{ label: 'Open the case', onPress: () => openCase(caseId) }}
           />
         ))}
-      <ErrorNotice error={moving.error} onRetry={() => moving.mutate(file?.case ?? null)} />
+      {moving.error && (
+        <Notice
+          tone="amber"
+          title="This scan is not in that case yet"
+          message={describeError(moving.error)}
+          action={{ label: 'Retry', onPress: () => moving.mutate(file?.case ?? null) }}
+        />
+      )}
       <Button
         label={saved.length > 0 ? 'Add another date' : 'Remind me in time'}
         kind="outline"

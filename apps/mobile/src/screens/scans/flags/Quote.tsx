@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { AppText, Column, Icon, Row, Touchable } from '../../../components';
 import { makeStyles, RADIUS, SPACE, usePalette, type Tone } from '../../../constants/theme';
 
-const PREVIEW_LINES = 8;
+/** By length and not by lines, so that a small phone or large text cuts no ordinary clause. */
+const LONG_QUOTE_CHARACTERS = 600;
+const PREVIEW_LINES = 10;
 
 type QuoteProps = { caption: string; text: string; tone: Tone; onRead?: () => void };
 
@@ -10,6 +12,7 @@ type QuoteProps = { caption: string; text: string; tone: Tone; onRead?: () => vo
 export const Quote = ({ caption, text, tone, onRead }: QuoteProps) => {
   const styles = useStyles();
   const palette = usePalette();
+  const isCut = onRead && text.length > LONG_QUOTE_CHARACTERS;
   const content = (
     <>
       <View style={[styles.stripe, { backgroundColor: palette[tone] }]} />
@@ -27,7 +30,7 @@ export const Quote = ({ caption, text, tone, onRead }: QuoteProps) => {
             </Row>
           )}
         </Row>
-        <AppText color="soft" numberOfLines={onRead && PREVIEW_LINES}>
+        <AppText color="soft" numberOfLines={isCut ? PREVIEW_LINES : undefined}>
           “{text}”
         </AppText>
       </Column>

@@ -38,7 +38,11 @@ export const ScanFailure = ({ scan }: { scan: Scan }) => {
         icon="alert-circle-outline"
         tone="red"
         title="This scan failed"
-        message={`${cause}\n${isOurFault ? 'The fault is on our side, so try again.' : 'No scan was used.'}`}
+        message={
+          isOurFault
+            ? `${cause} The fault is on our side, so try again.`
+            : `${cause}\nNo scan was used.`
+        }
       >
         <ErrorNotice error={retry.error} />
         {!isOurFault && (
