@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { AppError } from '@evenhand/api';
 import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
@@ -5,9 +6,10 @@ import Constants from 'expo-constants';
 import { Linking } from 'react-native';
 import { profileOf, startLoopbackServer } from './test/loopbackServer';
 
-const EMPTY_LISTS = ['cases', 'deadlines', 'prep-entries', 'scans', 'documents', 'chat'];
+const EMPTY_LISTS = ['deadlines', 'prep-entries', 'scans', 'documents', 'chat'];
 
 const mockKeychain = new Map();
+let mockLastTap = null;
 
 jest.mock('expo/src/launch/registerRootComponent', () => jest.fn());
 jest.mock('expo-constants', () => ({ expoConfig: {}, ExecutionEnvironment: {} }));
@@ -24,7 +26,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: async () => ({ status: 'denied' }),
   getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: () => mockLastTap,
+  clearLastNotificationResponse: () => (mockLastTap = null),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
 }));
 
@@ -32,6 +35,7 @@ configure({ asyncUtilTimeout: 30_000 });
 
 const profile = profileOf('ana');
 const entitlement = { pro: false, expiresAt: null, documentCredits: 0 };
+const cases = [];
 let server;
 
 beforeAll(async () => {
@@ -44,6 +48,7 @@ beforeAll(async () => {
     'PUT /profile': ({ body }) => Object.assign(profile, body),
     'GET /service-info': () => ({ usesLanguageModel: false }),
     ...Object.fromEntries(EMPTY_LISTS.map((list) => [`GET /${list}`, () => []])),
+    'GET /cases': () => cases,
     'PUT /profile/push-token': () => ({}),
     'GET /entitlement': () => entitlement,
     'GET /billing/offers': () => [
@@ -63,7 +68,7 @@ const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const keychainText = () => [...mockKeychain.values()].join();
 
-test('the release app signs in, opens each tab, buys Pro through checkout and signs out', async () => {
+test('the release app signs in, opens each tab, buys Pro, starts from a reminder and signs out', async () => {
   const [App] = registerRootComponent.mock.lastCall;
   render(<App />);
 
@@ -90,6 +95,15 @@ test('the release app signs in, opens each tab, buys Pro through checkout and si
   await press('Get Pro for $9.99 a month');
   expect(await screen.findByText('Pro plan')).toBeOnTheScreen();
 
+  screen.unmount();
+  const [id, at] = [randomUUID(), profile.createdAt];
+  cases.push({ id, title: 'Deposit', type: 'other', state: 'TX', createdAt: at, updatedAt: at });
+  mockLastTap = { notification: { request: { content: { data: { caseId: id } } } } };
+  render(<App />);
+  expect(await screen.findByRole('button', { name: 'Edit case' })).toBeOnTheScreen();
+  await press('Back');
+
+  await press(/Account/, 'tab');
   await press('Sign out');
   await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
   expect(await screen.findByText('Sign in with email')).toBeOnTheScreen();
