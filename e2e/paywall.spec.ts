@@ -1,3 +1,5 @@
+import { press, seedCase } from './support/cases';
+import { buyCredit, openDocuments, seedDocument } from './support/documents';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const checkOut = async (page, offer, decision) => {
@@ -26,10 +28,24 @@ test('the Paywall states the cap, and buying Pro closes it', async ({ page, api 
 
 test('each single document adds one credit', async ({ page }) => {
   await checkOut(page, 'One final document', 'Succeed');
-  await expect(page.getByLabel('Credits: 1')).toBeVisible();
+  await expect(page.getByLabel('Document credits: 1')).toBeVisible();
   await page.getByRole('button', { name: 'Get Pro or a document credit' }).click();
   await checkOut(page, 'One final document', 'Succeed');
-  await expect(page.getByLabel('Credits: 2')).toBeVisible();
+  await expect(page.getByLabel('Document credits: 2')).toBeVisible();
+});
+
+test('a payment that arrives late is not asked for twice', async ({ page, api, openApp }) => {
+  await seedDocument(api, { caseId: await seedCase(api), templateCode: 'answer_tx' });
+  await openApp();
+  await openDocuments(page);
+  await press(page, /^Defendant's Original Answer/);
+  await press(page, /final/);
+  await expect(page.getByRole('radio', { name: 'Single document' })).toBeChecked();
+
+  await buyCredit(api);
+  await press(page, /^Buy one document/);
+  await expect(page.getByRole('button', { name: 'Mark filed' })).toBeEnabled();
+  expect(await entitlementOf(api)).toMatchObject({ documentCredits: 0 });
 });
 
 test('a canceled or failed purchase says so and grants nothing', async ({ page, api }) => {
@@ -47,6 +63,14 @@ test('Restore finds a plan bought elsewhere', async ({ page, api }) => {
   await api.post('/dev/purchases', { data: { productId: 'pro_monthly' } });
   await page.getByRole('button', { name: 'Restore' }).click();
   await expect(page.getByText('Pro plan', { exact: true })).toBeVisible();
+});
+
+test('Restore answers even when the prices did not load', async ({ page, openApp }) => {
+  await page.route('**/billing/offers', (route) => route.abort());
+  await openApp('Account');
+  await page.getByRole('button', { name: 'Get Pro or a document credit' }).click();
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await expect(page.getByText('Nothing to restore')).toBeInViewport();
 });
 
 test('buying needs a connection', async ({ page, context }) => {

@@ -49,6 +49,9 @@ export const TYPE = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** Headers and tabs have no room to grow, so large text enlarges them only this far. */
+export const BAR_TEXT_SCALE = 1.2;
+
 export const TOUCH_TARGET = 44;
 
 /** In a wider window the app is a centered column. */

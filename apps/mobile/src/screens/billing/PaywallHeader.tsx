@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Row, Touchable } from '../../components';
-import { makeStyles, SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { BAR_TEXT_SCALE, makeStyles, SPACE, TOUCH_TARGET } from '../../constants/theme';
 
 type PaywallHeaderProps = { isRestoring: boolean; onRestore: () => void; onClose: () => void };
 
@@ -10,7 +10,13 @@ export const PaywallHeader = ({ isRestoring, onRestore, onClose }: PaywallHeader
   return (
     <Row gap="sm" style={[styles.header, { paddingTop: top + SPACE.md }]}>
       <IconButton icon="close" label="Close" kind="glass" onPress={onClose} />
-      <AppText role="heading" variant="section" color="onFill" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="section"
+        color="onFill"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        style={styles.title}
+      >
         Plans
       </AppText>
       <Touchable
@@ -19,7 +25,7 @@ export const PaywallHeader = ({ isRestoring, onRestore, onClose }: PaywallHeader
         onPress={onRestore}
         style={styles.restore}
       >
-        <AppText variant="rowTitle" color="onFill">
+        <AppText variant="rowTitle" color="onFill" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {isRestoring ? 'Restoring…' : 'Restore'}
         </AppText>
       </Touchable>

@@ -1,7 +1,7 @@
 import { ERRORS, type ProductId } from '@evenhand/api';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Column, ErrorNotice, QueryState, Screen } from '../../components';
+import { Column, Notice, QueryState, Screen } from '../../components';
 import type { PaywallReason, ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 import { OfferCard } from './OfferCard';
@@ -10,6 +10,7 @@ import { PaywallHeader } from './PaywallHeader';
 import { PaywallHero } from './PaywallHero';
 import { ProBenefits } from './ProBenefits';
 import { PurchaseFooter } from './PurchaseFooter';
+import { PurchaseNotice } from './PurchaseNotice';
 import { usePurchase } from './usePurchase';
 
 const REASONS: Record<PaywallReason, string> = {
@@ -44,9 +45,13 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>) => 
       }
       footer={chosen && <PurchaseFooter offer={chosen} purchase={purchase} />}
     >
+      {!chosen && <PurchaseNotice purchase={purchase} />}
       <PaywallHero message={entitlement?.pro ? describeProPeriod(entitlement) : REASONS[reason]} />
+      {entitlement?.pro && (
+        <Notice tone="neutral" message="To change or cancel Pro, go to where you bought it." />
+      )}
       {!offers.data && !entitlement?.pro && <QueryState query={offers} />}
-      {chosen ? (
+      {chosen && (
         <Column role="radiogroup" aria-label="Offers">
           {offers.data?.map((offer, _, all) => (
             <OfferCard
@@ -59,8 +64,6 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>) => 
             />
           ))}
         </Column>
-      ) : (
-        <ErrorNotice error={purchase.error} />
       )}
       <ProBenefits />
     </Screen>

@@ -12,6 +12,8 @@ const POLL_MS = 3_000;
 const covers = ({ pro, documentCredits }: Entitlement, reason: PaywallReason) =>
   pro || (reason !== 'scan' && documentCredits > 0);
 
+export type Purchase = ReturnType<typeof usePurchase>;
+
 /** Buys or restores, and closes the Paywall once the server has granted something. */
 export const usePurchase = (reason: PaywallReason) => {
   const navigation = useAppNavigation();
@@ -21,9 +23,11 @@ export const usePurchase = (reason: PaywallReason) => {
     mutationFn: async (productId: ProductId) => {
       const before = await billing.getEntitlement();
       queryClient.setQueryData(ENTITLEMENT_KEY, before);
+      // A document that waits needs one credit. From Account, the user asks for one more.
+      const creditsWanted = reason === 'document' ? 1 : before.documentCredits + 1;
       const isGrantedIn = (now: Entitlement) =>
-        productId === 'document' ? now.documentCredits > before.documentCredits : now.pro;
-      // Pro may have been bought on another phone since this screen opened.
+        now.pro || (productId === 'document' && now.documentCredits >= creditsWanted);
+      // An earlier payment may have arrived since this screen opened.
       const outcome = isGrantedIn(before) ? 'purchased' : await billing.purchase(productId);
       return { outcome, isGrantedIn };
     },
