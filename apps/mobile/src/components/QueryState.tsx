@@ -6,7 +6,6 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 
-type ErrorStateProps = { title?: string; error: unknown; onRetry: () => unknown };
 type QueryStateProps = { query: { error: unknown; isPaused: boolean; refetch: () => unknown } };
 
 export const LoadingState = ({ label = 'Loading' }: { label?: string }) => {
@@ -21,12 +20,6 @@ export const LoadingState = ({ label = 'Loading' }: { label?: string }) => {
   );
 };
 
-export const ErrorState = ({ title = 'This did not load', error, onRetry }: ErrorStateProps) => (
-  <EmptyState icon="alert-circle-outline" tone="red" title={title} message={describeError(error)}>
-    <Button label="Retry" icon="refresh" onPress={onRetry} />
-  </EmptyState>
-);
-
 /** Stands in for a query that has no data yet, and says why: offline, failed or loading. */
 export const QueryState = ({ query }: QueryStateProps) => {
   if (query.isPaused) {
@@ -39,10 +32,16 @@ export const QueryState = ({ query }: QueryStateProps) => {
       />
     );
   }
-  return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <LoadingState />
+  if (!query.error) return <LoadingState />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="red"
+      title="This did not load"
+      message={describeError(query.error)}
+    >
+      <Button label="Retry" icon="refresh" onPress={query.refetch} />
+    </EmptyState>
   );
 };
 
