@@ -50,6 +50,12 @@ test('a profile edit is not lost without a question, and shows once saved', asyn
   await expect(page.getByLabel('State: OH')).toBeVisible();
 });
 
+test("the appearance follows the phone's while the app is open", async ({ page }) => {
+  await expect(page.getByText('Edit profile')).toHaveCSS('color', 'rgb(15, 23, 42)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByText('Edit profile')).toHaveCSS('color', 'rgb(226, 232, 240)');
+});
+
 test('the dark appearance outlasts a restart', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'Appearance' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();

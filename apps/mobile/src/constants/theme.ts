@@ -1,12 +1,17 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { useAppearanceStore } from '../stores/appearanceStore';
 import { PALETTES, type Palette } from './palettes';
 
 export * from './palettes';
 export * from './scales';
 
+// One listener for the whole app. With one in each component, some can miss a change.
+const useSystem = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener((system) => useSystem.setState(system));
+
 export const useScheme = (): keyof typeof PALETTES => {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystem(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
   const appearance = useAppearanceStore((store) => store.appearance);
   return appearance === 'system' ? system : appearance;
 };
