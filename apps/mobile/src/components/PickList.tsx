@@ -5,9 +5,9 @@ import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Field, FieldWell, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
 import { Sheet } from './Sheet';
 import { TextWell } from './TextWell';
-import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 const MOST_WITHOUT_SEARCH = 10;
@@ -90,8 +90,19 @@ export const PickList = <Value extends string>({
               onPress={() => choose(option)}
               style={[styles.option, option === chosen && styles.chosen]}
             >
-              <TitleBlock title={option.label} caption={option.caption} />
-              {option.badge ? <Badge label={option.badge} tone="green" /> : null}
+              <Column gap="xs" fill>
+                <Row gap="xs" justify="space-between" wrap>
+                  <AppText variant="rowTitle" style={styles.label}>
+                    {option.label}
+                  </AppText>
+                  {option.badge ? <Badge label={option.badge} tone="green" /> : null}
+                </Row>
+                {option.caption ? (
+                  <AppText variant="caption" color="faint">
+                    {option.caption}
+                  </AppText>
+                ) : null}
+              </Column>
               {option === chosen ? (
                 <Icon name="checkmark-circle" />
               ) : (
@@ -120,5 +131,6 @@ const useStyles = makeStyles((palette) => ({
     padding: SPACE.md,
     borderRadius: RADIUS.control,
   },
+  label: { flexShrink: 1 },
   chosen: { backgroundColor: palette.brandTint },
 }));

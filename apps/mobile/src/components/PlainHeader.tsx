@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
+import { BAR_TEXT_SCALE, makeStyles, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-// The header never scrolls away, so large text must leave room for the content.
-const MAX_TEXT_SCALE = 1.2;
 
 type PlainHeaderProps = {
   title: string;
@@ -39,7 +36,7 @@ export const PlainHeader = ({ title, caption, onBack, leading, actions }: PlainH
           role="heading"
           variant={caption ? 'cardTitle' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
         >
           {title}
         </AppText>
@@ -48,7 +45,7 @@ export const PlainHeader = ({ title, caption, onBack, leading, actions }: PlainH
             variant="caption"
             color="faint"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
           >
             {caption}
           </AppText>

@@ -1,5 +1,12 @@
 import { View } from 'react-native';
-import { makeStyles, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../constants/theme';
+import {
+  BAR_TEXT_SCALE,
+  makeStyles,
+  RADIUS,
+  SHADOW,
+  SPACE,
+  TOUCH_TARGET,
+} from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -30,7 +37,12 @@ export const SectionTabs = <Value extends string>({
             style={[styles.tab, selected && styles.selected]}
           >
             <Icon name={tab.icon} size={18} color={color} />
-            <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {tab.label}
             </AppText>
           </Touchable>

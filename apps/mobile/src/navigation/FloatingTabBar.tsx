@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components';
-import { makeStyles, SHADOW, SPACE, TAB_BAR } from '../constants/theme';
+import { BAR_TEXT_SCALE, makeStyles, SHADOW, SPACE, TAB_BAR } from '../constants/theme';
 import { useKeyboardShown } from '../utils/useKeyboardShown';
 import type { TabRoutes } from './routes';
 
@@ -32,7 +32,7 @@ export const FloatingTabBar = ({ state, navigation, insets }: BottomTabBarProps)
             style={styles.tab}
           >
             <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />
-            <AppText variant="label" color={color} maxFontSizeMultiplier={1.2}>
+            <AppText variant="label" color={color} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {name}
             </AppText>
           </Touchable>
