@@ -28,10 +28,8 @@ const isList = (words: string[], tokens: string[]) => {
 export const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
 
 export const judgeText = (text: string): Verdict => {
-  const tokens = text.replace(/[_.-]{3,}/g, ' ').match(/\S+/g) ?? [];
   const words = text.match(WORD) ?? [];
   const letterCount = totalLength(words);
-  if (tokens.length === 0) return 'gibberish';
 
   const lowercase = words.filter((word) => word.length > 1).map((word) => word.toLowerCase());
   const common = lowercase.filter((word) => ENGLISH_WORDS.has(word));
@@ -46,6 +44,9 @@ export const judgeText = (text: string): Verdict => {
     return 'english';
   }
   if (hasRealWords && foreign >= 0.15) return 'foreign';
+
+  const tokens = text.replace(/[_.-]{3,}/g, ' ').match(/\S+/g) ?? [];
+  if (tokens.length === 0) return 'gibberish';
   if (isList(words, tokens)) return 'english';
   const accented = words.filter((word) => /[^a-z]/i.test(word));
   return totalLength(accented) > totalLength(tokens) * 0.2 ? 'other_script' : 'gibberish';

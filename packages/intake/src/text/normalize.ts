@@ -1,10 +1,11 @@
+import { withFewAccents } from '@evenhand/api';
+import { withPlainBoxes } from './check-boxes';
+
 export const normalize = (text: string) =>
-  text
+  withPlainBoxes(withFewAccents(text))
     // NFKC alone would turn "$50¹" into "$501", and "1½" into "11⁄2".
     .replace(/(?<=[\d.,%])[¹²³⁰⁴-⁹]{1,3}/g, '')
     .replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' ')
-    // Normalizing sorts each run of accents, in quadratic time.
-    .replace(/(\p{M}{8})\p{M}+/gu, '$1')
     .normalize('NFKC')
     .replaceAll('⁄', '/')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')

@@ -1,5 +1,5 @@
 import { LIMITS } from '@evenhand/api';
-import { range } from '../lists';
+import { neighbors, range } from '../lists';
 
 interface PageNumber {
   number: number;
@@ -12,12 +12,20 @@ const LABELED = /(?<![a-z] )\b(?:page|pg\.?) ?(\d{1,3})(?: ?(?:of|\/) ?(\d{1,3})
 const CAPITALIZED = /\b(?:Page|PAGE) ?(\d{1,3})(?: ?(?:[o0O]{1,2}[fF]|\/) ?(\d{1,3})\b|$)/;
 const OF_TOTAL = /(?:^|\t)(\d{1,3}) ?(?:of|\/) ?(\d{1,3})$/;
 const BARE = /^[-–—[(]? ?(\d{1,3}) ?[-–—\])]?$/;
+const FACING_PAGES = /^(\d{1,3})\t(\d{1,3})$/;
+const REFERS_TO_PAGE = /\b(?:on|see|to|from|continued)\W{1,3}(?:page|pg)/i;
+const MAX_PAGES_TO_A_SHEET = 4;
 
 /** Recognition reads the 1 of a small "Page 1 of" as a letter, or as both. */
 const MISREAD_ONE = /Page ?(?:[lI|i]1?|1[lI|i]) ?(?=[o0O]{1,2}[fF])/;
 
 export const parsePageNumber = (text: string): PageNumber | undefined => {
-  const line = text.replace(MISREAD_ONE, 'Page 1 ').replaceAll('_', ' ');
+  const line = text
+    .replace(MISREAD_ONE, 'Page 1 ')
+    .replaceAll('_', ' ')
+    .replace(FACING_PAGES, (both, left, right) =>
+      Number(right) === Number(left) + 1 ? right : both,
+    );
   const labeled = CAPITALIZED.exec(line) ?? LABELED.exec(line) ?? OF_TOTAL.exec(line);
   const match = labeled ?? BARE.exec(line);
   if (!match) return undefined;
@@ -26,6 +34,25 @@ export const parsePageNumber = (text: string): PageNumber | undefined => {
   // The o of "of" is sometimes read twice, first as a zero.
   const number = read > last && read % 10 === 0 ? read / 10 : read;
   return number > last ? undefined : { number, total, isLabeled: !!labeled };
+};
+
+const numbersInLine = (line: string) => {
+  const cells = line.split(/\t|(?<=\d\/\d{1,2}) /).filter((cell) => !REFERS_TO_PAGE.test(cell));
+  const numbers = cells.flatMap((cell) => parsePageNumber(cell) ?? []);
+  // A table of contents has numbers too, but beside other words and with no total.
+  return numbers.length === cells.length
+    ? numbers
+    : numbers.filter(({ total, isLabeled }) => total ?? (isLabeled && numbers.length > 1));
+};
+
+/** The numbers of pages that are printed two or four to this sheet. */
+const sharingSheet = (sheet: string) => {
+  const pages = sheet
+    .split('\n')
+    .flatMap(numbersInLine)
+    .sort((a, b) => a.number - b.number);
+  const isRun = neighbors(pages).every(([a, b]) => b.number === a.number + 1);
+  return isRun && pages.length > 1 && pages.length <= MAX_PAGES_TO_A_SHEET ? pages : [];
 };
 
 /** One run of numbering, such as a lease's "of 14" apart from its addendum's "of 2". */
@@ -72,10 +99,15 @@ const dropMisread = (printed: (PageNumber | undefined)[]) =>
   });
 
 /** The printed numbers that are skipped, given each page's own. The pages may be in any order. */
-export const findMissingPages = (printed: (PageNumber | undefined)[]) => {
+export const findMissingPages = (printed: (PageNumber | undefined)[], sheets: string[]) => {
   const trusted = dropMisread(printed);
   const totals = new Set(trusted.flatMap((page) => (page ? [page.total] : [])));
-  const missing = [...totals].flatMap((total) => missingFromSeries(trusted, total));
+  const missing = [...totals].flatMap((total) => {
+    const skipped = missingFromSeries(trusted, total);
+    if (skipped.length === 0) return [];
+    const shared = sheets.flatMap(sharingSheet).filter((page) => page.total === total);
+    return skipped.filter((number) => shared.every((page) => page.number !== number));
+  });
   return [...new Set(missing)].sort((a, b) => a - b);
 };
 

@@ -85,6 +85,13 @@ describe('running lines', () => {
     expect(tidyPages(pages).pages).toEqual([ONE, TWO, THREE]);
   });
 
+  test('drops the numbers of two pages on a sheet', () => {
+    expect(tidyPages([`${ONE}\n1\t2`, `${TWO}\n3\t4`])).toMatchObject({
+      pages: [ONE, TWO],
+      missingPages: [],
+    });
+  });
+
   test('keeps one copy of a term that is printed on every page', () => {
     const term = 'All deposits are nonrefundable.';
     const { pages } = tidyPages([ONE, TWO, THREE].map((page) => `${term}\n${page}`));
@@ -151,6 +158,12 @@ describe('missing pages', () => {
     [['Page 1', 'Page 7', 'Page 3'], []],
     [['Page 1 of 2', 'Page 2 of 2', 'Page 1 of 3', 'Page 3 of 3'], [2]],
     [['40', '41'], []],
+    [['Page 1 of 4\tPage 2 of 4', 'Page 3 of 4\tPage 4 of 4'], []],
+    [
+      ['Page 1 of 6\tPage 2 of 6', 'Page 5 of 6\tPage 6 of 6'],
+      [3, 4],
+    ],
+    [['Continued on Page 2 of 3\nPage 1 of 3', 'Page 3 of 3'], [2]],
   ])('with the footers %j finds %j', (footers, missing) => {
     expect(
       tidyPages(footers.map((footer, index) => `${body(index)}\n${footer}`)).missingPages,

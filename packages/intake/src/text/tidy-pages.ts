@@ -1,6 +1,7 @@
 import { AppError, LIMITS } from '@evenhand/api';
 import { checkRawLength } from '../refusals';
 import { totalLength } from '../statistics';
+import { dropUnchosenOptions, TICKED_BOX } from './check-boxes';
 import { isMarkedExact } from './exact-page';
 import { liftFootnotes } from './footnotes';
 import { countLetters, judgeText } from './judge-text';
@@ -31,6 +32,13 @@ const isLongEnough = (text: string, pageCount: number) => {
   return isClause || text.length >= LIMITS.minPageCharacters;
 };
 
+const toPage = (raw: string) => {
+  const [text, isExact] = [normalize(raw), isMarkedExact(raw)];
+  // Recognition can read a ticked box as "[ ]", but it never gives a box's own character.
+  const hasSureBoxes = isExact || text.includes(TICKED_BOX);
+  return { text: hasSureBoxes ? dropUnchosenOptions(text) : text, isExact };
+};
+
 const judgePage = ({ text, isExact }: { text: string; isExact: boolean }, pageCount: number) => {
   const verdict = judgeText(text);
   const isRead =
@@ -54,7 +62,7 @@ const whyNothingWasRead = (pages: ReturnType<typeof judgePage>[]) => {
 /** Makes pages from any source ready for review, and accounts for those that can't be reviewed. */
 export const tidyPages = (rawPages: string[]): TidyPages => {
   checkRawLength(totalLength(rawPages));
-  const normalized = rawPages.map((raw) => ({ text: normalize(raw), isExact: isMarkedExact(raw) }));
+  const normalized = rawPages.map(toPage);
   if (totalLength(normalized.map(({ text }) => text)) > LIMITS.scanCharacters) {
     throw new AppError('too_much_text');
   }
@@ -77,6 +85,7 @@ export const tidyPages = (rawPages: string[]): TidyPages => {
     duplicatePages,
     missingPages: findMissingPages(
       stripped.filter((_, index) => isKept(index)).map((page) => page.printedNumber),
+      judged.map((page) => page.text),
     ),
   };
 };

@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { CLAUSES, oneLine } from '../../testing/files';
+import { markExact } from './exact-page';
+import { tidyPages } from './tidy-pages';
+
+const [OPENING] = CLAUSES;
+const tidied = (text, mark = markExact) =>
+  oneLine(tidyPages([mark(`${OPENING}\n\n${text}`)]).pages[0].slice(OPENING.length));
+
+test.each([
+  ['☐ Yearly plan, which\nrenews by itself.\n☒ Monthly plan.', '☑ Monthly plan.'],
+  ['[X] No pets.\n\n[ ] Pets for $300.\nRent is due monthly.', '[X] No pets. Rent is due monthly.'],
+  ['\uf0fe Parking\t$40\n\uf0a8 Storage\t$25\nLate fee\t$50', '☑ Parking $40 Late fee $50'],
+  ['a. ☐ Yearly plan\nb. ☐ X Monthly plan', 'b. ☐ X Monthly plan'],
+  ['Check one:\n☐ I agree to arbitrate.\n☑ I decline.', 'Check one: ☑ I decline.'],
+  ['It ☑ will ☐ will not renew by itself.', 'It will renew by itself.'],
+  ['It ☐ is or ☑ is not refundable.', 'It is not refundable.'],
+])('drops what was passed over in %j', (text, expected) => {
+  expect(tidied(text)).toBe(expected);
+});
+
+test.each([
+  ['a form not yet filled in', '☐ Yearly plan\n☐ Monthly plan\nIt ☐ will ☐ will not renew.'],
+  ['a list apart from the ticked one', '☑ Parking\n\nTerm\n\n☐ Yearly plan\n☐ Monthly plan'],
+  ['a consent beside a box that came ticked', '☑ Send me offers.\n☐ I agree to arbitration.'],
+  ['a way to opt out', '☑ Monthly plan\n☐ Unless this box is checked, the plan renews.'],
+  ['text in the next cell', '☑ Card\n☐ Cash\tA returned payment costs $35 each time.'],
+  ['a line with more boxes', '☑ Cats\n☐ Yes ☑ No Pets cost $300.'],
+])('keeps all of %s', (_, text) => {
+  expect(tidied(text)).toBe(oneLine(text));
+});
+
+test('does not trust recognition to have seen every tick', () => {
+  const text = '[X] Parking\n[ ] Storage';
+  expect(tidied(text, (page) => page)).toBe(oneLine(text));
+});

@@ -1,0 +1,92 @@
+import { endsSentence, startsMidSentence } from './sentences';
+
+export const EMPTY_BOX = '☐';
+export const TICKED_BOX = '☑';
+/** The forms that boxes take, those among a symbol font's private characters included. */
+export const EMPTY_BOX_SIGN = /[☐□◻❏❑🞎\uf06f\uf071\uf0a8]/u;
+const TICKED_BOX_SIGN = /[☒⊠⌧🗷🗹⮽\uf078\uf0fd\uf0fe]/u;
+
+export const withPlainBoxes = (text: string) =>
+  text.split(EMPTY_BOX_SIGN).join(EMPTY_BOX).split(TICKED_BOX_SIGN).join(TICKED_BOX);
+
+const OPENS_EMPTY = /^(?:☐|\[[ _]{0,3}\])/;
+/** An empty box counts too, if a mark is typed over it. */
+const OPENS_TICKED = /^(?:☑|\[ ?[x✓✔] ?\]|☐ ?[x✓✔✗✘](?=\s)|[x✓✔✗✘] ?☐)/i;
+const BOX = /[☑☐]|\[[ _x✓✔]{0,3}\]/gi;
+const LETTERED = /^\(?[a-z][.)]\s/i;
+const OPENS_ITEM = /^(?:\(?\w{1,3}[.)]|\d+\.\d|•)/;
+const FULL_LINE_CHARACTERS = 60;
+const ONE_OF_THEM = /\b(?:check|choose|select|mark|pick) (?:only )?one\b/i;
+/** The reader may have yet to tick it, whatever came ticked beside it. */
+const CONSENT = /^\W*(?:yes\W+)?(?:I|we|you)\b|\b(?:agrees?|acknowledges?|consents?|initial)\b/i;
+/** Such an option may say what holds when it isn't ticked, or has other text in the next cell. */
+const HOLDS_MORE =
+  /\b(?:box|(?:un)?checked|checking|here|selected|regardless|whichever|otherwise|either|both|all (?:cases|plans|options)|any (?:case|event))\b|\p{L}.{0,80}\t.{20}/iu;
+const WILL_OR_WILL_NOT = /([☐☑]) ?(\p{L}{2,6})\s(?:(?:or|\/)\s)?([☐☑]) ?(\2\snot)\b/giu;
+
+interface Block {
+  lines: string[];
+  state?: 'empty' | 'ticked';
+}
+
+const stateOf = (line: string): Block['state'] => {
+  const option = line.replace(LETTERED, '');
+  if (OPENS_TICKED.test(option)) return 'ticked';
+  return OPENS_EMPTY.test(option) ? 'empty' : undefined;
+};
+
+const carriesOn = (above: string, line: string) =>
+  above !== '' &&
+  !endsSentence(above) &&
+  (startsMidSentence(line) || (above.length >= FULL_LINE_CHARACTERS && !OPENS_ITEM.test(line)));
+
+/** Each run of options that follow one another, and each line between the runs by itself. */
+const toLists = (page: string) => {
+  const lists: Block[][] = [];
+  for (const line of page.split('\n')) {
+    const state = stateOf(line);
+    const open = lists.at(-1)?.at(-1);
+    if (open?.state && state) lists.at(-1)?.push({ lines: [line], state });
+    else if (open?.state && (!line || carriesOn(open.lines.at(-1) ?? '', line)))
+      open.lines.push(line);
+    else lists.push([{ lines: [line], state }]);
+  }
+  return lists;
+};
+
+const keepChosen = (list: Block[], leadIn: string) => {
+  const isFilledIn = list.some(({ state }) => state === 'ticked');
+  return list.flatMap(({ lines, state }) => {
+    const text = lines.join(' ');
+    const isPassedOver =
+      isFilledIn &&
+      state === 'empty' &&
+      text.match(BOX)?.length === 1 &&
+      !HOLDS_MORE.test(text) &&
+      (ONE_OF_THEM.test(leadIn) || !CONSENT.test(text.replace(LETTERED, '')));
+    return isPassedOver ? [''] : lines;
+  });
+};
+
+/**
+ * Drops the options that were plainly passed over, since one next to them is ticked. A list with
+ * no tick is yet to be filled in, so all of it stays.
+ */
+export const dropUnchosenOptions = (page: string) => {
+  if (page.search(BOX) < 0) return page;
+  const settled = page.replace(
+    WILL_OR_WILL_NOT,
+    (both, first: string, will: string, second: string, willNot: string) => {
+      if (first === second) return both;
+      return first === TICKED_BOX ? will : willNot;
+    },
+  );
+  return toLists(settled)
+    .flatMap((list, index, all) => {
+      const before = all.slice(Math.max(index - 2, 0), index).flat();
+      return keepChosen(list, before.flatMap(({ lines }) => lines).join(' '));
+    })
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+};
