@@ -13,3 +13,10 @@ export const shareOf = <Item>(items: Item[], test: (item: Item) => boolean) =>
 
 export const totalLength = (texts: string[]) =>
   texts.reduce((total, text) => total + text.length, 0);
+
+/** The value at a fractional place in a list, or the nearer end's beyond it. */
+export const between = (values: number[], place: number) => {
+  const inside = Math.min(Math.max(place, 0), values.length - 1);
+  const before = values[Math.floor(inside)] ?? 0;
+  return before + ((values[Math.ceil(inside)] ?? 0) - before) * (inside - Math.floor(inside));
+};

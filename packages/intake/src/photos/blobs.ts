@@ -15,8 +15,8 @@ export interface Box {
 }
 
 /** Runs that touch one another. */
-export interface Blob extends Box {
-  runs: Run[];
+export interface Blob<Part = Run> extends Box {
+  runs: Part[];
   area: number;
 }
 
@@ -25,13 +25,14 @@ export const DARK = 150;
 
 export const widthOf = (box: Box) => box.right - box.left;
 export const heightOf = (box: Box) => box.bottom - box.top;
+export const middleOf = (box: Box) => (box.top + box.bottom) / 2;
 
-export const findRuns = ({ pixels, width, height }: GrayImage) => {
+export const findRuns = ({ pixels, width, height }: GrayImage, dark = DARK) => {
   const runs: Run[] = [];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const left = x;
-      while (x < width && (pixels[y * width + x] ?? WHITE) < DARK) x++;
+      while (x < width && (pixels[y * width + x] ?? WHITE) < dark) x++;
       if (x > left) runs.push({ y, left, right: x });
     }
   }
@@ -39,7 +40,7 @@ export const findRuns = ({ pixels, width, height }: GrayImage) => {
 };
 
 /** The runs must be in reading order. */
-export const findBlobs = (runs: Run[]): Blob[] => {
+export const findBlobs = <Part extends Run>(runs: Part[]): Blob<Part>[] => {
   const parents = Int32Array.from(runs.keys());
   const rootOf = (start: number) => {
     let index = start;
@@ -56,7 +57,7 @@ export const findBlobs = (runs: Run[]): Blob[] => {
     }
   });
 
-  const blobs = new Map<number, Blob>();
+  const blobs = new Map<number, Blob<Part>>();
   runs.forEach((run, index) => {
     const { y, left, right } = run;
     const blob = blobs.get(rootOf(index)) ?? { left, right, top: y, bottom: y, runs: [], area: 0 };
@@ -67,4 +68,29 @@ export const findBlobs = (runs: Run[]): Blob[] => {
     if (blob.runs.push(run) === 1) blobs.set(rootOf(index), blob);
   });
   return [...blobs.values()];
+};
+
+export const overlap = (a: Box, b: Box) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+export const widen = (box: Box, across: number, down = 0): Box => ({
+  left: box.left - across,
+  right: box.right + across,
+  top: box.top - down,
+  bottom: box.bottom + down,
+});
+
+/** Joins runs that lie in one row and at most `maxGap` apart, and puts them in reading order. */
+export const bridgeRuns = <Part extends Run>(runs: Part[], maxGap: number) => {
+  const bridged: (Run & { parts: Part[] })[] = [];
+  for (const run of runs.toSorted((a, b) => a.y - b.y || a.left - b.left)) {
+    const last = bridged.at(-1);
+    if (last?.y === run.y && run.left - last.right <= maxGap) {
+      last.right = Math.max(last.right, run.right);
+      last.parts.push(run);
+    } else {
+      bridged.push({ y: run.y, left: run.left, right: run.right, parts: [run] });
+    }
+  }
+  return bridged;
 };

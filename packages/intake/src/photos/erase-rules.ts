@@ -6,12 +6,26 @@ const MAX_THICKNESS = 6;
 /** Hairlines photograph paler than letters do. */
 const FAINT = 205;
 const MIN_CONTRAST = 25;
+/** Longer than any word. */
+const SURE_LENGTH = 3 * MIN_LENGTH;
+/** In levels of gray from one pixel to the next, over the darkness of the run. */
+const MAX_RIPPLE = 0.06;
 
 /** Erases table rules, underlines and the paper's edge, which hide the words that touch them. */
 export const eraseRules = (image: GrayImage): GrayImage => {
   const { pixels, width, height } = image;
   const erased = new Uint8Array(pixels);
   const isDark = (index: number) => (pixels[index] ?? WHITE) < FAINT;
+
+  // Bold or blurred letters run together too, but they ripple where a rule is even.
+  const isEven = (start: number, end: number, along: number) => {
+    let excess = 0;
+    for (let index = start + along; index < end; index += along) {
+      const own = pixels[index] ?? WHITE;
+      excess += Math.abs(own - (pixels[index - along] ?? WHITE)) - (WHITE - own) * MAX_RIPPLE;
+    }
+    return excess < 0 || end - start >= SURE_LENGTH * along;
+  };
 
   const eraseIfThin = (start: number, end: number, along: number, across: number) => {
     const isLighter = (offset: number) => {
@@ -32,7 +46,8 @@ export const eraseRules = (image: GrayImage): GrayImage => {
       let start = end;
       while (start > first && isDark(start - along)) start -= along;
       while (end < last && isDark(end)) end += along;
-      if (end - start >= MIN_LENGTH * along) eraseIfThin(start, end, along, across);
+      if (end - start >= MIN_LENGTH * along && isEven(start, end, along))
+        eraseIfThin(start, end, along, across);
     }
   };
 

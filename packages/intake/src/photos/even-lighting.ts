@@ -1,6 +1,6 @@
 import { range } from '../lists';
 import { quantile } from '../statistics';
-import { toGray, toSharp, WHITE, type GrayImage } from './gray-image';
+import { samplePixels, toGray, toSharp, WHITE, type GrayImage } from './gray-image';
 
 const CELL = 6;
 /** In cells. Anything dark and narrower than twice this is ink; anything wider is shadow. */
@@ -9,7 +9,6 @@ const BAR_STRIDE = 3;
 const POLARITY_TILE = 64;
 /** Darker areas, such as the table top, aren't brightened in full, or their grain would be ink. */
 const DEEPEST_SHADOW = 0.4;
-const SAMPLE_STEP = 101;
 const MIN_CONTRAST = 90;
 /** Keeps gray small print from being taken for paper. */
 const GAMMA = 1.3;
@@ -89,7 +88,7 @@ const againstPaper = (
 
 /** Stretches faint print to black, and the grain of the paper to white. */
 const fullContrast = (pixels: Uint8Array) => {
-  const sample = range(pixels.length / SAMPLE_STEP).map((at) => pixels[at * SAMPLE_STEP] ?? WHITE);
+  const sample = samplePixels(pixels);
   const paper = quantile(sample, 0.5);
   const contrast = Math.max(paper - quantile(sample, 0.003), MIN_CONTRAST);
   const levels = Uint8ClampedArray.from(

@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+import { range } from '../lists';
 
 /** One byte a pixel, row by row; 0 is black. */
 export interface GrayImage {
@@ -19,6 +20,10 @@ export const toGray = async (image: Sharp): Promise<GrayImage> => {
   const { data, info } = await image.grayscale().raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 };
+
+/** The step is prime, so that it falls on every row and column. */
+export const samplePixels = (pixels: ArrayLike<number>, step = 101) =>
+  range(pixels.length / step).map((at) => pixels[at * step] ?? WHITE);
 
 /** Blends the four pixels around a point. Beyond the image lies white paper. */
 export const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y: number) => {

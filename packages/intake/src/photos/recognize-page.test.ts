@@ -1,4 +1,5 @@
-import { rgb } from '@cantoo/pdf-lib';
+import { createHash } from 'node:crypto';
+import { rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { distance } from 'fastest-levenshtein';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -110,6 +111,38 @@ test('reads two columns one after the other', async () => {
     ),
   );
   expect(distance(oneLine(text), TEXT)).toBeLessThanOrEqual(3);
+});
+
+test('reads lines that are set so tight that they touch', async () => {
+  const { text } = await recognize(
+    await makeScan((page) =>
+      page.drawText(wrap(TEXT, 80).join('\n'), { x: 72, y: 700, size: 11, lineHeight: 10.4 }),
+    ),
+  );
+  expect(distance(oneLine(text), TEXT)).toBeLessThanOrEqual(3);
+});
+
+test('does not take soft, bold figures for a rule', async () => {
+  const sums = 'Customer owes $3,825.71 for additional periods, and $23,335.82 upon termination.';
+  const printed = await makeScan(async (page, pdf) => {
+    page.setFont(await pdf.embedFont(StandardFonts.HelveticaBold));
+    textPage(`${sums} ${CLAUSES[1]}`)(page);
+  });
+  const { text } = await recognize(await sharp(printed).blur(1.8).toBuffer());
+  expect(oneLine(text)).toContain(sums);
+});
+
+test('reads a page that lies on a speckled counter', async () => {
+  const [width, height] = [1900, 1100];
+  const pixels = createHash('shake128', { outputLength: width * height }).digest();
+  const flecks = await toGray(toSharp({ pixels, width, height }).blur(2.2));
+  const counter = await toSharp(flecks).linear(8, -800).png().toBuffer();
+  const { text } = await recognize(
+    await sharp(counter)
+      .composite([{ input: scan }])
+      .toBuffer(),
+  );
+  for (const line of wrap(TEXT, 80)) expect(oneLine(text)).toContain(line);
 });
 
 test('reads a short page whose blank middle is better lit than its text', async () => {

@@ -5,7 +5,7 @@ import { fadesAway } from './faded-lines';
 import type { GrayImage } from './gray-image';
 import { hiddenShare } from './hidden-text';
 import { sampleInk } from './ink';
-import { readRegion, type RecognizedWord } from './read-region';
+import { readLines, type RecognizedWord } from './read-lines';
 import { straighten } from './straighten';
 import { findUprightText } from './upright-text';
 
@@ -17,8 +17,8 @@ export interface Recognition {
 
 /** Fewer dark pixels than one short word has. */
 const MIN_INK = 100;
-const LIKELY_WORD = 70;
-const DOUBTFUL_WORD = 50;
+const LIKELY_WORD = 0.6;
+const DOUBTFUL_WORD = 0.3;
 const MAX_DOUBTFUL_SHARE = 0.25;
 const MAX_HIDDEN_SHARE = 0.05;
 const MAX_FADED_LINES = 3;
@@ -41,8 +41,8 @@ export const recognizePage = async (given: GrayImage): Promise<Recognition> => {
   const ink = sampleInk(image);
   if (ink.x.length < MIN_INK) return { text: '', isBlank: true };
 
-  const { page, regions, sample } = await findUprightText(straighten(image, ink, photo));
-  const read = await Promise.all(regions.map((region) => sample.get(region) ?? readRegion(region)));
+  const { page, sample, unread } = await findUprightText(straighten(image, ink, photo));
+  const read = [...sample, ...(await readLines(unread))];
   const lines = read.filter((found) => !isNoise(found));
   const words = lines.flat();
   const trusted = words.filter((word) => word.confidence >= DOUBTFUL_WORD);

@@ -1,6 +1,6 @@
 import { neighbors, range } from '../lists';
-import { median } from '../statistics';
-import { brightnessAt, WHITE, type GrayImage } from './gray-image';
+import { between, median } from '../statistics';
+import { WHITE, type GrayImage } from './gray-image';
 
 const STRIP = 64;
 const BAND = 160;
@@ -9,6 +9,8 @@ const MIN_CORRELATION = 0.6;
 const MIN_TEXT_ENERGY = 1e6;
 /** Recognition copes with lines that bend by fewer pixels than this. */
 const MIN_CURL = 5;
+/** Over this many pixels a line drops too little to matter. */
+const EVEN_WIDTH = 8;
 
 /** Going down one upright strip, where lines of text begin and end. */
 const lineEdges = ({ pixels, width, height }: GrayImage, strip: number) => {
@@ -60,24 +62,35 @@ const measureCurl = (image: GrayImage) => {
   });
 };
 
-const blend = (from: number, to: number, share: number) => from + (to - from) * share;
+/** Raises each part of a row by its drop. */
+const levelRow = (
+  { pixels, width, height }: GrayImage,
+  y: number,
+  drops: number[],
+  leveled: Uint8Array,
+) => {
+  for (let x = 0; x < width; x += EVEN_WIDTH) {
+    const from = Math.min(Math.max(y + between(drops, x / STRIP - 0.5), 0), height - 2);
+    const share = from - Math.floor(from);
+    const offset = (Math.floor(from) - y) * width;
+    const end = y * width + Math.min(x + EVEN_WIDTH, width);
+    for (let index = y * width + x; index < end; index++) {
+      const upper = pixels[index + offset] ?? 0;
+      leveled[index] = upper + ((pixels[index + offset + width] ?? 0) - upper) * share + 0.5;
+    }
+  }
+};
 
 /** Levels lines that bend because the paper didn't lie flat. */
 export const uncurl = (image: GrayImage): GrayImage => {
   const curl = measureCurl(image);
   if (curl.flat().every((drop) => Math.abs(drop) < MIN_CURL)) return image;
 
-  const { width, height } = image;
-  const pixels = new Uint8Array(width * height);
-  for (let y = 0; y < height; y++) {
-    const [above = [], below = []] = curl.slice(Math.floor(y / BAND));
-    const drops = above.map((drop, strip) => blend(drop, below[strip] ?? drop, (y / BAND) % 1));
-    for (let x = 0; x < width; x++) {
-      const place = Math.min(Math.max(x / STRIP - 0.5, 0), drops.length - 1);
-      const strip = Math.floor(place);
-      const drop = blend(drops[strip] ?? 0, drops[Math.ceil(place)] ?? 0, place - strip);
-      pixels[y * width + x] = brightnessAt(image, x, y + drop);
-    }
+  const strips = range(image.width / STRIP).map((strip) => curl.map((band) => band[strip] ?? 0));
+  const pixels = new Uint8Array(image.pixels.length);
+  for (let y = 0; y < image.height; y++) {
+    const drops = strips.map((bands) => between(bands, y / BAND));
+    levelRow(image, y, drops, pixels);
   }
-  return { pixels, width, height };
+  return { pixels, width: image.width, height: image.height };
 };

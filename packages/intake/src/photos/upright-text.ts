@@ -1,34 +1,26 @@
 import { totalLength } from '../statistics';
-import { heightOf, widthOf } from './blobs';
 import { eraseRules } from './erase-rules';
 import { toGray, toSharp } from './gray-image';
 import type { LitPage } from './page-cells';
-import { readRegion, type RecognizedWord } from './read-region';
-import { findTextRegions, type TextRegion } from './text-regions';
+import { readLines } from './read-lines';
+import { findTextLines, type TextLine } from './text-lines';
 import { uncurl } from './uncurl';
 
 const SAMPLE_LINES = 4;
-const SURE_WORD = 80;
+const SURE_WORD = 0.8;
 /** This many letters in confident words settle it, and the other turns aren't tried. */
-const SURE_LETTERS = 20;
+const SURE_LETTERS = 40;
 
-const isOneLine = (region: TextRegion) =>
-  heightOf(region) < region.letterHeight * 6 && widthOf(region) > heightOf(region) * 2;
-
-const readSample = async (regions: TextRegion[]) => {
-  const lines = regions.filter(isOneLine);
+const readSample = async (lines: TextLine[]) => {
   // The very widest may be the paper's edges.
-  const start = Math.floor(lines.length / 4);
-  const sample = new Map<TextRegion, RecognizedWord[]>();
-  let letters = 0;
-  for (const line of lines.slice(start, start + SAMPLE_LINES)) {
-    const words = await readRegion(line);
-    sample.set(line, words);
-    const sure = words.filter(({ confidence }) => confidence >= SURE_WORD);
-    letters += totalLength(sure.flatMap(({ text }) => text.match(/[a-z]{4,}/i) ?? []));
-    if (letters >= SURE_LETTERS) break;
-  }
-  return { sample, letters };
+  const start = Math.min(Math.floor(lines.length / 4), SAMPLE_LINES);
+  const sample = await readLines(lines.slice(start, start + SAMPLE_LINES));
+  const sure = sample.flat().filter(({ confidence }) => confidence >= SURE_WORD);
+  return {
+    sample,
+    unread: lines.toSpliced(start, SAMPLE_LINES),
+    letters: totalLength(sure.flatMap(({ text }) => text.match(/[a-z]{4,}/i) ?? [])),
+  };
 };
 
 const turn = async (page: LitPage, degrees: 90 | 180 | 270): Promise<LitPage> => {
@@ -42,9 +34,8 @@ const turn = async (page: LitPage, degrees: 90 | 180 | 270): Promise<LitPage> =>
 };
 
 const tryTurn = async (turned: LitPage) => {
-  const page = { ...turned, ...eraseRules(uncurl(turned)) };
-  const regions = findTextRegions(page);
-  return { page, regions, ...(await readSample(regions)) };
+  const page = { ...turned, ...uncurl(turned) };
+  return { page, ...(await readSample(findTextLines(eraseRules(page)))) };
 };
 
 /** A page and its text, turned whichever way a sample of it reads best. */

@@ -1,0 +1,21 @@
+import { heightOf, overlap, widthOf, type Blob, type Box } from './blobs';
+import { WHITE, type GrayImage } from './gray-image';
+
+/** Copies a box out of the page, with the given blobs painted over. */
+export const cutOut = (page: GrayImage, box: Box, unwanted: Blob[]): GrayImage => {
+  const [width, height] = [widthOf(box), heightOf(box)];
+  const pixels = new Uint8Array(width * height).fill(WHITE);
+  const [left, right] = [Math.max(box.left, 0), Math.min(box.right, page.width)];
+  for (let y = Math.max(box.top, 0); y < box.bottom; y++) {
+    const row = page.pixels.subarray(y * page.width + left, y * page.width + right);
+    pixels.set(row, (y - box.top) * width + left - box.left);
+  }
+  for (const run of unwanted.filter((blob) => overlap(blob, box)).flatMap(({ runs }) => runs)) {
+    const [from, to] = [Math.max(run.left - 1, left), Math.min(run.right + 1, right)];
+    for (let y = Math.max(run.y - 1, box.top); y <= run.y + 1 && from < to; y++) {
+      const start = (y - box.top) * width - box.left;
+      pixels.fill(WHITE, start + from, start + to);
+    }
+  }
+  return { pixels, width, height };
+};

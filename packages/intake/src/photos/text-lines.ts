@@ -1,0 +1,88 @@
+import { range } from '../lists';
+import {
+  bridgeRuns,
+  findBlobs,
+  heightOf,
+  middleOf,
+  overlap,
+  widen,
+  widthOf,
+  type Blob,
+  type Box,
+} from './blobs';
+import { cutOut } from './cut-out';
+import type { GrayImage } from './gray-image';
+import { findLetters } from './letters';
+import { withoutTexture } from './texture';
+
+/** A line of text, or a table's cell. */
+export interface TextLine {
+  /** Letters that touch count as one. */
+  letters: Box[];
+  left: number;
+  right: number;
+  /** The height of the page's usual letter, in pixels. */
+  letterHeight: number;
+  /** A part of the page, without the other lines' ink. */
+  cutOut: (box: Box) => GrayImage;
+}
+
+/** Bounds the work on a page that is mostly a picture. */
+const MAX_LINES = 800;
+/** No legible page holds more. */
+const MAX_LETTERS = 30_000;
+// The next three are in letter heights.
+const MAX_SPACE = 2.5;
+const MAX_MARK = 0.9;
+const MARK_RISE = 0.5;
+
+/** Letters are joined by their middles, since their tails reach into the lines around them. */
+const chainLetters = (letters: Blob[], maxSpace: number) => {
+  const middles = letters.flatMap((letter) => {
+    const depth = Math.ceil(heightOf(letter) / 2);
+    const top = Math.round(middleOf(letter) - depth / 2);
+    return range(depth).map((row) => ({
+      y: top + row,
+      left: letter.left,
+      right: letter.right,
+      letter,
+    }));
+  });
+  return findBlobs(bridgeRuns(middles, maxSpace)).map(({ runs, ...box }) => ({
+    ...box,
+    letters: [...new Set(runs.flatMap(({ parts }) => parts).map(({ letter }) => letter))],
+  }));
+};
+
+/** Finds the text on a level page, widest first. */
+export const findTextLines = (page: GrayImage): TextLine[] => {
+  const { image, letterHeight, letters, specks, drawings } = findLetters(page);
+  if (letters.length > MAX_LETTERS) return [];
+  const chains = withoutTexture(chainLetters(letters, letterHeight * MAX_SPACE), letterHeight)
+    .sort((a, b) => widthOf(b) - widthOf(a))
+    .slice(0, MAX_LINES)
+    .map((chain) => ({
+      ...chain,
+      reach: widen(chain, letterHeight * MAX_MARK, letterHeight * MARK_RISE),
+    }));
+  // A comma or a quotation mark may be as tall as a letter, and yet miss its line's middle.
+  const strays = chains.filter(
+    (chain, index) =>
+      chain.letters.every((letter) => heightOf(letter) < letterHeight * MAX_MARK) &&
+      chains.slice(0, index).some(({ reach }) => overlap(reach, chain)),
+  );
+  const lines = chains.filter((chain) => !strays.includes(chain));
+  const marks = [...specks, ...strays];
+
+  return lines.map((line) => {
+    const own = marks.filter((mark) => overlap(mark, line.reach));
+    const others = () => lines.flatMap((other) => (other === line ? drawings : other.letters));
+    return {
+      letters: line.letters,
+      left: own.reduce((left, mark) => Math.min(left, mark.left), line.left),
+      right: own.reduce((right, mark) => Math.max(right, mark.right), line.right),
+      letterHeight,
+      cutOut: (box) => cutOut(image, box, others()),
+    };
+  });
+};

@@ -1,0 +1,38 @@
+import { neighbors } from '../lists';
+import { shareOf } from '../statistics';
+import { overlap, widen, type Box } from './blobs';
+
+const MIN_LETTERS = 8;
+const MIN_LEVEL_SHARE = 0.6;
+/** Fewer may be signatures, or lines of brackets and commas. */
+const MIN_RAGGED_CHAINS = 12;
+// The next two are in letter heights.
+const LEVEL = 0.1;
+const REACH = 3;
+
+/** In print, nearly every letter starts or ends level with the next. */
+const isRagged = (letters: Box[], tolerance: number) =>
+  shareOf(
+    neighbors(letters.toSorted((a, b) => a.left - b.left)),
+    ([a, b]) => Math.min(Math.abs(a.top - b.top), Math.abs(a.bottom - b.bottom)) <= tolerance,
+  ) < MIN_LEVEL_SHARE;
+
+/** Leaves out the flecks of a picture, a carpet or a granite counter, which chain like letters. */
+export const withoutTexture = <Chain extends Box & { letters: Box[] }>(
+  chains: Chain[],
+  letterHeight: number,
+) => {
+  const isLong = ({ letters }: Chain) => letters.length >= MIN_LETTERS;
+  const tolerance = Math.max(letterHeight * LEVEL, 1);
+  const ragged = chains.filter((chain) => isLong(chain) && isRagged(chain.letters, tolerance));
+  if (ragged.length < MIN_RAGGED_CHAINS) return chains;
+
+  // A chain too short to judge is texture if it lies among texture.
+  const short = chains.filter((chain) => !isLong(chain));
+  const texture = new Set(ragged);
+  for (const chain of texture) {
+    const patch = widen(chain, letterHeight * REACH, letterHeight * REACH);
+    for (const near of short) if (overlap(patch, near)) texture.add(near);
+  }
+  return chains.filter((chain) => !texture.has(chain));
+};
