@@ -55,8 +55,11 @@ export const makeZip = (parts: Record<string, string | Uint8Array>) => {
   return archive.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
 };
 
+export const wordPart = (root: string, content: string) =>
+  `<w:${root} ${NAMESPACES}>${content}</w:${root}>`;
+
 export const makeWord = (body: string, parts: Record<string, string | Uint8Array> = {}) =>
   makeZip({
-    'word/document.xml': `<w:document ${NAMESPACES}><w:body>${body}</w:body></w:document>`,
+    'word/document.xml': wordPart('document', `<w:body>${body}</w:body>`),
     ...parts,
   });

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { CLAUSES, CONTRACT, fixture, makeWord, oneLine, paragraph, run } from '../../testing/files';
+import {
+  CLAUSES,
+  CONTRACT,
+  fixture,
+  makeWord,
+  oneLine,
+  paragraph,
+  run,
+  wordPart,
+} from '../../testing/files';
 import { readWord } from './read-word';
 
 const pagesOf = async (file) => (await readWord(file)).map((page) => page.text.trim());
@@ -8,6 +17,10 @@ const recorded = (count) => ({
   'docProps/app.xml': `<Properties><Pages>${count}</Pages></Properties>`,
 });
 const cell = (text) => `<w:tc>${paragraph(text)}</w:tc>`;
+const styled = (look, text) => `<w:r><w:rPr>${look}</w:rPr><w:t>${text}</w:t></w:r>`;
+const formField = (type, data) =>
+  `<w:r><w:fldChar w:fldCharType="begin"><w:ffData>${data}</w:ffData></w:fldChar><w:instrText>${type}</w:instrText><w:fldChar w:fldCharType="end"/></w:r>`;
+const RAISED = '<w:vertAlign w:val="superscript"/>';
 const BOX = `<w:txbxContent>${paragraph('No refunds.')}</w:txbxContent>`;
 const DRAWN_BOX = `<w:drawing><wps:txbx xmlns:wps="shapes">${BOX}</wps:txbx></w:drawing>`;
 const PAGE_BREAK = '<w:r><w:lastRenderedPageBreak/></w:r>';
@@ -65,8 +78,58 @@ test.each([
   expect(await pagesOf(await makeWord(body))).toEqual([expected]);
 });
 
-test('reads a term in a footer, but not its title', async () => {
-  const footer = `<w:ftr>${paragraph('Oak Court Lease')}${paragraph('A $40 fee applies.')}</w:ftr>`;
+test.each([
+  ['a double strike', styled('<w:strike w:val="0"/><w:dstrike/>', '$90') + run('$25'), '$25'],
+  ['hidden text', styled('<w:vanish/>', '$90') + run('$25'), '$25'],
+  ['text struck by its style', styled('<w:rStyle w:val="Cut"/>', '$90') + run('$25'), '$25'],
+  ['a style overruled', styled('<w:rStyle w:val="Cut"/><w:strike w:val="0"/>', '$25'), '$25'],
+  [
+    'text once hidden',
+    styled('<w:rPrChange><w:rPr><w:vanish/></w:rPr></w:rPrChange>', '$25'),
+    '$25',
+  ],
+  ['a note mark typed by hand', run('$25') + styled(RAISED, '1'), '$25'],
+  ['a raised numerator', run('1') + styled(RAISED, '1') + run('/2%'), '1 1/2%'],
+  ['an equation', '<m:oMath xmlns:m="math"><m:r><m:t>$25</m:t></m:r></m:oMath>', '$25'],
+  ['a page break', '<w:r><w:t>not</w:t><w:br w:type="page"/><w:t>due</w:t></w:r>', 'not\ndue'],
+  ['a check box', formField('FORMCHECKBOX', '<w:checkBox><w:checked/></w:checkBox>'), '☑'],
+  [
+    'a drop-down list',
+    formField(
+      'FORMDROPDOWN',
+      '<w:ddList><w:result w:val="1"/><w:listEntry w:val="$90"/><w:listEntry w:val="$25"/></w:ddList>',
+    ),
+    '$25',
+  ],
+])('reads a sentence with %s', async (_, runs, expected) => {
+  const file = await makeWord(`<w:p>${run('The fee is ')}${runs}</w:p>`, {
+    'word/styles.xml': wordPart(
+      'styles',
+      '<w:style w:type="character" w:styleId="Cut"><w:rPr><w:strike/></w:rPr></w:style>',
+    ),
+  });
+  expect(await pagesOf(file)).toEqual([`The fee is ${expected}`]);
+});
+
+test('joins a drop cap to its word', async () => {
+  const capital = `<w:p><w:pPr><w:framePr w:dropCap="drop"/></w:pPr>${run('N')}</w:p>`;
+  expect(await pagesOf(await makeWord(capital + paragraph('o refunds.')))).toEqual(['No refunds.']);
+});
+
+test('reads a field in a footnote', async () => {
+  const note = `<w:footnote w:id="2"><w:p><w:fldSimple>${run('$25')}</w:fldSimple></w:p></w:footnote>`;
+  const file = await makeWord(
+    `<w:p>${run('Fee')}<w:r><w:footnoteReference w:id="2"/></w:r></w:p>`,
+    {
+      'word/footnotes.xml': wordPart('footnotes', note),
+    },
+  );
+  expect(await pagesOf(file)).toEqual(['Fee\n\n$25']);
+});
+
+test('reads a term in a footer, but not its title or a struck term', async () => {
+  const struck = `<w:p>${styled('<w:strike/>', 'A $90 fee applies.')}</w:p>`;
+  const footer = `<w:ftr>${struck}${paragraph('Oak Court Lease')}${paragraph('A $40 fee applies.')}</w:ftr>`;
   const file = await makeWord(paragraph('No pets.'), { 'word/footer1.xml': footer });
   expect(await pagesOf(file)).toEqual(['No pets.\n\nA $40 fee applies.']);
 });
