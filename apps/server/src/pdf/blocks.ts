@@ -25,7 +25,8 @@ const drawSignature = ({ above, lines }: BlockOf<'signature'>, page: Page): Cont
   if (page.style !== 'pleading') return [{ text: above ?? '', marginBottom: 20 }, signed];
   return {
     columns: [above ?? '', { ...signed, width: page.width * 0.55 }],
-    margin: [0, page.leading, 0, page.gap],
+    marginTop: page.leading,
+    marginBottom: page.gap,
   };
 };
 
@@ -55,10 +56,11 @@ const drawBlock = (block: Block, page: Page, number: number): Content => {
       return {
         text: block.lines.join('\n'),
         ...spaced(page.fontSize, page.tightLeading),
-        margin: [isPleading ? INCH : 0, 0, 0, page.gap],
+        marginLeft: isPleading ? INCH : 0,
+        marginBottom: page.gap,
       };
     case 'list':
-      return { ol: [...block.items], margin: [INCH / 4, 0, 0, marginBottom] };
+      return { ol: [...block.items], marginLeft: INCH / 4, marginBottom };
     case 'signature':
       return drawSignature(block, page);
     case 'banner':
@@ -88,20 +90,33 @@ const belongTogether = (before: Block, block: Block, { style }: Page) =>
     block.type === 'list' ||
     (style === 'pleading' && isFormalPart(before) && isFormalPart(block)));
 
+/** Space after the last block would spill over from a full page, and make a blank one. */
+const withoutSpaceAfter = (content: Content): Content => {
+  if (typeof content === 'string') return content;
+  return Array.isArray(content)
+    ? [...content.slice(0, -1), ...content.slice(-1).map(withoutSpaceAfter)]
+    : { ...content, marginBottom: 0 };
+};
+
+const startsPage = (block: Block) => block.type === 'heading' && block.newPage;
+
 export const drawBlocks = (blocks: Block[], page: Page): Content[] => {
   const groups: { stack: Content[]; unbreakable?: boolean; pageBreak?: 'before' }[] = [];
   let number = 0;
   blocks.forEach((block, index) => {
     if (block.type === 'paragraph' && block.numbered) number += 1;
-    const drawn = drawBlock(block, page, number);
-    const [before, group] = [blocks[index - 1], groups.at(-1)];
-    if (before && group && belongTogether(before, block, page)) {
+    const [before, next, group] = [blocks[index - 1], blocks[index + 1], groups.at(-1)];
+    const content = drawBlock(block, page, number);
+    const drawn = !next || startsPage(next) ? withoutSpaceAfter(content) : content;
+    // A paper's title stays under its caption, even if the text has to start on the next page.
+    const followsTitle = blocks[index - 2]?.type === 'caption';
+    if (before && group && !followsTitle && belongTogether(before, block, page)) {
       group.stack.push(drawn);
       group.unbreakable = true;
     } else {
       groups.push({
         stack: [drawn],
-        ...(block.type === 'heading' && block.newPage && { pageBreak: 'before' }),
+        ...(startsPage(block) && { pageBreak: 'before' }),
       });
     }
   });
