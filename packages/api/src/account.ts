@@ -14,7 +14,8 @@ const emailSchema = z
   .pipe(z.email('Enter a valid email address').max(254, 'Enter a valid email address'));
 
 /** Keeps the digits of a pasted "123 456". */
-export const digitsOf = (typed: string): string => typed.normalize('NFKC').replace(/\D/g, '');
+export const digitsOf = (typed: string): string =>
+  typed.replace(/\P{N}/gu, '').normalize('NFKC').replace(/\D/g, '');
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 

@@ -1,8 +1,10 @@
+import { withFewAccents } from './values';
+
 const TYPED_AMOUNT = /^(\d{1,3}(?:[, ]\d{3})+|\d*)(?:\.(\d{0,2}))?$/;
 
 /** Reads "$1,200.50" and "1200.5" alike. Null for anything ambiguous, such as "1.200,50". */
 export const parseCents = (typed: string): number | null => {
-  const bare = typed
+  const bare = withFewAccents(typed)
     .normalize('NFKC')
     .replace(/usd|us\$|dollars?|\$/gi, '')
     .trim();
