@@ -23,6 +23,14 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    // What runs on a phone. The types know this method, but Hermes does not.
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/{api,law}/src/**/*.ts'],
+    ignores: ['**/*.test.*', 'packages/law/src/help/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Copy, then sort.' }],
+    },
+  },
+  {
     // Jest's mock factories can load modules only with require.
     files: ['{apps,dev}/mobile/**/*.{js,test.ts,test.tsx}'],
     languageOptions: { globals: globals.jest },
