@@ -1,3 +1,4 @@
+import { findLineNumbers } from './line-numbers';
 import { groupIntoRows, pitch, type Row, type Word } from './rows';
 
 const BLANK = /^_+$/;
@@ -17,9 +18,10 @@ const dropFilledBlanks = (words: Word[]) =>
     return !overlaps(words[index - 1]) && !overlaps(words[index + 1]);
   });
 
-/** Some programs make bold type by printing twice. */
+/** Some programs make bold or shadowed type by printing twice. */
 const isOverprint = (last: Word, word: Word) =>
-  last.text.endsWith(word.text) && Math.abs(word.right - last.right) < word.size * 0.12;
+  Math.abs(word.right - last.right) < word.size * (word.text.length > 1 ? 0.3 : 0.15) &&
+  last.text.endsWith(word.text);
 
 /** Left in, a footnote's mark would turn $50 into $501. */
 const isNoteMark = (last: Word, word: Word) =>
@@ -32,7 +34,12 @@ const joinPieces = (words: Word[]) => {
   const joined: Word[] = [];
   for (const word of words) {
     const last = joined.at(-1);
-    if (last && (isOverprint(last, word) || isNoteMark(last, word))) continue;
+    if (last && isOverprint(last, word)) continue;
+    if (last && isNoteMark(last, word)) {
+      const isNumerator = /^[/⁄]/.test(words[words.indexOf(word) + 1]?.text ?? '');
+      if (isNumerator) joined.push(word);
+      continue;
+    }
     const reach = word.size * (word.followsSpace ? 0.05 : 0.15);
     if (last && word.left - last.right < reach && word.left - last.right > -3 * reach) {
       joined[joined.length - 1] = { ...last, text: last.text + word.text, right: word.right };
@@ -43,20 +50,35 @@ const joinPieces = (words: Word[]) => {
   return joined;
 };
 
+/** A narrow cell may hold only "3." on its first line, and the heading itself on the next. */
+const hasHeadingBelow = (marker: Word, text: Word, [below, beside]: Word[]) =>
+  below &&
+  Math.abs(below.left - marker.left) < marker.size * 0.2 &&
+  Math.abs((beside ?? text).left - text.left) < marker.size * 0.2 &&
+  below.right < text.left - marker.size * 0.7 &&
+  /^\p{Lu}\p{L}{3}/u.test(below.text);
+
 /** Widens "1." or a bullet up to its text, so that the indent isn't taken for a table's gap. */
-const attachMarkers = (words: Word[]) =>
+const attachMarkers = (words: Word[], nextRow: Word[]) =>
   words.map((word, index) => {
     const next = words[index + 1];
     const isMarker =
       next &&
       word.left - (words[index - 1]?.right ?? -Infinity) > word.size &&
       next.left - word.right < word.size * MAX_MARKER_GAP_EMS &&
-      LIST_MARKER.test(word.text);
+      LIST_MARKER.test(word.text) &&
+      !hasHeadingBelow(word, next, nextRow);
     return isMarker ? { ...word, right: next.left } : word;
   });
 
+const toUnnumberedRows = (words: Word[]) => {
+  const rows = groupIntoRows(words);
+  const numbers = new Set(findLineNumbers(rows));
+  return numbers.size > 0 ? groupIntoRows(words.filter((word) => !numbers.has(word))) : rows;
+};
+
 export const toCleanRows = (words: Word[]): Row[] =>
-  groupIntoRows(words).map((row) => ({
+  toUnnumberedRows(words).map((row, index, rows) => ({
     ...row,
-    words: attachMarkers(joinPieces(dropFilledBlanks(row.words))),
+    words: attachMarkers(joinPieces(dropFilledBlanks(row.words)), rows[index + 1]?.words ?? []),
   }));

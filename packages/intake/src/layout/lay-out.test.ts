@@ -41,8 +41,73 @@ test.each([
     ],
     'Late Charges\tTenant pays $50 for each day that rent is overdue.',
   ],
+  [
+    'a heading in the margin, under its number',
+    ['3.         Tenant pays $50 for', 'Charges    each day that rent', '           is overdue.'],
+    '3. Charges\tTenant pays $50 for each day that rent is overdue.',
+  ],
+  [
+    'labels beside the middle and the end of their cells',
+    [
+      '             Tenant pays $50 for',
+      'Late fee     each day that rent',
+      '             is overdue.',
+      '',
+      '             Tenant pays $25 for',
+      'Key fee      each lost key.',
+    ],
+    'Late fee\tTenant pays $50 for each day that rent is overdue.\nKey fee\tTenant pays $25 for each lost key.',
+  ],
+  [
+    'a page with balloons in its margin',
+    [
+      'Tenant pays a late fee of $50 for each day     Deleted: $500',
+      'that the rent is overdue.                      Commented [A1]: Is',
+      '                                               this too much?',
+    ],
+    'Tenant pays a late fee of $50 for each day\nthat the rent is overdue.',
+  ],
+  [
+    'an amendment that only looks like a balloon',
+    ['Deleted: Section 4.', 'Added: A $50 late fee.'],
+    'Deleted: Section 4.\nAdded: A $50 late fee.',
+  ],
 ])('lays out %s', (_, lines, expected) => {
   expect(layOut(typeset(lines))).toBe(expected);
+});
+
+test.each([
+  ['every line', 1, -40],
+  ['every fifth line', 5, -40],
+  ['the right', 1, 300],
+])('drops line numbers on %s', (_, step, left) => {
+  const lines = CLAUSES.slice(0, 5).flatMap((clause) => wrap(clause, 55));
+  const numbers = lines.map((_, index) => ((index + 1) % step === 0 ? `${index + 1}` : ''));
+  expect(layOut([...typeset(lines), ...typeset(numbers, left)])).toBe(layOut(typeset(lines)));
+});
+
+test.each([
+  ['clauses', (number) => `${number}   ${wrap(CLAUSES[number].slice(3), 55).join('\n    ')}`],
+  ['periods', (number) => `${number}   months paid in advance at the standard rate`],
+])('keeps the numbers of %s', (_, item) => {
+  const text = [2, 3, 4, 5, 6, 7, 8].map(item).join('\n');
+  expect(oneLine(layOut(typeset(text.split('\n'))))).toBe(oneLine(text));
+});
+
+test('keeps figures that count up beside the middle of wrapped cells', () => {
+  const rows = [5, 10, 15].flatMap((days) => [
+    '        Tenant pays a further fee of $50 once the',
+    `${days}`.padEnd(8) + 'rent has been overdue for so many days in',
+    '        a row.',
+    '',
+  ]);
+  expect(layOut(typeset(['Days    Fee', '', ...rows])).match(/^\d+/gm)).toEqual(['5', '10', '15']);
+});
+
+test('joins a drop cap to its word', () => {
+  const capital = { text: 'N', left: 0, right: 19, baseline: 12, size: 27, followsSpace: true };
+  const lines = ['    o refund is given for', '    any part of a month', 'that is not used.'];
+  expect(oneLine(layOut([capital, ...typeset(lines)]))).toBe(`N${oneLine(lines.join(' '))}`);
 });
 
 test('keeps every clause whole across columns, whatever their number, width, gutter and offset', () => {

@@ -1,6 +1,8 @@
+import { withoutBalloons } from './balloons';
 import { toCleanRows } from './clean-words';
 import { splitColumns } from './columns';
 import { findGutters, withoutMargins } from './gutters';
+import { settleLargeWords } from './large-words';
 import { joinLines, toLine, type Line } from './paragraphs';
 import type { Row, Word } from './rows';
 import { tableLines } from './tables';
@@ -37,4 +39,10 @@ const inReadingOrder = (rows: Row[], depth: number): Line[] => {
 };
 
 /** A page's text in the order that a person reads it, whatever order the words came in. */
-export const layOut = (words: Word[]) => joinLines(inReadingOrder(toCleanRows(words), 0));
+export const layOut = (words: Word[]) => {
+  const { body, overlay } = settleLargeWords(withoutBalloons(words));
+  return [body, overlay]
+    .map((layer) => joinLines(inReadingOrder(toCleanRows(layer), 0)))
+    .filter(Boolean)
+    .join('\n\n');
+};

@@ -1,19 +1,26 @@
 import { neighbors } from '../lists';
+import { quantile } from '../statistics';
 import { startsMidSentence } from '../text/sentences';
 import type { Gutter } from './gutters';
 import { rowText, type Line } from './paragraphs';
 import { pitch, toRow, type Row } from './rows';
 
-type Cells = (Row | undefined)[];
+interface TableRow {
+  first: Row;
+  last: Row;
+  columns: Row[][];
+}
 
 const WRAPPED_LINE_EMS = 1.6;
+const CENTERED_EMS = 0.3;
+const MAX_LABEL_LINES = 4;
 const ENDS_MID_PHRASE = /(?:,| (?:the|an?|of|to|in|on|for|by|with|and|or))$/;
 const AMOUNT = /^\$? ?[\d,.]{1,15}%?$|^\$/;
 
-const splitIntoCells = (row: Row, edges: number[]): Cells =>
+const splitIntoCells = (row: Row, edges: number[]) =>
   neighbors([-Infinity, ...edges, Infinity]).map(([left, right]) => {
     const words = row.words.filter((word) => word.left >= left && word.left < right);
-    return words.length > 0 ? toRow(words) : undefined;
+    return words.length > 0 ? [toRow(words)] : [];
   });
 
 const runsOn = (above: string, below: string) =>
@@ -21,8 +28,8 @@ const runsOn = (above: string, below: string) =>
   (startsMidSentence(below) && above.split(' ').length > 2);
 
 /** Whether a printed line carries on the cells above it, or begins a row of the table. */
-const continues = (tableRow: Row[][], cells: Cells) => {
-  const wraps = cells.flatMap((cell, column) => {
+const continues = (tableRow: Row[][], cells: Row[][]) => {
+  const wraps = cells.flatMap(([cell], column) => {
     const last = tableRow[column]?.at(-1);
     if (!cell || !last) return [];
     return [{ column, above: rowText(last), below: rowText(cell), distance: pitch(last, cell) }];
@@ -43,20 +50,72 @@ const cellText = (lines: Row[]) =>
     .join('\n')
     .replace(/(?<!\p{L}-)\n/gu, ' ');
 
+const gather = (parts: TableRow[], belongs: (open: TableRow, part: TableRow) => boolean) => {
+  const gathered: (TableRow & { parts: TableRow[] })[] = [];
+  for (const part of parts) {
+    const open = gathered.at(-1);
+    if (open && belongs(open, part)) {
+      part.columns.forEach((lines, column) => open.columns[column]?.push(...lines));
+      open.last = part.last;
+      open.parts.push(part);
+    } else {
+      const { first, last } = part;
+      gathered.push({
+        first,
+        last,
+        columns: part.columns.map((lines) => [...lines]),
+        parts: [part],
+      });
+    }
+  }
+  return gathered;
+};
+
+/** The stretches of printed lines that have no cell's padding between them. */
+const findBands = (printed: TableRow[]) => {
+  const [whole] = gather(printed, () => true);
+  const pitches = whole?.columns.flatMap(neighbors).map(([above, below]) => pitch(above, below));
+  const spacing = Math.min(quantile(pitches ?? [], 0.1) * 1.12, WRAPPED_LINE_EMS);
+  return gather(printed, (open, part) =>
+    open.columns.some((lines) => {
+      const last = lines.at(-1);
+      return last && part.columns.some(([cell]) => cell && pitch(last, cell) < spacing);
+    }),
+  );
+};
+
+/** Whether a label is set beside the middle or the end of a longer cell, and not beside its start. */
+const hasLoweredLabel = ({ columns: [label = [], ...others] }: TableRow) =>
+  others.some((cell) => {
+    const [first, last, top, bottom] = [label[0], label.at(-1), cell[0], cell.at(-1)];
+    if (!first || !last || !top || !bottom || label.length > MAX_LABEL_LINES) return false;
+    const [above, below] = [pitch(top, first), pitch(last, bottom)];
+    const isOneCell = () => neighbors(cell.map(rowText)).some((pair) => runsOn(...pair));
+    return (
+      above > CENTERED_EMS &&
+      neighbors(label).every((pair) => pitch(...pair) < WRAPPED_LINE_EMS) &&
+      (Math.abs(above - below) < CENTERED_EMS || (below < CENTERED_EMS && isOneCell()))
+    );
+  });
+
 /** One line for each row of the table, with a wrapped cell's lines kept together. */
 export const tableLines = (rows: Row[], gutters: Gutter[]): Line[] => {
   const edges = gutters.map((gutter) => gutter.right).sort((a, b) => a - b);
-  const tableRows: { first: Row; last: Row; columns: Row[][] }[] = [];
-  for (const row of rows) {
-    const cells = splitIntoCells(row, edges);
-    const open = tableRows.at(-1);
-    if (open && pitch(open.last, row) <= WRAPPED_LINE_EMS && continues(open.columns, cells)) {
-      cells.forEach((cell, column) => cell && open.columns[column]?.push(cell));
-      open.last = row;
-    } else {
-      tableRows.push({ first: row, last: row, columns: cells.map((cell) => (cell ? [cell] : [])) });
-    }
-  }
+  const printed = rows.map((row) => ({
+    first: row,
+    last: row,
+    columns: splitIntoCells(row, edges),
+  }));
+  const wholeRows = new Map(
+    findBands(printed)
+      .filter(hasLoweredLabel)
+      .flatMap((band) => band.parts.map(({ first }) => [first, band] as const)),
+  );
+  const tableRows = gather(printed, (open, { first, columns }) =>
+    wholeRows.has(open.last) || wholeRows.has(first)
+      ? wholeRows.get(open.last) === wholeRows.get(first)
+      : pitch(open.last, first) <= WRAPPED_LINE_EMS && continues(open.columns, columns),
+  );
   return tableRows.map(({ first, last, columns }) => ({
     first,
     last,

@@ -1,0 +1,27 @@
+import { sharesRow, type Word } from './rows';
+
+const LABELS = ['Deleted:', 'Formatted:', 'Commented', 'Comment'];
+const COMMENT_NUMBER = /^\[\w+\]:$/;
+
+const opensBalloon = (word: Word, words: Word[]) =>
+  LABELS.includes(word.text) &&
+  (word.text.endsWith(':') ||
+    words.some((next) => sharesRow(word, next) && COMMENT_NUMBER.test(next.text)));
+
+/** Word prints deleted text and comments in a margin of their own, to the right of the page. */
+export const withoutBalloons = (words: Word[]) => {
+  const [first] = words
+    .filter((word) => opensBalloon(word, words))
+    .sort((a, b) => a.baseline - b.baseline);
+  if (!first) return words;
+  const edge = first.left - first.size / 2;
+  const page = words.filter((word) => word.left < edge);
+  const margin = words.filter((word) => word.left >= edge);
+  const pageWidth = page.reduce((width, word) => Math.max(width, edge - word.left), 0);
+  const isMargin =
+    page.every((word) => word.right < edge) &&
+    margin.every(
+      (word) => word.baseline > first.baseline - first.size && word.right - edge < pageWidth / 2,
+    );
+  return isMargin ? page : words;
+};
