@@ -21,9 +21,9 @@ export const readCaseRecord = async (
   userId: string,
   caseId: string,
 ): Promise<CaseRecord> => {
-  const [facts, pack, deadlines, documents, summaries] = await Promise.all([
-    getCase(services, { userId, id: caseId }),
-    getPrepPack(services, { userId, id: caseId }),
+  const facts = await getCase(services, { userId, id: caseId });
+  const [pack, deadlines, documents, summaries] = await Promise.all([
+    getPrepPack(services, userId, facts),
     listDeadlines(services, { userId, caseId }),
     listDocuments(services, { userId, caseId }),
     listScans(services, { userId, caseId }),

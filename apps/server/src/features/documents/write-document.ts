@@ -56,8 +56,7 @@ export const writeDocument = async (
   order: DocumentOrder,
   earlier?: DocumentRow,
 ) => {
-  const ofCase = { userId: order.userId, id: order.caseId };
-  const facts = await getCase(services, ofCase);
+  const facts = await getCase(services, { userId: order.userId, id: order.caseId });
   const { version, template, state } = chooseTemplate(order, facts, earlier);
   const today = toCourtTime(new Date(), courtZoneOf(state, facts.county)).day;
   const answers = requireGoodAnswers(template, order, today);
@@ -68,7 +67,7 @@ export const writeDocument = async (
           state,
           today,
           case: facts,
-          pack: await getPrepPack(services, ofCase),
+          pack: await getPrepPack(services, order.userId, facts),
         })
       : version.write(given, { state });
   return {

@@ -7,6 +7,7 @@ import {
 import { deleteRoute, idParams, recordOf } from '../../http/record-routes';
 import { createRouter, jsonBody, jsonReply } from '../../http/router';
 import type { Services } from '../../services';
+import { getCase } from '../cases/read-cases';
 import { getPrepPack } from './get-prep-pack';
 import { deletePrepEntry, listPrepEntries, savePrepEntry } from './prep-entries';
 
@@ -19,7 +20,10 @@ export const prepRoutes = (services: Services) =>
         request: { params: idParams },
         responses: { 200: jsonReply(prepPackSchema, "The pack, made from the case's facts today") },
       },
-      async (c) => c.json(await getPrepPack(services, recordOf(c))),
+      async (c) => {
+        const facts = await getCase(services, recordOf(c));
+        return c.json(await getPrepPack(services, c.var.userId, facts));
+      },
     )
     .openapi(
       {
