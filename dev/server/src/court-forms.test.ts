@@ -75,6 +75,7 @@ test('what is too long for its box goes on an attachment, with each word once', 
   expect(text.match(/word\d+/g)).toEqual(NUMBERED_WORDS);
   expect(text).toMatch(/word6 .*Continued on the attachment.*SC-100, Item 3.*word400/);
   expect(text).toContain(opposingParty);
+  expect(text).toMatch(/Attachment to form SC-100\. Case number: .*Plaintiff: Jordan Reyes/);
 });
 
 test('a blank that lacks a needed field fails, and costs nothing', async () => {

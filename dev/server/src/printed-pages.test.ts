@@ -1,3 +1,4 @@
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { LONG_STATEMENT, newAuthor, NUMBERED_WORDS } from './testing/document-author';
 import { startTestServer } from './testing/test-server';
@@ -69,19 +70,55 @@ test.each(['TX', 'FL', 'IL', 'AZ'])(
   },
 );
 
-test("California's text sits on its 28 numbered lines, with the court on line 8", async () => {
-  const author = await withPro({ state: 'CA' });
-  const pages = await author.pagesOf((await author.generate('answer_ca')).body);
-  expect(pages[0]).toMatch(/^8\s+SUPERIOR COURT OF THE STATE OF CALIFORNIA/m);
-  for (const page of pages) {
-    const lines = page
-      .split('\n')
-      .filter((line) => line.trim())
-      .slice(0, 28);
-    expect(lines.map((line) => parseInt(line))).toEqual(
-      Array.from({ length: 28 }, (_, index) => index + 1),
-    );
-  }
+/** Line numbers stand left of this, in points. */
+const MARGIN = 90;
+
+/** Each piece of text in a PDF, and where on its page it starts. */
+const marksOf = async (pdf) => {
+  const document = await getDocument({ data: new Uint8Array(pdf) }).promise;
+  const marks = [];
+  for (let number = 1; number <= document.numPages; number++)
+    for (const { str, transform } of (await (await document.getPage(number)).getTextContent())
+      .items)
+      if (str.trim()) marks.push({ text: str, x: transform[4], y: Math.round(transform[5]) });
+  return marks;
+};
+
+const LONG_CAPTION = {
+  yourStreet: '12845 Northwest Old Martin Luther King Junior Boulevard, Building 14, Apt. 2207',
+  yourEmail: 'jordan.alexander.reyes.villanueva@students.communitycollege.example.com',
+  opposingParty: 'Consolidated Receivables Acquisition and Recovery Trust, '.repeat(3),
+  otherDefendants: 'Villanueva Family Landscaping and Irrigation Services, '.repeat(3),
+};
+
+test.each([
+  ['CA', 28, 8, {}],
+  ['CA', 28, 8, LONG_CAPTION],
+  ['AZ', 24, 6, { court: 'superior' }],
+  ['AZ', 24, 8, { court: 'superior', ...LONG_CAPTION }],
+])(
+  'an answer in %s sits on %i numbered lines, with the court on line %i (%#)',
+  async (state, length, courtLine, answers) => {
+    const author = await withPro({ state });
+    const { body } = await author.generate(`answer_${state.toLowerCase()}`, { answers });
+    const marks = await marksOf((await author.call('GET', `/documents/${body.id}/pdf`)).body);
+    const numbers = marks.filter(({ x }) => x < MARGIN);
+    const words = marks.filter(({ x, y }) => x > MARGIN && y >= numbers.at(-1).y);
+    const lineOf = (word) => Number(numbers.find(({ y }) => y === word.y)?.text);
+    const text = words.slice(words.findIndex(({ text }) => text.includes('answers')));
+
+    expect(numbers.at(-1).text).toBe(String(length));
+    expect(lineOf(words.find(({ text }) => text.includes('SUPERIOR')))).toBe(courtLine);
+    expect(text.length).toBeGreaterThan(length);
+    expect(text.filter((word) => !lineOf(word))).toEqual([]);
+  },
+);
+
+test('a title stays on the first page, under a long caption', async () => {
+  const author = await withPro({ state: 'IL' });
+  const answers = { ...LONG_CAPTION, yourName: 'Jordan Alexander Reyes Villanueva '.repeat(3) };
+  const [first] = await author.pagesOf((await author.generate('answer_il', { answers })).body);
+  expect(first).toContain('APPEARANCE');
 });
 
 test("the prep pack has its five parts and the user's own entries", async () => {

@@ -1,25 +1,32 @@
 import type { Caption } from '@evenhand/law';
-import { BARE, INCH, line, type Page } from './page';
+import { BARE, INCH, LETTER_SIZE, line, type Page } from './page';
 import type { Content } from './pdfmake';
-import { spaced, wrapText } from './typeface';
+import { spaced, widthOf, wrapText } from './typeface';
 
 const GUTTER = 12;
 
+/** A word that is too wide, such as a long email address, runs on over several lines. */
 const countLines = (texts: string[], { fontSize }: Page, width: number) =>
-  texts.flatMap((text) => wrapText(text, fontSize, width).lines).length;
+  texts
+    .flatMap((text) => wrapText(text, fontSize, width).lines)
+    .reduce((count, text) => count + (Math.ceil(widthOf(text.trim(), fontSize) / width) || 1), 0);
 
-const drawCorner = ({ corner = [], headingLine }: Caption, page: Page): Content => {
+/** On pleading paper, what follows single-spaced text must start on a numbered line again. */
+const toWholeLines = (height: number, { tightLeading }: Page) =>
+  Math.ceil(height / tightLeading) * tightLeading;
+
+const drawCorner = ({ corner = [], headingLine, singleSpaced }: Caption, page: Page): Content => {
   if (!headingLine) return corner.map((text) => ({ text, bold: true, marginBottom: page.gap }));
-  const width = page.width * 0.55;
+  const width = LETTER_SIZE.width / 2 - page.left;
   const room = (headingLine - 1) * page.tightLeading;
   const count = countLines(corner, page, width);
   // A long address is single-spaced, as the rules allow, so that the heading keeps its line.
-  const leading = page.numberedLines && count >= headingLine ? page.leading / 2 : page.tightLeading;
-  const needed = Math.ceil((count * leading + page.gap) / page.tightLeading) * page.tightLeading;
+  const fitted = page.numberedLines && count >= headingLine ? page.leading / 2 : page.tightLeading;
+  const leading = singleSpaced ? page.singleLeading : fitted;
   return {
     table: {
       widths: [width],
-      heights: [Math.max(room, needed)],
+      heights: [Math.max(room, toWholeLines(count * leading + page.gap, page))],
       body: [[{ text: corner.join('\n'), ...spaced(page.fontSize, leading) }]],
     },
     layout: BARE,
@@ -27,10 +34,11 @@ const drawCorner = ({ corner = [], headingLine }: Caption, page: Page): Content 
 };
 
 export const drawCaption = (caption: Caption, page: Page): Content => {
-  const { heading, headingAtLeft, parties, divider, details } = caption;
+  const { heading, headingAtLeft, parties, divider, details, singleSpaced } = caption;
   const [plaintiff, firstRole, versus, defendant, secondRole] = parties;
   const half = page.width / 2 - GUTTER;
-  const space = page.numberedLines ? [] : [' '];
+  const leading = singleSpaced ? page.singleLeading : page.tightLeading;
+  const space = leading < page.leading ? [' '] : [];
   const sides = [
     plaintiff,
     { text: firstRole, marginLeft: INCH },
@@ -41,14 +49,15 @@ export const drawCaption = (caption: Caption, page: Page): Content => {
     { text: secondRole, marginLeft: INCH },
   ];
   const facts = details.flatMap((detail, index) => (index === 0 ? detail : [...space, detail]));
-  const height = Math.max(
+  const count = Math.max(
     countLines([...parties, ...space, ...space], page, half - GUTTER),
     countLines(facts, page, half),
   );
-  const signs = Array<string>(height)
+  const signs = Array<string>(count)
     .fill(divider ?? '')
     .join('\n');
   const rule = divider ? 0 : 0.5;
+  const height = (heading.length + 1 + count) * leading;
   return {
     stack: [
       drawCorner(caption, page),
@@ -56,7 +65,7 @@ export const drawCaption = (caption: Caption, page: Page): Content => {
         text: heading.join('\n'),
         bold: true,
         alignment: headingAtLeft ? 'left' : 'center',
-        marginBottom: page.tightLeading,
+        marginBottom: leading,
       },
       {
         table: {
@@ -71,7 +80,7 @@ export const drawCaption = (caption: Caption, page: Page): Content => {
       },
       divider ? [] : { canvas: [line([0, 0], [half, 0])] },
     ],
-    ...spaced(page.fontSize, page.tightLeading),
-    marginBottom: page.numberedLines ? page.leading : page.gap,
+    ...spaced(page.fontSize, leading),
+    marginBottom: page.numberedLines ? toWholeLines(height + leading, page) - height : page.gap,
   };
 };

@@ -37,12 +37,14 @@ export const measurePage = ({
 }: PageFormat) => {
   const { spacing, margin } = STYLES[style];
   const leading = fontSize * spacing;
+  const singleLeading = fontSize * 1.22;
   const left = numberedLines ? 1.4 * INCH : margin;
   const height = numberedLines ? numberedLines * leading : LETTER_SIZE.height - 2 * margin;
   return {
     style,
     fontSize,
     leading,
+    singleLeading,
     numberedLines,
     left,
     top: margin,
@@ -51,7 +53,7 @@ export const measurePage = ({
     bottom: LETTER_SIZE.height - margin - height - 1,
     width: LETTER_SIZE.width - left - margin,
     /** For addresses and captions. On pleading paper, these too must sit on the numbered lines. */
-    tightLeading: numberedLines ? leading : fontSize * 1.22,
+    tightLeading: numberedLines ? leading : singleLeading,
     /** The space after a block that is not double-spaced. */
     gap: numberedLines ? 0 : fontSize * 0.85,
   };

@@ -38,7 +38,7 @@ export const fillForm = async (
         absolutePosition: { x: box.x + 2, y: box.y + row * LINE_PITCH + FIRST_LINE - fontSize },
       }),
     );
-    if (rest) continued.set(item, rest);
+    if (rest) continued.set(rest === text ? item : `${item} (continued)`, rest);
     if (rest && tickIfContinued) ticks.add(tickIfContinued);
   }
   for (const box of [...ticks].map(boxOf)) overlays[box.pageIndex]?.push(cross(box));

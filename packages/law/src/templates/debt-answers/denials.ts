@@ -1,7 +1,7 @@
 import type { FieldCondition, ParagraphResponse, TemplateWarning } from '@evenhand/api';
 import { choice, is, longText, onlyIf, responses } from '../questions/kinds';
 import type { Question, QuestionStep } from '../types';
-import { heading, numbered, ownWords, present } from '../writing/blocks';
+import { heading, numbered, present } from '../writing/blocks';
 import type { Block } from '../writing/content';
 import type { Given } from '../writing/given';
 
@@ -86,11 +86,11 @@ export const writeDenials = (given: Given, wording: DenialWording): Block[] => {
   return present([
     heading(`RESPONSES TO THE ${complaint.toUpperCase()}`),
     ...given.responses('paragraphs').map(respond),
-    ...ownWords(
-      partlyTrue &&
+    // One paragraph, so that "only the following" covers every line of it.
+    partlyTrue &&
+      numbered(
         `Within the paragraphs denied above, Defendant admits only the following: ${partlyTrue}`,
-      numbered,
-    ),
+      ),
     deniesTheRest &&
       numbered(`Any allegation of the ${complaint} that is not answered above is denied.`),
   ]);

@@ -1,6 +1,6 @@
 import type { FieldCondition, TemplateWarning } from '@evenhand/api';
 import { address } from '../questions/common';
-import { choice, email, is, name } from '../questions/kinds';
+import { answered, choice, email, is, name, warn } from '../questions/kinds';
 import type { Question, QuestionStep } from '../types';
 import { BLANK, heading, lines, paragraph, signature } from '../writing/blocks';
 import type { Block } from '../writing/content';
@@ -40,7 +40,14 @@ export const serviceStep = (method: Question[], ...warnings: TemplateWarning[]):
   title: 'Their copy',
   intro:
     'The other side must get a copy of your answer. If they have a lawyer, it goes to the lawyer.',
-  warnings,
+  warnings: [
+    ...warnings,
+    warn(
+      'Anyone sued along with you should get a copy too. Add their name and address by hand where your answer says who was served.',
+      undefined,
+      answered('otherDefendants'),
+    ),
+  ],
   questions: [
     name('recipientName', 'Who gets the copy?', {
       hint: "The lawyer's name and firm are on the first or last page of their papers.",

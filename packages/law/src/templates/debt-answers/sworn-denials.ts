@@ -11,7 +11,7 @@ export const swornDenials = (...warnings: TemplateWarning[]): Question[] => [
     'swornDenials',
     'Can you swear to any of these?',
     {
-      account: 'The account is wrong, or the amount is not due',
+      account: 'The account is wrong, and the amount that they claim is not due',
       signature: 'I did not sign the document that they are suing on, or let anyone sign for me',
       assignment: 'I have reason to believe that the debt was not really transferred to them',
     },

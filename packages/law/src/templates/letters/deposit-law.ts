@@ -63,6 +63,6 @@ export const DEPOSIT_LAW: Partial<Record<StateCode, DepositLaw>> = {
     },
     records: 'the itemized list, with receipts and photographs for each deduction',
     penalty:
-      "A landlord who keeps a deposit in bad faith owes $100, three times the amount wrongfully withheld and attorney's fees under section 92.109, which presumes bad faith once the 30 days have passed.",
+      "A landlord who keeps a deposit in bad faith owes $100, three times the amount wrongfully withheld and attorney's fees under section 92.109, which presumes bad faith if the 30 days pass with no refund or itemized list.",
   },
 };

@@ -9,13 +9,20 @@ export const address = (whose: string, label: string, hint?: string): Question[]
   zip(`${whose}Zip`, 'ZIP code'),
 ];
 
-const aboutYou = (intro: string, phoneIsOptional: boolean, more: Question[]): QuestionStep => ({
+const mailingAddress = address('your', 'Your mailing address', 'Include any apartment number.');
+
+const aboutYou = (
+  intro: string,
+  where: Question[],
+  phoneIsOptional: boolean,
+  more: Question[],
+): QuestionStep => ({
   key: 'you',
   title: 'About you',
   intro,
   questions: [
     text('yourName', 'Your full name'),
-    ...address('your', 'Your mailing address', 'Include any apartment number.'),
+    ...where,
     phone('yourPhone', 'Your phone number', { optional: phoneIsOptional }),
     email('yourEmail', 'Your email', {
       optional: true,
@@ -25,15 +32,22 @@ const aboutYou = (intro: string, phoneIsOptional: boolean, more: Question[]): Qu
   ],
 });
 
+const ON_RECORD = 'The court and the other side will reach you here. Court papers are public.';
+
 export const filerStep = (...more: Question[]): QuestionStep =>
-  aboutYou(
-    'The court and the other side will reach you here. Court papers are public.',
-    false,
-    more,
-  );
+  aboutYou(ON_RECORD, mailingAddress, false, more);
+
+/** For a claim that must give a street address. */
+export const claimantStep = aboutYou(
+  ON_RECORD,
+  address('your', 'Your street address', 'Include any apartment number. A P.O. box will not do.'),
+  false,
+  [],
+);
 
 export const senderStep = aboutYou(
   'This goes at the top of the letter, so they know where to reply.',
+  mailingAddress,
   true,
   [date('letterDate', 'Date of the letter', { hint: 'The day you will send it.' })],
 );

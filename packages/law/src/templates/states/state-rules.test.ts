@@ -70,6 +70,26 @@ test.each([
   expect(interview('answer_tx', changes).text).toBe(interview('answer_tx').text);
 });
 
+test('a name copied with its comma gets no second one', () => {
+  expect(interview('answer_ca', { opposingParty: 'Lone Mesa, Inc.,' }).text).toContain(
+    'Lone Mesa, Inc., | Plaintiff',
+  );
+});
+
+test('a partial admission of several lines stays in the paragraph that limits it', () => {
+  const partlyTrue = 'That I live here.\nThat I had a card.';
+  expect(interview('answer_fl', { partlyTrue }).content.papers[0].blocks).toContainEqual(
+    expect.objectContaining({ text: expect.stringContaining(`only the following: ${partlyTrue}`) }),
+  );
+});
+
+test.each(['Encanto', 'the Encanto Justice'])(
+  'an Arizona caption names the court for "%s"',
+  (courtName) => {
+    expect(interview('answer_az', { courtName }).text).toBe(interview('answer_az').text);
+  },
+);
+
 test.each([
   ['ca', {}, 12_500],
   ['ca', { suingAs: 'company' }, 6_250],

@@ -6,6 +6,8 @@ export type Caption = {
   headingLine?: number;
   heading: string[];
   headingAtLeft?: boolean;
+  /** Even on pleading paper, where it would otherwise sit on the numbered lines. */
+  singleSpaced?: boolean;
   /** Each side's names and then its role, with the word between them. */
   parties: [plaintiff: string, role: string, versus: string, defendant: string, role: string];
   /** A column of signs between the parties and the details. Without it, a ruled line. */

@@ -39,6 +39,9 @@ export const caseNumberOf = (given: Given): string =>
     .text('caseNumber')
     .replace(/^(?:(?:case|cause|index|docket) ?)?(?:number\b|no\b\.?|#)[ :#]{0,3}/i, '') || BLANK;
 
+/** A name copied from a caption may bring its comma along. */
+const sideOf = (names: string[]) => `${names.map((name) => name.replace(/,$/, '')).join(' and ')},`;
+
 export const partiesOf = (given: Given, userIs: Side, versus = 'v.'): Caption['parties'] => {
   const user = [given.text('yourName')];
   const others = present([given.text('opposingParty'), given.text('secondParty')]);
@@ -47,10 +50,10 @@ export const partiesOf = (given: Given, userIs: Side, versus = 'v.'): Caption['p
       ? [user, others]
       : [others, present([...user, given.text('otherDefendants')])];
   return [
-    `${plaintiffs.join(' and ')},`,
+    sideOf(plaintiffs),
     'Plaintiff,',
     versus,
-    `${defendants.join(' and ')},`,
+    sideOf(defendants),
     defendants.length > 1 ? 'Defendants.' : 'Defendant.',
   ];
 };

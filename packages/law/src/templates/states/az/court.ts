@@ -19,13 +19,17 @@ export const justiceCourt: Question[] = [
 
 export const caption = (given: Given, userIs: Side, title: string): Caption => {
   const county = countyOf(given, 'AZ').toUpperCase();
+  const isSuperior = given.is('court', 'superior');
+  const typed = courtNameOf(given);
+  const court = typed.includes('COURT') ? typed : `${typed.replace(/ JUSTICE$/, '')} JUSTICE COURT`;
   return {
     type: 'caption',
     corner: filerLines(given, userIs),
-    headingLine: 8,
-    heading: given.is('court', 'superior')
+    headingLine: isSuperior ? 6 : 8,
+    singleSpaced: true,
+    heading: isSuperior
       ? ['IN THE SUPERIOR COURT OF THE STATE OF ARIZONA', `IN AND FOR THE COUNTY OF ${county}`]
-      : [courtNameOf(given), `${county} COUNTY, ARIZONA`, given.text('courtAddress')],
+      : [court, `${county} COUNTY, ARIZONA`, given.text('courtAddress')],
     parties: partiesOf(given, userIs, 'vs.'),
     details: present([
       `Case No. ${caseNumberOf(given)}`,

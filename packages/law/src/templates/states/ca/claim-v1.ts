@@ -3,7 +3,7 @@ import { form, governmentCode, procedureCode } from '../../../states/ca/citation
 import { smallClaimsCourt } from '../../../states/ca/courts';
 import { rules } from '../../../states/ca/facts';
 import { dollars } from '../../../states/shorthand';
-import { filerStep } from '../../questions/common';
+import { claimantStep } from '../../questions/common';
 import { county, courtAddress } from '../../questions/court';
 import { exampleAddress } from '../../questions/examples';
 import {
@@ -125,7 +125,16 @@ const steps = [
     }),
   ),
   lastQuestions,
-  filerStep(),
+  {
+    ...claimantStep,
+    warnings: [
+      warn(
+        'The company is the one suing, so give its exact legal name and address here, not yours. When you sign, add your own name and title.',
+        undefined,
+        is('suingAs', 'company'),
+      ),
+    ],
+  },
 ];
 
 const usual = {

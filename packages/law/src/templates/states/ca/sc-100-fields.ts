@@ -1,4 +1,4 @@
-import { present } from '../../writing/blocks';
+import { BLANK, present } from '../../writing/blocks';
 import type { FormEntry, FormFill } from '../../writing/content';
 import { countyOf } from '../../writing/court-paper';
 import type { Given } from '../../writing/given';
@@ -89,6 +89,6 @@ export const fillClaimForm = (given: Given): FormFill => {
         each.item.startsWith('SC-100, Item 3') ? { ...each, tickIfContinued: moreSpace } : each,
       ),
     ticks: ticks.map(fieldAt),
-    attachmentFooter: 'Attachment to form SC-100',
+    attachmentFooter: `Attachment to form SC-100. Case number: ${BLANK}\nPlaintiff: ${given.text('yourName')}`,
   };
 };

@@ -6,13 +6,14 @@ import { byParagraph, responseStep, writeDenials } from '../../debt-answers/deni
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
 import { methodOf, recipientLines, serviceMethod, serviceStep } from '../../debt-answers/service';
 import { swornDenials, writeSwornDenials } from '../../debt-answers/sworn-denials';
+import { filerStep } from '../../questions/common';
 import { circuit } from '../../questions/court';
 import { answered, choice, is, warn } from '../../questions/kinds';
 import type { QuestionStep, TemplateVersion } from '../../types';
 import { BLANK, heading, pageHeading, paper, paragraph, present } from '../../writing/blocks';
 import { caseNumberOf, filerSignature } from '../../writing/court-paper';
 import type { Given } from '../../writing/given';
-import { caption, certification, E_FILE, illinoisFilerStep } from './court';
+import { caption, certification, E_FILE, withOathWarning } from './court';
 
 const defenses = defensesOf({
   state: 'IL',
@@ -89,7 +90,7 @@ const steps = [
     ),
   ),
   defenses.step,
-  illinoisFilerStep,
+  withOathWarning(filerStep()),
   serviceStep(
     serviceMethod(
       { efiling: [answered('yourEmail')], email: [answered('yourEmail')], mail: [], hand: [] },
@@ -106,7 +107,7 @@ const steps = [
 const proofOfService = (given: Given, title: string) => [
   heading('PROOF OF SERVICE'),
   paragraph(
-    `On ${BLANK} (date), at __________ (time), I served this ${title} ${methodOf(given)},`,
+    `On ${BLANK} (date), at __________ (time), I served this ${title} in Case No. ${caseNumberOf(given)} ${methodOf(given)},`,
     given.is('serviceMethod', 'mail') && `from ${BLANK.repeat(2)} (place of mailing),`,
     given.is('serviceMethod', 'email') && `from ${given.text('yourEmail')},`,
     'on:',

@@ -1,4 +1,5 @@
 import { smallClaimsCourt } from '../../../states/il/courts';
+import { claimantStep } from '../../questions/common';
 import { circuit, county } from '../../questions/court';
 import { choice, is, longText } from '../../questions/kinds';
 import {
@@ -14,7 +15,7 @@ import { claimDocument, writeClaim } from '../../small-claims/claim-wording';
 import type { TemplateVersion } from '../../types';
 import { heading, numbered, ownWords, pageHeading, paragraph } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
-import { caption, certification, E_FILE, illinoisFilerStep } from './court';
+import { caption, certification, E_FILE, withOathWarning } from './court';
 
 const usual = { ...exampleClaim('IL'), county: 'Cook', writing: 'attached' };
 
@@ -36,7 +37,7 @@ export const illinoisClaimV1: TemplateVersion = {
       }),
       longText('whyMissing', 'Why can you not get a copy?', { when: [is('writing', 'missing')] }),
     ),
-    illinoisFilerStep,
+    withOathWarning(claimantStep),
   ],
   nextSteps: [
     'Read every page, then sign and date each line above your name. Attach any written agreement.',

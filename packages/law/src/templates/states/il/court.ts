@@ -1,6 +1,5 @@
 import { read } from '../../../sources';
 import { procedureCode } from '../../../states/il/citations';
-import { filerStep } from '../../questions/common';
 import { warn } from '../../questions/kinds';
 import type { QuestionStep } from '../../types';
 import { datedSignature, paragraph } from '../../writing/blocks';
@@ -11,15 +10,15 @@ import type { Given } from '../../writing/given';
 export const E_FILE =
   'Illinois requires you to file online, unless you hand the clerk a Certification for Exemption From E-filing.';
 
-export const illinoisFilerStep: QuestionStep = {
-  ...filerStep(),
+export const withOathWarning = (step: QuestionStep): QuestionStep => ({
+  ...step,
   warnings: [
     warn(
       'You will certify that what you have written is true. No notary is needed, but a statement that you know to be false is a Class 3 felony.',
       read(procedureCode('1-109')),
     ),
   ],
-};
+});
 
 /** The words of 735 ILCS 5/1-109, which stand in for an oath. */
 export const certification = (given: Given): Block[] => [

@@ -183,10 +183,8 @@ export const newYorkAnswerV1: TemplateVersion = {
         }),
         given.text('disputedItems') && [
           heading('DISPUTED ITEMS'),
-          ...ownWords(
-            `Under CPLR 3016(f), Defendant disputes these items: ${given.text('disputedItems')}`,
-            numbered,
-          ),
+          numbered('Under CPLR 3016(f), Defendant disputes the following items.'),
+          ...ownWords(given.text('disputedItems'), numbered),
         ],
         defenses.write(given),
         prayer('RELIEF REQUESTED'),

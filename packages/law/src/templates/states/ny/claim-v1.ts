@@ -1,7 +1,7 @@
 import { read } from '../../../sources';
 import { civilCourtAct } from '../../../states/ny/citations';
 import { cityPart, nycPart, townPart } from '../../../states/ny/small-claims-parts';
-import { filerStep } from '../../questions/common';
+import { claimantStep } from '../../questions/common';
 import { county } from '../../questions/court';
 import { choice, is, warn } from '../../questions/kinds';
 import {
@@ -60,7 +60,7 @@ export const newYorkClaimV1: TemplateVersion = {
         limit ? overLimit(limit, is('court', key)) : [],
       ),
     }),
-    filerStep(),
+    claimantStep,
   ],
   nextSteps: [
     "Get the court's own statement of claim form from the clerk, copy these answers onto it and sign it.",
@@ -72,7 +72,7 @@ export const newYorkClaimV1: TemplateVersion = {
     return writeWorksheet({
       title: 'Statement of claim worksheet',
       subtitle: `${given.pick('court', COURTS)}: ${countyOf(given, 'NY')}`,
-      instructions: `Ask the small claims clerk for ${inTheCity ? 'form CIV-SC-50, Statement of Claim' : "the court's own claim form"}, and copy these answers onto it.`,
+      instructions: `Ask the small claims clerk for ${inTheCity ? 'form CIV-SC-50, Statement of Claim' : "the court's own claim form"}. Copy these answers onto it and sign it.`,
       items: {
         'I. The claimant': [
           ['Your name', given.text('yourName')],
@@ -83,7 +83,7 @@ export const newYorkClaimV1: TemplateVersion = {
         'II. The defendant': [
           ['Legal name', given.text('opposingParty')],
           ['Address (no P.O. box)', given.oneLineAddress('their')],
-          ['Phone', given.text('theirPhone')],
+          given.text('theirPhone') && ['Phone', given.text('theirPhone')],
           given.text('secondParty') && [
             'Second defendant',
             `${given.text('secondParty')}, ${given.oneLineAddress('second')}`,
@@ -95,6 +95,12 @@ export const newYorkClaimV1: TemplateVersion = {
           [
             'Primary reason for the claim',
             inTheCity ? given.pick('claimKind', REASONS) : `For ${natureOf(given)}`,
+          ],
+          inTheCity &&
+            given.is('claimKind', 'damage') && ['Place of occurrence', 'Only for an auto accident'],
+          inTheCity && [
+            'Identifying numbers',
+            'Any receipt, claim, policy, ticket or plate number',
           ],
         ],
         'If the clerk asks for more': [
