@@ -36,11 +36,7 @@ export const warmUp = async ({ printer, intake, reviewer }: Services) => {
       .print({ content: { title: 'Sample', format: { style: 'letter' }, papers }, draft: false })
       .then((pdf) => intake.read([pdf])),
     intake.read([word]),
-    reviewer.review({
-      pages: [`${CLAUSES.join('\n\n')}\n\n`.repeat(PAGES)],
-      state: 'TX',
-      builtInOnly: true,
-    }),
+    reviewer.warmUp([`${CLAUSES.join('\n\n')}\n\n`.repeat(PAGES)]),
   ]);
   readPaper([SUMMONS]);
   await onThreads;

@@ -10,12 +10,12 @@ export interface ReviewRequest {
   pages: string[];
   state: StateCode | null;
   choice?: ViewpointChoice;
-  /** For the warm-up: starting must not wait on the operator's model, or pay for it. */
-  builtInOnly?: boolean;
 }
 
 export interface Reviewer {
   review(request: ReviewRequest): Promise<Outcome>;
+  /** Leaves out the operator's model: starting must not wait on it, or pay for it. */
+  warmUp(pages: string[]): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -42,15 +42,16 @@ export const createReviewer = (
     }
   };
 
+  const review = async ({ pages, state, choice }: ReviewRequest, ask?: typeof askModel) => {
+    const admitted = await threads.run('admit', pages);
+    if ('refusal' in admitted) return admitted.refusal;
+    const leads = await ask?.(admitted.reading.pages, choice?.userParty);
+    return threads.run('review', { ...admitted, state, choice, leads });
+  };
+
   return {
-    review: async ({ pages, state, choice, builtInOnly }) => {
-      const admitted = await threads.run('admit', pages);
-      if ('refusal' in admitted) return admitted.refusal;
-      const leads = builtInOnly
-        ? undefined
-        : await askModel(admitted.reading.pages, choice?.userParty);
-      return threads.run('review', { ...admitted, state, choice, leads });
-    },
+    review: (request) => review(request, askModel),
+    warmUp: (pages) => review({ pages, state: 'TX' }),
     close: threads.close,
   };
 };
