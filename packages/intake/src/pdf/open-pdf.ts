@@ -1,6 +1,7 @@
 import { AppError } from '@evenhand/api';
 import { refuseAsDamaged } from '../refusals';
-import { discardPdfium, loadPdfium, type Pdfium, type PdfPage } from './pdfium';
+import { readAnnotations, type AnnotatedPage } from './annotations';
+import { discardPdfium, loadPdfium, type Pdfium } from './pdfium';
 
 interface PdfDocument extends Pdfium {
   document: number;
@@ -72,17 +73,18 @@ const drawFormValues = ({ api, document }: PdfDocument, page: number) => {
 export const withPage = <Result>(
   pdf: PdfDocument,
   index: number,
-  use: (page: PdfPage) => Result,
+  use: (page: AnnotatedPage) => Result,
 ) => {
   const { api } = pdf;
   let page = loadPage(pdf, index);
   if (api.FPDF_GetFormType(pdf.document) !== NO_FORM) drawFormValues(pdf, page);
+  const annotations = readAnnotations({ ...pdf, page });
   if (api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED) {
     api.FPDF_ClosePage(page);
     page = loadPage(pdf, index);
   }
   try {
-    return use({ ...pdf, page });
+    return use({ ...pdf, page, annotations });
   } finally {
     api.FPDF_ClosePage(page);
   }

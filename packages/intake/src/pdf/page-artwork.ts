@@ -1,37 +1,144 @@
-import { scratchFloat, type PdfPage } from './pdfium';
+import { boxAround, heightOf, widthOf, type Box, type Point } from './boxes';
+import { scratchFloat, scratchInteger, type PdfPage } from './pdfium';
 
+/** A picture, or one unbroken stretch of a path. */
+export interface Shape extends Box {
+  object: number;
+  kind: 'picture' | 'outline' | 'solid';
+  isStroked: boolean;
+  /** The breadth of the pen, or of the shape if it is solid. */
+  thickness: number;
+  /** False for a background, which is painted before any text is. */
+  followsText: boolean;
+}
+
+export type Artwork = ReturnType<typeof readArtwork>;
+
+type Matrix = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f', number>;
+
+const TEXT = 1;
 const PATH = 2;
 const IMAGE = 3;
 const GROUP = 5;
+const MOVE = 2;
 const MAX_NESTING = 8;
 /** Rules and boxes have no more segments than this. */
 const BOX_SEGMENTS = 5;
+/** Bounds the work on a map or a page of outlined letters. */
+const MAX_TRACED_SEGMENTS = 20_000;
 
-/** What a page shows besides text: the share that images cover, and the segments of its curves. */
-export const measureArtwork = (pdfPage: PdfPage) => {
-  const { direct: api, page, scratch } = pdfPage;
+const place = (matrix: Matrix, x: number, y: number): Point => ({
+  x: matrix.a * x + matrix.c * y + matrix.e,
+  y: matrix.b * x + matrix.d * y + matrix.f,
+});
+
+const areaScale = ({ a, b, c, d }: Matrix) => Math.abs(a * d - b * c);
+
+const matrixOf = (pdfPage: PdfPage, object: number, outer: Matrix): Matrix => {
+  pdfPage.direct.FPDFPageObj_GetMatrix(object, pdfPage.scratch);
+  const at = (index: number) => scratchFloat(pdfPage, index);
+  const { a, b, c, d } = outer;
+  const origin = place(outer, at(4), at(5));
+  return {
+    a: a * at(0) + c * at(1),
+    b: b * at(0) + d * at(1),
+    c: a * at(2) + c * at(3),
+    d: b * at(2) + d * at(3),
+    e: origin.x,
+    f: origin.y,
+  };
+};
+
+const traceStretches = (pdfPage: PdfPage, object: number, matrix: Matrix) => {
+  const { direct: api, scratch } = pdfPage;
+  const stretches: Point[][] = [];
+  for (let index = 0, count = api.FPDFPath_CountSegments(object); index < count; index++) {
+    const segment = api.FPDFPath_GetPathSegment(object, index);
+    if (api.FPDFPathSegment_GetType(segment) === MOVE) stretches.push([]);
+    api.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
+    stretches.at(-1)?.push(place(matrix, scratchFloat(pdfPage, 0), scratchFloat(pdfPage, 1)));
+  }
+  return stretches;
+};
+
+const tracePath = (
+  pdfPage: PdfPage,
+  object: number,
+  matrix: Matrix,
+  followsText: boolean,
+): Shape[] => {
+  const { direct: api, scratch } = pdfPage;
+  api.FPDFPath_GetDrawMode(object, scratch, scratch + 4);
+  api.FPDFPageObj_GetStrokeWidth(object, scratch + 8);
+  const kind = scratchInteger(pdfPage, 0) ? 'solid' : 'outline';
+  const isStroked = scratchInteger(pdfPage, 1) !== 0;
+  const pen = isStroked ? scratchFloat(pdfPage, 2) * Math.sqrt(areaScale(matrix)) : 0;
+  return traceStretches(pdfPage, object, matrix).map((points) => {
+    const box = boxAround(points);
+    const { left, top, right, bottom } = box;
+    const thickness = pen + (kind === 'solid' ? Math.min(widthOf(box), heightOf(box)) : 0);
+    return { left, top, right, bottom, object, kind, isStroked, thickness, followsText };
+  });
+};
+
+/** What a page shows besides text, and the order in which everything on it is painted. */
+export const readArtwork = (pdfPage: PdfPage) => {
+  const { direct: api, page } = pdfPage;
+  const objects: number[] = [];
+  const shapes: Shape[] = [];
+  let hasText = false;
   let imageArea = 0;
+  let allSegments = 0;
   let curveSegments = 0;
 
-  const visit = (object: number, outerScale: number, depth: number) => {
+  const visit = (object: number, outer: Matrix, depth: number) => {
+    objects.push(object);
     const type = api.FPDFPageObj_GetType(object);
+    hasText ||= type === TEXT;
     if (type === PATH) {
       const segments = api.FPDFPath_CountSegments(object);
       if (segments > BOX_SEGMENTS) curveSegments += segments;
-    }
-    if ((type !== IMAGE && type !== GROUP) || depth > MAX_NESTING) return;
-    api.FPDFPageObj_GetMatrix(object, scratch);
-    const at = (index: number) => scratchFloat(pdfPage, index);
-    const areaScale = outerScale * Math.abs(at(0) * at(3) - at(1) * at(2));
-    if (type === IMAGE) imageArea += areaScale;
-    for (let index = api.FPDFFormObj_CountObjects(object) - 1; index >= 0; index--) {
-      visit(api.FPDFFormObj_GetObject(object, index), areaScale, depth + 1);
+      if ((allSegments += segments) > MAX_TRACED_SEGMENTS) return;
+      shapes.push(...tracePath(pdfPage, object, matrixOf(pdfPage, object, outer), hasText));
+    } else if (type === IMAGE) {
+      const matrix = matrixOf(pdfPage, object, outer);
+      imageArea += areaScale(matrix);
+      const box = boxAround([place(matrix, 0, 0), place(matrix, 1, 1)]);
+      shapes.push({
+        ...box,
+        object,
+        kind: 'picture',
+        isStroked: false,
+        thickness: Infinity,
+        followsText: hasText,
+      });
+    } else if (type === GROUP && depth <= MAX_NESTING) {
+      const matrix = matrixOf(pdfPage, object, outer);
+      for (let index = 0, count = api.FPDFFormObj_CountObjects(object); index < count; index++) {
+        visit(api.FPDFFormObj_GetObject(object, index), matrix, depth + 1);
+      }
     }
   };
 
-  for (let index = api.FPDFPage_CountObjects(page) - 1; index >= 0; index--) {
-    visit(api.FPDFPage_GetObject(page, index), 1, 0);
+  const unmoved = { a: 1, b: 0, c: 0, d: 1, e: 0, f: 0 };
+  for (let index = 0, count = api.FPDFPage_CountObjects(page); index < count; index++) {
+    visit(api.FPDFPage_GetObject(page, index), unmoved, 0);
   }
+
+  let order: Map<number, number> | undefined;
+  const isPaintedOver = (upper: { object: number }, lower: { object: number }) => {
+    order ??= new Map(objects.map((object, index) => [object, index]));
+    return (order.get(upper.object) ?? 0) > (order.get(lower.object) ?? Infinity);
+  };
   const pageArea = api.FPDF_GetPageWidthF(page) * api.FPDF_GetPageHeightF(page);
-  return { imageShare: imageArea / pageArea, curveSegments };
+  return { shapes, isPaintedOver, imageShare: imageArea / pageArea, curveSegments };
+};
+
+/** Each part runs from 0 to 1. */
+export const colorOf = (pdfPage: PdfPage, { object, kind }: Shape) => {
+  const { direct: api, scratch } = pdfPage;
+  const read = kind === 'solid' ? api.FPDFPageObj_GetFillColor : api.FPDFPageObj_GetStrokeColor;
+  const isSet = read(object, scratch, scratch + 4, scratch + 8, scratch + 12);
+  const part = (index: number) => (isSet ? scratchInteger(pdfPage, index) / 255 : 0);
+  return { red: part(0), green: part(1), blue: part(2), opacity: isSet ? part(3) : 1 };
 };

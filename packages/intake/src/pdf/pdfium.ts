@@ -9,7 +9,7 @@ export interface Pdfium {
   /** The same calls without their slow wrappers, for those that take only numbers. */
   direct: Methods;
   /** Its views are replaced whenever the memory grows, so never keep one. */
-  memory: Pick<EmscriptenModule, 'HEAPU8' | 'HEAPF32' | 'HEAPF64'>;
+  memory: Pick<EmscriptenModule, 'HEAPU8' | 'HEAP32' | 'HEAPF32' | 'HEAPF64'>;
   /** The address of a few bytes for calls that answer through a pointer. */
   scratch: number;
 }
@@ -65,6 +65,9 @@ const start = async (): Promise<Pdfium> => {
 };
 
 export const loadPdfium = () => (started ??= start());
+
+export const scratchInteger = ({ memory, scratch }: Pdfium, index: number) =>
+  memory.HEAP32[scratch / 4 + index] ?? 0;
 
 export const scratchFloat = ({ memory, scratch }: Pdfium, index: number) =>
   memory.HEAPF32[scratch / 4 + index] ?? 0;

@@ -1,8 +1,10 @@
 import { layOut } from '../layout/lay-out';
+import { median } from '../statistics';
 import { judgeText } from '../text/judge-text';
-import { measureArtwork } from './page-artwork';
-import { readWords } from './page-words';
-import type { PdfPage } from './pdfium';
+import type { AnnotatedPage } from './annotations';
+import { closeUpStruck, readMarkedUpWords } from './marked-up-text';
+import { readArtwork, type Artwork } from './page-artwork';
+import type { PdfWord } from './page-words';
 
 export interface TextLayer {
   text: string;
@@ -21,14 +23,23 @@ const BACKDROP_SHARE = 0.9;
 const FULL_PAGE_CHARACTERS = 1200;
 /** About two lines of letters drawn as outlines. */
 const OUTLINED_TEXT_SEGMENTS = 3000;
+/** About four degrees, as a share of a quarter turn. */
+const STAMP_TILT = 0.045;
 
-const judgeLayer = (page: PdfPage, text: string): TextLayer['state'] => {
+/** A crooked stamp's words would each fall into a different line of the text. */
+const apartFromStamps = (words: PdfWord[]) => {
+  if (words.every(({ tilt }) => tilt === 0)) return [words];
+  const usual = median(words.map(({ tilt }) => tilt));
+  const isStamp = ({ tilt }: PdfWord) => Math.abs(tilt - usual) > STAMP_TILT;
+  return [words.filter((word) => !isStamp(word)), words.filter(isStamp)];
+};
+
+const judgeLayer = ({ imageShare, curveSegments }: Artwork, text: string): TextLayer['state'] => {
   const { length } = text.replace(/[\s_]/g, '');
   const isLanguage = ['english', 'foreign'].includes(judgeText(text));
   if (DAMAGED_WORD.test(text) || (!isLanguage && length >= MIN_JUDGED_CHARACTERS))
     return 'unusable';
 
-  const { imageShare, curveSegments } = measureArtwork(page);
   if (imageShare > SCAN_SHARE && length < FULL_PAGE_CHARACTERS) return 'unusable';
   if (imageShare > PICTURE_SHARE && !isLanguage) return 'unusable';
   // A full page of text over a full-page image is a letterhead, or a scan already recognized.
@@ -38,11 +49,13 @@ const judgeLayer = (page: PdfPage, text: string): TextLayer['state'] => {
   return hasPictures || hasOutlines ? 'illustrated' : 'whole';
 };
 
-export const readTextLayer = (page: PdfPage): TextLayer => {
-  const text = readWords(page)
+export const readTextLayer = (page: AnnotatedPage): TextLayer => {
+  const artwork = readArtwork(page);
+  const text = readMarkedUpWords(page, artwork)
+    .wordsByTurn.flatMap(apartFromStamps)
     .sort((a, b) => b.length - a.length)
-    .map(layOut)
+    .map((words) => closeUpStruck(layOut(words)))
     .filter(Boolean)
     .join('\n\n');
-  return { text, state: judgeLayer(page, text) };
+  return { text, state: judgeLayer(artwork, text) };
 };

@@ -1,0 +1,66 @@
+import { range } from '../lists';
+import { boxAround, type Box } from './boxes';
+import { scratchFloat, type PdfPage } from './pdfium';
+
+/** What annotations say that is lost once they are turned into page content. */
+export interface Annotations {
+  strikes: Box[];
+  insertions: (Box & { text: string })[];
+  checkBoxes: (Box & { isTicked: boolean })[];
+}
+
+export interface AnnotatedPage extends PdfPage {
+  annotations: Annotations;
+}
+
+const FREE_TEXT = 3;
+const STRIKE_OUT = 12;
+const CARET = 14;
+const FORM_FIELD = 20;
+const UNSEEN_FLAGS = 2 | 32;
+
+const textAt = ({ api, memory }: PdfPage, annotation: number, key: string) => {
+  const length = api.FPDFAnnot_GetStringValue(annotation, key, 0, 0);
+  const address: number = api.pdfium.wasmExports.malloc(length);
+  api.FPDFAnnot_GetStringValue(annotation, key, address, length);
+  const text = Buffer.from(memory.HEAPU8.subarray(address, address + length - 2));
+  api.pdfium.wasmExports.free(address);
+  return text.toString('utf16le');
+};
+
+/** Also draws each typed note that its program left for the viewer to draw. */
+export const readAnnotations = (pdfPage: PdfPage): Annotations => {
+  const { api, direct, page, scratch } = pdfPage;
+  const found: Annotations = { strikes: [], insertions: [], checkBoxes: [] };
+  const at = (index: number) => scratchFloat(pdfPage, index);
+  const scratchBox = (corners: number) =>
+    boxAround(range(corners).map((corner) => ({ x: at(corner * 2), y: at(corner * 2 + 1) })));
+
+  const read = (annotation: number) => {
+    const type = direct.FPDFAnnot_GetSubtype(annotation);
+    direct.FPDFAnnot_GetRect(annotation, scratch);
+    const box = scratchBox(2);
+    if (type === STRIKE_OUT) {
+      const lines = range(direct.FPDFAnnot_CountAttachmentPoints(annotation)).map((line) => {
+        direct.FPDFAnnot_GetAttachmentPoints(annotation, line, scratch);
+        return scratchBox(4);
+      });
+      found.strikes.push(...(lines.length > 0 ? lines : [box]));
+    } else if (type === CARET) {
+      found.insertions.push({ ...box, text: textAt(pdfPage, annotation, 'Contents') });
+    } else if (type === FORM_FIELD) {
+      // Only check boxes and radio buttons have a state, and "N" is that of a plain button.
+      const state = textAt(pdfPage, annotation, 'AS');
+      if (state && state !== 'N') found.checkBoxes.push({ ...box, isTicked: state !== 'Off' });
+    } else if (type === FREE_TEXT && !api.FPDFAnnot_HasKey(annotation, 'AP')) {
+      api.EPDFAnnot_GenerateAppearance(annotation);
+    }
+  };
+
+  for (const index of range(direct.FPDFPage_GetAnnotCount(page))) {
+    const annotation = direct.FPDFPage_GetAnnot(page, index);
+    if (!(direct.FPDFAnnot_GetFlags(annotation) & UNSEEN_FLAGS)) read(annotation);
+    direct.FPDFPage_CloseAnnot(annotation);
+  }
+  return found;
+};

@@ -1,0 +1,60 @@
+import { range } from '../lists';
+import { touches, type Box } from './boxes';
+import { isLineEnd, toCharacter, turnedSide, type PdfWord } from './page-words';
+import type { PdfPage } from './pdfium';
+
+/** Its box runs from the baseline to the height of a small letter. */
+export interface Letter extends Box {
+  index: number;
+  text: string;
+  object: number;
+  word: PdfWord;
+}
+
+export type PageText = ReturnType<typeof indexText>;
+
+const SMALL_LETTER_EMS = 0.5;
+/** Letters taller than this, in points, are a watermark's. */
+const MAX_LETTER_HEIGHT = 20;
+
+const boxOf = ({ left, right, baseline, size }: PdfWord): Box => ({
+  left,
+  top: baseline - size * SMALL_LETTER_EMS,
+  right,
+  bottom: baseline,
+});
+
+/** Looks up the words that run in one direction, and their letters, by place. */
+export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], turn: number) => {
+  const { direct: api, scratch } = pdfPage;
+  const rows: { baseline: number; words: PdfWord[] }[] = [];
+  for (const word of words) {
+    const row = rows[rows.length - 1];
+    if (row?.baseline === word.baseline) row.words.push(word);
+    else rows.push({ baseline: word.baseline, words: [word] });
+  }
+
+  const wordsIn = (box: Box) => {
+    const found: PdfWord[] = [];
+    for (const row of rows) {
+      if (row.baseline <= box.top || row.baseline > box.bottom + MAX_LETTER_HEIGHT) continue;
+      for (const word of row.words) if (touches(boxOf(word), box)) found.push(word);
+    }
+    return found;
+  };
+
+  const objectAt = (index: number) => api.FPDFText_GetTextObject(textPage, index);
+
+  const lettersOf = (word: PdfWord) =>
+    range(word.end - word.start).flatMap((offset): Letter[] => {
+      const index = word.start + offset;
+      const code = api.FPDFText_GetUnicode(textPage, index);
+      if (isLineEnd(code)) return [];
+      const object = objectAt(index);
+      api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+      const [left, right] = [turnedSide(pdfPage, turn, 0), turnedSide(pdfPage, turn, 2)];
+      return [{ ...boxOf(word), left, right, index, text: toCharacter(code), object, word }];
+    });
+
+  return { turn, words, wordsIn, objectAt, lettersOf };
+};

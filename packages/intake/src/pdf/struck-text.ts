@@ -1,0 +1,97 @@
+import type { Word } from '../layout/rows';
+import { shareOf } from '../statistics';
+import type { AnnotatedPage } from './annotations';
+import { heightOf, middleOf, spansCenterOf, touches, turnBox, widthOf, type Box } from './boxes';
+import { colorOf, type Artwork, type Shape } from './page-artwork';
+import type { Letter, PageText } from './page-text';
+
+/** A line any lower above the baseline is an underline or a blank. */
+const MIN_RISE_EMS = 0.17;
+/** A broader pen is a highlighter. */
+const MAX_THICKNESS_EMS = 0.22;
+const MAX_WAVER_EMS = 0.6;
+const MAX_DASH_EMS = 1.5;
+const MIN_DARKNESS = 0.35;
+const MIN_STRUCK_SHARE = 0.7;
+/** Browsers round a line's ends to whole pixels. */
+const PIXEL_POINTS = 0.8;
+const CORNER_POINTS = 0.6;
+const MAX_RULE_POINTS = 4;
+/** How far a line may run on past the letters that it strikes. */
+const OVERRUN_EMS = { exact: 0.06, oneSpace: 0.35, byHand: 1.2, inRed: 4 };
+
+const isSameLength = (a: Box, b: Box) => Math.abs(widthOf(a) - widthOf(b)) < 0.2;
+
+/** A program can strike part of a word. A line drawn by hand takes each word whole or not at all. */
+const lettersAlong = (line: Box, text: PageText, canStrike: (word: Word) => boolean) => {
+  const level = middleOf(line);
+  const crossed = (left: number, right: number) =>
+    text.wordsIn({ left, top: level, right, bottom: level }).filter(canStrike).map(text.lettersOf);
+  const words = crossed(line.left, line.right);
+  if (words.length === 0) return [];
+
+  const row = crossed(-Infinity, Infinity).flat();
+  const isAtLetterEdge = (end: number) =>
+    row.every(({ right }) => right < end) ||
+    row.some(({ left, right }) =>
+      [left, right].some((edge) => Math.abs(edge - end) < PIXEL_POINTS),
+    );
+  const isCrossed = (letter: Letter) => spansCenterOf(line, letter);
+  return isAtLetterEdge(line.left) && isAtLetterEdge(line.right)
+    ? words.flat().filter(isCrossed)
+    : words.filter((letters) => shareOf(letters, isCrossed) >= MIN_STRUCK_SHARE).flat();
+};
+
+const runsThrough = (line: Shape, { baseline, size }: Word) =>
+  baseline - middleOf(line) > size * MIN_RISE_EMS &&
+  line.thickness < size * MAX_THICKNESS_EMS &&
+  heightOf(line) < size * MAX_WAVER_EMS;
+
+const isSideOfBox = (line: Shape, shapes: Shape[]) =>
+  shapes.some(
+    (side) =>
+      widthOf(side) < MAX_RULE_POINTS &&
+      heightOf(side) > MAX_RULE_POINTS &&
+      touches(side, line, CORNER_POINTS),
+  );
+
+/** Tells a strike from a rule, a blank or a highlight that happens to cross the letters. */
+const isStrike = (page: AnnotatedPage, artwork: Artwork, line: Shape, letters: Letter[]) => {
+  const size = Math.min(...letters.map(({ word }) => word.size));
+  const { red, green, blue, opacity } = colorOf(page, line);
+  const darkness = (1 - 0.3 * red - 0.6 * green - 0.1 * blue) * opacity;
+  const alike = artwork.shapes.filter((other) => isSameLength(other, line));
+  const isDash =
+    widthOf(line) < size * MAX_DASH_EMS &&
+    alike.some(
+      (other) =>
+        other.top === line.top && other.left !== line.left && touches(other, line, size * 0.7),
+    );
+  if (darkness < MIN_DARKNESS || isDash || isSideOfBox(line, artwork.shapes)) return false;
+
+  const overrun =
+    Math.max(
+      Math.abs(Math.min(...letters.map(({ left }) => left)) - line.left),
+      Math.abs(Math.max(...letters.map(({ right }) => right)) - line.right),
+    ) / size;
+  // Blanks and ruled paper are there before the text is.
+  if (!letters.every((letter) => artwork.isPaintedOver(line, letter)))
+    return overrun < OVERRUN_EMS.exact;
+  const isOneOfSet = alike.filter((other) => other.left === line.left).length > 2;
+  if (isOneOfSet) return overrun < OVERRUN_EMS.oneSpace;
+  return overrun < (red > 2 * Math.max(green, blue) ? OVERRUN_EMS.inRed : OVERRUN_EMS.byHand);
+};
+
+/** The letters of each stretch that is struck out. In any doubt, text is live. */
+export const findStruck = (page: AnnotatedPage, artwork: Artwork, text: PageText): Letter[][] => {
+  const marked = page.annotations.strikes.map((box) =>
+    lettersAlong(turnBox(box, text.turn), text, () => true),
+  );
+  const drawn = artwork.shapes
+    .filter((shape) => widthOf(shape) > heightOf(shape))
+    .map((line) => {
+      const letters = lettersAlong(line, text, (word) => runsThrough(line, word));
+      return letters.length > 0 && isStrike(page, artwork, line, letters) ? letters : [];
+    });
+  return [...marked, ...drawn].filter((letters) => letters.length > 0);
+};
