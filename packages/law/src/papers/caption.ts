@@ -10,6 +10,8 @@ export const CASE_NUMBER_LABEL = loose(
   /numero del? caso/,
 );
 
+export const DEFENDANT_LINE = loose(/^(defendant|respondent)/);
+
 export const VERSUS_LINE = loose(
   /^(\d{1,2} )?[- ]{0,3}(vs?|versus|against)(?=[.\t)§|:-]|$| [)§|:-])/,
   /^(\d{1,2} )?vs\b/,

@@ -16,7 +16,7 @@ const LOOKALIKES: Record<string, string> = {
   w: '(?:w|vv)',
 };
 const WORD_GAP = "[\\s.,:;'-]{0,3}";
-const SYNTAX_OR_WORD = /\\.|\[(?:\\.|[^\]\\])*\]|([a-z]+)|( )/g;
+const SYNTAX_OR_WORD = /\\.|\[(?:\\.|[^\]\\])*\]?|([a-z]+)|( )/g;
 
 const looseWord = (word: string) =>
   word.replace(/rn|./g, (letter, index: number) => {

@@ -1,3 +1,4 @@
+import { withFewAccents } from '@evenhand/api';
 import { loose, upTo } from './loose';
 
 // A cover sheet lists every type of case, evictions and judgments among them.
@@ -23,7 +24,7 @@ export const openingOf = (pages: string[], length: number): string => {
     text += `${withCapitals(upTo(start, LIST_OF_CASE_TYPES))}\n`;
   }
   return withoutLineNumbers(
-    text
+    withFewAccents(text)
       .normalize('NFKC')
       .slice(0, length)
       .replace(/\p{Cf}/gu, '')

@@ -1,3 +1,5 @@
+import { formatCents } from '@evenhand/api';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readAmount } from './read-amount';
 
@@ -15,4 +17,14 @@ test.each([
   ['Defendant owes $900 on one card. Defendant owes $700 on another.', null],
 ])('%s', (text, cents) => {
   expect(readAmount(text, 'summons')).toBe(cents);
+});
+
+test('reads back any sum claimed, and not the costs beside it', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 999_999_999 }), fc.boolean(), (cents, hasCommas) => {
+      const sum = hasCommas ? formatCents(cents) : formatCents(cents).replaceAll(',', '');
+      expect(readAmount(`Amount claimed: ${sum}, plus costs of $85.00`, 'summons')).toBe(cents);
+    }),
+    { seed: 2027, numRuns: 300 },
+  );
 });

@@ -85,14 +85,22 @@ const weigh = ({ before, after }: Mention, sought: 'claimed' | 'owed') => {
   return otherEnd > 0 ? 0 : byWhatFollows || Number(has(lead, BARE_SUM));
 };
 
+const centsOf = ({ match: [, dollars = '', cents = ''] }: Mention) =>
+  centsSchema.safeParse(parseCents(repairDigits(`${dollars.replace(/[., ]/g, '')}.${cents}`)))
+    .data ?? 0;
+
+/** Where a row of sums ends in their total, the label just before the row is the total's. */
+const isPartOfTotal = (mention: Mention, at: number, mentions: Mention[]) => {
+  const lastInRow = mentions.slice(at).find(({ after }) => after !== ' ') ?? mention;
+  return centsOf(lastInRow) > centsOf(mention);
+};
+
 /** A suit's claim before interest and costs, or all that is owed on a judgment or in a letter. */
 export const readAmount = (text: string, kind: Paper['kind']): number | null => {
-  const votes = mentionsOf(text, AMOUNT, REACH).flatMap((mention) => {
-    const [, dollars = '', cents = ''] = mention.match;
-    const { data: value } = centsSchema.safeParse(
-      parseCents(repairDigits(`${dollars.replace(/[., ]/g, '')}.${cents}`)),
-    );
-    return value ? { value, weight: weigh(mention, kind === 'summons' ? 'claimed' : 'owed') } : [];
+  const votes = mentionsOf(text, AMOUNT, REACH).flatMap((mention, at, mentions) => {
+    const value = centsOf(mention);
+    if (!value || isPartOfTotal(mention, at, mentions)) return [];
+    return { value, weight: weigh(mention, kind === 'summons' ? 'claimed' : 'owed') };
   });
   return winnerOf(heaviestOf(votes));
 };

@@ -30,7 +30,7 @@ const OTHER_DATE = loose(
 );
 const NOT_TO_ATTEND = loose(
   /(failed|failing) to appear|did not appear|(came|coming) (on|before|to be)|was (heard|held|called|set|scheduled|filed)|appeared|(previously|originally) (set|scheduled)/,
-  /(fil(e|ing)|serve) (a|an|your) (written )?(answer|response)(?!.*(appear|hearing|trial))|answer is due|monday next/,
+  /(fil(e|ing)|serve) (a|an|your) (written )?(answer|response)(?!.{0,320}(appear|hearing|trial))|answer is due|monday next/,
 );
 const SIDE_EVENT = loose(
   /case management|status (conference|hearing|date)|show cause|scheduling conference|trial setting|progress call/,

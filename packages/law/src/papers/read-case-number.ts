@@ -8,7 +8,7 @@ const PART = '(?:[A-Z\\dlo]|cv){1,22}';
 const NEXT_FIELD = '(?<=\\w-\\w{1,22}) - [A-Z]{3}';
 const JOINED = `${PART}(?:(?!${NEXT_FIELD})(?: ?- ?|[/:.])${PART}){0,7}`;
 const SPACED =
-  '(?:\\d{2,4}[ -](?:[A-Z]{1,4}|M[\\dl])|(?:C[VCA]|CIV|CV[A-Z]|SC|DC|LT|CACE|CO(?:CE|NO|SO|WE))(?: ?\\d{2,4})?) (?=\\d{2})';
+  '(?:\\d[\\dO]{1,3}[ -](?:[A-Z]{1,4}|M[\\dl])|(?:C[VCA]|CIV|CV[A-Z]|SC|DC|LT|CACE|CO(?:CE|NO|SO|WE))(?: ?\\d{2,4})?) (?=\\d{2})';
 const NUMBER = new RegExp(
   `(?<![\\w$,/-])(?:${SPACED})?${JOINED}(?: (?:SC|RC|CC|SP|CA|GC|NC)\\b(?: \\d\\d\\b)?)?(?![\\w/-]|,\\d)`,
   'g',
@@ -20,15 +20,17 @@ const COURT_STYLE =
   /^(?=.{8})[\dA-Z -]{0,14}(?<![A-Z]{3})(CV|CIV|SC|CC|CA|LM|LA|AR|SP|LT|DC|JP|LC|M\d)[A-Z]{0,2}[ -]?\d/;
 // A year with a case type and a serial, as a clerk's stamp prints them without any label.
 const STAMP_STYLE =
-  /^((20)?[1-3]\d[ -]?[A-Z]{1,5}[ -]?\d{4}|(\d\d-)?20[1-3]\d-\d{4,8}-[A-Z]{2}|[A-Z]{1,4}-(20)?[1-3]\d-\d{5}|\d{4,7}\/20[1-3]\d)/;
+  /^((20)?[1-3]\d[ -]?[A-Z]{1,5}[ -]?\d{4}|(\d\d-)?20[1-3]\d-\d{4,8}-[A-Z]{2}|[A-Z]{1,4}-(20)?[1-3]\d-\d{5}|\d{4,7}\/20[1-3]\d|20[1-3]\d(-\d{5}|[1-6]\d{6})$)/;
 const CASE_TYPE = /(?<=\d\d[ -]?)(ca|cc|sc|sp|lm|la|ar)(?=[ -]?\d{3})/gi;
 const STAMP_LINES = 20;
 const OTHER_LABEL = loose(
   /(account|acct|loan|reference|(our|firm|attorney|officer) file|bar|invoice|form|receipt|attorney|atty|firm|license|\bID|filing|envelope)( no| number)? #? $/,
 );
+// A lawyer's own number, unless it is in a court's style.
+const FILE_LABEL = loose(/(?<!(court|action) )\b(file|matter)( no| number)? #? $/);
 const BARE_LABEL = /\bN[Oo0][.,:]{1,2} ?$/;
 const STRAY_LETTERS =
-  /(?<=\d)[OoIS]+(?=[\dl])|(?<=\d)[OoI]+(?![A-Z])|(?<!(^|[^A-Z])[A-Z])[Oo]+(?=\d)|l/g;
+  /(?<=\d)[OoIS]{1,8}(?=[\dl])|(?<=\d)[OoI]{1,8}(?![A-Z])|(?<!(^|[^A-Z])[A-Z])[Oo]{1,8}(?=\d)|l/g;
 const LINES_BELOW = 3;
 
 const repair = (number: string) =>
@@ -38,12 +40,15 @@ const repair = (number: string) =>
     .replace(/(?<=^|[ -]|^(20)?2\d)5C(?![A-Z])/, 'SC')
     .replace(STRAY_LETTERS, repairDigits);
 
+const isLabeledOtherwise = (number: string, before: string) =>
+  has(before, OTHER_LABEL) || (has(before, FILE_LABEL) && !COURT_STYLE.test(number));
+
 const numbersIn = (line: string) =>
   [...line.matchAll(NUMBER)].filter(
     ({ index, 0: number }) =>
       number.replace(/\D/g, '').length >= 4 &&
       !OTHER_NUMBER.test(repair(number)) &&
-      !has(line.slice(Math.max(0, index - 30), index), OTHER_LABEL),
+      !isLabeledOtherwise(number, line.slice(Math.max(0, index - 30), index)),
   );
 
 // A street number or ZIP code in the next column is shorter than this.

@@ -1,16 +1,9 @@
-import { STATE_CODES } from '@evenhand/api';
-import { INLINE_VERSUS, VERSUS_LINE } from './caption';
+import { companyAtStart } from './business-words';
+import { DEFENDANT_LINE, INLINE_VERSUS, VERSUS_LINE } from './caption';
 import { endOfLast, has, loose, upTo } from './loose';
+import { isName, nameAbove, nameBelow } from './name-block';
 import { linesOf } from './paper-text';
-import {
-  capitalizedRunOf,
-  companyAtStart,
-  firstOfTwo,
-  isHeadingOrLabel,
-  leftColumnOf,
-  tidyName,
-  withoutDescription,
-} from './party-name';
+import { capitalizedRunOf, leftColumnOf, tidyName, withoutDescription } from './party-name';
 
 const ROLE = '(plaintiff|petitioner|claimant|judgment creditor)(s| \\(s\\))?';
 const LABEL_BEFORE = loose(
@@ -24,88 +17,52 @@ const LABEL_ALONE = loose(
     `(?<!(for|(?<!name )of|to|as|by|the|named) )${ROLE}(?=[,.]?($|\\t| ?[)§|:(/-])|, (vs?\\b|case|index)|,? (name|case|index|civil|vs?\\b|defendant))`,
   ),
 );
+const CLOSING_LABEL = loose(new RegExp(`${ROLE}[,:]`));
+const WRAPPED_LAWYERS_LABEL = loose(/(attorneys?|counsel) for( the)?\n(?=plaintiff)/);
 const DEFENDANT_LABEL = loose(/defendant|respondent/);
-const DEFENDANT_LINE = loose(/^(defendant|respondent)/);
-const FIELD_NOTE = loose(/^\([^)]{0,60}\)[:;.]?|^name[:;]/);
-const ADDRESS = loose(
-  /^(\d{1,6}(-\d+)?[ ](?!.*\b(LLC|LP|INC|CORP)\b)\w|P O box|C\/O\b|\(\d{3}\))/,
-  new RegExp(`, (?!PA|CO)(${STATE_CODES.join('|')})$`),
-);
-const RULE = /^[-_= ]{6}|^[xX]$/;
 const IS_PLAINTIFF = loose(/\b(is|as) (the )?plaintiff\b(?!\.)/);
 const IN_SENTENCE = loose(new RegExp(`${ROLE},?[ ](is[ ])?`));
 // Columns may be parted by colons, or by section marks or brackets that were read as letters.
 const ODD_DIVIDER = /^(?:plaintiffs?(?! :),?|-?vs?\.?-?|- ?against ?-) ([S$8IJl15:])(?: |$)/im;
-const MIXED_CASE = /^\P{Ll}{0,9}\p{Ll}{2}/u;
-const BLOCK_LINES = 7;
+const RUNS_INTO_NAME = /\b[a-z]{2,20} [a-z]{2,20},?(?: [A-Z&][\w&'.,-]{0,20}){1,8}(?<!\.)$/;
 // A longer line is several run together, so what stood above a label is lost.
 const LONGEST_CAPTION_LINE = 200;
 
-const nameIn = (lines: string[], sideBySide: boolean) => {
-  // An address above the name is the court's.
-  const first = lines.findIndex((line) => !has(leftColumnOf(line), ADDRESS));
-  const block = first < 0 ? [] : lines.slice(first);
-  if (sideBySide) return tidyName(firstOfTwo(block[0] ?? ''));
-  const columns = block.map(leftColumnOf).filter(Boolean).join('\n');
-  const runs = withoutDescription(upTo(columns, ADDRESS)).split('\n').map(capitalizedRunOf);
-  const parts = runs.filter((run) => run && !isHeadingOrLabel(run));
-  // A name that wraps keeps one style of capitals, which tells its lines from their neighbors.
-  const surest = parts.find((part) => companyAtStart(part).length > 8) ?? parts[0] ?? '';
-  const isOwn = (part: string) =>
-    part.length < 6 || MIXED_CASE.test(part) === MIXED_CASE.test(surest);
-  return tidyName(parts.filter(isOwn).join(' '));
-};
-
-const blockAbove = (lines: string[], at: number) => {
-  const above = lines.slice(Math.max(0, at - BLOCK_LINES), at + 1);
-  const block: string[] = [];
-  for (const line of above.reverse()) {
-    const column = leftColumnOf(line);
-    const isEdge =
-      RULE.test(line) ||
-      isHeadingOrLabel(withoutDescription(column)) ||
-      (!column && /^\p{L}/u.test(line));
-    if (isEdge && block.length > 0) break;
-    if (column && !isEdge) block.unshift(line);
-    else if (column) break;
-  }
-  return block;
-};
-
-const blockBelow = (lines: string[]) => {
-  const [first = '', second = ''] = [VERSUS_LINE, DEFENDANT_LINE]
-    .reduce(upTo, lines.join('\n'))
-    .split('\n')
-    .map((line) => line.replace(FIELD_NOTE, '').trim())
-    .filter((line) => tidyName(leftColumnOf(line)));
-  const wraps =
-    !companyAtStart(first) && !second.includes(':') && companyAtStart(leftColumnOf(second));
-  return wraps ? [first, second] : [first];
+/** A form's entries may be read before their labels, which puts the defendant under "Plaintiff:". */
+const endsOnDefendantLabel = (lines: string[]) => {
+  const at = lines.findIndex((line) => has(line, DEFENDANT_LINE) && line.endsWith(':'));
+  return at >= 0 && at + 1 < lines.length && !lines.slice(at + 1).some(isName);
 };
 
 const afterLabel = (line: string, at: number, lines: string[]) => {
   const end = endOfLast(line, LABEL_BEFORE);
   if (end === 0) return null;
   const rest = line.slice(end).replace(/^[:\s]+/, '');
+  if (!rest && endsOnDefendantLabel(lines.slice(at + 1, at + 6))) return null;
   const sideBySide = !leftColumnOf(rest) && has(rest, DEFENDANT_LABEL);
-  return nameIn(blockBelow([sideBySide ? '' : rest, ...lines.slice(at + 1, at + 4)]), sideBySide);
+  return nameBelow([sideBySide ? '' : rest, ...lines.slice(at + 1, at + 5)], sideBySide);
 };
 
 const aboveLabel = (line: string, at: number, lines: string[]) => {
   if (line.length > LONGEST_CAPTION_LINE) return null;
   if (!has(line, LABEL_ALONE) && !has(line, VERSUS_LINE)) return null;
-  if (has(line, VERSUS_LINE)) return nameIn(blockAbove(lines, at - 1), false);
+  if (has(line, VERSUS_LINE)) return nameAbove(lines, at - 1);
   const sideBySide = !leftColumnOf(line) && has(line, DEFENDANT_LABEL);
-  return (
-    nameIn(blockAbove(lines, at), sideBySide) ??
-    nameIn(blockBelow(lines.slice(at + 1, at + 3)), sideBySide)
-  );
+  const above = nameAbove(lines, at, sideBySide);
+  if (above || has(line, CLOSING_LABEL)) return above;
+  return nameBelow(lines.slice(at + 1, at + 3), sideBySide);
 };
 
-const beforeVersus = (line: string) => {
+const afterLastWord = (words: string) =>
+  words.slice(endOfLast(words, /[:\t]|\b(?!(?:of|and)\b)[a-z]{2,20}\b/g));
+
+const beforeVersus = (line: string, at: number, lines: string[]) => {
   const lead = [INLINE_VERSUS, IS_PLAINTIFF].reduce(upTo, line);
   if (lead === line) return null;
-  return tidyName(lead.slice(endOfLast(lead, /[:\t]|\b(?!of|and)[a-z]{2,20}\b/g)));
+  // In a sentence, the name may have begun on the line before.
+  const before = lines[at - 1] ?? '';
+  const words = RUNS_INTO_NAME.test(before) ? `${before} ${lead}` : lead;
+  return tidyName(afterLastWord(withoutDescription(words)));
 };
 
 const inSentence = (line: string) => {
@@ -120,7 +77,8 @@ const inSentence = (line: string) => {
 /** Tries each way that papers name a plaintiff, the surest first. */
 export const readPlaintiff = (text: string): string | null => {
   const divider = ODD_DIVIDER.exec(text)?.[1];
-  const lines = linesOf(text).map((line) =>
+  const unwrapped = text.replace(WRAPPED_LAWYERS_LABEL, (label) => label.replaceAll('\n', ' '));
+  const lines = linesOf(unwrapped).map((line) =>
     line
       .split(' ')
       .map((word) => (word === divider ? '|' : word))
