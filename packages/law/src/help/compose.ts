@@ -18,7 +18,8 @@ export const passagesOf = (part: AnswerPart): Passage[] => {
 const listSources = (passages: Passage[]) => {
   const books = new Map<string, Set<string>>();
   for (const citation of passages.flatMap((passage) => passage.citation?.split('; ') ?? [])) {
-    const [, book = citation, sections] = /^(.+?(?: §|, Rule))[§s]? (\d.*)$/.exec(citation) ?? [];
+    const [, book = citation, sections] =
+      /^(.{1,200}?(?: §|, Rule))[§s]? (\d.*)$/.exec(citation) ?? [];
     books.set(book, new Set([...(books.get(book) ?? []), ...(sections?.split(/, (?=\d)/) ?? [])]));
   }
   return [...books].map(([book, sections]) => {

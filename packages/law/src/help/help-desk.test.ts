@@ -115,6 +115,7 @@ describe('a follow-up', () => {
     ],
     [['what is the small claims limit', 'when do i get my deposit back'], '30 days'],
     [['what is the small claims limit', 'is it going to rain'], "I don't know"],
+    [['my gym contract renewed', 'how do i renew my passport'], "I don't know"],
     [['I was sued, how long do I have', 'what about an eviction?'], "can't help"],
   ])('%j', (messages, expected) => {
     expect(talk('TX', messages).paragraphs[0]).toContain(expected);
@@ -159,6 +160,21 @@ describe("in a case's thread", () => {
     expect(text).toContain('20 days');
     expect(text).not.toContain('Jan 11');
   });
+});
+
+test.each([
+  ['how do i renew my passport', 'unknown'],
+  ['how do i appeal a grade in college', 'unknown'],
+  ['i missed my flight what can i do', 'unknown'],
+  ['what time does the post office open on saturday', 'unknown'],
+  ['can i appeal', 'appeal'],
+  ['dating app auto renewed', 'term_renewal'],
+  ['can i reschedule, my son has a school thing', 'postpone'],
+  ['can i use facebook messages as evidence', 'evidence'],
+  ['natural gas plan auto renewed at double the rate', 'term_renewal'],
+  ['internet speed is awful can i cancel early without the fee', 'early_termination_fee'],
+])('everyday words in "%s" lead to %s', (message, topic) => {
+  expect(talk('TX', [message]).topicIds[0]).toBe(topic);
 });
 
 test('with no state set, it asks for one', () => {

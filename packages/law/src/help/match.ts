@@ -1,3 +1,4 @@
+import { isOtherSubject } from './language/other-subjects';
 import type { Question } from './language/read-question';
 import type { HelpTopic } from './types';
 
@@ -16,7 +17,13 @@ type Match = {
 
 /** The share of its worth that a term earns by itself: more, the more phrasings it is in. */
 const KEYWORD = { base: 0.25, perShare: 0.6, fewestPhrasings: 4 };
-const PHRASING = { heldFrom: 0.8, loneTermFit: 1.25, bonusForEach: 0.15, mostStrangeTerms: 3 };
+const PHRASING = {
+  heldFrom: 0.8,
+  loneTermFit: 1.25,
+  bonusForEach: 0.15,
+  mostStrangeTerms: 3,
+  sureTerms: 3,
+};
 const KEYWORDS_SUFFICE = { evidence: 2.3, perStrangeTerm: 1.5, shareAsked: 0.5 };
 const BROAD_SHARE_ASKED = 0.67;
 const SECOND = { looseShare: 0.9, closeShare: 0.65, leastShare: 0.3, newEvidence: 1.8 };
@@ -32,7 +39,7 @@ export const matchOf = (
   question: Question,
   { knows, worthOf }: Vocabulary,
 ): Match | null => {
-  const { weights, asked } = question;
+  const { weights, asked, subjects } = question;
   const evidence = new Map<string, number>();
   const credit = (term: string, fit: number) =>
     evidence.set(
@@ -68,7 +75,12 @@ export const matchOf = (
     shareAsked(evidence) >= KEYWORDS_SUFFICE.shareAsked &&
     keywordEvidence >= KEYWORDS_SUFFICE.evidence + KEYWORDS_SUFFICE.perStrangeTerm * strange;
   const fits = topic.broad ? shareAsked(explained) >= BROAD_SHARE_ASKED : isFirm || keywordsSuffice;
-  if (!fits) return null;
+  // "Renew my passport" holds a phrasing, but by an everyday word that leaves its subject out.
+  const leftOut = subjects.filter((term) => !evidence.has(term));
+  const isElsewhere = isFirm
+    ? explained.size < PHRASING.sureTerms && leftOut.some(isOtherSubject)
+    : leftOut.length > 0;
+  if (!fits || (isElsewhere && !topic.fixed)) return null;
 
   const bonus = PHRASING.bonusForEach * Math.log1p(heldPhrasings.length);
   const score = sum(evidence.values()) * (topic.weight?.(question) ?? 1) * (1 + bonus);

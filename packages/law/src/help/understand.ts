@@ -1,4 +1,5 @@
 import { FILLER, LOOKALIKES } from './language/filler';
+import { OTHER_SUBJECT_WORDS } from './language/other-subjects';
 import { PLACE_WORDS } from './language/places';
 import { following, readQuestion, type Question } from './language/read-question';
 import { createSpeller } from './language/spelling';
@@ -26,7 +27,7 @@ export const createUnderstanding = (topics: HelpTopic[]) => {
   const search = createTopicSearch(topics);
   const mend = createSpeller([
     ...topics.flatMap(({ phrasings, related = '' }) => wordsOf(`${phrasings} ${related}`)),
-    ...[SYNONYM_WORDS, PLACE_WORDS, LOOKALIKES, [...FILLER]].flat(),
+    ...[SYNONYM_WORDS, PLACE_WORDS, OTHER_SUBJECT_WORDS, LOOKALIKES, [...FILLER]].flat(),
   ]);
 
   /** Reads a message as the rest of the question before it. Null where it stands alone. */

@@ -1,6 +1,7 @@
 import type { StateCode } from '@evenhand/api';
+import { namesOurField } from './field';
 import { spellOutCodes, statesIn, withoutPlaces } from './places';
-import { broaderThan, termsOf } from './terms';
+import { broaderThan, isOwnWord, termsOf } from './terms';
 import { amountsIn, wordsOf } from './words';
 
 export type Question = {
@@ -10,6 +11,8 @@ export type Question = {
   weights: Map<string, number>;
   /** The terms of what is asked, without those of the story around it. */
   asked: string[];
+  /** Its words that may name some other matter. None once it has named one of ours. */
+  subjects: string[];
   states: StateCode[];
   amounts: number[];
 };
@@ -19,6 +22,9 @@ const BROADER_WEIGHT = 0.8;
 
 const QUESTION_OPENING =
   /\b(?:how|whats?|which|(?:when|where|who|why) (?:do|does|is|can|should|will)|(?:can|could|do|does|did|should|will|would|am|is|are|isnt|didnt|dont) (?:i|they|we|you|it|that|this|there|my))\b/;
+
+/** In "can I reschedule, I have an exam", the exam is only the reason for asking. */
+const REASON = /, (?:i|im|my|we)\b|\b(?:because|cause|cuz|since)\b/i;
 
 /** The part of a sentence that asks. People often run the story into it with no stop between. */
 const askingPart = (sentence: string, words: string[]) => {
@@ -48,10 +54,14 @@ export const readQuestion = (message: string, mend: (word: string) => string): Q
   }
 
   const words = sentences.flatMap((sentence) => sentence.words);
+  const [matter = ''] = message.split(REASON);
   return {
     text: words.join(' '),
     weights,
     asked,
+    subjects: namesOurField(words)
+      ? []
+      : termsOf(wordsOf(matter)).filter((term) => isOwnWord(term) && weights.has(term)),
     states: statesIn(words),
     amounts: amountsIn(message),
   };

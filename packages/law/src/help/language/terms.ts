@@ -43,20 +43,23 @@ const KEPT_WHOLE = new Set(
   wordsOf(`valid lawful personally computer agency legally checking youre whats whens goods collections
     appearance sued suing sueing served loaned vacated fitness hits beats drafting continuance
     expensive savings earnings belongings hearing typed recordings leaving texting itemized damages
-    responsible interested stationed relatives dependents filed`),
+    responsible interested stationed relatives dependents filed visitation naturalization speeding
+    zoning irs verified orders`),
 );
 
 const stemOf = (word: string) => (KEPT_WHOLE.has(word) ? `${word}_` : stemmer(word));
 
+export const stemsOf = (words: string[]): string => words.map(stemOf).join(' ');
+
 const TERMS_OF_PHRASE = new Map<string, string[]>();
 for (const { term, words } of PHRASES) {
-  const key = words.map(stemOf).join(' ');
+  const key = stemsOf(words);
   TERMS_OF_PHRASE.set(key, [...(TERMS_OF_PHRASE.get(key) ?? []), term]);
 }
 
 const SPLIT_PHRASES = ENTRIES.filter(({ phrase }) => phrase.includes(GAP)).map(
   ({ term, phrase }) => {
-    const parts = phrase.split(GAP).map((part) => wordsOf(part).map(stemOf).join(' '));
+    const parts = phrase.split(GAP).map((part) => stemsOf(wordsOf(part)));
     return { term, pattern: new RegExp(`\\b${parts.join('(?: \\w+){0,3} ')}\\b`) };
   },
 );

@@ -30,7 +30,7 @@ const describeCount = (count: DayCount, wasLeft: boolean): Passage => {
   const text = sentences
     .filter(Boolean)
     .join(' ')
-    .replace(/ We [^.]*\./g, '');
+    .replace(/ We [^.]*\.?/g, '');
   return { ...source, text };
 };
 

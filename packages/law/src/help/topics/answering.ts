@@ -76,7 +76,8 @@ export const ANSWERING: HelpTopic[] = [
     id: 'defenses',
     phrasings: `what defenses can i raise, affirmative defenses in my answer,
       how to fight a debt lawsuit, sued for the wrong amount, leave a defense out of the answer,
-      sued but the debt was paid off`,
+      sued but the debt was paid off,
+      what defenses can i use`,
     answer: (asking) => [
       steps(asking, 'list-defenses'),
       'Usual defenses in a debt case are that the debt is too old, is not yours, was paid, is for the wrong amount, or is not shown to belong to the company suing. Only you can say which are true.',

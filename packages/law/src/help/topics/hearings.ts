@@ -47,7 +47,7 @@ export const HEARINGS: HelpTopic[] = [
     phrasings: `what happens at the hearing, what to expect in court, prepare for court,
       prepare for my hearing, what do i say to the judge, what will the judge ask,
       nervous about court, what is a pretrial conference, what happens in small claims,
-      ready for the hearing`,
+      ready for the hearing, what to wear to court`,
     answer: (asking) => [
       reason(asking, 'what-happens'),
       ownStep(asking, 'attend'),
@@ -60,7 +60,8 @@ export const HEARINGS: HelpTopic[] = [
     phrasings: `what evidence do i need, what do i bring to court, what to bring to the hearing,
       show texts on my phone to the judge, how do i prove my case, evidence for small claims,
       repair estimates, what proof do i need for small claims, prove the damage, evidence,
-      prove the cost of repairs, receipts for court`,
+      prove the cost of repairs, receipts for court,
+      what proof do i bring`,
     answer: (asking) => [
       ownStep(asking, 'list-exhibits'),
       step(asking, 'repair-prices'),

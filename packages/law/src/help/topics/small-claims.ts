@@ -54,9 +54,10 @@ export const SMALL_CLAIMS: HelpTopic[] = [
   },
   {
     id: 'how-to-sue',
-    phrasings: `small claims, how do i file in small claims, how do i sue, someone owes me money,
+    phrasings: `small claims, how do i file in small claims, how do i sue, someone owes me money, owes me,
       start a small claims case, steps to sue, contractor never finished, mechanic damaged my car,
-      client wont pay my invoice, store wont refund me, owes me $500 what do i do`,
+      client wont pay my invoice, store wont refund me, owes me $500 what do i do,
+      they ruined it what can i do`,
     related: `contractor mechanic roofer plumber mover roommate friend customer seller vanished
       ghosted disappeared paid finish court`,
     weight: () => 0.7,
