@@ -167,6 +167,14 @@ describe('reviewContract', () => {
     );
   });
 
+  it('still flags a clause that follows more sums than the summary reads', () => {
+    const { findings, glance } = reviewContract({
+      pages: [`${'$1, '.repeat(7000)}$1.`, 'A late fee of $50 applies.'],
+    });
+    expect(glance.fees).toEqual([]);
+    expect(findings[0].explanation).toContain('$50');
+  });
+
   it.each(['a', 'fee ', '1.\n', '_', '$1,', 'A-\n', '[('])(
     'gets through 300,000 characters of %j',
     (unit) => {

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { splitContract } from './clauses';
+import { reflow } from './reflow';
 import { cut } from './span';
 
 const read = (text) =>
@@ -45,4 +47,38 @@ describe('splitContract', () => {
     );
     expect(Math.max(...lengths)).toBeLessThanOrEqual(1100);
   });
+});
+
+it('puts every sum of a text in a sentence, and keeps the sentences in order and in their clauses', () => {
+  const piece = fc.constantFrom(
+    '\n\n',
+    '\n',
+    '. ',
+    ': ',
+    '; ',
+    ' ',
+    '3. ',
+    '(a) ',
+    '• ',
+    'Late Fees',
+    'NOTICE',
+    'Acme Inc. ',
+    'Tenant shall not:',
+    'rent is due',
+    ' you must pay $25 ',
+  );
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 200, size: 'max' }), (pieces) => {
+      const { text } = reflow([pieces.join('')]);
+      const sentences = splitContract(text);
+      sentences.forEach(({ start, end, clause }, index) => {
+        expect(start).toBeLessThan(end);
+        expect(start).toBeGreaterThanOrEqual(sentences[index - 1]?.end ?? 0);
+        expect(end).toBeLessThanOrEqual(clause.end);
+      });
+      for (const { index } of text.matchAll(/\$/g))
+        expect(sentences.some(({ start, end }) => start <= index && index < end)).toBe(true);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });
