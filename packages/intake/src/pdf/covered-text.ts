@@ -1,5 +1,5 @@
 import { neighbors } from '../lists';
-import { WHITE, type GrayImage } from '../photos/gray-image';
+import type { GrayImage } from '../photos/gray-image';
 import { spansCenterOf, touches, turnBox } from './boxes';
 import { colorOf, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
@@ -44,7 +44,7 @@ export const findCovered = (page: PdfPage, artwork: Artwork, text: PageText): Le
     const core = { ...letter, left: letter.left + 0.5, right: letter.right - 0.5 };
     image ??= rasterize(page, PIXELS);
     return pixelsIn(page, image, turnBox(core, 4 - text.turn)).every((row) =>
-      row.every((pixel) => pixel > PAPER_WHITE * WHITE),
+      row.every((pixel) => pixel > PAPER_WHITE * 255),
     );
   };
 
