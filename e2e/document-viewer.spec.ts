@@ -16,6 +16,8 @@ test('an answer from another phone opens after a restart with no server, and cal
   api,
   openApp,
 }) => {
+  // As in iOS's web view.
+  await page.addInitScript('delete ReadableStream.prototype[Symbol.asyncIterator]');
   await seedDocument(api, { caseId: await seedCase(api), templateCode: 'answer_tx' });
   await openApp();
   await expect.poll(pdfsKeptOn(page)).toBe(1);

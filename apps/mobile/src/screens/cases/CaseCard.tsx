@@ -1,5 +1,6 @@
 import { STATE_NAMES } from '@evenhand/api';
 import { isDefending } from '@evenhand/law';
+import { StyleSheet } from 'react-native';
 import { AppText, Badge, Card, Divider, Icon, IconTile, Row, TitleBlock } from '../../components';
 import {
   CASE_STATUS_LABELS,
@@ -16,12 +17,13 @@ type CaseCardProps = { file: CaseFile; now: Date; onPress: () => void };
 const NextDeadline = ({ file, next }: { file: CaseFile; next?: OpenDeadline }) => {
   if (next) {
     return (
-      <Row gap="sm">
-        <TitleBlock
-          title={next.title}
-          titleLines={2}
-          caption={next.estimate ? `${next.day} (estimate)` : next.day}
-        />
+      <Row gap="sm" wrap>
+        <Row fill style={styles.deadline}>
+          <TitleBlock
+            title={next.title}
+            caption={next.estimate ? `${next.day} (estimate)` : next.day}
+          />
+        </Row>
         <NearnessBadge nearness={next.nearness} />
       </Row>
     );
@@ -47,12 +49,7 @@ export const CaseCard = ({ file, now, onPress }: CaseCardProps) => {
     <Card onPress={onPress}>
       <Row>
         <IconTile icon={CASE_TYPE_ICONS[type]} />
-        <TitleBlock
-          variant="cardTitle"
-          title={title}
-          titleLines={2}
-          caption={opposingParty ?? caseNumber}
-        />
+        <TitleBlock variant="cardTitle" title={title} caption={opposingParty ?? caseNumber} />
       </Row>
       <Row gap="sm" wrap>
         <Badge label={CASE_STATUS_LABELS[status]} tone={CASE_STATUS_TONES[status]} />
@@ -67,3 +64,6 @@ export const CaseCard = ({ file, now, onPress }: CaseCardProps) => {
     </Card>
   );
 };
+
+// A badge that would leave less than this drops below.
+const styles = StyleSheet.create({ deadline: { minWidth: 130 } });

@@ -1,5 +1,5 @@
 import { IconButton, PlainHeader, Screen } from '../../components';
-import { CASE_STATUS_LABELS, CASE_TYPE_LABELS } from '../../constants/cases';
+import { CASE_TYPE_LABELS } from '../../constants/cases';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { CaseFile } from '../../services/sync/caseFiles';
 import { NextStepCard } from '../prep/NextStepCard';
@@ -14,12 +14,12 @@ import { WithCase } from './WithCase';
 const CaseHeader = ({ file }: { file: CaseFile }) => {
   const navigation = useAppNavigation();
   const deleteCase = useDeleteCase();
-  const { id, title, type, status } = file.case;
+  const { id, title, type } = file.case;
 
   return (
     <PlainHeader
       title={title}
-      caption={`${CASE_TYPE_LABELS[type]} · ${CASE_STATUS_LABELS[status]}`}
+      caption={CASE_TYPE_LABELS[type]}
       actions={
         <>
           <IconButton

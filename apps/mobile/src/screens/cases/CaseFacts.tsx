@@ -1,10 +1,12 @@
 import { formatCents, STATE_NAMES, type Case } from '@evenhand/api';
 import { courtsOf, formatDay } from '@evenhand/law';
 import { AppText, Card, FactCard, Section } from '../../components';
+import { CASE_STATUS_LABELS } from '../../constants/cases';
 
 const rowsOf = (facts: Case) => {
   const court = courtsOf(facts.state).find(({ key }) => key === facts.court && key !== 'unknown');
   return Object.entries({
+    Status: CASE_STATUS_LABELS[facts.status],
     'Opposing party': facts.opposingParty,
     Amount: facts.amountCents !== null && formatCents(facts.amountCents),
     State: STATE_NAMES[facts.state],

@@ -59,19 +59,6 @@ const DeadlineEditor = ({ file, deadlineId }: DeadlineEditorProps) => {
       }
       footer={<Button label="Save" busy={form.formState.isSubmitting} onPress={save} />}
     >
-      {due && (
-        <DeadlineRow
-          deadline={{ ...due, title: title.trim() || 'Untitled', kind, done }}
-          zone={zone}
-        />
-      )}
-      {due?.estimate && (
-        <Notice
-          tone="amber"
-          title={ESTIMATE_NOTE}
-          message="We counted this date, and move it when your case changes. If the clerk gives you another, enter it here and we keep yours."
-        />
-      )}
       <FormField
         control={control}
         name="title"
@@ -94,6 +81,19 @@ const DeadlineEditor = ({ file, deadlineId }: DeadlineEditorProps) => {
           />
         )}
       />
+      {due && (
+        <DeadlineRow
+          deadline={{ ...due, title: title.trim() || 'Untitled', kind, done }}
+          zone={zone}
+        />
+      )}
+      {due?.estimate && (
+        <Notice
+          tone="amber"
+          title={ESTIMATE_NOTE}
+          message="We counted this date, and move it when your case changes. If the clerk gives you another, enter it above and we keep yours."
+        />
+      )}
       <FormField
         control={control}
         name="kind"

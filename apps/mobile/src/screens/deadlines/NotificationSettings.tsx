@@ -3,14 +3,17 @@ import { useServices } from '../../services/useServices';
 import { useNotifications } from './useNotifications';
 
 export const NotificationSwitch = () => {
+  const { openSettings } = useServices();
   const { status, turnOn, turnOff } = useNotifications();
+  const isBlocked = status === 'denied';
+  const allow = isBlocked ? openSettings : turnOn;
   return (
     <SwitchRow
       icon="notifications-outline"
       label="Notifications"
-      caption="Reminders before your deadlines"
+      caption={isBlocked ? "Blocked in the phone's settings" : 'Reminders before your deadlines'}
       value={status === 'on'}
-      onChange={(on) => (on ? turnOn() : turnOff())}
+      onChange={(on) => (on ? allow() : turnOff())}
     />
   );
 };

@@ -12,15 +12,17 @@ const describeClause = (scan: ScanSummary, { title, pageIndex }: Flag) =>
   `${scan.title}${pageIndex === null ? '' : `, page ${pageIndex + 1}`}: ${title}`;
 
 const previewOf = ({ quote }: Flag) =>
-  quote.length > PREVIEW_CHARACTERS ? `${quote.slice(0, PREVIEW_CHARACTERS).trimEnd()}…` : quote;
+  quote.length > PREVIEW_CHARACTERS
+    ? `${quote.slice(0, PREVIEW_CHARACTERS).replace(/\s\S*$/, '')}…`
+    : quote;
 
 const ScanClauses = ({ summary, onChoose }: OnChoose & { summary: ScanSummary }) => {
   const scan = useScan(summary.id);
-  if (!scan.data) return <QueryState query={scan} />;
   return (
     <MenuGroup title={`Or from ${summary.title}`}>
       <MenuRow label="The whole contract" onPress={() => onChoose(summary.title)} />
-      {scan.data.flags.map((flag) => (
+      {!scan.data && <QueryState query={scan} />}
+      {scan.data?.flags.map((flag) => (
         <MenuRow
           key={flag.id}
           label={flag.title}

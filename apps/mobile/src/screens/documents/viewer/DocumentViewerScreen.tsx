@@ -1,12 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
 import { IconButton, PlainHeader, QueryState, ScreenFrame } from '../../../components';
 import { usePalette } from '../../../constants/theme';
 import type { ScreenProps } from '../../../navigation/routes';
 import { pdfPage } from '../../../services/pdf/pdfPage';
 import { useServices } from '../../../services/useServices';
 import { showErrorToast } from '../../../stores/toastStore';
-import { captionOf, fileNameOf } from '../describeDocument';
+import { formatMadeOn } from '../../../utils/dates';
+import { fileNameOf } from '../describeDocument';
 import { WithDocument, type DocumentInCase } from '../WithDocument';
 import { StatusStrip } from './StatusStrip';
 import { useDeleteDocument } from './useDeleteDocument';
@@ -41,7 +43,7 @@ const Viewer = ({ document, file }: DocumentInCase) => {
       header={
         <PlainHeader
           title={document.title}
-          caption={captionOf(document)}
+          caption={formatMadeOn(document.createdAt)}
           actions={
             <>
               <IconButton
@@ -58,7 +60,13 @@ const Viewer = ({ document, file }: DocumentInCase) => {
       footer={<ViewerFooter document={document} file={file} onShare={() => share.mutate()} />}
     >
       <StatusStrip document={document} file={file} />
-      {html ? <WebPage html={html} label={document.title} /> : <QueryState query={pdf} />}
+      {html ? (
+        <WebPage html={html} label={document.title} />
+      ) : (
+        <ScrollView tabIndex={0}>
+          <QueryState query={pdf} />
+        </ScrollView>
+      )}
     </ScreenFrame>
   );
 };

@@ -32,7 +32,7 @@ export const ViewerFooter = ({ document, file, onShare }: ViewerFooterProps) => 
 
   return (
     <>
-      <OfflineNotice message="Only for making a new PDF." />
+      <OfflineNotice message="Go online to make a new PDF." />
       {hasLooseEdits && (
         <Notice
           tone="amber"

@@ -61,7 +61,6 @@ export const GenerateFooter = ({ wizard, backButton }: GenerateFooterProps) => {
   return (
     <>
       <OfflineNotice message="Your answers are saved on this phone." />
-      {isOnline && !isFinal && <FinalPrice templateCode={template.code} state={file.case.state} />}
       {isOnline && !needsNewDocument && <ErrorNotice error={error} />}
       {needsNewDocument && (
         <Notice
@@ -70,6 +69,7 @@ export const GenerateFooter = ({ wizard, backButton }: GenerateFooterProps) => {
           action={{ label: 'Use these answers for a new one', onPress: startAnew }}
         />
       )}
+      {isOnline && !isFinal && <FinalPrice templateCode={template.code} state={file.case.state} />}
       {/* Not where Next was, so that one tap too many spends no credit. */}
       {!isFinal && (
         <Button

@@ -9,23 +9,27 @@ import {
   TickBox,
   TitleBlock,
 } from '../../../components';
-import type { QuestionProps } from './questionProps';
+import { useSpokenAlert } from '../../../components/useSpokenAlert';
+import { labelOf, type QuestionProps } from './questionProps';
 import { ticksIn } from './readAnswers';
 
 /** For a control that can be taller than the screen, so its hint and error come first. */
-export const TallField = ({ field, error, children }: QuestionProps & { children: ReactNode }) => (
-  <Column gap="sm">
-    <Row>
-      <TitleBlock title={field.label} caption={field.hint} />
-    </Row>
-    {error ? (
-      <AppText role="alert" variant="label" color="red">
-        {error}
-      </AppText>
-    ) : null}
-    {children}
-  </Column>
-);
+export const TallField = ({ field, error, children }: QuestionProps & { children: ReactNode }) => {
+  useSpokenAlert(error && `${field.label}: ${error}`);
+  return (
+    <Column gap="sm">
+      <Row>
+        <TitleBlock title={labelOf(field)} caption={field.hint} />
+      </Row>
+      {error ? (
+        <AppText role="alert" variant="label" color="red">
+          {error}
+        </AppText>
+      ) : null}
+      {children}
+    </Column>
+  );
+};
 
 export const YesOrNo = (question: QuestionProps) => (
   <TallField {...question}>

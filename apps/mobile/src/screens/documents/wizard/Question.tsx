@@ -9,7 +9,7 @@ import {
 import { optionsOf } from '../../../utils/options';
 import { OneOption, SeveralOptions, YesOrNo } from './OptionQuestions';
 import { ParagraphResponses } from './ParagraphResponses';
-import type { QuestionProps } from './questionProps';
+import { labelOf, type QuestionProps } from './questionProps';
 
 const KEYBOARDS: Partial<Record<TemplateField['kind'], Partial<TextFieldProps>>> = {
   text: { autoCapitalize: 'words', autoCorrect: false },
@@ -29,9 +29,8 @@ const AUTOFILL: Record<string, TextFieldProps['autoComplete']> = {
 
 export const Question = (question: QuestionProps) => {
   const { field, answer, error, onChange } = question;
-  const label = field.optional ? `${field.label} (optional)` : field.label;
   const value = typeof answer === 'string' ? answer : '';
-  const control = { label, hint: field.hint, error, value, onChange };
+  const control = { label: labelOf(field), hint: field.hint, error, value, onChange };
 
   switch (field.kind) {
     case 'choice':

@@ -7,3 +7,6 @@ export type QuestionProps = {
   error?: string;
   onChange: (answer: Answer) => void;
 };
+
+export const labelOf = ({ label, optional }: TemplateField) =>
+  optional ? `${label} (optional)` : label;
