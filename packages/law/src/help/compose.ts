@@ -19,7 +19,7 @@ const listSources = (passages: Passage[]) => {
   const books = new Map<string, Set<string>>();
   for (const citation of passages.flatMap((passage) => passage.citation?.split('; ') ?? [])) {
     const [, book = citation, sections] =
-      /^(.{1,200}?(?: §|, Rule))[§s]? (\d.*)$/.exec(citation) ?? [];
+      /^(.{1,200}?(?: §|, Rule))[§s]? (\d.*)/.exec(citation) ?? [];
     books.set(book, new Set([...(books.get(book) ?? []), ...(sections?.split(/, (?=\d)/) ?? [])]));
   }
   return [...books].map(([book, sections]) => {
