@@ -12,10 +12,12 @@ import { scanRoutes } from './features/scans/routes';
 import { statusRoutes } from './features/status/routes';
 import { discardRefusedBody } from './http/discard-refused-body';
 import { limitBody } from './http/limit-body';
+import { limitUploads } from './http/limit-uploads';
 import { logRequests } from './http/log-requests';
 import { replyNotFound, replyWithError } from './http/reply-with-error';
 import { requireSession } from './http/require-session';
 import { createRouter } from './http/router';
+import { UPLOAD_PATHS } from './http/upload';
 import type { Services } from './services';
 
 const OPEN_ROUTES = [statusRoutes, authRoutes, billingEventRoutes];
@@ -51,6 +53,7 @@ export const createApp = (services: Services) => {
   for (const resource of new Set(signedIn.routes.map(({ path }) => path.split('/')[1]))) {
     app.use(`/${resource}/*`, requireSession(services));
   }
+  app.on('POST', UPLOAD_PATHS, limitUploads());
   app.route('/', signedIn);
   return app;
 };

@@ -6,6 +6,8 @@ import type { Vault } from './vault';
 export interface FileStore {
   put(key: string, bytes: Uint8Array): Promise<void>;
   get(key: string): Promise<Buffer>;
+  /** The bytes of all the files under it. */
+  sizeOf(folder: string): Promise<number>;
   remove(key: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
 }
@@ -15,6 +17,12 @@ export const createEncryptedFileStore = (location: string, vault: Vault): FileSt
   return {
     put: (key, bytes) => disk.put(key, vault.encrypt(bytes)),
     get: async (key) => vault.decrypt(await disk.getBytes(key)),
+    sizeOf: async (folder) => {
+      let bytes = 0;
+      for (const entry of (await disk.listAll(folder, { recursive: true })).objects)
+        if (entry.isFile) bytes += (await entry.getMetaData()).contentLength;
+      return bytes;
+    },
     remove: (key) => disk.delete(key),
     removeFolder: (folder) => disk.deleteAll(folder),
   };

@@ -1,12 +1,10 @@
 import { AppError } from '@evenhand/api';
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
-import { isUpload } from './upload';
+import { isUpload, UPLOAD_PATHS } from './upload';
 
 // Holds the longest scan even when every character is escaped.
 const JSON_BYTES = 2 * 1024 * 1024;
-
-const UPLOAD_PATHS = ['/scans', '/papers'];
 
 /** A GET has no body, and uploads have larger limits, which are checked as they stream in. */
 export const limitBody = except(

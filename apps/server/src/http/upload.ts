@@ -11,6 +11,8 @@ import type { z } from 'zod';
 import type { Source } from '../review/inspect-source';
 import { jsonBody } from './router';
 
+export const UPLOAD_PATHS = ['/scans', '/papers'];
+
 const FIELDS_BESIDE_FILES = 8;
 
 /** A body that is either JSON or files. The form has no Zod schema, so nothing buffers it whole. */
@@ -34,6 +36,7 @@ export const jsonOrFilesBody = <Schema extends z.ZodType>(schema: Schema) => ({
 export const isUpload = (context: Context) => isMultipartRequest(context.req.raw);
 
 const refusalFor = (error: unknown): AppError => {
+  if (error instanceof AppError) return error;
   if (error instanceof MaxFileSizeExceededError) return new AppError('file_too_large');
   if (error instanceof MaxPartsExceededError) return new AppError('too_many_pages');
   if (error instanceof MaxTotalSizeExceededError) {

@@ -30,6 +30,8 @@ export const createThreadPool = <Tasks extends TaskMap>(
     minThreads,
     maxThreads,
     idleTimeout: idleMs,
+    // A thread that sleeps between tasks would never collect the last one's memory.
+    atomics: 'disabled',
     resourceLimits: HEAP_LIMITS,
   });
   const whenThreadIsFree = pLimit(maxThreads);

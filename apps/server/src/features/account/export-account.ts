@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { AppError } from '@evenhand/api';
 import { eq } from 'drizzle-orm';
 import JSZip from 'jszip';
 import { purchases, sessions, users } from '../../db/schema/accounts';
@@ -21,6 +22,9 @@ const EXPORTS = {
   message: 'Too many exports were asked for. Try again in an hour.',
 };
 
+/** A ZIP file ends at 4 GiB, and the rest of that is left for the records. */
+const MAX_FILE_BYTES = 4e9;
+
 const listPhones = async ({ db, vault }: Services, userId: string) =>
   (await db.select().from(sessions).where(eq(sessions.userId, userId))).map(
     ({ expiresAt, pushToken, heldReminders }) => ({
@@ -42,8 +46,13 @@ export const exportAccount = async (
   services: Services,
   { userId, tokenHash }: { userId: string; tokenHash: string },
 ) => {
-  const { db, rateLimits } = services;
+  const { db, files, rateLimits } = services;
   await rateLimits.spend(EXPORTS, userId);
+  if ((await files.sizeOf(userId)) > MAX_FILE_BYTES)
+    throw new AppError(
+      'too_large',
+      'An export can hold 4 GB. Delete some large scans and try again.',
+    );
   const entries = [
     jsonEntry('profile.json', () => getProfile(services, tokenHash)),
     jsonEntry('phones.json', () => listPhones(services, userId)),
