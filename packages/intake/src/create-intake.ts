@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { LIMITS, type Scan } from '@evenhand/api';
 import type { ExtractionTasks } from './extraction.thread';
 import { finishPages, type PlannedPage } from './finish-pages';
@@ -29,8 +28,6 @@ type Planner = (file: Uint8Array, pageCount: number) => Promise<PlannedPage[]>;
 
 /** A shorter PDF is read sooner by one thread than by two. */
 const MIN_PAGES_PER_THREAD = 10;
-/** More would take the server past 1 GB. */
-const RECOGNITION_THREADS = Math.min(availableParallelism(), 2);
 
 /** Threads read shared bytes in place. Others would be copied for every page. */
 const toShared = (bytes: Uint8Array) => {
@@ -46,7 +43,8 @@ export const createIntake = (): Intake => {
   const inspection = createThreadPool<InspectionTasks>(import.meta.url, 'inspection', keptWarm);
   const extraction = createThreadPool<ExtractionTasks>(import.meta.url, 'extraction', keptWarm);
   const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
-    maxThreads: RECOGNITION_THREADS,
+    // A second would take the server past 1 GB.
+    maxThreads: 1,
     timeoutMs,
   });
 
@@ -103,7 +101,7 @@ export const createIntake = (): Intake => {
       for (const { file, kind, pageCount } of (await inspectEach(files)).found) {
         planned.push(...(await planners[kind](file, pageCount)));
       }
-      return finishPages(planned.slice(0, firstPages), RECOGNITION_THREADS, onProgress);
+      return finishPages(planned.slice(0, firstPages), onProgress);
     },
 
     close: async () => {

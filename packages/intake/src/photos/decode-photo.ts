@@ -5,7 +5,7 @@ import { toGray } from './gray-image';
 const MAX_MEGAPIXELS = 65;
 /** Recognition misses small type below the first, and gains nothing above the second. */
 const MIN_WORKING_PIXELS = 3_000_000;
-const MAX_WORKING_PIXELS = 7_000_000;
+const MAX_WORKING_PIXELS = 5_000_000;
 const MAX_ENLARGEMENT = 2;
 const MAX_WORKING_SIDE = 20_000;
 /** Both black and white text show against it. */

@@ -6,29 +6,11 @@ const CELL = 6;
 /** In cells. Anything dark and narrower than twice this is ink; anything wider is shadow. */
 const INK_REACH = 2;
 const BAR_STRIDE = 3;
-const POLARITY_TILE = 64;
 /** Darker areas, such as the table top, aren't brightened in full, or their grain would be ink. */
 const DEEPEST_SHADOW = 0.4;
 const MIN_CONTRAST = 90;
 /** Keeps gray small print from being taken for paper. */
 const GAMMA = 1.3;
-
-/** Text is the minority in its neighborhood, so brightness is skewed toward it. */
-const hasLightText = ({ pixels, width, height }: GrayImage) => {
-  let skew = 0;
-  for (let y = 0; y < height; y += 11) {
-    for (let x = 0; x + POLARITY_TILE <= width; x += POLARITY_TILE) {
-      const tile = pixels.subarray(y * width + x, y * width + x + POLARITY_TILE);
-      let total = 0;
-      for (const value of tile) total += value;
-      for (const value of tile) {
-        const deviation = value - total / tile.length;
-        skew += deviation * deviation * deviation;
-      }
-    }
-  }
-  return skew > 0;
-};
 
 const brightestByCell = ({ pixels, width, height }: GrayImage): GrayImage => {
   const [columns, rows] = [Math.ceil(width / CELL), Math.ceil(height / CELL)];
@@ -99,10 +81,6 @@ const fullContrast = (pixels: Uint8Array) => {
     pixels[index] = levels[pixels[index] ?? WHITE] ?? WHITE;
   return pixels;
 };
-
-/** Inverts a screenshot in dark mode. */
-export const withDarkText = async (photo: GrayImage) =>
-  hasLightText(photo) ? toGray(toSharp(photo).negate()) : photo;
 
 /** Makes the paper white, under shadows too. */
 export const evenLighting = async (image: GrayImage): Promise<GrayImage> => {

@@ -12,7 +12,7 @@ const darkestFrom = ({ pixels, width }: GrayImage, left: number, { baseline, siz
   let darkest = WHITE;
   for (let y = Math.round(baseline - size / 2); y < baseline; y++) {
     const start = y * width + Math.round(left);
-    darkest = Math.min(darkest, ...pixels.subarray(start, start + size));
+    for (let x = 0; x < size; x++) darkest = Math.min(darkest, pixels[start + x] ?? WHITE);
   }
   return darkest;
 };

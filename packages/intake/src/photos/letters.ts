@@ -68,8 +68,8 @@ export const findLetters = (page: GrayImage) => {
     0.6,
   );
   const bars = ink.filter((blob) => isLightOnDark(blob, letterHeight));
-  const image = invertBars(page, bars);
-  const blobs = bars.length > 0 ? findInk(image) : ink;
+  const image = bars.length > 0 ? invertBars(page, bars) : page;
+  const blobs = image === page ? ink : findInk(image);
 
   const sized = (min: number, max: number) => (blob: Blob) =>
     heightOf(blob) > min * letterHeight && heightOf(blob) <= max * letterHeight;

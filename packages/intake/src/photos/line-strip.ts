@@ -27,7 +27,7 @@ const baselinesOf = ({ letters, left, right }: TextLine, span: number) => {
 
 /** From -1 for the line's own ink to 1 for its paper. */
 const stretch = (pixels: Float32Array) => {
-  const sample = samplePixels(pixels, 7);
+  const sample = samplePixels(pixels, 13);
   const ink = quantile(sample, 0.02);
   const contrast = Math.max(quantile(sample, 0.6) - ink, 1);
   return pixels.map((value) => Math.min(Math.max((value - ink) / contrast, 0), 1) * 2 - 1);

@@ -35,6 +35,20 @@ test.each([
   ['in white on a transparent ground', () => onTransparency('white')],
   ['printed faintly', () => sharp(scan).linear(0.25, 170)],
   ['skewed by 17 degrees', () => sharp(scan).rotate(17, { background: '#543' })],
+  [
+    'that lies square on a dark table',
+    async () =>
+      sharp(
+        await sharp(scan)
+          .linear(0.45, 130)
+          .extend({ bottom: 1200, background: '#f5f5f5' })
+          .toBuffer(),
+      ).extend({
+        left: 116,
+        right: 116,
+        background: '#222',
+      }),
+  ],
   ['sideways', () => sharp(scan).rotate(90)],
   ['upside down', () => sharp(scan).rotate(180)],
   [

@@ -1,6 +1,7 @@
 import { layOut } from '../layout/lay-out';
 import { median } from '../statistics';
-import { evenLighting, withDarkText } from './even-lighting';
+import { withDarkText } from './dark-mode';
+import { evenLighting } from './even-lighting';
 import { fadesAway } from './faded-lines';
 import type { GrayImage } from './gray-image';
 import { hiddenShare } from './hidden-text';

@@ -14,7 +14,7 @@ interface Spelling extends Guess {
 
 const NOTHING: Spelling = { text: '', character: '', chance: 1 };
 const MIN_CHANCE = 0.01;
-const MAX_SPELLINGS = 40;
+const MAX_SPELLINGS = 20;
 /** A known word replaces a likelier unknown one, if it has at least this share of its chance. */
 const MIN_ODDS = 0.02;
 const LETTERS = /\p{L}+/gu;
@@ -42,7 +42,10 @@ const extend = (spellings: Spelling[], guesses: Guess[]) => {
       longer.set(key, { text, character, chance });
     }
   }
-  return [...longer.values()].sort(byChance).slice(0, MAX_SPELLINGS);
+  const [likeliest = NOTHING, ...rest] = [...longer.values()]
+    .sort(byChance)
+    .slice(0, MAX_SPELLINGS);
+  return [likeliest, ...rest.filter(({ chance }) => chance > likeliest.chance * MIN_CHANCE)];
 };
 
 const withoutLetters = (text: string) => text.replace(LETTERS, ' ');
