@@ -16,6 +16,8 @@ interface ThreadPoolOptions {
 const DEFAULT_IDLE_MS = 5 * 60_000;
 /** Left to itself, each thread would keep 48 MB for new objects alone. */
 const HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
+/** When cores are short, requests go first. Only Linux gives a thread its own niceness. */
+const NICENESS = process.platform === 'linux' ? 5 : 0;
 
 /** Runs the tasks of `<name>.thread.ts`, which sits beside the module at `moduleUrl`. */
 export const createThreadPool = <Tasks extends TaskMap>(
@@ -33,6 +35,7 @@ export const createThreadPool = <Tasks extends TaskMap>(
     // A thread that sleeps between tasks would never collect the last one's memory.
     atomics: 'disabled',
     resourceLimits: HEAP_LIMITS,
+    niceIncrement: NICENESS,
   });
   const whenThreadIsFree = pLimit(maxThreads);
 
