@@ -6,6 +6,8 @@ import { isUpload } from './upload';
 /** The largest upload, with room for its form's own bytes. */
 const BYTES_FOR_ONE_USER = LIMITS.uploadBytes + 8 * 1024 ** 2;
 const BYTES_FOR_ALL = 2 * BYTES_FOR_ONE_USER;
+/** A phone that loses its signal never closes the connection, and its next try needs the room. */
+const MAX_SILENCE_MS = 60_000;
 
 /**
  * Bounds the memory that uploads hold together. Bytes count as they arrive, so a slow sender
@@ -26,8 +28,11 @@ export const limitUploads = () => {
   return createMiddleware<SessionEnv>(async (context, next) => {
     if (!isUpload(context)) return next();
     const upload = { userId: context.var.userId, bytes: 0 };
+    const stalled = new AbortController();
+    const silence = setTimeout(() => stalled.abort(), MAX_SILENCE_MS);
     const counter = new TransformStream<Uint8Array>({
       transform: (chunk, onward) => {
+        silence.refresh();
         upload.bytes += chunk.length;
         if (hasRoom(upload.userId)) return onward.enqueue(chunk);
         uploads.delete(upload);
@@ -38,9 +43,15 @@ export const limitUploads = () => {
       },
     });
     // Canceling the body would close the connection before the refusal is sent.
-    const body = context.req.raw.body?.pipeThrough(counter, { preventCancel: true });
+    const body = context.req.raw.body?.pipeThrough(counter, {
+      preventCancel: true,
+      signal: stalled.signal,
+    });
     context.req.raw = new Request(context.req.raw, { body, duplex: 'half' });
     uploads.add(upload);
-    await next().finally(() => uploads.delete(upload));
+    await next().finally(() => {
+      clearTimeout(silence);
+      uploads.delete(upload);
+    });
   });
 };
