@@ -170,7 +170,12 @@ test.each([
   ['can i appeal', 'appeal'],
   ['dating app auto renewed', 'term_renewal'],
   ['can i reschedule, my son has a school thing', 'postpone'],
-  ['can i use facebook messages as evidence', 'evidence'],
+  ['can i reschedule i have an exam', 'postpone'],
+  ['i was on a trip and missed the deadline', 'missed-deadline'],
+  ['are facebook messages evidence', 'evidence'],
+  ['can they keep the pet deposit', 'deposit-return'],
+  ['on wic cant afford the fee', 'fee-waiver'],
+  ['how do i scan on iphone', 'scanning'],
   ['natural gas plan auto renewed at double the rate', 'term_renewal'],
   ['internet speed is awful can i cancel early without the fee', 'early_termination_fee'],
 ])('everyday words in "%s" lead to %s', (message, topic) => {

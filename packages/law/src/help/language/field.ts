@@ -15,7 +15,7 @@ const FIELD_TERMS = new Set([
 /** Wordings of those terms that are as often about something else. */
 const EVERYDAY_STEMS = new Set(
   wordsOf(`serve deliver hearing trial conference miss late forgot overdue default decision appeal
-    reschedule delay extension extend notary swear evidence photos pictures witness translate
+    reschedule delay extension extend notary swear photos pictures witness translate
     spanish chinese language settle bill balance agency verify dispute freeze frozen touch
     grab empty dock demand scam lied sign unit complex deposit return renew streaming
     cancel competition gym fitness guarantee`).map((word) => stemsOf([word])),
@@ -24,9 +24,9 @@ const EVERYDAY_STEMS = new Set(
 const TELLING_PHRASES = entriesOf(`my deposit, our deposit, security deposit, deposit back,
   auto renew, automatically renew, automatic renewal, renewed me,
   at hearing, my trial, demand letter, my answer, other side, their lawyer,
-  i signed, me sign, fine print, charged me, got scammed, was scammed, scammed me, as evidence,
-  be witness, my witness, to settle, settle for, serve them, freeze my, restart clock,
-  clock restart`).map((phrase) => ` ${stemsOf(wordsOf(phrase))} `);
+  i signed, me sign, fine print, charged me, got scammed, was scammed, scammed me, as proof,
+  be witness, my witness, to settle, settle for, serve them, serve me, freeze my, restart clock,
+  clock restart, filing fee, missed deadline`).map((phrase) => ` ${stemsOf(wordsOf(phrase))} `);
 
 const countFieldTerms = (words: string[]) =>
   termsOf(words).filter((term) => FIELD_TERMS.has(term)).length;

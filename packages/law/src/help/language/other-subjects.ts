@@ -1,10 +1,11 @@
 import { termsOf } from './terms';
 import { wordsOf } from './words';
 
+/** Leave out what our own questions turn on: benefits, protected savings, lease terms and phones. */
 const SUBJECTS = {
   government: `passport license permit registration register tags plates dmv toll tax irs audit
-    assessment vote ballot election president congress senate constitution fema medicare obamacare
-    wic voucher grant stimulus census certificate deed easement survey ordinance citizen embassy`,
+    assessment vote ballot election president congress senate constitution fema obamacare
+    voucher grant census certificate deed easement survey ordinance citizen embassy`,
   crime: 'robbery burglary murder detective gun firearm weapon defamation slander libel bully',
   work: `resume interview promotion shift vacation maternity fmla retaliation career internship
     union layoff`,
@@ -17,12 +18,12 @@ const SUBJECTS = {
     cocktail coffee chicken beef pork fish salmon rice pasta bread egg cake cheese milk soup pizza
     vegetable fruit chocolate leftovers`,
   travel: 'flight airport plane luggage trip cruise bus subway train',
-  devices: `password login wifi router browser chrome google gmail facebook instagram tiktok snapchat
-    twitter youtube iphone android laptop bluetooth qr install battery excel python spam`,
+  devices: `password login wifi router browser chrome gmail facebook instagram tiktok snapchat
+    twitter youtube laptop bluetooth qr install battery excel python spam`,
   pastimes: `game sport football basketball baseball soccer tennis golf bowling volleyball nfl nba
     team movie tv episode song music concert celebrity zodiac horoscope joke`,
-  home: 'garden plant tomato weather rain snow pet dog puppy cat kitten baby dating birthday wallet',
-  investing: 'invest stocks bitcoin crypto ira refinance budget inflation economy atm',
+  home: 'garden plant tomato weather rain snow dog puppy cat kitten baby dating birthday wallet',
+  investing: 'invest stocks bitcoin crypto refinance budget inflation economy atm',
 };
 
 export const OTHER_SUBJECT_WORDS = Object.values(SUBJECTS).flatMap(wordsOf);

@@ -24,7 +24,7 @@ const QUESTION_OPENING =
   /\b(?:how|whats?|which|(?:when|where|who|why) (?:do|does|is|can|should|will)|(?:can|could|do|does|did|should|will|would|am|is|are|isnt|didnt|dont) (?:i|they|we|you|it|that|this|there|my))\b/;
 
 /** In "can I reschedule, I have an exam", the exam is only the reason for asking. */
-const REASON = /, (?:i|im|my|we)\b|\b(?:because|cause|cuz|since)\b/i;
+const REASON = /, (?:i|im|my|we)\b|(?<!\bdo) i have an?\b|\b(?:because|cause|cuz|since|due to)\b/i;
 
 /** The part of a sentence that asks. People often run the story into it with no stop between. */
 const askingPart = (sentence: string, words: string[]) => {
