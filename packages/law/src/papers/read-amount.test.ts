@@ -10,6 +10,8 @@ test.each([
   ['Defendant owes $800on a loan.', 80_000],
   ['Plaintiff seeks $900.00 principal, $80.00 interest and $75.00 costs.', 90_000],
   ["Plaintiff asks for attorney's fees in the amount of $500 and damages of $2,000.", 200_000],
+  ['Principal Interest Total $1,200.00 $150.00 $1,350.00', 120_000],
+  ['Demand: $4,200.00 $10,000 or less', 420_000],
   ['This is an action for damages that do not exceed $8,000.00.', null],
   ['Plaintiff seeks monetary relief of $250,000 or less.', null],
   ['Small claims may be filed for up to $12,500. The filing fee is $75.', null],

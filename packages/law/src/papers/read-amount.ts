@@ -97,10 +97,11 @@ const isPartOfTotal = (mention: Mention, at: number, mentions: Mention[]) => {
 
 /** A suit's claim before interest and costs, or all that is owed on a judgment or in a letter. */
 export const readAmount = (text: string, kind: Paper['kind']): number | null => {
+  const sought = kind === 'summons' ? 'claimed' : 'owed';
   const votes = mentionsOf(text, AMOUNT, REACH).flatMap((mention, at, mentions) => {
     const value = centsOf(mention);
-    if (!value || isPartOfTotal(mention, at, mentions)) return [];
-    return { value, weight: weigh(mention, kind === 'summons' ? 'claimed' : 'owed') };
+    if (!value || (sought === 'owed' && isPartOfTotal(mention, at, mentions))) return [];
+    return { value, weight: weigh(mention, sought) };
   });
   return winnerOf(heaviestOf(votes));
 };

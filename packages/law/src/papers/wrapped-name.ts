@@ -1,7 +1,7 @@
 import { companyAtStart, isTail, namesBusiness } from './business-words';
 import { upTo } from './loose';
 
-export type NameLine = {
+type NameLine = {
   words: string;
   /** A divider or a second column stands beside it, so it is no title above the caption. */
   isInCaption: boolean;
