@@ -118,7 +118,10 @@ const footerOf = (
     };
   }
   return {
-    columns: [title, { text: `Page ${number}`, width: INCH, alignment: 'right' }],
+    columns: [
+      { text: title, width: width - INCH },
+      { text: `Page ${number}`, width: INCH, alignment: 'right' },
+    ],
     ...(style === 'pleading' ? { fontSize } : { fontSize: 9, color: COLORS.soft }),
     margin: [left, 18, right, 0],
   };

@@ -83,7 +83,7 @@ test('a partial admission of several lines stays in the paragraph that limits it
   );
 });
 
-test.each(['Encanto', 'the Encanto Justice'])(
+test.each(['Encanto', 'the Encanto Justice', 'Encanto Justice Ct.'])(
   'an Arizona caption names the court for "%s"',
   (courtName) => {
     expect(interview('answer_az', { courtName }).text).toBe(interview('answer_az').text);

@@ -21,7 +21,9 @@ export const caption = (given: Given, userIs: Side, title: string): Caption => {
   const county = countyOf(given, 'AZ').toUpperCase();
   const isSuperior = given.is('court', 'superior');
   const typed = courtNameOf(given);
-  const court = typed.includes('COURT') ? typed : `${typed.replace(/ JUSTICE$/, '')} JUSTICE COURT`;
+  const court = typed.includes('COURT')
+    ? typed
+    : `${typed.replace(/( JUSTICE)?( CT\.?)?$/, '')} JUSTICE COURT`;
   return {
     type: 'caption',
     corner: filerLines(given, userIs),
