@@ -1,4 +1,4 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { LONG_STATEMENT, newAuthor, NUMBERED_WORDS } from './testing/document-author';
 import { startTestServer } from './testing/test-server';
@@ -74,15 +74,17 @@ test.each(['TX', 'FL', 'IL', 'AZ'])(
 const MARGIN = 90;
 
 /** Each piece of text in a PDF, and where on its page it starts. */
-const marksOf = async (pdf) => {
-  const document = await getDocument({ data: new Uint8Array(pdf) }).promise;
-  const marks = [];
-  for (let number = 1; number <= document.numPages; number++)
-    for (const { str, transform } of (await (await document.getPage(number)).getTextContent())
-      .items)
-      if (str.trim()) marks.push({ text: str, x: transform[4], y: Math.round(transform[5]) });
-  return marks;
-};
+const marksOf = async (pdf) =>
+  (await PDFDocument.load(pdf))
+    .getPages()
+    .flatMap((page) => page.extractContents())
+    .filter(({ kind }) => kind === 'text')
+    .map((mark) => ({
+      text: mark.getText().replaceAll('\0', ''),
+      x: mark.x,
+      y: Math.round(mark.y),
+    }))
+    .filter(({ text }) => text.trim());
 
 const LONG_CAPTION = {
   yourStreet: '12845 Northwest Old Martin Luther King Junior Boulevard, Building 14, Apt. 2207',
