@@ -40,7 +40,7 @@ export const filerStep = (...more: Question[]): QuestionStep =>
 /** For a claim that must give a street address. */
 export const claimantStep = aboutYou(
   ON_RECORD,
-  address('your', 'Your street address', 'Include any apartment number. A P.O. box will not do.'),
+  address('your', 'Your street address', 'Include any apartment number.'),
   false,
   [],
 );
