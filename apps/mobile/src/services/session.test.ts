@@ -1,4 +1,5 @@
 import { AppError } from '@evenhand/api';
+import { QueryClient } from '@tanstack/react-query';
 import { profileOf, startLoopbackServer } from '../../test/loopbackServer';
 import { NO_SESSION, useSessionStore } from '../stores/sessionStore';
 import { createApi } from './api';
@@ -24,7 +25,7 @@ beforeEach(async () => {
   );
   session = createSession({
     api,
-    queryClient: { setQueryData: jest.fn() },
+    queryClient: new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } }),
     tokenStore: { read: () => saved, write: (value) => (saved = value) },
     wipe: async () => tokensAtWipe?.push(signedInAs()),
   });
@@ -64,6 +65,15 @@ test("the data is wiped before another user's token can be used", async () => {
   await session.start('ben-1');
   expect(signedInAs()).toBe('ben-1');
   expect(tokensAtWipe).toEqual([null]);
+});
+
+test.each([
+  ['keeps the data for the same user', 'ana-2', []],
+  ['wipes the data for another user', 'ben-1', [null]],
+])('a session that could not be read %s', async (_, token, wipes) => {
+  useSessionStore.setState(NO_SESSION);
+  await session.start(token);
+  expect(tokensAtWipe).toEqual(wipes);
 });
 
 test('signing out wipes the data and outlasts a restart', async () => {

@@ -1,3 +1,4 @@
+import type { Profile } from '@evenhand/api';
 import type { QueryClient } from '@tanstack/react-query';
 import { NO_SESSION, useSessionStore, type SessionState } from '../stores/sessionStore';
 import type { Api } from './api';
@@ -17,6 +18,10 @@ export const createSession = ({ api, queryClient, tokenStore, wipe }: SessionOpt
     useSessionStore.setState(session);
   };
 
+  // A session that cannot be read leaves only the stored profile to say whose data this is.
+  const findOwner = () =>
+    useSessionStore.getState().userId ?? queryClient.getQueryData<Profile>(PROFILE_KEY)?.userId;
+
   return {
     restore: () => {
       const saved = tokenStore.read();
@@ -26,7 +31,7 @@ export const createSession = ({ api, queryClient, tokenStore, wipe }: SessionOpt
     start: async (token: string) => {
       // The token stays unpublished until we know whose it is, so that no queued edit is sent as another user.
       const profile = await api.profile.readWithToken(token);
-      if (profile.userId !== useSessionStore.getState().userId) await wipe();
+      if (profile.userId !== findOwner()) await wipe();
       queryClient.setQueryData(PROFILE_KEY, profile);
       save({ token, userId: profile.userId });
     },

@@ -21,6 +21,13 @@ test('deleting the app ends the session, though the keychain keeps it', () => {
   expect(store.read()).toBe('ben');
 });
 
+test('an update keeps the session of a build that left no mark', () => {
+  Paths.document.list().forEach((file) => file.delete());
+  keychain.clear();
+  keychain.set('evenhand.session', 'ana');
+  expect(store.read()).toBe('ana');
+});
+
 test('a session that cannot be decrypted counts as none', () => {
   jest.spyOn(console, 'warn').mockImplementation();
   ExpoSecureStore.getValueWithKeySync.mockImplementationOnce(() => {
