@@ -3,6 +3,7 @@ import {
   CALIFORNIA_DEPOSIT,
   TEXAS_SUIT,
   byId,
+  deadline,
   entry,
   itemsOf,
   packFor,
@@ -77,6 +78,31 @@ describe("the court's own rules", () => {
       byId(itemsOf(packFor({ ...TEXAS_SUIT, state, court: key })), 'check-their-proof').reason;
     expect(proofIn('justice')).toContain('justice court');
     expect(proofIn(court)).not.toContain('justice court');
+  });
+});
+
+describe('once the answer is filed', () => {
+  const leftIn = ({ sections: [filing] }) =>
+    filing.items.filter(({ done }) => !done).map(({ id }) => id);
+  const filed = { ...TEXAS_SUIT, filedOn: '2027-01-05' };
+  const met = deadline({ kind: 'answer_due', dueAt: '2027-01-11T22:00:00Z', done: true });
+
+  it.each([
+    ['its day', filed, {}],
+    ['a tick', TEXAS_SUIT, { entries: ticks('file-answer') }],
+    ['its deadline', TEXAS_SUIT, { deadlines: [met] }],
+  ])('as %s shows, only the steps that can still matter are left', (_, facts, given) => {
+    expect(leftIn(packFor(facts, given))).toEqual(['object-first', 'own-claim']);
+  });
+
+  it('does not take going to court for filing', () => {
+    const given = { entries: ticks('attend'), deadlines: [met] };
+    const pack = packFor({ ...TEXAS_SUIT, state: 'IL', court: 'up_to_50k' }, given);
+    expect(leftIn(pack)).toContain('file-answer');
+  });
+
+  it('lets the user untick a step', () => {
+    expect(leftIn(packFor(filed, { entries: [entry('tick', 'redact')] }))).toContain('redact');
   });
 });
 

@@ -12,6 +12,14 @@ import { fillNames } from './wording';
 
 export const UNSOURCED = 'General guidance';
 
+/** Writing a paper and handing it in. Any other step may still be owed once it is filed. */
+const ENDED_BY_FILING = new Set([
+  ...['write-answer', 'write-claim', 'free-form', 'denial-form', 'choose-court', 'county-clerk'],
+  ...['who-sued', 'respond-to-claims', 'list-defenses', 'sworn-denial'],
+  ...['redact', 'clerk-check', 'fee', 'local-fee', 'fee-waiver'],
+  ...['e-filing', 'no-printer', 'file-by-mail', 'file-answer', 'file-claim'],
+]);
+
 const planSections = (situation: Situation) => {
   if (situation.kind === 'settle_first') return settleFirstSections(situation);
   if (!situation.defending) return plaintiffSections(situation);
@@ -24,7 +32,7 @@ const toItem = ({ id, text, reason, source, action }: Step, situation: Situation
     id,
     text: fillNames(text, situation),
     reason,
-    done: tick?.done ?? false,
+    done: tick?.done ?? (situation.filed && ENDED_BY_FILING.has(id)),
     citation: UNSOURCED,
     ...cite(source),
     action: action ?? null,

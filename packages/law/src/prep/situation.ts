@@ -32,6 +32,8 @@ export type Situation = Omit<PackInput, 'case'> & {
   /** Our count for an answer not yet filed, where a later printed date has replaced it. */
   earlierCount: AnswerDue | null;
   hearing: { on: string; time: string | null } | null;
+  /** The user has said that the court has their answer or claim. Going to court does not say so. */
+  filed: boolean;
   /** The user has filed their claim or answer, or has gone to the date on their papers. */
   acted: boolean;
   /** The day to answer or appear, once it has gone by with nothing done. */
@@ -91,6 +93,9 @@ const isDone = (deadlines: Deadline[], kind: Deadline['kind']) =>
 const hasAppeared = ({ entries, deadlines }: PackInput) =>
   isTicked(entries, 'attend') || isDone(deadlines, 'hearing');
 
+const hasFiled = ({ case: facts, entries }: PackInput) =>
+  Boolean(facts.filedOn) || isTicked(entries, 'file-answer');
+
 const hasActed = (input: PackInput, hearing: Situation['hearing'], today: string) => {
   const { case: facts, entries, deadlines } = input;
   if (!isDefending(facts))
@@ -101,8 +106,7 @@ const hasActed = (input: PackInput, hearing: Situation['hearing'], today: string
     );
 
   // A status of "filed" can mean that the other side filed, so it never hides a missed deadline.
-  const answered =
-    Boolean(facts.filedOn) || isTicked(entries, 'file-answer') || isDone(deadlines, 'answer_due');
+  const answered = hasFiled(input) || isDone(deadlines, 'answer_due');
   const hasLaterDate = Boolean(
     hearing && facts.appearOn && facts.appearOn < today && hearing.on > facts.appearOn,
   );
@@ -152,6 +156,7 @@ export const situationOf = (input: PackInput): Situation => {
     response,
     earlierCount: awaitsPrintedDate ? countBeforePrintedDate(facts) : null,
     hearing,
+    filed: hasFiled(input) || (acted && defending && court.response.value === 'answer'),
     acted,
     missedOn,
     late,
