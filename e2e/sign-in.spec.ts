@@ -16,6 +16,9 @@ test('the disclaimer must be accepted before signing in', async ({ page }) => {
   await expect(page.getByText('not a substitute for the advice of an attorney')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeDisabled();
   await expectAccessible(page);
+
+  await page.getByRole('checkbox').press('Space');
+  await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeEnabled();
 });
 
 test('a newcomer signs in with the mailed code, sets up a profile and stays signed in', async ({

@@ -7,11 +7,13 @@ import { createFakeBilling } from './billing/fakeBilling';
 import { FakeCheckoutSheet } from './billing/FakeCheckoutSheet';
 import { browserServices } from './browser';
 import './browser/inputs.css';
+import { pressWithSpace } from './browser/pressWithSpace';
 import { DevSignInAid } from './DevSignInAid';
 import { fakePush } from './push/fakePush';
 
 // Already on for phones. In a browser it takes idle tabs out of the page and the tab order.
 enableScreens();
+if (Platform.OS === 'web') document.addEventListener('keydown', pressWithSpace);
 
 const App = createApp({
   ...deviceServices,
