@@ -11,8 +11,11 @@ import { Warnings } from './Warnings';
 
 type QuestionStepProps = { step: WizardStep; wizard: Wizard; firstFaultRef: Ref<View> };
 
-const OpeningNotices = ({ wizard: { template, similar } }: { wizard: Wizard }) => {
+const OpeningNotices = ({ wizard: { template, similar, step } }: { wizard: Wizard }) => {
   const navigation = useAppNavigation();
+  const isSaidBelow = step?.fields.some(({ warnings }) =>
+    warnings?.some(({ text }) => text === template.note),
+  );
   return (
     <>
       {similar && (
@@ -25,7 +28,7 @@ const OpeningNotices = ({ wizard: { template, similar } }: { wizard: Wizard }) =
           }}
         />
       )}
-      {template.note ? <Notice tone="amber" message={template.note} /> : null}
+      {template.note && !isSaidBelow ? <Notice tone="amber" message={template.note} /> : null}
     </>
   );
 };
