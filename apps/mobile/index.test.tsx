@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '@evenhand/api';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -32,6 +33,14 @@ jest.mock('expo-notifications', () => ({
 }));
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Until a sign-out clears it, the cache has five-minute timers, which Jest in band would wait for.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (work, delay) => setTimeout(work, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const profile = profileOf('ana');
 const entitlement = { pro: false, expiresAt: null, documentCredits: 0 };
