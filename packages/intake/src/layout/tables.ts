@@ -1,6 +1,6 @@
 import { neighbors } from '../lists';
 import { quantile } from '../statistics';
-import { startsMidSentence } from '../text/sentences';
+import { endsMidPhrase, startsMidSentence } from '../text/sentences';
 import type { Gutter } from './gutters';
 import { rowText, type Line } from './paragraphs';
 import { pitch, toRow, type Row } from './rows';
@@ -14,7 +14,6 @@ interface TableRow {
 const WRAPPED_LINE_EMS = 1.6;
 const CENTERED_EMS = 0.3;
 const MAX_LABEL_LINES = 4;
-const ENDS_MID_PHRASE = /(?:,| (?:the|an?|of|to|in|on|for|by|with|and|or))$/;
 const AMOUNT = /^\$? ?[\d,.]{1,15}%?$|^\$/;
 
 const splitIntoCells = (row: Row, edges: number[]) =>
@@ -24,8 +23,7 @@ const splitIntoCells = (row: Row, edges: number[]) =>
   });
 
 const runsOn = (above: string, below: string) =>
-  ENDS_MID_PHRASE.test(above.slice(-8)) ||
-  (startsMidSentence(below) && above.split(' ').length > 2);
+  endsMidPhrase(above.slice(-8)) || (startsMidSentence(below) && above.split(' ').length > 2);
 
 /** Whether a printed line carries on the cells above it, or begins a row of the table. */
 const continues = (tableRow: Row[][], cells: Row[][]) => {

@@ -4,6 +4,8 @@ import { markExact } from './exact-page';
 import { tidyPages } from './tidy-pages';
 
 const [OPENING] = CLAUSES;
+const TERMS = '☑ Rent is $900.\n☐ Pets cost $300.\n☐ Keys cost $50.\n☐ Parking costs $40.';
+const LONG_OPTION = '☐ Yearly plan with towels, a locker, guest passes and the use of';
 const tidied = (text, mark = markExact) =>
   oneLine(tidyPages([mark(`${OPENING}\n\n${text}`)]).pages[0].slice(OPENING.length));
 
@@ -13,6 +15,8 @@ test.each([
   ['\uf0fe Parking\t$40\n\uf0a8 Storage\t$25\nLate fee\t$50', '☑ Parking $40 Late fee $50'],
   ['a. ☐ Yearly plan\nb. ☐ X Monthly plan', 'b. ☐ X Monthly plan'],
   ['Check one:\n☐ I agree to arbitrate.\n☑ I decline.', 'Check one: ☑ I decline.'],
+  [`Check all that apply:\n${TERMS}`, 'Check all that apply: ☑ Rent is $900.'],
+  [`${LONG_OPTION}\nClub pools.\n☑ Monthly plan`, '☑ Monthly plan'],
   ['It ☑ will ☐ will not renew by itself.', 'It will renew by itself.'],
   ['It ☐ is or ☑ is not refundable.', 'It is not refundable.'],
 ])('drops what was passed over in %j', (text, expected) => {
@@ -23,6 +27,9 @@ test.each([
   ['a form not yet filled in', '☐ Yearly plan\n☐ Monthly plan\nIt ☐ will ☐ will not renew.'],
   ['a list apart from the ticked one', '☑ Parking\n\nTerm\n\n☐ Yearly plan\n☐ Monthly plan'],
   ['a consent beside a box that came ticked', '☑ Send me offers.\n☐ I agree to arbitration.'],
+  ['terms with boxes for bullets', TERMS],
+  ['terms partly initialed', 'Initial each box.\n☑ Rent is $900.\n☐ The deposit is not refunded.'],
+  ['a term right under an option', `☑ Monthly plan\n${LONG_OPTION} pools\nNo fee is refunded.`],
   ['a way to opt out', '☑ Monthly plan\n☐ Unless this box is checked, the plan renews.'],
   ['text in the next cell', '☑ Card\n☐ Cash\tA returned payment costs $35 each time.'],
   ['a line with more boxes', '☑ Cats\n☐ Yes ☑ No Pets cost $300.'],

@@ -1,4 +1,5 @@
-import { endsSentence, startsMidSentence } from './sentences';
+import { neighbors } from '../lists';
+import { endsMidPhrase, endsSentence, startsMidSentence } from './sentences';
 
 export const EMPTY_BOX = '☐';
 export const TICKED_BOX = '☑';
@@ -17,6 +18,11 @@ const LETTERED = /^\(?[a-z][.)]\s/i;
 const OPENS_ITEM = /^(?:\(?\w{1,3}[.)]|\d+\.\d|•)/;
 const FULL_LINE_CHARACTERS = 60;
 const ONE_OF_THEM = /\b(?:check|choose|select|mark|pick) (?:only )?one\b/i;
+const ANY_OF_THEM = /\b(?:choose|select|pick|that appl(?:y|ies)|(?:if|as|all) applicable)\b/i;
+const EACH_OF_THEM =
+  /\b(?:initials?(?! term)|each (?:box|item|line|statement)|acknowledge|understand)\b/i;
+/** More boxed sentences than this are terms with boxes for bullets, unless a choice is asked for. */
+const MAX_ALTERNATIVES = 3;
 /** The reader may have yet to tick it, whatever came ticked beside it. */
 const CONSENT = /^\W*(?:yes\W+)?(?:I|we|you)\b|\b(?:agrees?|acknowledges?|consents?|initial)\b/i;
 /** Such an option may say what holds when it isn't ticked, or has other text in the next cell. */
@@ -54,16 +60,27 @@ const toLists = (page: string) => {
   return lists;
 };
 
+const mayRunIntoNextTerm = (lines: string[]) =>
+  neighbors(lines).some(([above, line]) => /^\p{Lu}/u.test(line) && !endsMidPhrase(above));
+
 const keepChosen = (list: Block[], leadIn: string) => {
   const isFilledIn = list.some(({ state }) => state === 'ticked');
+  const isOneOf = ONE_OF_THEM.test(leadIn);
+  const sentences = list.filter(({ lines }) => lines.some(endsSentence));
+  const isChoice =
+    isOneOf ||
+    ANY_OF_THEM.test(leadIn) ||
+    (sentences.length <= MAX_ALTERNATIVES && !EACH_OF_THEM.test(leadIn));
   return list.flatMap(({ lines, state }) => {
     const text = lines.join(' ');
     const isPassedOver =
+      isChoice &&
       isFilledIn &&
       state === 'empty' &&
       text.match(BOX)?.length === 1 &&
       !HOLDS_MORE.test(text) &&
-      (ONE_OF_THEM.test(leadIn) || !CONSENT.test(text.replace(LETTERED, '')));
+      !mayRunIntoNextTerm(lines) &&
+      (isOneOf || !CONSENT.test(text.replace(LETTERED, '')));
     return isPassedOver ? [''] : lines;
   });
 };

@@ -1,5 +1,8 @@
 export const endsSentence = (text: string) => /[.!?:]["'”’)\]]?$/.test(text.slice(-2));
 
+export const endsMidPhrase = (text: string) =>
+  /(?:,| (?:the|an?|of|to|in|on|for|by|with|and|or))$/.test(text);
+
 /** A lowercase start, unless it is a list's "a." or "iv)". */
 export const startsMidSentence = (text: string) =>
   /^(?![a-z][.)]|[ivx]{2,4}[.)])\p{Ll}/u.test(text);
