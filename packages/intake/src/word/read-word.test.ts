@@ -83,6 +83,12 @@ test.each([
   ['hidden text', styled('<w:vanish/>', '$90') + run('$25'), '$25'],
   ['text struck by its style', styled('<w:rStyle w:val="Cut"/>', '$90') + run('$25'), '$25'],
   ['a style overruled', styled('<w:rStyle w:val="Cut"/><w:strike w:val="0"/>', '$25'), '$25'],
+  ['a strike switched off', styled('<w:strike w:val="off"/>', '$25'), '$25'],
+  [
+    'a style overruled in two tags',
+    styled('<w:rStyle w:val="Cut"/><w:strike w:val="0"></w:strike>', '$25'),
+    '$25',
+  ],
   [
     'text once hidden',
     styled('<w:rPrChange><w:rPr><w:vanish/></w:rPr></w:rPrChange>', '$25'),

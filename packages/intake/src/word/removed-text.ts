@@ -1,7 +1,7 @@
 /** The only form of removal that mammoth knows. */
 export const STRIKE = '<w:strike/>';
 
-const REMOVAL = /<w:(strike|dstrike|vanish)(?: w:val="(\w+)")? ?\/>/g;
+const REMOVAL = /<w:(strike|dstrike|vanish)(?: w:val="(\w+)")? ?\/?>/g;
 /** It stops short of the former look that a tracked change of format records. */
 const RUN_LOOK = /<w:rPr>((?:\s*<(?!\/?w:rPr)[^<>]*>)*)/g;
 const OFF = ['0', 'false', 'off'];
@@ -24,5 +24,7 @@ export const strikeRemovedText = (xml: string, byStyle: ReturnType<typeof remova
   xml.replace(RUN_LOOK, (whole, look: string) => {
     const style = /<w:rStyle w:val="([^"<>]*)"/.exec(look)?.[1];
     const removals = { ...(style ? byStyle.get(style) : {}), ...removalsIn(look) };
-    return Object.values(removals).includes(true) ? `<w:rPr>${STRIKE}${look}` : whole;
+    if (Object.values(removals).includes(true)) return `<w:rPr>${STRIKE}${look}`;
+    // mammoth takes "off" for on.
+    return whole.replaceAll('"off"', '"0"');
   });
