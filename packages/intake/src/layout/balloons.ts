@@ -1,17 +1,15 @@
-import { sharesRow, type Word } from './rows';
+import type { Word } from './rows';
 
 const LABELS = ['Deleted:', 'Formatted:', 'Commented', 'Comment'];
 const COMMENT_NUMBER = /^\[\w+\]:$/;
 
-const opensBalloon = (word: Word, words: Word[]) =>
-  LABELS.includes(word.text) &&
-  (word.text.endsWith(':') ||
-    words.some((next) => sharesRow(word, next) && COMMENT_NUMBER.test(next.text)));
+const opensBalloon = ({ text }: Word, next?: Word) =>
+  LABELS.includes(text) && (text.endsWith(':') || COMMENT_NUMBER.test(next?.text ?? ''));
 
 /** Word prints deleted text and comments in a margin of their own, to the right of the page. */
 export const withoutBalloons = (words: Word[]) => {
   const [first] = words
-    .filter((word) => opensBalloon(word, words))
+    .filter((word, index) => opensBalloon(word, words[index + 1]))
     .sort((a, b) => a.baseline - b.baseline);
   if (!first) return words;
   const edge = first.left - first.size / 2;

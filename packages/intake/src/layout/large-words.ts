@@ -2,6 +2,8 @@ import { ENGLISH_WORDS } from '../text/word-lists';
 import { groupIntoRows, type Word } from './rows';
 
 const LARGE_TIMES_USUAL = 1.8;
+/** More are no stamp or drop caps, and each is compared with every other word. */
+const MAX_LARGE_WORDS = 100;
 const CAPITAL_EMS = 0.72;
 const MAX_DROP_CAP_GAP_EMS = 1.2;
 
@@ -39,7 +41,7 @@ export const settleLargeWords = (words: Word[]) => {
   const limit =
     (words.reduce((total, { size }) => total + size, 0) / words.length) * LARGE_TIMES_USUAL;
   const large = words.filter((word) => word.size >= limit);
-  if (large.length === 0) return { body: words, overlay: [] };
+  if (large.length === 0 || large.length > MAX_LARGE_WORDS) return { body: words, overlay: [] };
   const small = words.filter((word) => word.size < limit);
 
   const capitals = new Map(large.map((capital) => [restOfWord(capital, small), capital]));

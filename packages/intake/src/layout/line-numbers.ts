@@ -6,6 +6,8 @@ const NUMBER = /^\d{1,4}\.?$/;
 const SET_APART_EMS = 0.45;
 const STEPS = [1, 2, 5, 10];
 const MIN_NUMBERS = 3;
+/** More make a table of figures, and each is compared with all before it. */
+const MAX_NUMBERS = 300;
 const MIN_LINES = 7;
 const MIN_PROSE_WORDS = 6;
 const MIN_MID_SENTENCE_SHARE = 0.2;
@@ -26,6 +28,7 @@ const numbersSetApart = ({ words }: Row) =>
 
 /** Numbers that count up evenly, one under another. */
 const findCounts = (numbers: Word[], minLines: number) => {
+  if (numbers.length > MAX_NUMBERS) return [];
   const counts: { words: Word[]; last: Word; step?: number }[] = [];
   for (const word of numbers) {
     const count = counts.findLast(({ last, step }) => {
