@@ -1,6 +1,6 @@
+import { centerOf, middleOf, touches, type Box } from '../layout/boxes';
 import { pitch } from '../layout/rows';
 import type { Annotations } from './annotations';
-import { centerOf, middleOf, touches, type Box } from './boxes';
 import type { Artwork } from './page-artwork';
 import type { Letter, PageText } from './page-text';
 

@@ -1,5 +1,6 @@
+import { heightOf, widthOf, type Box } from '../layout/boxes';
 import { range } from '../lists';
-import { boxAround, type Box } from './boxes';
+import { boxAround } from './boxes';
 import { scratchFloat, type PdfPage } from './pdfium';
 
 /** What annotations say that is lost once they are turned into page content. */
@@ -49,9 +50,10 @@ export const readAnnotations = (pdfPage: PdfPage): Annotations => {
     } else if (type === CARET) {
       found.insertions.push({ ...box, text: textAt(pdfPage, annotation, 'Contents') });
     } else if (type === FORM_FIELD) {
-      // Only check boxes and radio buttons have a state, and "N" is that of a plain button.
+      // "N" is the state of a plain button. Some programs that fill in forms give text fields one.
       const state = textAt(pdfPage, annotation, 'AS');
-      if (state && state !== 'N') found.checkBoxes.push({ ...box, isTicked: state !== 'Off' });
+      if (state && state !== 'N' && widthOf(box) < heightOf(box) * 2)
+        found.checkBoxes.push({ ...box, isTicked: state !== 'Off' });
     } else if (type === FREE_TEXT && !api.FPDFAnnot_HasKey(annotation, 'AP')) {
       api.EPDFAnnot_GenerateAppearance(annotation);
     }

@@ -1,10 +1,4 @@
-/** In points. `top` and `bottom` grow downward, like a word's baseline. */
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+import type { Box } from '../layout/boxes';
 
 export interface Point {
   x: number;
@@ -31,20 +25,3 @@ export const turnBox = <Turned extends Box>(box: Turned, turns: number): Turned 
         { ...box, left: -box.bottom, top: box.left, right: -box.top, bottom: box.right },
         turns - 1,
       );
-
-export const widthOf = ({ left, right }: Pick<Box, 'left' | 'right'>) => right - left;
-
-export const heightOf = ({ top, bottom }: Box) => bottom - top;
-
-export const centerOf = ({ left, right }: Pick<Box, 'left' | 'right'>) => (left + right) / 2;
-
-export const middleOf = ({ top, bottom }: Box) => (top + bottom) / 2;
-
-export const touches = (a: Box, b: Box, reach = 0) =>
-  a.left < b.right + reach &&
-  b.left < a.right + reach &&
-  a.top < b.bottom + reach &&
-  b.top < a.bottom + reach;
-
-export const spansCenterOf = (outer: Box, inner: Box) =>
-  outer.left < centerOf(inner) && centerOf(inner) < outer.right;

@@ -1,6 +1,7 @@
+import { spansCenterOf, touches, widen } from '../layout/boxes';
 import { neighbors } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
-import { spansCenterOf, touches, turnBox } from './boxes';
+import { turnBox } from './boxes';
 import { colorOf, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
 import type { PdfWord } from './page-words';
@@ -10,6 +11,8 @@ import { pixelsIn, rasterize } from './rasterize';
 const PIXELS = 1_000_000;
 const PAPER_WHITE = 0.95;
 const MIN_PATCH_POINTS = 3;
+/** A shape with nearly all of its words on top of it is a background painted after a footer. */
+const MIN_COVERED_SHARE = 0.1;
 const FRAME_POINTS = 3;
 const SIDES = ['left', 'top', 'right', 'bottom'] as const;
 
@@ -53,16 +56,22 @@ export const findCovered = (page: PdfPage, artwork: Artwork, text: PageText): Le
     const isOlder = ({ start }: PdfWord) =>
       artwork.isPaintedOver(patch, { object: text.objectAt(start) });
     const older = words.filter(isOlder).map(text.lettersOf);
+    if (older.length <= words.length * MIN_COVERED_SHARE) return [];
     // A stamp or a note lands anywhere, and what it hides still binds.
-    if (older.length === 0 || older.some((letters) => cutsWord(patch, letters))) return [];
+    if (older.some((letters) => cutsWord(patch, letters))) return [];
     if (isFramed(page, patch, artwork.shapes)) return [];
 
-    const typed = words.filter((word) => !isOlder(word)).flatMap(text.lettersOf);
+    const typed = new Set(words.filter((word) => !isOlder(word)));
     const isTypedOver = (letter: Letter) =>
-      typed.some(
-        (other) =>
-          other.word.size < letter.word.size * 2 && touches(other, letter, other.word.size * 0.3),
-      );
+      typed.size > 0 &&
+      text
+        .wordsIn(widen(letter, letter.word.size, letter.word.size))
+        .filter((word) => typed.has(word))
+        .flatMap(text.lettersOf)
+        .some(
+          (other) =>
+            other.word.size < letter.word.size * 2 && touches(other, letter, other.word.size * 0.3),
+        );
     // A patch may be clipped or see-through, so the page as shown has the last word.
     return older
       .map((letters) => letters.filter((letter) => hides(patch, letter)))

@@ -1,7 +1,7 @@
+import { centerOf, heightOf, middleOf, spansCenterOf, touches, widthOf } from '../layout/boxes';
 import { sharesRow, type Word } from '../layout/rows';
 import { EMPTY_BOX, EMPTY_BOX_SIGN, TICKED_BOX } from '../text/check-boxes';
 import type { Annotations } from './annotations';
-import { centerOf, heightOf, middleOf, spansCenterOf, touches, widthOf } from './boxes';
 import type { Artwork, Shape } from './page-artwork';
 import type { PageText } from './page-text';
 import type { PdfWord } from './page-words';

@@ -2,6 +2,7 @@ import {
   BlendMode,
   degrees,
   PDFDocument,
+  PDFName,
   PDFString,
   rgb,
   setCharacterSpacing,
@@ -88,6 +89,22 @@ describe('struck text', () => {
           patch('T', { x: 72 + dash * 12, y: 703, height: 0.5, color: RED }),
         ),
     ],
+    [
+      'a signature saved as short strokes',
+      ({ page, at }) =>
+        ['M-2 0 L0 -2', 'M0 -2 L6 -4', 'M6 -4 L8 -7'].forEach((stroke) =>
+          page.drawSvgPath(stroke, { ...at('0 $'), borderColor: RED }),
+        ),
+    ],
+    [
+      'a leader that runs behind its label',
+      {
+        before: ({ line, patch }) => {
+          line(DRAFT);
+          patch(DRAFT, { color: WHITE });
+        },
+      },
+    ],
     ['a highlighter', ({ line }) => line('$500', { thickness: 9, color: RED, opacity: 0.6 })],
     ['a fine highlighter', ({ line }) => line('$500', { thickness: 2, color: YELLOW })],
     ['a frame', ({ patch }) => patch('$500', { borderWidth: 1, borderColor: RED })],
@@ -138,6 +155,11 @@ describe('struck text', () => {
       }),
     );
     expect((await firstPage(file, readTextLayer)).text).toBe(REVISED);
+  });
+
+  test('is refused if there is far more of it than a page has room for', async () => {
+    const mark = ({ line }) => range(3000).forEach(() => line('$500'));
+    await expect(textOf(DRAFT.repeat(30), mark)).rejects.toMatchObject({ code: 'file_too_large' });
   });
 
   test('is not shown to recognition', async () => {
@@ -229,6 +251,16 @@ describe('check boxes', () => {
     ],
   ])('gives the state of %s', async (_, mark) => {
     expect(await textOf('Yearly plan\nMonthly plan', mark)).toBe('☐ Yearly plan\n☑ Monthly plan');
+  });
+
+  test('does not take a text field that has a state for one', async () => {
+    const text = await textOf('Days of notice:', ({ pdf, page }) => {
+      const field = pdf.getForm().createTextField('days');
+      field.setText('5');
+      field.addToPage(page, { x: 168, y: 697, width: 50, height: 12, borderWidth: 0 });
+      field.acroField.getWidgets()[0].setAppearanceState(PDFName.of('5'));
+    });
+    expect(oneLine(text)).toBe('Days of notice: 5');
   });
 
   test('does not call a box empty that has a tick drawn in it', async () => {

@@ -1,6 +1,7 @@
+import type { Box } from '../layout/boxes';
 import { findCorrection, placeInsertion } from './added-text';
 import type { AnnotatedPage } from './annotations';
-import { turnBox, type Box } from './boxes';
+import { turnBox } from './boxes';
 import { findCovered } from './covered-text';
 import { asWord, findDrawnOver, signsUnder } from './form-boxes';
 import { undoLetterSpacing } from './letter-spacing';

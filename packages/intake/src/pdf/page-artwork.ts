@@ -1,4 +1,5 @@
-import { boxAround, heightOf, widthOf, type Box, type Point } from './boxes';
+import { heightOf, widthOf, type Box } from '../layout/boxes';
+import { boxAround, type Point } from './boxes';
 import { scratchFloat, scratchInteger, type PdfPage } from './pdfium';
 
 /** A picture, or one unbroken stretch of a path. */

@@ -1,5 +1,6 @@
+import { AppError } from '@evenhand/api';
+import { touches, type Box } from '../layout/boxes';
 import { range } from '../lists';
-import { touches, type Box } from './boxes';
 import { isLineEnd, toCharacter, turnedSide, type PdfWord } from './page-words';
 import type { PdfPage } from './pdfium';
 
@@ -16,6 +17,8 @@ export type PageText = ReturnType<typeof indexText>;
 const SMALL_LETTER_EMS = 0.5;
 /** Letters taller than this, in points, are a watermark's. */
 const MAX_LETTER_HEIGHT = 20;
+/** Each mark looks up the letters near it. A full page struck word by word needs under half of this. */
+const MAX_LOOKUPS = 2_000_000;
 
 const boxOf = ({ left, right, baseline, size }: PdfWord): Box => ({
   left,
@@ -45,7 +48,7 @@ export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], 
 
   const objectAt = (index: number) => api.FPDFText_GetTextObject(textPage, index);
 
-  const lettersOf = (word: PdfWord) =>
+  const readLetters = (word: PdfWord) =>
     range(word.end - word.start).flatMap((offset): Letter[] => {
       const index = word.start + offset;
       const code = api.FPDFText_GetUnicode(textPage, index);
@@ -55,6 +58,18 @@ export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], 
       const [left, right] = [turnedSide(pdfPage, turn, 0), turnedSide(pdfPage, turn, 2)];
       return [{ ...boxOf(word), left, right, index, text: toCharacter(code), object, word }];
     });
+
+  const known = new Map<PdfWord, Letter[]>();
+  let lookups = 0;
+  const lettersOf = (word: PdfWord) => {
+    const letters = known.get(word) ?? readLetters(word);
+    known.set(word, letters);
+    if ((lookups += letters.length) <= MAX_LOOKUPS) return letters;
+    throw new AppError(
+      'file_too_large',
+      'This PDF has too many marks on it. Send a clean copy or photos of the pages.',
+    );
+  };
 
   return { turn, words, wordsIn, objectAt, lettersOf };
 };

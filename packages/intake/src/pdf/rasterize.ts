@@ -1,7 +1,8 @@
 import { AppError } from '@evenhand/api';
+import type { Box } from '../layout/boxes';
 import { range } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
-import { boxAround, type Box, type Point } from './boxes';
+import { boxAround, type Point } from './boxes';
 import { scratchInteger, type PdfPage } from './pdfium';
 
 const MAX_SIDE = 20_000;

@@ -1,7 +1,8 @@
+import { heightOf, middleOf, spansCenterOf, touches, widthOf, type Box } from '../layout/boxes';
 import type { Word } from '../layout/rows';
 import { shareOf } from '../statistics';
 import type { AnnotatedPage } from './annotations';
-import { heightOf, middleOf, spansCenterOf, touches, turnBox, widthOf, type Box } from './boxes';
+import { turnBox } from './boxes';
 import { colorOf, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
 
@@ -47,12 +48,12 @@ const runsThrough = (line: Shape, { baseline, size }: Word) =>
   line.thickness < size * MAX_THICKNESS_EMS &&
   heightOf(line) < size * MAX_WAVER_EMS;
 
-const isSideOfBox = (line: Shape, shapes: Shape[]) =>
-  shapes.some(
-    (side) =>
-      widthOf(side) < MAX_RULE_POINTS &&
-      heightOf(side) > MAX_RULE_POINTS &&
-      touches(side, line, CORNER_POINTS),
+/** A side of a box, or one of the short strokes that a signature is saved as. */
+const isPartOfDrawing = (line: Shape, joined: Shape[]) =>
+  joined.some(
+    (other) =>
+      (widthOf(other) < MAX_RULE_POINTS && heightOf(other) > MAX_RULE_POINTS) ||
+      (other.kind === 'outline' && heightOf(other) > 0 && !spansCenterOf(other, line)),
   );
 
 /** Tells a strike from a rule, a blank or a highlight that happens to cross the letters. */
@@ -67,16 +68,20 @@ const isStrike = (page: AnnotatedPage, artwork: Artwork, line: Shape, letters: L
       (other) =>
         other.top === line.top && other.left !== line.left && touches(other, line, size * 0.7),
     );
-  if (darkness < MIN_DARKNESS || isDash || isSideOfBox(line, artwork.shapes)) return false;
+  const joined = artwork.shapes.filter((other) => touches(other, line, CORNER_POINTS));
+  if (darkness < MIN_DARKNESS || isDash || isPartOfDrawing(line, joined)) return false;
 
   const overrun =
     Math.max(
       Math.abs(Math.min(...letters.map(({ left }) => left)) - line.left),
       Math.abs(Math.max(...letters.map(({ right }) => right)) - line.right),
     ) / size;
-  // Blanks and ruled paper are there before the text is.
-  if (!letters.every((letter) => artwork.isPaintedOver(line, letter)))
-    return overrun < OVERRUN_EMS.exact;
+  // Blanks and ruled paper are there before the text is. So is a leader, hidden behind its labels.
+  if (!letters.every((letter) => artwork.isPaintedOver(line, letter))) {
+    const hidesLine = (ground: Shape) =>
+      ground.thickness > MAX_RULE_POINTS && artwork.isPaintedOver(ground, line);
+    return overrun < OVERRUN_EMS.exact && !joined.some(hidesLine);
+  }
   const isOneOfSet = alike.filter((other) => other.left === line.left).length > 2;
   if (isOneOfSet) return overrun < OVERRUN_EMS.oneSpace;
   return overrun < (red > 2 * Math.max(green, blue) ? OVERRUN_EMS.inRed : OVERRUN_EMS.byHand);
