@@ -1,3 +1,4 @@
+import type { Box } from '../layout/boxes';
 import { WHITE, type GrayImage } from './gray-image';
 
 /** Dark pixels side by side in one row, from `left` up to but not including `right`. */
@@ -5,13 +6,6 @@ export interface Run {
   y: number;
   left: number;
   right: number;
-}
-
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
 }
 
 /** Runs that touch one another. */
@@ -22,10 +16,6 @@ export interface Blob<Part = Run> extends Box {
 
 /** On an evenly lit page, anything darker is ink. */
 export const DARK = 150;
-
-export const widthOf = (box: Box) => box.right - box.left;
-export const heightOf = (box: Box) => box.bottom - box.top;
-export const middleOf = (box: Box) => (box.top + box.bottom) / 2;
 
 export const findRuns = ({ pixels, width, height }: GrayImage, dark = DARK) => {
   const runs: Run[] = [];
@@ -69,16 +59,6 @@ export const findBlobs = <Part extends Run>(runs: Part[]): Blob<Part>[] => {
   });
   return [...blobs.values()];
 };
-
-export const overlap = (a: Box, b: Box) =>
-  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-
-export const widen = (box: Box, across: number, down = 0): Box => ({
-  left: box.left - across,
-  right: box.right + across,
-  top: box.top - down,
-  bottom: box.bottom + down,
-});
 
 /** Joins runs that lie in one row and at most `maxGap` apart, and puts them in reading order. */
 export const bridgeRuns = <Part extends Run>(runs: Part[], maxGap: number) => {

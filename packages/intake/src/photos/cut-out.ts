@@ -1,4 +1,5 @@
-import { heightOf, overlap, widthOf, type Blob, type Box } from './blobs';
+import { heightOf, touches, widthOf, type Box } from '../layout/boxes';
+import type { Blob } from './blobs';
 import { WHITE, type GrayImage } from './gray-image';
 
 /** Copies a box out of the page, with the given blobs painted over. */
@@ -10,7 +11,7 @@ export const cutOut = (page: GrayImage, box: Box, unwanted: Blob[]): GrayImage =
     const row = page.pixels.subarray(y * page.width + left, y * page.width + right);
     pixels.set(row, (y - box.top) * width + left - box.left);
   }
-  for (const run of unwanted.filter((blob) => overlap(blob, box)).flatMap(({ runs }) => runs)) {
+  for (const run of unwanted.filter((blob) => touches(blob, box)).flatMap(({ runs }) => runs)) {
     const [from, to] = [Math.max(run.left - 1, left), Math.min(run.right + 1, right)];
     for (let y = Math.max(run.y - 1, box.top); y <= run.y + 1 && from < to; y++) {
       const start = (y - box.top) * width - box.left;

@@ -36,7 +36,9 @@ export const eraseRules = (image: GrayImage): GrayImage => {
       return surplus > 0;
     };
     if (!isLighter(across * MAX_THICKNESS) || !isLighter(-across * MAX_THICKNESS)) return;
-    for (let index = start; index < end; index += along) erased[index] = WHITE;
+    // An upright rule's soft edges would be read as a 1 beside a cell's figure.
+    for (let index = start; index < end; index += along)
+      erased[index - 1] = erased[index] = erased[index + 1] = WHITE;
   };
 
   const scan = (first: number, length: number, along: number, across: number) => {

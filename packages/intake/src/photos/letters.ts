@@ -1,24 +1,15 @@
+import { heightOf, middleOf, touches, widen, widthOf } from '../layout/boxes';
 import { neighbors } from '../lists';
 import { quantile } from '../statistics';
-import {
-  bridgeRuns,
-  DARK,
-  findBlobs,
-  findRuns,
-  heightOf,
-  middleOf,
-  overlap,
-  widen,
-  widthOf,
-  type Blob,
-} from './blobs';
+import { bridgeRuns, DARK, findBlobs, findRuns, type Blob } from './blobs';
 import { samplePixels, WHITE, type GrayImage } from './gray-image';
 
 /** On paper with no grain, hairlines this pale still hold a letter together. */
 const PALEST_INK = 195;
 const GRAIN_ALLOWANCE = 3;
 const MIN_LETTER_HEIGHT = 6;
-// The next four are in letter heights.
+// The next five are in letter heights. Between the first two lie both commas and fine print.
+const MIN_FINE_PRINT = 0.3;
 const MAX_SPECK = 0.6;
 const MAX_ONE_LINE = 2.2;
 const MAX_TITLE = 6;
@@ -29,10 +20,15 @@ const findInk = (page: GrayImage) => {
   return findBlobs(findRuns(page, Math.max(PALEST_INK - grain * GRAIN_ALLOWANCE, DARK)));
 };
 
+const inkShare = (blob: Blob) => blob.area / (widthOf(blob) * heightOf(blob));
+
+/** Unlike a dot, or a sliver of the paper's edge. */
+const isLetterShaped = (blob: Blob) => inkShare(blob) < 0.7 && widthOf(blob) < heightOf(blob) * 5;
+
 const isLightOnDark = (blob: Blob, letterHeight: number) =>
   heightOf(blob) > letterHeight * 1.5 &&
   widthOf(blob) > Math.max(letterHeight * 8, heightOf(blob) * 2) &&
-  blob.area > widthOf(blob) * heightOf(blob) * 0.62;
+  inkShare(blob) > 0.62;
 
 const invertBars = (page: GrayImage, bars: Blob[]): GrayImage => {
   const pixels = new Uint8Array(page.pixels);
@@ -47,7 +43,7 @@ const invertBars = (page: GrayImage, bars: Blob[]): GrayImage => {
 const cutBetweenLines = (blob: Blob, ordinary: Blob[], letterHeight: number) => {
   const neighborhood = widen(blob, letterHeight * NEIGHBORHOOD);
   const middles = ordinary
-    .filter((letter) => overlap(letter, neighborhood))
+    .filter((letter) => touches(letter, neighborhood))
     .map(middleOf)
     .sort((a, b) => a - b);
   const cuts = neighbors(middles)
@@ -78,10 +74,14 @@ export const findLetters = (page: GrayImage) => {
     .filter(sized(MAX_ONE_LINE, MAX_TITLE))
     .flatMap((blob) => cutBetweenLines(blob, ordinary, letterHeight))
     .filter(sized(MAX_SPECK, MAX_TITLE));
+  const fine = blobs
+    .filter(sized(Math.max(MIN_FINE_PRINT, MIN_LETTER_HEIGHT / letterHeight), MAX_SPECK))
+    .filter(isLetterShaped);
   return {
     image,
     letterHeight,
     letters: [...ordinary, ...large],
+    fine,
     specks: blobs.filter(sized(0, MAX_SPECK)),
     drawings: blobs.filter(sized(MAX_TITLE, Infinity)),
   };

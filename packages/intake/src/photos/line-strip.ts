@@ -1,8 +1,8 @@
+import { widthOf } from '../layout/boxes';
 import { range } from '../lists';
 import { LINE_HEIGHT } from '../recognition/network';
 import { MAX_COLUMNS } from '../recognition/read-strips';
 import { between, median, quantile } from '../statistics';
-import { widthOf } from './blobs';
 import { brightnessAt, samplePixels } from './gray-image';
 import type { TextLine } from './text-lines';
 

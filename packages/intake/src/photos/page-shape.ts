@@ -1,3 +1,4 @@
+import { quantile } from '../statistics';
 import type { Ink } from './ink';
 
 /** How a flat page lies in a photo. */
@@ -17,6 +18,8 @@ const DEGREE = Math.PI / 180;
 const BIN_PIXELS = 4;
 /** Margins are corrected only on clear evidence, which centered text doesn't give. */
 const MIN_MARGIN_GAIN = 1.3;
+/** In radii. The letters of a few lines fall into columns by chance. */
+const MIN_MARGIN_LENGTH = 0.2;
 
 export const toPage = (
   { angle, fan, lean, taper }: PageShape,
@@ -98,6 +101,8 @@ export const findPageShape = (ink: Ink, radius: number): PageShape => {
     rows,
   );
   const level = refine(turned, ['angle', 'fan'], [0.6 * DEGREE, 0.025 / radius], rows);
+  const { y } = toPage(level, ink, scratch);
+  if (quantile(y, 0.98) - quantile(y, 0.02) < radius * MIN_MARGIN_LENGTH) return level;
   const square = refine(level, ['lean', 'taper'], [0.015, 0.035 / radius], margins);
   return margins(square) > margins(level) * MIN_MARGIN_GAIN ? square : level;
 };

@@ -111,6 +111,46 @@ test('reads a ruled table with a white-on-black heading, row by row', async () =
   expect(text.split(/\n+/)).toEqual(rows.map((cells) => cells.join('\t')));
 });
 
+test('reads bare figures that stand close to the rules of a table', async () => {
+  const sums = ['95', '150', '60', '225', '89', '199', '7', '350'];
+  const printed = await makeScan((page) => {
+    textPage(CLAUSES[1])(page);
+    sums.forEach((sum, row) => {
+      const y = 600 - row * 17;
+      page.drawText('Service fee', { x: 72, y: y + 5, size: 11 });
+      page.drawText(sum, { x: 243, y: y + 5, size: 11 });
+      page.drawRectangle({
+        x: 240,
+        y,
+        width: 80,
+        height: 17,
+        borderColor: rgb(0, 0, 0),
+        borderWidth: 1,
+      });
+    });
+  });
+  const { text } = await recognize(
+    await sharp(printed).rotate(3.5, { background: '#ccc' }).linear(0.78, 30).blur(0.8).toBuffer(),
+  );
+  expect(text.match(/(?<=\t).*/g)).toEqual(sums);
+});
+
+test('reads fine print under type of twice its size', async () => {
+  const body = CLAUSES.slice(2, 8).join(' ');
+  const { text } = await recognize(
+    await makeScan((page) => {
+      page.drawText(wrap(body, 70).join('\n'), { x: 72, y: 700, size: 13, lineHeight: 16 });
+      page.drawText(wrap(CLAUSES[1], 120).join('\n'), {
+        x: 72,
+        y: 250,
+        size: 6.5,
+        lineHeight: 7.5,
+      });
+    }),
+  );
+  expect(distance(oneLine(text), `${body} ${CLAUSES[1]}`)).toBeLessThanOrEqual(3);
+});
+
 test('reads two columns one after the other', async () => {
   const { text } = await recognize(
     await makeScan((page) =>

@@ -33,7 +33,9 @@ const isNoise = (words: RecognizedWord[]) =>
 /** A line's height depends on its letters, so only a large difference is another type size. */
 const evenSizes = (words: RecognizedWord[]) => {
   const usual = median(words.map((word) => word.size));
-  return words.map((word) => (word.size < usual * 1.5 ? { ...word, size: usual } : word));
+  return words.map((word) =>
+    word.size > usual / 2 && word.size < usual * 1.5 ? { ...word, size: usual } : word,
+  );
 };
 
 export const recognizePage = async (given: GrayImage): Promise<Recognition> => {

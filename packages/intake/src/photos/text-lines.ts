@@ -1,19 +1,11 @@
+import { heightOf, middleOf, touches, widen, widthOf, type Box } from '../layout/boxes';
 import { range } from '../lists';
-import {
-  bridgeRuns,
-  findBlobs,
-  heightOf,
-  middleOf,
-  overlap,
-  widen,
-  widthOf,
-  type Blob,
-  type Box,
-} from './blobs';
+import { quantile } from '../statistics';
+import { bridgeRuns, findBlobs, type Blob } from './blobs';
 import { cutOut } from './cut-out';
 import type { GrayImage } from './gray-image';
 import { findLetters } from './letters';
-import { withoutTexture } from './texture';
+import { isRagged, withoutTexture } from './texture';
 
 /** A line of text, or a table's cell. */
 export interface TextLine {
@@ -31,6 +23,7 @@ export interface TextLine {
 const MAX_LINES = 800;
 /** No legible page holds more. */
 const MAX_LETTERS = 30_000;
+const MIN_FINE_LETTERS = 4;
 // The next three are in letter heights.
 const MAX_SPACE = 2.5;
 const MAX_MARK = 0.9;
@@ -54,28 +47,40 @@ const chainLetters = (letters: Blob[], maxSpace: number) => {
   }));
 };
 
+/** Fine print's small letters are no taller than commas or flecks, but they stand in level rows. */
+const findFinePrint = (fine: Blob[], maxSpace: number) =>
+  chainLetters(fine, maxSpace)
+    .filter(({ letters }) => letters.length >= MIN_FINE_LETTERS && !isRagged(letters, 1))
+    .flatMap(({ letters }) => letters);
+
 /** Finds the text on a level page, widest first. */
 export const findTextLines = (page: GrayImage): TextLine[] => {
-  const { image, letterHeight, letters, specks, drawings } = findLetters(page);
+  const { image, letterHeight, letters, fine, specks, drawings } = findLetters(page);
   if (letters.length > MAX_LETTERS) return [];
-  const chains = withoutTexture(chainLetters(letters, letterHeight * MAX_SPACE), letterHeight)
+  const maxSpace = letterHeight * MAX_SPACE;
+  const print = [...letters, ...findFinePrint(fine, maxSpace)];
+  const chains = withoutTexture(chainLetters(print, maxSpace), letterHeight)
     .sort((a, b) => widthOf(b) - widthOf(a))
     .slice(0, MAX_LINES)
-    .map((chain) => ({
-      ...chain,
-      reach: widen(chain, letterHeight * MAX_MARK, letterHeight * MARK_RISE),
-    }));
+    .map((chain) => {
+      const size = Math.min(quantile(chain.letters.map(heightOf), 0.9), letterHeight);
+      return { ...chain, size, reach: widen(chain, size * MAX_MARK, size * MARK_RISE) };
+    });
   // A comma or a quotation mark may be as tall as a letter, and yet miss its line's middle.
-  const strays = chains.filter(
-    (chain, index) =>
-      chain.letters.every((letter) => heightOf(letter) < letterHeight * MAX_MARK) &&
-      chains.slice(0, index).some(({ reach }) => overlap(reach, chain)),
+  const strays = chains.filter((chain, index) =>
+    chains
+      .slice(0, index)
+      .some(
+        ({ reach, size }) =>
+          touches(reach, chain) &&
+          chain.letters.every((letter) => heightOf(letter) < size * MAX_MARK),
+      ),
   );
   const lines = chains.filter((chain) => !strays.includes(chain));
   const marks = [...specks, ...strays];
 
   return lines.map((line) => {
-    const own = marks.filter((mark) => overlap(mark, line.reach));
+    const own = marks.filter((mark) => touches(mark, line.reach));
     const others = () => lines.flatMap((other) => (other === line ? drawings : other.letters));
     return {
       letters: line.letters,

@@ -1,6 +1,6 @@
+import { touches, widen, type Box } from '../layout/boxes';
 import { neighbors } from '../lists';
 import { shareOf } from '../statistics';
-import { overlap, widen, type Box } from './blobs';
 
 const MIN_LETTERS = 8;
 const MIN_LEVEL_SHARE = 0.6;
@@ -11,7 +11,7 @@ const LEVEL = 0.1;
 const REACH = 3;
 
 /** In print, nearly every letter starts or ends level with the next. */
-const isRagged = (letters: Box[], tolerance: number) =>
+export const isRagged = (letters: Box[], tolerance: number) =>
   shareOf(
     neighbors(letters.toSorted((a, b) => a.left - b.left)),
     ([a, b]) => Math.min(Math.abs(a.top - b.top), Math.abs(a.bottom - b.bottom)) <= tolerance,
@@ -32,7 +32,7 @@ export const withoutTexture = <Chain extends Box & { letters: Box[] }>(
   const texture = new Set(ragged);
   for (const chain of texture) {
     const patch = widen(chain, letterHeight * REACH, letterHeight * REACH);
-    for (const near of short) if (overlap(patch, near)) texture.add(near);
+    for (const near of short) if (touches(patch, near)) texture.add(near);
   }
   return chains.filter((chain) => !texture.has(chain));
 };
