@@ -23,7 +23,8 @@ const findInk = (page: GrayImage) => {
 const inkShare = (blob: Blob) => blob.area / (widthOf(blob) * heightOf(blob));
 
 /** Unlike a dot, or a sliver of the paper's edge. */
-const isLetterShaped = (blob: Blob) => inkShare(blob) < 0.7 && widthOf(blob) < heightOf(blob) * 5;
+const isLetterShaped = (blob: Blob, letterHeight: number) =>
+  (inkShare(blob) < 0.7 || heightOf(blob) > letterHeight / 2) && widthOf(blob) < heightOf(blob) * 5;
 
 const isLightOnDark = (blob: Blob, letterHeight: number) =>
   heightOf(blob) > letterHeight * 1.5 &&
@@ -76,7 +77,7 @@ export const findLetters = (page: GrayImage) => {
     .filter(sized(MAX_SPECK, MAX_TITLE));
   const fine = blobs
     .filter(sized(Math.max(MIN_FINE_PRINT, MIN_LETTER_HEIGHT / letterHeight), MAX_SPECK))
-    .filter(isLetterShaped);
+    .filter((blob) => isLetterShaped(blob, letterHeight));
   return {
     image,
     letterHeight,
