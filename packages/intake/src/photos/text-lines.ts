@@ -1,6 +1,6 @@
 import { heightOf, middleOf, touches, widen, widthOf, type Box } from '../layout/boxes';
 import { range } from '../lists';
-import { quantile } from '../statistics';
+import { quantile, sum } from '../statistics';
 import { bridgeRuns, findBlobs, type Blob } from './blobs';
 import { cutOut } from './cut-out';
 import type { GrayImage } from './gray-image';
@@ -23,7 +23,6 @@ export interface TextLine {
 const MAX_LINES = 800;
 /** No legible page holds more. */
 const MAX_LETTERS = 30_000;
-const MIN_FINE_LETTERS = 4;
 // The next three are in letter heights.
 const MAX_SPACE = 2.5;
 const MAX_MARK = 0.9;
@@ -50,7 +49,7 @@ const chainLetters = (letters: Blob[], maxSpace: number) => {
 /** Fine print's small letters are no taller than commas or flecks, but they stand in level rows. */
 const findFinePrint = (fine: Blob[], maxSpace: number) =>
   chainLetters(fine, maxSpace)
-    .filter(({ letters }) => letters.length >= MIN_FINE_LETTERS && !isRagged(letters, 1))
+    .filter(({ letters }) => sum(letters.map(widthOf)) > maxSpace / 2 && !isRagged(letters, 1))
     .flatMap(({ letters }) => letters);
 
 /** Finds the text on a level page, widest first. */
