@@ -75,6 +75,7 @@ describe('struck text', () => {
       ({ line }) => [3, 23, 43].forEach((rise) => line(DRAFT, { rise, overrun: 5 })),
     ],
     ['a blank that is filled in too low', { before: ({ line }) => line('$500', { overrun: 2 }) }],
+    ['a blank that is drawn over its value', ({ line }) => line('$500', { overrun: 8 })],
     [
       'the side of a box',
       ({ line, patch, at }) => {

@@ -18,8 +18,10 @@ const MIN_STRUCK_SHARE = 0.7;
 const PIXEL_POINTS = 0.8;
 const CORNER_POINTS = 0.6;
 const MAX_RULE_POINTS = 4;
+/** What is typed into a blank, such as a sum or a date. */
+const MAX_VALUE_WORDS = 3;
 /** How far a line may run on past the letters that it strikes. */
-const OVERRUN_EMS = { exact: 0.06, oneSpace: 0.35, byHand: 1.2, inRed: 4 };
+const OVERRUN_EMS = { exact: 0.06, oneSpace: 0.35, widestSpace: 0.65, byHand: 1.2, inRed: 4 };
 
 const isSameLength = (a: Box, b: Box) => Math.abs(widthOf(a) - widthOf(b)) < 0.2;
 
@@ -84,7 +86,11 @@ const isStrike = (page: AnnotatedPage, artwork: Artwork, line: Shape, letters: L
   }
   const isOneOfSet = alike.filter((other) => other.left === line.left).length > 2;
   if (isOneOfSet) return overrun < OVERRUN_EMS.oneSpace;
-  return overrun < (red > 2 * Math.max(green, blue) ? OVERRUN_EMS.inRed : OVERRUN_EMS.byHand);
+  if (red > 2 * Math.max(green, blue)) return overrun < OVERRUN_EMS.inRed;
+  const mayBeBlank =
+    heightOf(line) <= line.thickness &&
+    new Set(letters.map(({ word }) => word)).size <= MAX_VALUE_WORDS;
+  return overrun < (mayBeBlank ? OVERRUN_EMS.widestSpace : OVERRUN_EMS.byHand);
 };
 
 /** The letters of each stretch that is struck out. In any doubt, text is live. */
