@@ -1,4 +1,5 @@
-import { toGray, toSharp, type GrayImage } from './gray-image';
+import { quantile } from '../statistics';
+import { samplePixels, toGray, toSharp, type GrayImage } from './gray-image';
 
 const TILE = 64;
 const ROW_STEP = 11;
@@ -28,6 +29,11 @@ const hasLightText = ({ pixels, width, height }: GrayImage) => {
   return skew > 0;
 };
 
+const hasDarkGround = ({ pixels }: GrayImage) => {
+  const sample = samplePixels(pixels);
+  return quantile(sample, 0.5) < (quantile(sample, 0.001) + quantile(sample, 0.999)) / 2;
+};
+
 /** Inverts a screenshot in dark mode. */
 export const withDarkText = async (photo: GrayImage) =>
-  hasLightText(photo) ? toGray(toSharp(photo).negate()) : photo;
+  hasDarkGround(photo) && hasLightText(photo) ? toGray(toSharp(photo).negate()) : photo;
