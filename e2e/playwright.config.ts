@@ -15,6 +15,10 @@ export default defineConfig({
     locale: 'en-US',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: QUIET_NETWORK_FLAGS },
+    launchOptions: {
+      executablePath: findChromium(),
+      // In a process of its own, the PDF's frame takes clicks on a dialog that has only just opened.
+      args: [...QUIET_NETWORK_FLAGS, '--disable-site-isolation-trials'],
+    },
   },
 });
