@@ -45,6 +45,8 @@ export const createIntake = (): Intake => {
   const recognition = createThreadPool<RecognitionTasks>(import.meta.url, 'recognition', {
     // A second would take the server past 1 GB.
     maxThreads: 1,
+    // With more, a page could run out of time on a busy machine.
+    niceness: 5,
     timeoutMs,
   });
 

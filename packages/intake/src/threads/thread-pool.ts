@@ -11,19 +11,25 @@ interface ThreadPoolOptions {
   idleMs?: number;
   /** A task that runs longer fails with `timeout`. Time in the queue is not counted. */
   timeoutMs?: number;
+  /** How far the threads give way to requests when cores are short. */
+  niceness?: number;
 }
 
 const DEFAULT_IDLE_MS = 5 * 60_000;
 /** Left to itself, each thread would keep 48 MB for new objects alone. */
 const HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
-/** When cores are short, requests go first. Only Linux gives a thread its own niceness. */
-const NICENESS = process.platform === 'linux' ? 5 : 0;
 
 /** Runs the tasks of `<name>.thread.ts`, which sits beside the module at `moduleUrl`. */
 export const createThreadPool = <Tasks extends TaskMap>(
   moduleUrl: string,
   name: string,
-  { maxThreads, minThreads = 0, idleMs = DEFAULT_IDLE_MS, timeoutMs }: ThreadPoolOptions,
+  {
+    maxThreads,
+    minThreads = 0,
+    idleMs = DEFAULT_IDLE_MS,
+    timeoutMs,
+    niceness = 10,
+  }: ThreadPoolOptions,
 ) => {
   const extension = extname(new URL(moduleUrl).pathname);
   const pool = new Piscina({
@@ -35,7 +41,8 @@ export const createThreadPool = <Tasks extends TaskMap>(
     // A thread that sleeps between tasks would never collect the last one's memory.
     atomics: 'disabled',
     resourceLimits: HEAP_LIMITS,
-    niceIncrement: NICENESS,
+    // Only Linux gives a thread a niceness of its own.
+    niceIncrement: process.platform === 'linux' ? niceness : 0,
   });
   const whenThreadIsFree = pLimit(maxThreads);
 
