@@ -22,7 +22,7 @@ const { layers, language } = readTrainedData(
   gunzipSync(readFileSync(createRequire(import.meta.url).resolve(MODEL))),
 );
 
-// Pages are shared among threads instead.
+// A second thread adds a third to the CPU time.
 env.wasm.numThreads = 1;
 let session: InferenceSession | undefined;
 
