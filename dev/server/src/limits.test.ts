@@ -2,6 +2,7 @@ import { truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { LIMITS } from '@evenhand/api';
+import { makeWord } from '@evenhand/intake/testing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fromNow, send } from './testing/client';
 import { fixture, formOf } from './testing/contracts';
@@ -27,7 +28,9 @@ const post = (type, body, { token } = user) => ({
   duplex: 'half',
 });
 
-test.each(OVERSIZED)(
+const swollenWordFile = async () => formOf([await makeWord(' '.repeat(11 * MEGABYTE.length))]);
+
+test.each([...OVERSIZED, ['A Word file that unpacks to 11 MB', /unpacked/, swollenWordFile]])(
   '%s: refused with the limit, before anything is stored',
   async (_, limit, makeBody) => {
     const source = await makeBody();
