@@ -1,5 +1,3 @@
-import { deflateSync } from 'node:zlib';
-import { PDFName } from '@cantoo/pdf-lib';
 import { AppError, LIMITS } from '@evenhand/api';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -9,6 +7,7 @@ import {
   CONTRACT,
   fixture,
   imagePage,
+  makePackedPdf,
   makePdf,
   makeScan,
   makeWord,
@@ -160,13 +159,7 @@ describe('read', () => {
   });
 
   test('refuses a PDF that unpacks to too much, and reads the next', async () => {
-    const file = await makePdf((page, { context }) => {
-      const packed = deflateSync(Buffer.alloc(300_000_000, ' '), { level: 1 });
-      page.node.set(
-        PDFName.of('Contents'),
-        context.register(context.stream(packed, { Filter: 'FlateDecode' })),
-      );
-    });
+    const file = await makePackedPdf(Buffer.alloc(300_000_000, ' '));
     await expect(read(file)).rejects.toMatchObject({ code: 'file_too_large' });
     expect((await read(fixture('clean.pdf'))).pages).toHaveLength(3);
   });

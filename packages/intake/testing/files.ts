@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import { deflateSync } from 'node:zlib';
+import { PDFDocument, PDFName, type PDFPage } from '@cantoo/pdf-lib';
 import JSZip from 'jszip';
 import { withPage, withPdf } from '../src/pdf/open-pdf';
 import { renderPage } from '../src/pdf/render-page';
@@ -25,6 +26,13 @@ export const makePdf = async (...pages: DrawPage[]) => {
   for (const draw of pages) await draw(pdf.addPage([612, 792]), pdf);
   return pdf.save({ updateFieldAppearances: false });
 };
+
+/** A small PDF whose one page unpacks to these bytes, which shows only once it is read. */
+export const makePackedPdf = (content: Buffer) =>
+  makePdf((page, { context }) => {
+    const stream = context.stream(deflateSync(content, { level: 1 }), { Filter: 'FlateDecode' });
+    page.node.set(PDFName.of('Contents'), context.register(stream));
+  });
 
 export const textPage = (text: string) => (page: PDFPage) =>
   page.drawText(wrap(text, 80).join('\n'), { x: 72, y: 700, size: 11, lineHeight: 14 });

@@ -1,7 +1,5 @@
-import { deflateSync } from 'node:zlib';
-import { PDFName } from '@cantoo/pdf-lib';
 import { LIMITS } from '@evenhand/api';
-import { makePdf, makeWord } from '@evenhand/intake/testing';
+import { makeWord } from '@evenhand/intake/testing';
 import { fixture, formOf } from './contracts';
 
 /** A real photo whose header claims 20,000 by 20,000 pixels. */
@@ -13,14 +11,6 @@ const vastPhoto = () => {
   for (const side of [5, 7]) photo.writeUInt16BE(20_000, segment + side);
   return photo;
 };
-
-/** A small PDF whose one page unpacks to a gigabyte, which shows only once it is read. */
-export const swollenPdf = () =>
-  makePdf((page, { context }) => {
-    const packed = deflateSync(Buffer.alloc(1e9), { level: 1 });
-    const stream = context.stream(packed, { Filter: 'FlateDecode' });
-    page.node.set(PDFName.of('Contents'), context.register(stream));
-  });
 
 /** Sources past each limit, with the words that name it. */
 export const OVERSIZED: [what: string, limit: RegExp, makeBody: () => unknown][] = [
