@@ -14,9 +14,12 @@ export const shareOf = <Item>(items: Item[], test: (item: Item) => boolean) =>
 export const totalLength = (texts: string[]) =>
   texts.reduce((total, text) => total + text.length, 0);
 
+export const clamp = (value: number, low: number, high: number) =>
+  Math.min(Math.max(value, low), high);
+
 /** The value at a fractional place in a list, or the nearer end's beyond it. */
 export const between = (values: number[], place: number) => {
-  const inside = Math.min(Math.max(place, 0), values.length - 1);
+  const inside = clamp(place, 0, values.length - 1);
   const before = values[Math.floor(inside)] ?? 0;
   return before + ((values[Math.ceil(inside)] ?? 0) - before) * (inside - Math.floor(inside));
 };

@@ -1,3 +1,4 @@
+import { mean } from '../statistics';
 import { ENGLISH_WORDS } from '../text/word-lists';
 import { groupIntoRows, type Word } from './rows';
 
@@ -38,8 +39,7 @@ const withCapital = (capital: Word, rest: Word) => {
 
 /** Joins drop caps to their words, and parts the text from watermarks and stamps printed over it. */
 export const settleLargeWords = (words: Word[]) => {
-  const limit =
-    (words.reduce((total, { size }) => total + size, 0) / words.length) * LARGE_TIMES_USUAL;
+  const limit = mean(words.map(({ size }) => size)) * LARGE_TIMES_USUAL;
   const large = words.filter((word) => word.size >= limit);
   if (large.length === 0 || large.length > MAX_LARGE_WORDS) return { body: words, overlay: [] };
   const small = words.filter((word) => word.size < limit);

@@ -2,6 +2,7 @@ import { AppError } from '@evenhand/api';
 import type { Box } from '../layout/boxes';
 import { range } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
+import { clamp } from '../statistics';
 import { boxAround, type Point } from './boxes';
 import { scratchInteger, type PdfPage } from './pdfium';
 
@@ -32,7 +33,7 @@ export const pixelsIn = (pdfPage: PdfPage, { pixels, width, height }: GrayImage,
   const toPixel = (x: number, y: number): Point => {
     api.FPDF_PageToDevice(page, 0, 0, width, height, 0, x, -y, scratch, scratch + 4);
     const within = (index: number, limit: number) =>
-      Math.min(Math.max(scratchInteger(pdfPage, index), 0), limit);
+      clamp(scratchInteger(pdfPage, index), 0, limit);
     return { x: within(0, width), y: -within(1, height) };
   };
   const area = boxAround([toPixel(box.left, box.top), toPixel(box.right, box.bottom)]);

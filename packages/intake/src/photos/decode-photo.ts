@@ -1,5 +1,6 @@
 import { AppError } from '@evenhand/api';
 import sharp from 'sharp';
+import { clamp } from '../statistics';
 import { toGray } from './gray-image';
 
 const MAX_MEGAPIXELS = 65;
@@ -35,7 +36,7 @@ const openHeic = async (file: Uint8Array) => {
 export const decodePhoto = async (file: Uint8Array) => {
   const { width, height, compression } = await measurePhoto(file);
   const area = width * height;
-  const workingArea = Math.min(Math.max(area, MIN_WORKING_PIXELS), MAX_WORKING_PIXELS);
+  const workingArea = clamp(area, MIN_WORKING_PIXELS, MAX_WORKING_PIXELS);
   const scale = Math.min(Math.sqrt(workingArea / area), MAX_ENLARGEMENT);
   const side = Math.min(Math.round(Math.max(width, height) * scale), MAX_WORKING_SIDE);
   const photo =

@@ -19,12 +19,13 @@ export const eraseRules = (image: GrayImage): GrayImage => {
 
   // Bold or blurred letters run together too, but they ripple where a rule is even.
   const isEven = (start: number, end: number, along: number) => {
+    if (end - start >= SURE_LENGTH * along) return true;
     let excess = 0;
     for (let index = start + along; index < end; index += along) {
       const own = pixels[index] ?? WHITE;
       excess += Math.abs(own - (pixels[index - along] ?? WHITE)) - (WHITE - own) * MAX_RIPPLE;
     }
-    return excess < 0 || end - start >= SURE_LENGTH * along;
+    return excess < 0;
   };
 
   const eraseIfThin = (start: number, end: number, along: number, across: number) => {

@@ -2,7 +2,7 @@ import { widthOf } from '../layout/boxes';
 import { range } from '../lists';
 import { LINE_HEIGHT } from '../recognition/network';
 import { MAX_COLUMNS } from '../recognition/read-strips';
-import { between, median, quantile } from '../statistics';
+import { between, clamp, median, quantile } from '../statistics';
 import { brightnessAt, samplePixels } from './gray-image';
 import type { TextLine } from './text-lines';
 
@@ -30,7 +30,7 @@ const stretch = (pixels: Float32Array) => {
   const sample = samplePixels(pixels, 13);
   const ink = quantile(sample, 0.02);
   const contrast = Math.max(quantile(sample, 0.6) - ink, 1);
-  return pixels.map((value) => Math.min(Math.max((value - ink) / contrast, 0), 1) * 2 - 1);
+  return pixels.map((value) => clamp((value - ink) / contrast, 0, 1) * 2 - 1);
 };
 
 /** A line as the network takes it: on a straight baseline and at a set height. */

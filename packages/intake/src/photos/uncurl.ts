@@ -1,5 +1,5 @@
 import { neighbors, range } from '../lists';
-import { between, median } from '../statistics';
+import { between, clamp, median } from '../statistics';
 import { WHITE, type GrayImage } from './gray-image';
 
 const STRIP = 64;
@@ -70,7 +70,7 @@ const levelRow = (
   leveled: Uint8Array,
 ) => {
   for (let x = 0; x < width; x += EVEN_WIDTH) {
-    const from = Math.min(Math.max(y + between(drops, x / STRIP - 0.5), 0), height - 2);
+    const from = clamp(y + between(drops, x / STRIP - 0.5), 0, height - 2);
     const share = from - Math.floor(from);
     const offset = (Math.floor(from) - y) * width;
     const end = y * width + Math.min(x + EVEN_WIDTH, width);
