@@ -1,4 +1,5 @@
 import { AppError } from '@evenhand/api';
+import { buildPrepPack } from '@evenhand/law';
 import type { CaseRecord } from '@evenhand/law/help';
 import { eq } from 'drizzle-orm';
 import { found } from '../../db/ownership';
@@ -6,9 +7,8 @@ import { users } from '../../db/schema/accounts';
 import type { FlagRef } from '../../db/schema/chat';
 import type { Services } from '../../services';
 import { getCase } from '../cases/read-cases';
-import { listDeadlines } from '../deadlines/read-deadlines';
 import { listDocuments } from '../documents/read-documents';
-import { getPrepPack } from '../prep/get-prep-pack';
+import { readPackInput } from '../prep/get-prep-pack';
 import { getScan, listScans } from '../scans/read-scans';
 
 const NEWEST_SCANS = 5;
@@ -22,15 +22,14 @@ export const readCaseRecord = async (
   caseId: string,
 ): Promise<CaseRecord> => {
   const facts = await getCase(services, { userId, id: caseId });
-  const [pack, deadlines, documents, summaries] = await Promise.all([
-    getPrepPack(services, userId, facts),
-    listDeadlines(services, { userId, caseId }),
+  const [input, documents, summaries] = await Promise.all([
+    readPackInput(services, userId, facts),
     listDocuments(services, { userId, caseId }),
     listScans(services, { userId, caseId }),
   ]);
   const finished = summaries.filter(({ status }) => status === 'done').slice(0, NEWEST_SCANS);
   const scans = await Promise.all(finished.map(({ id }) => getScan(services, { userId, id })));
-  return { case: facts, pack, deadlines, documents, scans };
+  return { case: facts, pack: buildPrepPack(input), deadlines: input.deadlines, documents, scans };
 };
 
 export const readClause = async (
