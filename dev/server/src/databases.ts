@@ -46,6 +46,15 @@ const administer = (statement: string) => query(urlOf('postgres'), statement).ca
 const createDatabase = (name: string) =>
   administer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
 
+// `with (force)` fails for an ordinary user whenever autovacuum is in the database. A plain drop ends it.
+const dropDatabase = async (name: string) => {
+  await administer(`alter database ${name} allow_connections false`);
+  await administer(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = session_user`,
+  );
+  await administer(`drop database ${name}`);
+};
+
 /** The database that keeps a developer's data between runs. */
 export const ensureDevDatabase = async () => {
   const url = configuredUrl();
@@ -60,5 +69,5 @@ export const ensureDevDatabase = async () => {
 export const createScratchDatabase = async () => {
   const name = `evenhand_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
-  return { url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+  return { url: urlOf(name), drop: () => dropDatabase(name) };
 };
