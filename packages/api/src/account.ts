@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { stateSchema } from './states';
-import { idSchema, instantSchema, textSchema } from './values';
+import { idSchema, instantSchema, textSchema, withFewAccents } from './values';
 
 const emailSchema = z
   .string()
@@ -15,7 +15,7 @@ const emailSchema = z
 
 /** Keeps the digits of a pasted "123 456". */
 export const digitsOf = (typed: string): string =>
-  typed.replace(/\P{N}/gu, '').normalize('NFKC').replace(/\D/g, '');
+  withFewAccents(typed).normalize('NFKC').replace(/\D/g, '');
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
