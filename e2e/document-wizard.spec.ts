@@ -39,8 +39,11 @@ test('in Ohio the answer is disabled with a note, and the letters are not', asyn
   await expect(answer).toContainText('Not available in Ohio');
   await expect(page.getByRole('radio', { name: /^Demand letter/ })).toBeEnabled();
   await choose(page, /^Debt validation letter/);
-  await expect(shown(page, /not an answer to a lawsuit/)).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'Next');
+  await expect(page.getByText(/not an answer to a lawsuit/).filter({ visible: true })).toHaveCount(
+    1,
+  );
 });
 
 test('a final letter takes the one credit, and regenerating it takes none', async ({

@@ -1,6 +1,5 @@
 import { STATE_NAMES, TEMPLATE_KINDS, type StateCode, type Template } from '@evenhand/api';
 import { courtFor, isDefending, mustAttend, type CaseFacts } from '../deadlines/case-facts';
-import { FEDERAL_FACTS } from '../states/federal';
 import type { TemplateVersion } from './types';
 import { findVersion, TEMPLATE_VERSIONS } from './versions';
 
@@ -27,11 +26,13 @@ const KINDS: Record<Template['kind'], Pick<Template, 'name' | 'summary'>> = {
   },
 };
 
+const NOT_AN_ANSWER = 'This starts a new case. It is not an answer to the one against you.';
+
 const availabilityOf = (
   version: TemplateVersion,
   facts: CaseFacts,
 ): Pick<Template, 'available' | 'note'> => {
-  const { kind, states, closedCourts } = version;
+  const { kind, states, closedCourts, warnsToAttend } = version;
   const stateName = STATE_NAMES[facts.state];
   if (!states.includes(facts.state)) {
     const hasItsOwn = TEMPLATE_VERSIONS.some(
@@ -44,17 +45,13 @@ const availabilityOf = (
         : `Not available in ${stateName}. We have answers for Arizona, California, Florida, Illinois, New York and Texas. Ask the court clerk for an answer form today: your deadline still runs.`,
     };
   }
-  const court = courtFor(facts);
-  if (isDefending(facts) && kind === 'answer' && mustAttend(court))
-    return { available: !closedCourts?.includes(court.key), note: court.response.text };
-  const whenSued: Partial<Record<Template['kind'], string>> = {
-    validation_letter: FEDERAL_FACTS.letterIsNotAnAnswer.text,
-    small_claims: 'This starts a new case. It is not an answer to the one against you.',
-  };
-  return {
-    available: true,
-    note: (isDefending(facts) && whenSued[kind]) || version.note || null,
-  };
+  if (isDefending(facts)) {
+    const court = courtFor(facts);
+    if (kind === 'small_claims') return { available: true, note: NOT_AN_ANSWER };
+    if (kind === 'answer' && mustAttend(court) && !warnsToAttend)
+      return { available: !closedCourts?.includes(court.key), note: court.response.text };
+  }
+  return { available: true, note: version.note ?? null };
 };
 
 const toTemplate = (version: TemplateVersion, facts: CaseFacts, blanks: string[]): Template => {

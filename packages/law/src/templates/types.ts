@@ -28,6 +28,8 @@ export type TemplateVersion = Pick<Template, 'code' | 'version' | 'states' | 'ne
   courtForm?: { blank?: string };
   /** Keys of the state's courts that take no such paper. */
   closedCourts?: string[];
+  /** Set where a question warns that the court must be attended, so that no note repeats it. */
+  warnsToAttend?: boolean;
   examples: { usual: Example } & Record<string, Example>;
 } & (
     | Wording<'prep_pack', PackBackground>

@@ -1,6 +1,7 @@
 import { STATE_CODES, SUPPORTED_STATES, TEMPLATE_KINDS, templateSchema } from '@evenhand/api';
 import { describe, expect, test } from 'vitest';
 import { interview } from '../../fixtures/templates';
+import { courtsOf } from '../states';
 import { templatesFor } from './catalog';
 import { TEMPLATE_VERSIONS } from './versions';
 
@@ -89,9 +90,18 @@ test.each(STATE_CODES)(
 test.each([
   ['CA', 'small_claims', false, /do not file an answer/],
   ['NY', 'nyc_civil', false, /do not file an answer/],
-  ['FL', 'small_claims', true, /must go to the pretrial conference/],
   ['IL', 'small_claims', true, /must appear/],
 ])('tells a small claims defendant in %s to go to court', (state, court, available, note) => {
   const [answer] = templatesFor({ type: 'small_claims', role: 'defendant', state, court });
   expect(answer).toMatchObject({ available, note: expect.stringMatching(note) });
+});
+
+test.each(SUPPORTED_STATES)('no warning in %s repeats the note that opens a template', (state) => {
+  const offered = courtsOf(state).flatMap(({ key }) =>
+    templatesFor({ type: 'debt_lawsuit', state, court: key }),
+  );
+  for (const { note, steps, fields } of offered)
+    expect(
+      [...steps, ...fields].flatMap(({ warnings = [] }) => warnings.map(({ text }) => text)),
+    ).not.toContain(note);
 });

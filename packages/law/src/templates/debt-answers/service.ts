@@ -1,4 +1,5 @@
 import type { FieldCondition, TemplateWarning } from '@evenhand/api';
+import type { Source } from '../../sources';
 import { address } from '../questions/common';
 import { answered, choice, email, is, name, warn } from '../questions/kinds';
 import type { Question, QuestionStep } from '../types';
@@ -35,19 +36,29 @@ export const serviceMethod = (
   email('recipientEmail', 'Their email', { when: [is('serviceMethod', 'efiling', 'email')] }),
 ];
 
+const OWED_A_COPY = {
+  all: 'Anyone sued along with you must get a copy too.',
+  appeared: 'Anyone sued along with you must get a copy too, if they have answered or appeared.',
+};
+
+export const codefendantCopies = (
+  whom: keyof typeof OWED_A_COPY,
+  source: Source,
+  ...when: FieldCondition[]
+): TemplateWarning =>
+  warn(
+    `${OWED_A_COPY[whom]} Add their name and address by hand where your answer says who was served.`,
+    source,
+    answered('otherDefendants'),
+    ...when,
+  );
+
 export const serviceStep = (method: Question[], ...warnings: TemplateWarning[]): QuestionStep => ({
   key: 'service',
   title: 'Their copy',
   intro:
     'The other side must get a copy of your answer. If they have a lawyer, it goes to the lawyer.',
-  warnings: [
-    ...warnings,
-    warn(
-      'Anyone sued along with you should get a copy too. Add their name and address by hand where your answer says who was served.',
-      undefined,
-      answered('otherDefendants'),
-    ),
-  ],
+  warnings,
   questions: [
     name('recipientName', 'Who gets the copy?', {
       hint: "The lawyer's name and firm are on the first or last page of their papers.",

@@ -9,7 +9,10 @@ export const address = (whose: string, label: string, hint?: string): Question[]
   zip(`${whose}Zip`, 'ZIP code'),
 ];
 
-const mailingAddress = address('your', 'Your mailing address', 'Include any apartment number.');
+const APARTMENT = 'Include any apartment number.';
+
+export const mailingAddress = address('your', 'Your mailing address', APARTMENT);
+export const streetAddress = address('your', 'Your street address', APARTMENT);
 
 const aboutYou = (
   intro: string,
@@ -32,18 +35,13 @@ const aboutYou = (
   ],
 });
 
-const ON_RECORD = 'The court and the other side will reach you here. Court papers are public.';
-
-export const filerStep = (...more: Question[]): QuestionStep =>
-  aboutYou(ON_RECORD, mailingAddress, false, more);
-
-/** For a claim that must give a street address. */
-export const claimantStep = aboutYou(
-  ON_RECORD,
-  address('your', 'Your street address', 'Include any apartment number.'),
-  false,
-  [],
-);
+export const filerStep = (where = mailingAddress, ...more: Question[]): QuestionStep =>
+  aboutYou(
+    'The court and the other side will reach you here. Court papers are public.',
+    where,
+    false,
+    more,
+  );
 
 export const senderStep = aboutYou(
   'This goes at the top of the letter, so they know where to reply.',

@@ -40,7 +40,7 @@ export const secondDefendant: Question[] = [
 ];
 
 export const agent: Question[] = [
-  name('agentName', "The company's agent for court papers", {
+  name('agentName', 'Their agent for court papers', {
     optional: true,
     hint: "Only for a corporation or LLC. The state's business search lists its registered agent.",
   }),
@@ -87,6 +87,7 @@ export const claimStep = (
 });
 
 export const exampleClaim = (state: ExampleState) => ({
+  suingAs: 'person',
   ...examplePerson(state),
   opposingParty: 'Harbor View LLC',
   ...exampleAddress('their', '77 Marina Boulevard', state),

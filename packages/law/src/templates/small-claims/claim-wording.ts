@@ -8,6 +8,7 @@ import {
   type Maybe,
 } from '../writing/blocks';
 import type { Block, DocumentContent } from '../writing/content';
+import { filerOf } from '../writing/filer';
 import type { Given } from '../writing/given';
 
 export const natureOf = (given: Given): string =>
@@ -23,7 +24,7 @@ export const natureOf = (given: Given): string =>
 const writeParties = (given: Given): Maybe<Block>[] => [
   heading('PARTIES'),
   numbered(
-    `Plaintiff is ${given.text('yourName')}, of ${given.oneLineAddress('your')}, phone ${given.text('yourPhone')}.`,
+    `Plaintiff is ${filerOf(given).name}, of ${filerOf(given).address.join(', ')}, phone ${given.text('yourPhone')}.`,
   ),
   numbered(
     `Defendant is ${given.text('opposingParty')}, of ${given.oneLineAddress('their')}${given.text('theirPhone') && `, phone ${given.text('theirPhone')}`}.`,

@@ -1,6 +1,6 @@
 import { isSupportedState, STATE_CODES, STATE_NAMES } from '@evenhand/api';
+import { PRACTICE, recalled } from '../../sources';
 import { factsOf } from '../../states';
-import { filerStep } from '../questions/common';
 import { courtName } from '../questions/court';
 import type { TemplateVersion } from '../types';
 import { heading, list, paper, paragraph } from '../writing/blocks';
@@ -15,9 +15,12 @@ import {
   venueStep,
 } from './claim-questions';
 import { FILING_STEPS, writeClaim } from './claim-wording';
+import { COMPANY, exampleCompany, plaintiffStep } from './plaintiff-step';
 
 const ASK_THE_CLERK =
   "This is a general statement of claim, not your court's own form. Ask the clerk for the local form before you file.";
+
+const usual = { ...exampleClaim('OH'), courtName: 'Franklin County Municipal Court' };
 
 export const generalClaimV1: TemplateVersion = {
   code: 'small_claims_general',
@@ -30,13 +33,18 @@ export const generalClaimV1: TemplateVersion = {
       state,
       courtName(`${factsOf(state).smallClaimsCourt.text} Include the county or city.`),
     ),
+    plaintiffStep({
+      companyRule: {
+        text: 'Some states make a company use a lawyer or another court, or give it a lower limit.',
+        ...recalled(PRACTICE),
+      },
+    }),
     defendantStep(...agent, ...secondDefendant),
     // These states' limits have exceptions that we do not hold, so passing one only warns.
     claimStep({ warnings: [overLimit(factsOf(state).smallClaimsLimit)] }),
-    filerStep(),
   ],
   nextSteps: [ASK_THE_CLERK, ...FILING_STEPS],
-  examples: { usual: { ...exampleClaim('OH'), courtName: 'Franklin County Municipal Court' } },
+  examples: { usual, company: { ...usual, ...exampleCompany('OH') } },
   write: (given, { state }) => ({
     title: 'Statement of claim',
     format: { style: 'pleading' },

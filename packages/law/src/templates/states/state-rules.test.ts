@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
 import { interview } from '../../../fixtures/templates';
+import { wizardSteps } from '../answering/wizard-steps';
+import { exampleCompany } from '../small-claims/plaintiff-step';
+
+const warningsIn = (code, changes) => {
+  const { template, answers } = interview(code, changes);
+  return wizardSteps(template, answers)
+    .flatMap((step) => [step, ...step.fields])
+    .flatMap(({ warnings = [] }) => warnings);
+};
 
 test.each([
   ['answer_ca', { verified: 'no', amount: '1,000.01' }, true],
@@ -92,7 +101,7 @@ test.each(['Encanto', 'the Encanto Justice', 'Encanto Justice Ct.'])(
 
 test.each([
   ['ca', {}, 12_500],
-  ['ca', { suingAs: 'company' }, 6_250],
+  ['ca', exampleCompany('CA'), 6_250],
   ['tx', {}, 20_000],
   ['ny', {}, 10_000],
   ['ny', { court: 'city_or_district' }, 5_000],
@@ -123,4 +132,54 @@ test('a validation letter admits nothing, and cites federal law only to a collec
     'U.S.C.',
   );
   expect(interview('validation_letter', { inTime: 'no' }).text).not.toContain('1692g');
+});
+
+test.each([
+  ['validation_letter', { sued: true }, /not an answer to a lawsuit/],
+  ['answer_fl', { court: 'small_claims' }, /must go to the pretrial conference/],
+])('%s with %j warns that the paper is not enough', (code, changes, words) => {
+  expect(warningsIn(code, changes).filter(({ text }) => words.test(text))).toHaveLength(1);
+});
+
+test.each([
+  ['az', {}, ['120(b)']],
+  ['ca', {}, []],
+  ['fl', {}, ['2.516(a)']],
+  ['il', {}, ['104(b)']],
+  ['ny', {}, ['2103(e)']],
+  ['tx', { court: 'district' }, ['21(a)']],
+])('an answer in %s with %j asks for copies to co-defendants under %j', (state, changes, rules) => {
+  const citedFor = (otherDefendants) =>
+    warningsIn(`answer_${state}`, { ...changes, otherDefendants })
+      .filter(({ text }) => text.includes('sued along with you'))
+      .map(({ citation }) => citation);
+  expect(citedFor('Sam Reyes')).toEqual(rules.map((rule) => expect.stringContaining(rule)));
+  expect(citedFor('')).toEqual([]);
+});
+
+test.each(['tx', 'fl', 'az', 'general'])(
+  'a company is the plaintiff, and its officer signs (%s)',
+  (state) => {
+    const { text } = interview(`small_claims_${state}`, exampleCompany('OH'));
+    expect(text).toMatch(
+      /Alder Bakery LLC, \| Plaintiff[^]*Plaintiff is Alder Bakery LLC, of 26 Mill Lane[^]*Dated.*Alder Bakery LLC \| By Jordan Reyes, Managing Member/,
+    );
+    expect(text).not.toContain('418 Alder Street');
+  },
+);
+
+test('SC-100 names a company as the plaintiff, and its officer only at the signature', () => {
+  const { entries } = interview('small_claims_ca', exampleCompany('CA')).content.form;
+  const fieldsWith = (words) =>
+    entries
+      .filter(({ text }) => text.includes(words))
+      .map(({ field }) => field.replace(/\[0]|SC-100\[0]\./g, ''));
+  expect(fieldsWith('Alder Bakery LLC')).toEqual([
+    'Page2.PxCaption.Plaintiff',
+    'Page3.PxCaption.Plaintiff',
+    'Page4.PxCaption.Plaintiff',
+    'Page2.List1.Item1.PlaintiffName1',
+  ]);
+  expect(fieldsWith('26 Mill Lane')).toEqual(['Page2.List1.Item1.PlaintiffAddress1']);
+  expect(fieldsWith('Jordan Reyes, Managing Member')).toEqual(['Page4.Sign.PlaintiffName1']);
 });

@@ -1,4 +1,5 @@
 import type { Block, Paper } from './content';
+import { filerOf } from './filer';
 import type { Given } from './given';
 
 /** Lets wording say `condition && part`. */
@@ -54,8 +55,8 @@ export const ownWords = (text: string, toBlock: (text: string) => Block): Block[
 
 export const contactLines = (given: Given): string[] =>
   present([
-    given.text('yourName'),
-    ...given.address('your'),
+    ...filerOf(given).signedAs,
+    ...filerOf(given).address,
     given.text('yourPhone') && `Phone: ${given.text('yourPhone')}`,
     given.text('yourEmail') && `Email: ${given.text('yourEmail')}`,
   ]);

@@ -1,6 +1,7 @@
 import { STATE_NAMES, type StateCode } from '@evenhand/api';
 import { BLANK, contactLines, datedSignature, present } from './blocks';
 import type { Block, Caption } from './content';
+import { filerOf } from './filer';
 import type { Given } from './given';
 
 export type Side = 'Plaintiff' | 'Defendant';
@@ -43,7 +44,7 @@ export const caseNumberOf = (given: Given): string =>
 const sideOf = (names: string[]) => `${names.map((name) => name.replace(/,$/, '')).join(' and ')},`;
 
 export const partiesOf = (given: Given, userIs: Side, versus = 'v.'): Caption['parties'] => {
-  const user = [given.text('yourName')];
+  const user = [filerOf(given).name];
   const others = present([given.text('opposingParty'), given.text('secondParty')]);
   const [plaintiffs, defendants] =
     userIs === 'Plaintiff'

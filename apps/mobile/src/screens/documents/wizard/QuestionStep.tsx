@@ -11,11 +11,8 @@ import { Warnings } from './Warnings';
 
 type QuestionStepProps = { step: WizardStep; wizard: Wizard; firstFaultRef: Ref<View> };
 
-const OpeningNotices = ({ wizard: { template, similar, step } }: { wizard: Wizard }) => {
+const OpeningNotices = ({ wizard: { template, similar } }: { wizard: Wizard }) => {
   const navigation = useAppNavigation();
-  const isSaidBelow = step?.fields.some(({ warnings }) =>
-    warnings?.some(({ text }) => text === template.note),
-  );
   return (
     <>
       {similar && (
@@ -28,7 +25,7 @@ const OpeningNotices = ({ wizard: { template, similar, step } }: { wizard: Wizar
           }}
         />
       )}
-      {template.note && !isSaidBelow ? <Notice tone="amber" message={template.note} /> : null}
+      {template.note ? <Notice tone="amber" message={template.note} /> : null}
     </>
   );
 };

@@ -10,7 +10,12 @@ import {
   writeDenials,
 } from '../../debt-answers/denials';
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
-import { certificateOfService, serviceMethod, serviceStep } from '../../debt-answers/service';
+import {
+  certificateOfService,
+  codefendantCopies,
+  serviceMethod,
+  serviceStep,
+} from '../../debt-answers/service';
 import { swornDenials, writeSwornDenials } from '../../debt-answers/sworn-denials';
 import { filerStep } from '../../questions/common';
 import { choice, is, onlyIf, text, warn } from '../../questions/kinds';
@@ -89,6 +94,7 @@ const steps = [
         is('serviceMethod', 'email'),
       ),
     ),
+    codefendantCopies('all', read(justiceRule('120(b)'), civilRule('5(a)(2)')), CIVIL),
   ),
 ];
 

@@ -3,7 +3,7 @@ import { form, governmentCode, procedureCode } from '../../../states/ca/citation
 import { smallClaimsCourt } from '../../../states/ca/courts';
 import { rules } from '../../../states/ca/facts';
 import { dollars } from '../../../states/shorthand';
-import { claimantStep } from '../../questions/common';
+import { streetAddress } from '../../questions/common';
 import { county, courtAddress } from '../../questions/court';
 import { exampleAddress } from '../../questions/examples';
 import {
@@ -27,6 +27,7 @@ import {
   overLimit,
   venueStep,
 } from '../../small-claims/claim-questions';
+import { COMPANY, exampleCompany, plaintiffStep } from '../../small-claims/plaintiff-step';
 import type { QuestionStep, TemplateVersion } from '../../types';
 import { fillClaimForm } from './sc-100-fields';
 import { LARGER_CLAIM, SPECIAL_CASES, VENUES, writeClaimWorksheet } from './sc-100-worksheet';
@@ -99,11 +100,8 @@ const steps = [
     choice('venue', 'Why this courthouse?', VENUES),
     text('otherVenue', 'What is the reason?', { when: [is('venue', 'e')] }),
     zip('venueZip', 'ZIP code of that place', { optional: true }),
-    choice('suingAs', 'Who is suing?', {
-      person: 'I am, as a person or sole owner',
-      company: 'A corporation, LLC or partnership',
-    }),
   ),
+  plaintiffStep({ ownAddress: streetAddress }),
   defendantStep(
     ...agent,
     text('agentTitle', "The agent's job title", {
@@ -114,10 +112,7 @@ const steps = [
   ),
   claimStep(
     {
-      refusals: [
-        overLimit(limit),
-        overLimit({ ...limit, value: dollars(6_250) }, is('suingAs', 'company')),
-      ],
+      refusals: [overLimit(limit), overLimit({ ...limit, value: dollars(6_250) }, COMPANY)],
     },
     longText('whyNoDemand', 'Why have you not asked?', {
       when: [is('demanded', false)],
@@ -125,16 +120,6 @@ const steps = [
     }),
   ),
   lastQuestions,
-  {
-    ...claimantStep,
-    warnings: [
-      warn(
-        'The company is the one suing, so give its exact legal name and address here, not yours. When you sign, add your own name and title.',
-        undefined,
-        is('suingAs', 'company'),
-      ),
-    ],
-  },
 ];
 
 const usual = {
@@ -143,7 +128,6 @@ const usual = {
   courtAddress: '100 Courthouse Square, Oakland, CA 94612',
   venue: 'a',
   venueZip: '94612',
-  suingAs: 'person',
   agentName: 'Morgan Pike',
   agentTitle: 'Manager',
   ...exampleAddress('agent', '12 Capitol Row', 'CA'),
@@ -169,6 +153,7 @@ export const californiaClaimV1: TemplateVersion = {
   ],
   examples: {
     usual,
+    company: { ...usual, ...exampleCompany('CA') },
     unusual: {
       ...usual,
       amount: '$7,000.50',

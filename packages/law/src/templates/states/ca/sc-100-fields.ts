@@ -1,6 +1,7 @@
 import { BLANK, present } from '../../writing/blocks';
 import type { FormEntry, FormFill } from '../../writing/content';
 import { countyOf } from '../../writing/court-paper';
+import { filerOf } from '../../writing/filer';
 import type { Given } from '../../writing/given';
 import { LARGER_CLAIM } from './sc-100-worksheet';
 
@@ -28,6 +29,7 @@ export const fillClaimForm = (given: Given): FormFill => {
       ([ours, theirs]) =>
         entry(pathOf(theirs), given.text(whose + ours), `${item} ${theirs.toLowerCase()}`),
     );
+  const plaintiff = filerOf(given);
   const plaintiffName = "Item 1: Plaintiff's name";
   const entries = [
     entry(
@@ -36,11 +38,15 @@ export const fillClaimForm = (given: Given): FormFill => {
       'Page 1: Court',
     ),
     ...[2, 3, 4].map((page) =>
-      entry(`Page${page}.PxCaption.Plaintiff`, given.text('yourName'), plaintiffName),
+      entry(`Page${page}.PxCaption.Plaintiff`, plaintiff.name, plaintiffName),
     ),
-    entry(`${PLAINTIFF}.PlaintiffName1`, given.text('yourName'), plaintiffName),
+    entry(`${PLAINTIFF}.PlaintiffName1`, plaintiff.name, plaintiffName),
     entry(`${PLAINTIFF}.PlaintiffPhone1`, given.text('yourPhone'), "Item 1: Plaintiff's phone"),
-    ...address('your', (part) => `${PLAINTIFF}.Plaintiff${part}1`, "Item 1: Plaintiff's"),
+    ...address(
+      given.is('suingAs', 'company') ? 'company' : 'your',
+      (part) => `${PLAINTIFF}.Plaintiff${part}1`,
+      "Item 1: Plaintiff's",
+    ),
     entry(`${PLAINTIFF}.EmailAdd1`, given.text('yourEmail'), "Item 1: Plaintiff's email"),
     entry(`${DEFENDANT}.DefendantName1`, given.text('opposingParty'), "Item 2: Defendant's name"),
     entry(`${DEFENDANT}.DefendantPhone1`, given.text('theirPhone'), "Item 2: Defendant's phone"),
@@ -64,7 +70,7 @@ export const fillClaimForm = (given: Given): FormFill => {
     entry('Page3.List5.Lie.FillField55', given.text('otherVenue'), 'Item 5 (e)'),
     entry('Page3.List6.item6.ZipCode1', given.text('venueZip'), 'Item 6'),
     entry('Page3.List8.item8.Date4', given.day('publicClaimOn'), 'Item 8'),
-    entry('Page4.Sign.PlaintiffName1', given.text('yourName'), plaintiffName),
+    entry('Page4.Sign.PlaintiffName1', plaintiff.signer, 'Page 4: Name of the person who signs'),
   ];
   const ticks = present([
     given.is('specialCases', 'business_name') && `${PLAINTIFF}.Checkbox2`,
@@ -89,6 +95,6 @@ export const fillClaimForm = (given: Given): FormFill => {
         each.item.startsWith('SC-100, Item 3') ? { ...each, tickIfContinued: moreSpace } : each,
       ),
     ticks: ticks.map(fieldAt),
-    attachmentFooter: `Attachment to form SC-100. Case number: ${BLANK}\nPlaintiff: ${given.text('yourName')}`,
+    attachmentFooter: `Attachment to form SC-100. Case number: ${BLANK}\nPlaintiff: ${plaintiff.name}`,
   };
 };

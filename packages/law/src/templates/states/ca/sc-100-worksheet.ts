@@ -3,6 +3,7 @@ import { writeWorksheet } from '../../small-claims/worksheet';
 import type { Maybe } from '../../writing/blocks';
 import type { DocumentContent } from '../../writing/content';
 import { countyOf } from '../../writing/court-paper';
+import { filerOf } from '../../writing/filer';
 import type { Given } from '../../writing/given';
 
 export const LARGER_CLAIM = dollars(2_500);
@@ -28,6 +29,7 @@ const yesOrNo = (yes: boolean) => (yes ? 'Yes' : 'No');
 export const writeClaimWorksheet = (given: Given): DocumentContent => {
   const box = (special: keyof typeof SPECIAL_CASES, label: string): Maybe<[string, string]> =>
     given.is('specialCases', special) && [label, 'Check the box'];
+  const plaintiff = filerOf(given);
   return writeWorksheet({
     title: 'Worksheet for form SC-100',
     subtitle: 'Your answers for a California small claim, item by item',
@@ -39,9 +41,9 @@ export const writeClaimWorksheet = (given: Given): DocumentContent => {
         ['Street address', given.text('courtAddress')],
       ],
       'Item 1: The plaintiff': [
-        ['Name', given.text('yourName')],
+        ['Name', plaintiff.name],
         ['Phone', given.text('yourPhone')],
-        ['Address', given.oneLineAddress('your')],
+        ['Address', plaintiff.address.join(', ')],
         ['Email', given.text('yourEmail')],
         box('business_name', 'Fictitious name (attach SC-103)'),
         box('payday_lender', 'Payday lender'),
@@ -88,6 +90,7 @@ export const writeClaimWorksheet = (given: Given): DocumentContent => {
         ['9. Over 12 claims in 12 months', yesOrNo(given.yes('frequentFiler'))],
         ['10. Claim is over $2,500', yesOrNo(given.cents('amount') > LARGER_CLAIM)],
         ['11. No right to appeal', 'Read it, then date and sign the form under penalty of perjury'],
+        ['Name to print beside the signature', plaintiff.signer],
       ],
     },
   });

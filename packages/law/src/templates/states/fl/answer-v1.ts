@@ -1,5 +1,5 @@
 import { read } from '../../../sources';
-import { civilRule, generalRule } from '../../../states/fl/citations';
+import { civilRule, generalRule, smallClaimsRule } from '../../../states/fl/citations';
 import { smallClaimsCourt } from '../../../states/fl/courts';
 import { DEFENSES, OBJECTIONS } from '../../debt-answers/defense-list';
 import { defensesOf } from '../../debt-answers/defenses';
@@ -10,13 +10,19 @@ import {
   writeDenials,
 } from '../../debt-answers/denials';
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
-import { certificateOfService, serviceMethod, serviceStep } from '../../debt-answers/service';
+import {
+  certificateOfService,
+  codefendantCopies,
+  serviceMethod,
+  serviceStep,
+} from '../../debt-answers/service';
+import { filerStep } from '../../questions/common';
 import { circuit, withoutAccountDigits } from '../../questions/court';
 import { answered, choice, is, warn, warnOf, yesNo } from '../../questions/kinds';
 import type { TemplateVersion } from '../../types';
 import { heading, paper, paragraph } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
-import { caption, emailDesignation, floridaFilerStep } from './court';
+import { caption, emailDesignation, withEmailWarning } from './court';
 
 const defenses = defensesOf({
   state: 'FL',
@@ -71,7 +77,7 @@ const steps = withoutAccountDigits([
     }),
   ),
   defenses.step,
-  floridaFilerStep,
+  withEmailWarning(filerStep()),
   serviceStep(
     serviceMethod(
       { efiling: [answered('yourEmail')], email: [answered('yourEmail')], mail: [], hand: [] },
@@ -86,6 +92,7 @@ const steps = withoutAccountDigits([
         is('serviceMethod', 'email'),
       ),
     ),
+    codefendantCopies('all', read(generalRule('2.516(a)'), smallClaimsRule('7.080(a)'))),
   ),
 ]);
 
@@ -105,6 +112,7 @@ export const floridaAnswerV1: TemplateVersion = {
   version: 1,
   kind: 'answer',
   states: ['FL'],
+  warnsToAttend: true,
   steps: () => steps,
   nextSteps: [
     SIGN_IT,

@@ -1,6 +1,7 @@
 import { read } from '../../../sources';
 import { smallClaimsRule } from '../../../states/fl/citations';
 import { smallClaimsCourt } from '../../../states/fl/courts';
+import { furtherRules } from '../../../states/fl/further-rules';
 import { circuit, county, withoutAccountDigits } from '../../questions/court';
 import { is, pastDate, warn, yesNo } from '../../questions/kinds';
 import {
@@ -13,10 +14,19 @@ import {
   venueStep,
 } from '../../small-claims/claim-questions';
 import { claimDocument, FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
+import { COMPANY, exampleCompany, plaintiffStep } from '../../small-claims/plaintiff-step';
 import type { TemplateVersion } from '../../types';
 import { heading, numbered } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
-import { caption, emailDesignation, floridaFilerStep } from './court';
+import { caption, emailDesignation, withEmailWarning } from './court';
+
+const usual = {
+  ...exampleClaim('FL'),
+  county: 'Orange',
+  circuit: '9',
+  hasDocument: true,
+  interestFrom: '2026-11-15',
+};
 
 export const floridaClaimV1: TemplateVersion = {
   code: 'small_claims_fl',
@@ -26,6 +36,7 @@ export const floridaClaimV1: TemplateVersion = {
   steps: () =>
     withoutAccountDigits([
       venueStep('FL', county, circuit),
+      withEmailWarning(plaintiffStep({ companyRule: furtherRules.lawyers })),
       defendantStep(...agent, ...secondDefendant),
       claimStep(
         { refusals: [overLimit(smallClaimsCourt.limit)] },
@@ -43,22 +54,13 @@ export const floridaClaimV1: TemplateVersion = {
           hint: 'Usually the day that the money was due.',
         }),
       ),
-      floridaFilerStep,
     ]),
   nextSteps: [
     ...FILING_STEPS,
     'Attach any document that the claim is based on. Print on one side and use a clip, not a staple.',
     'Ask the clerk for the summons, which sets the pretrial conference, and for the form that puts your email address on record.',
   ],
-  examples: {
-    usual: {
-      ...exampleClaim('FL'),
-      county: 'Orange',
-      circuit: '9',
-      hasDocument: true,
-      interestFrom: '2026-11-15',
-    },
-  },
+  examples: { usual, company: { ...usual, ...exampleCompany('FL') } },
   write: (given) =>
     claimDocument('Statement of Claim', [
       caption(given, 'Plaintiff'),

@@ -1,6 +1,5 @@
 import { read } from '../../../sources';
 import { generalRule } from '../../../states/fl/citations';
-import { filerStep } from '../../questions/common';
 import { warn } from '../../questions/kinds';
 import type { QuestionStep } from '../../types';
 import { paragraph, type Maybe } from '../../writing/blocks';
@@ -8,15 +7,15 @@ import type { Block, Caption } from '../../writing/content';
 import { caseNumberOf, circuitOf, countyOf, partiesOf, type Side } from '../../writing/court-paper';
 import type { Given } from '../../writing/given';
 
-export const floridaFilerStep: QuestionStep = {
-  ...filerStep(),
+export const withEmailWarning = (step: QuestionStep): QuestionStep => ({
+  ...step,
   warnings: [
     warn(
       'Florida sends court papers by email, so you must give an address. If you have no email or internet, ask the clerk for Form 2.601.',
       read(generalRule('2.516(b)')),
     ),
   ],
-};
+});
 
 export const emailDesignation = (given: Given, userIs: Side): Maybe<Block> =>
   given.text('yourEmail') &&

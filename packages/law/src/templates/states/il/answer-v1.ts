@@ -4,7 +4,13 @@ import { DEFENSES, unlicensed } from '../../debt-answers/defense-list';
 import { defensesOf } from '../../debt-answers/defenses';
 import { byParagraph, responseStep, writeDenials } from '../../debt-answers/denials';
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
-import { methodOf, recipientLines, serviceMethod, serviceStep } from '../../debt-answers/service';
+import {
+  codefendantCopies,
+  methodOf,
+  recipientLines,
+  serviceMethod,
+  serviceStep,
+} from '../../debt-answers/service';
 import { swornDenials, writeSwornDenials } from '../../debt-answers/sworn-denials';
 import { filerStep } from '../../questions/common';
 import { circuit } from '../../questions/court';
@@ -100,6 +106,7 @@ const steps = [
         is('serviceMethod', 'mail', 'hand'),
       ),
     ),
+    codefendantCopies('appeared', read(courtRule('104(b)'))),
   ),
   papersStep,
 ];

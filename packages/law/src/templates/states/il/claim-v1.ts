@@ -1,5 +1,5 @@
 import { smallClaimsCourt } from '../../../states/il/courts';
-import { claimantStep } from '../../questions/common';
+import { filerStep, streetAddress } from '../../questions/common';
 import { circuit, county } from '../../questions/court';
 import { choice, is, longText } from '../../questions/kinds';
 import {
@@ -37,7 +37,7 @@ export const illinoisClaimV1: TemplateVersion = {
       }),
       longText('whyMissing', 'Why can you not get a copy?', { when: [is('writing', 'missing')] }),
     ),
-    withOathWarning(claimantStep),
+    withOathWarning(filerStep(streetAddress)),
   ],
   nextSteps: [
     'Read every page, then sign and date each line above your name. Attach any written agreement.',

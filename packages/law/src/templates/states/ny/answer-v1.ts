@@ -10,7 +10,7 @@ import {
   writeDenials,
 } from '../../debt-answers/denials';
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
-import { recipientLines, serviceStep } from '../../debt-answers/service';
+import { codefendantCopies, recipientLines, serviceStep } from '../../debt-answers/service';
 import { filerStep } from '../../questions/common';
 import { is, longText, warn, yesNo } from '../../questions/kinds';
 import type { TemplateVersion } from '../../types';
@@ -98,6 +98,7 @@ const steps = [
       'You cannot mail it yourself. Someone 18 or older who is not in the case must mail it and sign the last page.',
       read(practiceLaw('2103(a)')),
     ),
+    codefendantCopies('appeared', read(practiceLaw('2103(e)'))),
   ),
 ];
 

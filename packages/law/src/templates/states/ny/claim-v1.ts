@@ -1,7 +1,7 @@
 import { read } from '../../../sources';
 import { civilCourtAct } from '../../../states/ny/citations';
 import { cityPart, nycPart, townPart } from '../../../states/ny/small-claims-parts';
-import { claimantStep } from '../../questions/common';
+import { filerStep, streetAddress } from '../../questions/common';
 import { county } from '../../questions/court';
 import { choice, is, warn } from '../../questions/kinds';
 import {
@@ -60,7 +60,7 @@ export const newYorkClaimV1: TemplateVersion = {
         limit ? overLimit(limit, is('court', key)) : [],
       ),
     }),
-    claimantStep,
+    filerStep(streetAddress),
   ],
   nextSteps: [
     "Get the court's own statement of claim form from the clerk, copy these answers onto it and sign it.",

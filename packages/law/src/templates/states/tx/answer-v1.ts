@@ -9,9 +9,14 @@ import {
   writeDenials,
 } from '../../debt-answers/denials';
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
-import { certificateOfService, serviceMethod, serviceStep } from '../../debt-answers/service';
+import {
+  certificateOfService,
+  codefendantCopies,
+  serviceMethod,
+  serviceStep,
+} from '../../debt-answers/service';
 import { swornDenials, writeSwornDenials } from '../../debt-answers/sworn-denials';
-import { filerStep } from '../../questions/common';
+import { filerStep, mailingAddress } from '../../questions/common';
 import { courtName, withoutAccountDigits } from '../../questions/court';
 import { answered, choice, is, onlyIf, pastDate, warn, YES_NO_UNSURE } from '../../questions/kinds';
 import type { TemplateVersion } from '../../types';
@@ -101,7 +106,7 @@ const steps = withoutAccountDigits([
   ),
   defenses.step,
   {
-    ...filerStep(emailConsent),
+    ...filerStep(mailingAddress, emailConsent),
     warnings: [
       warn(
         'County and district courts require an email address on your answer.',
@@ -125,6 +130,7 @@ const steps = withoutAccountDigits([
         HIGHER,
       ),
     ),
+    codefendantCopies('all', read(civilRule('21(a)')), HIGHER),
   ),
 ]);
 

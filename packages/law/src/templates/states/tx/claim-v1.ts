@@ -1,6 +1,6 @@
 import { FEDERAL_FACTS } from '../../../states/federal';
 import { justice } from '../../../states/tx/courts';
-import { filerStep } from '../../questions/common';
+import { furtherRules } from '../../../states/tx/further-rules';
 import { county, courtName, withoutAccountDigits } from '../../questions/court';
 import { exampleAddress } from '../../questions/examples';
 import {
@@ -13,6 +13,7 @@ import {
   venueStep,
 } from '../../small-claims/claim-questions';
 import { claimDocument, FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
+import { COMPANY, exampleCompany, plaintiffStep } from '../../small-claims/plaintiff-step';
 import type { TemplateVersion } from '../../types';
 import { heading, numbered } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
@@ -33,9 +34,9 @@ export const texasClaimV1: TemplateVersion = {
   steps: () =>
     withoutAccountDigits([
       venueStep('TX', courtName('Such as "Justice Court, Precinct 1, Place 2".'), county),
+      plaintiffStep({ companyRule: furtherRules.lawyers, more: [emailConsent] }),
       defendantStep(...agent, ...secondDefendant),
       claimStep({ refusals: [overLimit(justice.limit)] }),
-      filerStep(emailConsent),
     ]),
   nextSteps: [
     ...FILING_STEPS,
@@ -44,6 +45,7 @@ export const texasClaimV1: TemplateVersion = {
   ],
   examples: {
     usual,
+    company: { ...usual, ...exampleCompany('TX') },
     twoDefendants: {
       ...usual,
       agentName: 'Morgan Pike',
