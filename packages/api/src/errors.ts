@@ -6,6 +6,7 @@ export const ERRORS = {
   invalid_input: [400, 'Some of that could not be understood. Check it and try again.'],
   wrong_code: [400, 'Wrong or expired code'],
   no_session: [401, 'Your session has ended. Sign in again.'],
+  account_deleted: [401, 'This account was deleted.'],
   bad_signature: [401, 'The signature does not match.'],
   scan_allowance_used: [
     402,

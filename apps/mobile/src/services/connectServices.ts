@@ -16,6 +16,7 @@ export const connectServices = (services: Services) => {
     baseUrl: services.apiUrl,
     getToken: () => useSessionStore.getState().token,
     onSessionExpired: (): void => session.expire(),
+    onAccountDeleted: (): void => void session.endAsDeleted(),
   });
   const api = createApi(http, services.capture);
   const sync = createSync({ api: api.records, storage: phoneStorage, ids: services.ids });

@@ -6,13 +6,14 @@ import { createApi } from './api';
 import { createHttp } from './api/http';
 import { createSession } from './session';
 
-let server, api, session, tokensAtWipe;
+let server, api, session, tokensAtWipe, refusals;
 
 const signedInAs = () => useSessionStore.getState().token;
 
 beforeEach(async () => {
+  refusals = {};
   server = await startLoopbackServer({
-    'GET /profile': ({ token }) => profileOf(token.split('-')[0]),
+    'GET /profile': ({ token }) => refusals[token] ?? profileOf(token.split('-')[0]),
     'DELETE /account': () => new AppError('no_session'),
   });
   let saved = null;
@@ -21,6 +22,7 @@ beforeEach(async () => {
       baseUrl: server.url,
       getToken: signedInAs,
       onSessionExpired: () => session.expire(),
+      onAccountDeleted: () => session.endAsDeleted(),
     }),
   );
   session = createSession({
@@ -88,4 +90,39 @@ test('a late refusal of an old token leaves the new session alone', async () => 
   useSessionStore.setState({ token: 'ana-2' });
   await expect(refusal).rejects.toMatchObject({ code: 'no_session' });
   expect(signedInAs()).toBe('ana-2');
+});
+
+test('an account deleted on another phone is wiped from this one', async () => {
+  refusals['ana-1'] = new AppError('account_deleted');
+  await expect(api.profile.read()).rejects.toMatchObject({ code: 'account_deleted' });
+  restart();
+  expect(useSessionStore.getState()).toEqual(NO_SESSION);
+  expect(tokensAtWipe).toEqual([null]);
+});
+
+describe('an expired session', () => {
+  const check = () => session.checkExpired(useSessionStore.getState().expiredToken);
+  beforeEach(expire);
+
+  test.each([
+    ['no_session', []],
+    ['internal', []],
+    ['account_deleted', [null]],
+  ])('that is told %s has the wipes %j', async (code, wipes) => {
+    refusals['ana-1'] = new AppError(code);
+    await check();
+    expect(tokensAtWipe).toEqual(wipes);
+  });
+
+  test('keeps its data when the server is out of reach', async () => {
+    server.stop();
+    await check();
+    expect(tokensAtWipe).toEqual([]);
+  });
+
+  test('that hears late of its deletion leaves the next user alone', async () => {
+    refusals['ana-1'] = session.start('ben-1').then(() => new AppError('account_deleted'));
+    await check();
+    expect(signedInAs()).toBe('ben-1');
+  });
 });

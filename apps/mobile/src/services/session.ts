@@ -1,6 +1,8 @@
 import type { Profile } from '@evenhand/api';
 import type { QueryClient } from '@tanstack/react-query';
 import { NO_SESSION, useSessionStore, type SessionState } from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
+import { hasErrorCode } from '../utils/errors';
 import type { Api } from './api';
 import { PROFILE_KEY } from './queryCache';
 import type { TokenStore } from './services';
@@ -22,6 +24,16 @@ export const createSession = ({ api, queryClient, tokenStore, wipe }: SessionOpt
   const findOwner = () =>
     useSessionStore.getState().userId ?? queryClient.getQueryData<Profile>(PROFILE_KEY)?.userId;
 
+  const end = async () => {
+    save(NO_SESSION);
+    await wipe();
+  };
+
+  const endAsDeleted = async () => {
+    await end();
+    showToast('Your account was deleted');
+  };
+
   return {
     restore: () => {
       const saved = tokenStore.read();
@@ -33,15 +45,23 @@ export const createSession = ({ api, queryClient, tokenStore, wipe }: SessionOpt
       const profile = await api.profile.readWithToken(token);
       if (profile.userId !== findOwner()) await wipe();
       queryClient.setQueryData(PROFILE_KEY, profile);
-      save({ token, userId: profile.userId });
+      save({ ...NO_SESSION, token, userId: profile.userId });
     },
 
     /** Keeps the phone's data for when the same user signs in again. */
-    expire: () => save({ token: null, userId: useSessionStore.getState().userId }),
-
-    end: async () => {
-      save(NO_SESSION);
-      await wipe();
+    expire: () => {
+      const { token, userId } = useSessionStore.getState();
+      save({ token: null, userId, expiredToken: token });
     },
+
+    /** Wipes what an expired session left, if the server says that its account is deleted. */
+    checkExpired: async (token: string) => {
+      const refusal = await api.profile.readWithToken(token).catch((error: unknown) => error);
+      const isStillExpired = token === useSessionStore.getState().expiredToken;
+      if (isStillExpired && hasErrorCode(refusal, 'account_deleted')) await endAsDeleted();
+    },
+
+    end,
+    endAsDeleted,
   };
 };

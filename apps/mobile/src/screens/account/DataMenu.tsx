@@ -3,7 +3,7 @@ import { MenuGroup, MenuRow } from '../../components';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 import { askToConfirm } from '../../stores/dialogStore';
-import { showErrorToast, showFailureToast, showToast } from '../../stores/toastStore';
+import { showErrorToast, showFailureToast } from '../../stores/toastStore';
 import { dayOf } from '../../utils/dates';
 
 export const DataMenu = () => {
@@ -27,10 +27,7 @@ export const DataMenu = () => {
 
   const deleting = useMutation({
     mutationFn: api.account.remove,
-    onSuccess: async () => {
-      await session.end();
-      showToast('Your account was deleted');
-    },
+    onSuccess: session.endAsDeleted,
     onError: showErrorToast,
   });
 

@@ -11,6 +11,7 @@ type HttpOptions = {
   baseUrl: string;
   getToken: () => string | null;
   onSessionExpired: () => void;
+  onAccountDeleted: () => void;
 };
 
 const errorInBody = (body: unknown): AppError => {
@@ -38,7 +39,12 @@ const translate = (error: unknown): unknown => {
 const bearer = (token: string | null): Download['headers'] =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
-export const createHttp = ({ baseUrl, getToken, onSessionExpired }: HttpOptions) => {
+export const createHttp = ({
+  baseUrl,
+  getToken,
+  onSessionExpired,
+  onAccountDeleted,
+}: HttpOptions) => {
   const client = axios.create({ baseURL: baseUrl, timeout: DEFAULT_TIMEOUT_MS });
 
   const request = async <Body>(config: AxiosRequestConfig): Promise<Body> => {
@@ -49,7 +55,10 @@ export const createHttp = ({ baseUrl, getToken, onSessionExpired }: HttpOptions)
     } catch (thrown) {
       const error = translate(thrown);
       // A late refusal of an earlier token says nothing about the present one.
-      if (token && token === getToken() && hasErrorCode(error, 'no_session')) onSessionExpired();
+      if (token && token === getToken()) {
+        if (hasErrorCode(error, 'no_session')) onSessionExpired();
+        if (hasErrorCode(error, 'account_deleted')) onAccountDeleted();
+      }
       throw error;
     }
   };

@@ -27,7 +27,7 @@ type Outcome = { confirmed?: Edit; refusal?: Refusal };
 const isRefusal = (error: unknown): error is AppError =>
   error instanceof AppError &&
   !isTransient(error) &&
-  !['no_session', 'too_often'].includes(error.code);
+  !['no_session', 'account_deleted', 'too_often'].includes(error.code);
 
 const send = async (api: RecordsApi, edit: Edit): Promise<Outcome> => {
   try {
@@ -178,3 +178,5 @@ export const createSync = ({ api, storage, ids, now = Date.now }: SyncOptions) =
 };
 
 export type Sync = ReturnType<typeof createSync>;
+
+export type RecordWriter = Pick<Sync, 'read' | 'save' | 'remove'>;

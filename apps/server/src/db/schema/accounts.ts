@@ -1,11 +1,15 @@
 import type { ProductId, StateCode } from '@evenhand/api';
-import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgSequence, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, instant, sealed } from '../columns';
+
+export const accountNumbers = pgSequence('account_numbers');
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Cleared on deletion, which frees the address before the purge. */
   email: text().unique(),
+  /** Its tokens begin with this. Cleared on deletion, which leaves a gap in `accountNumbers`. */
+  number: integer().unique(),
   displayName: sealed<string>(),
   state: text().$type<StateCode>(),
   disclaimerAcceptedAt: instant().notNull(),

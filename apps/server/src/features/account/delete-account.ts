@@ -10,7 +10,10 @@ import { cancelReminders } from '../deadlines/schedule-reminders';
 export const deleteAccount = ({ db, vault, rateLimits }: Services, userId: string) =>
   withUserLock(db, userId, async (tx, user) => {
     const email = user.email ?? '';
-    await tx.update(users).set({ email: null, deletedAt: new Date() }).where(eq(users.id, userId));
+    await tx
+      .update(users)
+      .set({ email: null, number: null, deletedAt: new Date() })
+      .where(eq(users.id, userId));
     await tx.delete(sessions).where(eq(sessions.userId, userId));
     await tx.delete(signInCodes).where(eq(signInCodes.emailDigest, vault.digest(email)));
     await rateLimits.forget(tx, [userId, email]);

@@ -3,15 +3,39 @@ import { AppError } from '@evenhand/api';
 import { addDays } from 'date-fns/addDays';
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { sessions } from '../../db/schema/accounts';
+import { found } from '../../db/ownership';
+import { sessions, users } from '../../db/schema/accounts';
 
 /** A session ends after this long without use. */
 const IDLE_DAYS = 60;
 
 export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
+/** Drawn here, once for each account. A column default would skip a number at every later sign-in. */
+const numberAccount = async (db: Queryable, userId: string) =>
+  found(
+    await db
+      .update(users)
+      .set({ number: sql`coalesce(${users.number}, nextval('account_numbers'))` })
+      .where(eq(users.id, userId))
+      .returning({ number: users.number }),
+  ).number;
+
+/**
+ * A deleted account leaves nothing but a gap: a number that was drawn and that nobody holds.
+ * Being unknown is not enough, since a restored backup knows no later session or account either.
+ */
+const isOfDeletedAccount = async (db: Queryable, token: string) => {
+  const [, number] = /^(\d{1,9})\./.exec(token) ?? [];
+  if (!number) return false;
+  const gap = await db.execute(sql`
+    select from account_numbers where is_called and ${number}::integer between 1 and last_value
+    and not exists (select from ${users} where ${users.number} = ${number})`);
+  return gap.rowCount === 1;
+};
+
 export const startSession = async (db: Queryable, userId: string) => {
-  const token = randomBytes(32).toString('base64url');
+  const token = `${await numberAccount(db, userId)}.${randomBytes(32).toString('base64url')}`;
   const expiresAt = addDays(new Date(), IDLE_DAYS);
   await db.insert(sessions).values({ tokenHash: hashOf(token), userId, expiresAt });
   return { token };
@@ -29,6 +53,7 @@ export const sessionResumer = (db: Queryable) => {
     const now = new Date();
     const tokenHash = hashOf(token);
     const [session] = await selectSession.execute({ tokenHash });
+    if (!session && (await isOfDeletedAccount(db, token))) throw new AppError('account_deleted');
     if (!session || session.expiresAt <= now) throw new AppError('no_session');
 
     // Extended once a day, so that reads don't each cost a write.
