@@ -11,20 +11,21 @@ import {
 } from './handout-blocks';
 import { INCH, type Page } from './page';
 import type { Content } from './pdfmake';
-import { spaced } from './typeface';
+import { breakAtEmail, spaced } from './typeface';
 
 const SIGNING_RULE = '_'.repeat(32);
 // A longer block breaks across pages rather than leave most of one empty.
 const SHORT_BLOCK = 900;
 
 const drawSignature = ({ above, lines }: BlockOf<'signature'>, page: Page): Content => {
+  const width = page.style === 'pleading' ? page.width * 0.55 : page.width;
   const signed = {
-    text: [SIGNING_RULE, ...lines].join('\n'),
+    text: [SIGNING_RULE, ...breakAtEmail(lines, page.fontSize, width)].join('\n'),
     ...spaced(page.fontSize, page.tightLeading),
   };
   if (page.style !== 'pleading') return [{ text: above ?? '', marginBottom: 20 }, signed];
   return {
-    columns: [above ?? '', { ...signed, width: page.width * 0.55 }],
+    columns: [above ?? '', { ...signed, width }],
     marginTop: page.leading,
     marginBottom: page.gap,
   };
@@ -52,6 +53,8 @@ const drawBlock = (block: Block, page: Page, number: number): Content => {
         leadingIndent: isPleading ? INCH / 2 : 0,
         marginBottom,
       };
+    case 'subparagraph':
+      return { text: block.text, marginLeft: INCH, marginBottom };
     case 'lines':
       return {
         text: block.lines.join('\n'),

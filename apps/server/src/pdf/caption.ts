@@ -1,11 +1,11 @@
 import type { Caption } from '@evenhand/law';
 import { BARE, INCH, LETTER_SIZE, line, type Page } from './page';
 import type { Content } from './pdfmake';
-import { spaced, widthOf, wrapText } from './typeface';
+import { breakAtEmail, spaced, widthOf, wrapText } from './typeface';
 
 const GUTTER = 12;
 
-/** A word that is too wide, such as a long email address, runs on over several lines. */
+/** A word that is too wide runs on over several lines. */
 const countLines = (texts: string[], { fontSize }: Page, width: number) =>
   texts
     .flatMap((text) => wrapText(text, fontSize, width).lines)
@@ -19,7 +19,8 @@ const drawCorner = ({ corner = [], headingLine, singleSpaced }: Caption, page: P
   if (!headingLine) return corner.map((text) => ({ text, bold: true, marginBottom: page.gap }));
   const width = LETTER_SIZE.width / 2 - page.left;
   const room = (headingLine - 1) * page.tightLeading;
-  const count = countLines(corner, page, width);
+  const lines = breakAtEmail(corner, page.fontSize, width);
+  const count = countLines(lines, page, width);
   // A long address is single-spaced, as the rules allow, so that the heading keeps its line.
   const fitted = page.numberedLines && count >= headingLine ? page.leading / 2 : page.tightLeading;
   const leading = singleSpaced ? page.singleLeading : fitted;
@@ -27,7 +28,7 @@ const drawCorner = ({ corner = [], headingLine, singleSpaced }: Caption, page: P
     table: {
       widths: [width],
       heights: [Math.max(room, toWholeLines(count * leading + page.gap, page))],
-      body: [[{ text: corner.join('\n'), ...spaced(page.fontSize, leading) }]],
+      body: [[{ text: lines.join('\n'), ...spaced(page.fontSize, leading) }]],
     },
     layout: BARE,
   };

@@ -122,7 +122,11 @@ const footerOf = (
       { text: title, width: width - INCH },
       { text: `Page ${number}`, width: INCH, alignment: 'right' },
     ],
-    ...(style === 'pleading' ? { fontSize } : { fontSize: 9, color: COLORS.soft }),
+    ...{
+      pleading: { fontSize },
+      letter: { fontSize: 10 },
+      handout: { fontSize: 9, color: COLORS.soft },
+    }[style],
     margin: [left, 18, right, 0],
   };
 };

@@ -1,6 +1,6 @@
 import { describeUnprintable } from '@evenhand/law';
 import { expect, test } from 'vitest';
-import { FACES, widthOf, wrapText } from './typeface';
+import { breakAtEmail, FACES, widthOf, wrapText } from './typeface';
 
 test.each(Object.keys(FACES))('the %s face has every character that answers may hold', (face) => {
   const font = FACES[face];
@@ -34,4 +34,12 @@ test('lines are filled to their width, and break only between words', () => {
     fits: true,
   });
   expect(wrap('to me@example.com', 'example').fits).toBe(false);
+});
+
+test('only an email address that is too wide is broken, at its @', () => {
+  expect(breakAtEmail(['jo@example.com', 'jordan.reyes@example.com'], 11, 90)).toEqual([
+    'jo@example.com',
+    'jordan.reyes',
+    '@example.com',
+  ]);
 });

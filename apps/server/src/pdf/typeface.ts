@@ -55,6 +55,10 @@ export const wrapText = (text: string, fontSize: number, width: number, face = r
   return { lines, fits };
 };
 
+/** An email address that is too wide for its column breaks at the @, not at any letter. */
+export const breakAtEmail = (lines: string[], fontSize: number, width: number): string[] =>
+  lines.flatMap((line) => (wrapText(line, fontSize, width).fits ? line : line.split(/(?=@)/)));
+
 /** pdfmake styles and draws each word by itself, unless it is handed finished lines. */
 export const inLines = (
   text: string,

@@ -1,13 +1,22 @@
-import { wrapText } from '../typeface';
+import { widthOf, wrapText } from '../typeface';
 import type { Box } from './blank';
 
-const SIZES = [11, 10, 9, 8];
+const SMALLEST = 8;
+const SIZES = [11, 10, 9, SMALLEST];
 const PARAGRAPH_SIZE = 10;
 
 /** The distance between a form's ruled lines. */
 export const LINE_PITCH = 13.6;
 
-/** What goes in a box, and the `rest` that must go on an attached page. No word is cut or repeated. */
+const POINTER = '… (see attachment)';
+
+/** The first words stay in the box, so that a name still stands beside its signature. */
+const pointToAttachment = (text: string, width: number) => {
+  const { lines, fits } = wrapText(text, SMALLEST, width - widthOf(` ${POINTER}`, SMALLEST));
+  return fits ? `${lines[0]}${POINTER}` : 'See attachment';
+};
+
+/** What goes in a box, and the `rest` that must go on an attached page. No word is lost. */
 export const fitText = (text: string, { width, height }: Box) => {
   const rows = Math.max(1, Math.floor((height + 2) / LINE_PITCH));
   const holdsParagraph = rows > 2;
@@ -21,7 +30,7 @@ export const fitText = (text: string, { width, height }: Box) => {
 
   const { lines, fits } = wrapAt(PARAGRAPH_SIZE);
   if (!holdsParagraph || !fits)
-    return { lines: ['See attachment'], fontSize: PARAGRAPH_SIZE, rest: text };
+    return { lines: [pointToAttachment(closedUp, width - 4)], fontSize: SMALLEST, rest: text };
   const start = lines.slice(0, rows - 1);
   return {
     lines: [...start, '(Continued on the attachment.)'],

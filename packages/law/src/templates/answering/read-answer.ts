@@ -117,7 +117,7 @@ const readResponses = (typed: unknown[], { options }: TemplateField): Reading =>
   const rows = rowsSchema.safeParse(typed).data?.map(({ paragraph, response }) => ({
     paragraph: tidyTyped(String(paragraph))
       .replace(/\n/g, ' ')
-      .replace(/^(?:¶|paragraph) ?|\.$/gi, ''),
+      .replace(/^(?:¶+|paragraphs?) ?|\.$/gi, ''),
     response: PARAGRAPH_RESPONSES.find((each) => each === optionNamed(response, options)) ?? null,
   }));
   if (!rows) return { error: 'Give a number and a response for each paragraph' };

@@ -2,9 +2,10 @@ import type { SupportedState, TemplateWarning } from '@evenhand/api';
 import { factsOf } from '../../states';
 import { answered, choices, is, longText, warn, warnOf } from '../questions/kinds';
 import type { QuestionStep } from '../types';
-import { heading, numbered, ownWords, present } from '../writing/blocks';
+import { heading, numbered, present } from '../writing/blocks';
 import type { Block } from '../writing/content';
 import type { Given } from '../writing/given';
+import { ownAllegations } from '../writing/own-words';
 import { OWN_DEFENSE, type Defense } from './defense-list';
 
 const ORDINALS =
@@ -63,14 +64,11 @@ export const defensesOf = ({ state, offered, warnings, eachNeedsFacts, scope }: 
   const write = (given: Given): Block[] =>
     all
       .filter(([key]) => given.is('defenses', key))
-      .flatMap(([key, { title, plea }], index) => {
-        const facts = given.text(`facts_${key}`);
-        return [
-          heading(`${ORDINALS[index]} AFFIRMATIVE DEFENSE\n(${title})`),
-          numbered(plea, scope),
-          ...ownWords(facts && `In support, Defendant states: ${facts}`, numbered),
-        ];
-      });
+      .flatMap(([key, { title, plea }], index) => [
+        heading(`${ORDINALS[index]} AFFIRMATIVE DEFENSE\n(${title})`),
+        numbered(plea, scope),
+        ...ownAllegations('In support, Defendant states:', given.text(`facts_${key}`)),
+      ]);
 
   return { step, write };
 };

@@ -4,6 +4,7 @@ import type { Question, QuestionStep } from '../types';
 import { heading, numbered, present } from '../writing/blocks';
 import type { Block } from '../writing/content';
 import type { Given } from '../writing/given';
+import { oneAllegation } from '../writing/own-words';
 
 export const byParagraph = (...warnings: TemplateWarning[]): Question[] => [
   responses(
@@ -69,12 +70,26 @@ type DenialWording = {
 export const lacksKnowledge = (allegations: string): string =>
   `lacks knowledge or information sufficient to form a belief about the truth of ${allegations}`;
 
+const SEVERAL = /^\d\S*? ?(?:[-–,&]|to|through|thru|and) ?\d/;
+const NAMES_ITS_PART = /^(?:count|section|page|item|exhibit)\b/i;
+
+/** "paragraph 3" or "paragraphs 1, 4-6". A label such as "Count II, 6" stands by itself. */
+export const nameParagraphs = (labels: string[]): string => {
+  const plain = labels.filter((label) => !NAMES_ITS_PART.test(label));
+  const numbers = plain.join(', ');
+  const word = plain.length > 1 || SEVERAL.test(numbers) ? 'paragraphs' : 'paragraph';
+  return present([
+    numbers && `${word} ${numbers}`,
+    ...labels.filter((label) => NAMES_ITS_PART.test(label)),
+  ]).join('; ');
+};
+
 export const writeDenials = (given: Given, wording: DenialWording): Block[] => {
   const { complaint = 'complaint', general, unknown, deniesTheRest = true } = wording;
   if (given.is('denial', 'general')) return [heading('GENERAL DENIAL'), numbered(general)];
 
   const respond = ({ paragraph, response }: ParagraphResponse) => {
-    const allegations = `the allegations of paragraph ${paragraph}`;
+    const allegations = `the allegations of ${nameParagraphs([paragraph])}`;
     const words = {
       admit: `admits ${allegations}`,
       deny: `denies ${allegations}`,
@@ -82,15 +97,14 @@ export const writeDenials = (given: Given, wording: DenialWording): Block[] => {
     };
     return response && numbered(`Defendant ${words[response]}.`);
   };
-  const partlyTrue = given.text('partlyTrue');
   return present([
     heading(`RESPONSES TO THE ${complaint.toUpperCase()}`),
     ...given.responses('paragraphs').map(respond),
     // One paragraph, so that "only the following" covers every line of it.
-    partlyTrue &&
-      numbered(
-        `Within the paragraphs denied above, Defendant admits only the following: ${partlyTrue}`,
-      ),
+    ...oneAllegation(
+      'Within the paragraphs denied above, Defendant admits only the following:',
+      given.text('partlyTrue'),
+    ),
     deniesTheRest &&
       numbered(`Any allegation of the ${complaint} that is not answered above is denied.`),
   ]);

@@ -1,9 +1,10 @@
 import type { TemplateWarning } from '@evenhand/api';
 import { choices, is, longText } from '../questions/kinds';
 import type { Question } from '../types';
-import { heading, numbered, ownWords, present } from '../writing/blocks';
+import { heading, numbered, present } from '../writing/blocks';
 import type { Block } from '../writing/content';
 import type { Given } from '../writing/given';
+import { ownAllegations } from '../writing/own-words';
 
 /** Points that some courts take as proved unless they are denied specifically and under oath. */
 export const swornDenials = (...warnings: TemplateWarning[]): Question[] => [
@@ -29,10 +30,7 @@ export const writeSwornDenials = (given: Given, title: string): Block[] => {
       numbered(
         'Defendant specifically denies the account on which Plaintiff sues. The account is not just or true, and the amount claimed is not due.',
       ),
-    ...ownWords(
-      given.text('wrongItems') && `Defendant states these reasons: ${given.text('wrongItems')}`,
-      numbered,
-    ),
+    ...ownAllegations('Defendant states these reasons:', given.text('wrongItems')),
     given.is('swornDenials', 'signature') &&
       numbered(
         'Defendant specifically denies signing the written instrument on which Plaintiff sues, or authorizing anyone to sign it.',

@@ -15,8 +15,9 @@ import {
   warn,
 } from '../questions/kinds';
 import type { QuestionStep, TemplateVersion } from '../types';
-import { ownWords, paragraph } from '../writing/blocks';
+import { paragraph } from '../writing/blocks';
 import type { Given } from '../writing/given';
+import { ownParagraphs } from '../writing/own-words';
 import { depositQuestions, writeDepositDemand } from './deposit-demand';
 import { MAILING_STEPS, writeLetter } from './letter';
 
@@ -172,7 +173,7 @@ export const demandLetterV1: TemplateVersion = {
       subject: given.pick('claimKind', SUBJECTS),
       body: [
         deposit?.facts ?? openingOf(given),
-        ...ownWords(given.text('reason') || given.text('details'), paragraph),
+        ...ownParagraphs(given.text('reason') || given.text('details')),
         ...(deposit?.rules ?? []),
         paragraph(
           `I demand payment of ${given.text('amount')} by ${formatDay(payBy, 'long')}.`,

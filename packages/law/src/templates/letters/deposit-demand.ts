@@ -87,7 +87,10 @@ export const writeDepositDemand = (given: Given, state: StateCode) => {
         law.penalty,
       ),
     paragraph(
-      `If you claim any deduction, send me ${law?.records ?? 'an itemized statement, with receipts and photographs for each one'}.`,
+      given.yes('itemized')
+        ? 'Send me'
+        : 'If you claim any deduction, send me an itemized statement, with',
+      `${law?.records ?? 'receipts and photographs for each deduction'}.`,
     ),
   ];
   return { facts, rules, dueOn };

@@ -1,15 +1,8 @@
-import {
-  heading,
-  numbered,
-  ownWords,
-  paper,
-  paragraph,
-  present,
-  type Maybe,
-} from '../writing/blocks';
+import { heading, numbered, paper, paragraph, present, type Maybe } from '../writing/blocks';
 import type { Block, DocumentContent } from '../writing/content';
 import { filerOf } from '../writing/filer';
 import type { Given } from '../writing/given';
+import { oneAllegation, ownAllegations } from '../writing/own-words';
 
 export const natureOf = (given: Given): string =>
   given.pick('claimKind', {
@@ -47,8 +40,8 @@ export const writeClaim = (given: Given, ...allegations: Maybe<Block>[]): Block[
       `Plaintiff claims ${given.text('amount')} from Defendant for ${natureOf(given)}.`,
       `The claim arises from events on or about ${given.day('aroseOn')}.`,
     ),
-    ...ownWords(`Plaintiff states: ${given.text('reason')}`, numbered),
-    ...ownWords(`The amount is calculated as follows: ${given.text('calculation')}`, numbered),
+    ...ownAllegations('Plaintiff states:', given.text('reason')),
+    ...oneAllegation('The amount is calculated as follows:', given.text('calculation')),
     given.yes('demanded') &&
       numbered('Plaintiff has demanded payment, and Defendant has not paid this amount.'),
     ...allegations,

@@ -15,7 +15,7 @@ import {
   venueStep,
 } from './claim-questions';
 import { FILING_STEPS, writeClaim } from './claim-wording';
-import { COMPANY, exampleCompany, plaintiffStep } from './plaintiff-step';
+import { exampleCompany, plaintiffStep } from './plaintiff-step';
 
 const ASK_THE_CLERK =
   "This is a general statement of claim, not your court's own form. Ask the clerk for the local form before you file.";
@@ -60,7 +60,7 @@ export const generalClaimV1: TemplateVersion = {
       paper('Statement of Claim', [
         {
           type: 'caption',
-          heading: [`IN THE ${courtNameOf(given)}`, STATE_NAMES[state].toUpperCase()],
+          heading: [`IN THE ${courtNameOf(given, state)}`, STATE_NAMES[state].toUpperCase()],
           parties: partiesOf(given, 'Plaintiff'),
           details: [`Case No. ${caseNumberOf(given)}`],
         },

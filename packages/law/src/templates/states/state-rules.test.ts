@@ -85,11 +85,40 @@ test('a name copied with its comma gets no second one', () => {
   );
 });
 
-test('a partial admission of several lines stays in the paragraph that limits it', () => {
-  const partlyTrue = 'That I live here.\nThat I had a card.';
-  expect(interview('answer_fl', { partlyTrue }).content.papers[0].blocks).toContainEqual(
-    expect.objectContaining({ text: expect.stringContaining(`only the following: ${partlyTrue}`) }),
+test.each([
+  ['answer_fl', 'partlyTrue', ['That I live here.', 'That I had a card.']],
+  ['answer_ca', 'facts_too_old', ['1. Paid in 2015.', '2. Sued in 2026.']],
+  ['small_claims_tx', 'reason', ['They kept:', '- my deposit', '- my key fee']],
+  ['small_claims_az', 'calculation', ['Deposit $2,000', 'Key fee $400']],
+])('%s sets out the lines of %s under one number', (code, key, lines) => {
+  const { blocks } = interview(code, { [key]: lines.join('\n') }).content.papers[0];
+  expect(blocks.filter(({ type }) => type === 'subparagraph').map(({ text }) => text)).toEqual(
+    lines,
   );
+});
+
+test.each([
+  ['BC-1', 'paragraph BC-1'],
+  ['7(a)', 'paragraph 7(a)'],
+  ['12', 'paragraph 12'],
+  ['Paragraphs 3-6', 'paragraphs 3-6'],
+  ['4 through 9', 'paragraphs 4 through 9'],
+  ['Count II, 6', 'Count II, 6'],
+])('a response to %j names %j', (paragraph, named) => {
+  const { text } = interview('answer_il', { paragraphs: [{ paragraph, response: 'unknown' }] });
+  expect(text).toContain(`the allegations of ${named}.`);
+  expect(text).toContain(`as to ${named} of the complaint`);
+});
+
+test.each([
+  ['answer_ny', { court: 'district', district: '1st' }, 'COUNTY OF KINGS, 1ST DISTRICT |'],
+  [
+    'small_claims_general',
+    { courtName: 'Lee District Court, Alabama' },
+    'DISTRICT COURT | ALABAMA |',
+  ],
+])('the caption of %s with %j names its court in full, and once', (code, changes, words) => {
+  expect(interview(code, changes).text).toContain(words);
 });
 
 test.each(['Encanto', 'the Encanto Justice', 'Encanto Justice Ct.'])(
@@ -119,6 +148,7 @@ test.each([
   ['CA', { movedOutOn: '2027-01-05' }, /Day 21 is January 26, 2027[^]*by January 26, 2027/],
   ['TX', { noticeOn: '' }, /notice of my forwarding address\. Day 30 is February 6, 2027/],
   ['AZ', { noticeOn: '' }, /This letter is my demand[^]*by February 1, 2027/],
+  ['NY', { itemized: true }, /I received your list[^]*\nSend me receipts/],
   ['CA', { depositPaid: '3000' }, /not returned \$2,400 of my \$3,000 security deposit/],
 ])('a deposit letter in %s with %j claims no more than is due', (state, changes, words) => {
   expect(interview('demand_letter', changes, { state }).text).toMatch(words);
@@ -143,11 +173,12 @@ test.each([
 
 test.each([
   ['az', {}, ['120(b)']],
+  ['az', { court: 'small_claims' }, []],
   ['ca', {}, []],
   ['fl', {}, ['2.516(a)']],
   ['il', {}, ['104(b)']],
   ['ny', {}, ['2103(e)']],
-  ['tx', { court: 'district' }, ['21(a)']],
+  ['tx', {}, ['501.4(a)']],
 ])('an answer in %s with %j asks for copies to co-defendants under %j', (state, changes, rules) => {
   const citedFor = (otherDefendants) =>
     warningsIn(`answer_${state}`, { ...changes, otherDefendants })

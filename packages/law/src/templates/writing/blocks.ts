@@ -49,10 +49,6 @@ export const paper = (footer: string, blocks: (Maybe<Block> | Maybe<Block>[])[])
   blocks: present(blocks.flat()),
 });
 
-/** What the user wrote, a block for each of their paragraphs. */
-export const ownWords = (text: string, toBlock: (text: string) => Block): Block[] =>
-  present(text.split('\n')).map((part) => toBlock(part));
-
 export const contactLines = (given: Given): string[] =>
   present([
     ...filerOf(given).signedAs,

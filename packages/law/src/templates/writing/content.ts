@@ -22,6 +22,8 @@ export type Block =
   | Caption
   | { type: 'heading'; text: string; newPage?: boolean }
   | { type: 'paragraph'; text: string; numbered?: boolean; bold?: boolean }
+  /** Part of the numbered paragraph before it. */
+  | { type: 'subparagraph'; text: string }
   | { type: 'lines'; lines: string[] }
   | { type: 'list'; items: string[] }
   /** A rule to sign on, over the printed lines. It stays on one page with the block before it. */

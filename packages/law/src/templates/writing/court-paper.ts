@@ -6,17 +6,21 @@ import type { Given } from './given';
 
 export type Side = 'Plaintiff' | 'Defendant';
 
+const stateAtEnd = (state: StateCode) => `(?:${STATE_NAMES[state]}|${state})\\.?$`;
+
 /** "Harris", whether typed so or as "Harris County, Texas" or "County of Harris". */
 export const countyOf = (given: Given, state: StateCode): string =>
   given
     .text('county')
-    .replace(new RegExp(`(?:,| county) ?(?:${STATE_NAMES[state]}|${state})\\.?$`, 'i'), '')
+    .replace(new RegExp(`(?:,| county) ?${stateAtEnd(state)}`, 'i'), '')
     .replace(/^(?:the )?county of | (?:county|co\.?)$/gi, '');
 
-export const courtNameOf = (given: Given): string =>
+/** Without the state, which each caption names by itself. */
+export const courtNameOf = (given: Given, state: StateCode): string =>
   given
     .text('courtName')
     .replace(/^(?:in )?the /i, '')
+    .replace(new RegExp(`(?:,|(?<=county)) ?(?:state of )?${stateAtEnd(state)}`, 'i'), '')
     .toUpperCase();
 
 /** "9TH JUDICIAL CIRCUIT" from "9", "9th" or "9th Circuit". Empty if none was given. */

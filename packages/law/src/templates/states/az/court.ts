@@ -20,7 +20,7 @@ export const justiceCourt: Question[] = [
 export const caption = (given: Given, userIs: Side, title: string): Caption => {
   const county = countyOf(given, 'AZ').toUpperCase();
   const isSuperior = given.is('court', 'superior');
-  const typed = courtNameOf(given);
+  const typed = courtNameOf(given, 'AZ');
   const court = typed.includes('COURT')
     ? typed
     : `${typed.replace(/( JUSTICE)?( CT\.?)?$/, '')} JUSTICE COURT`;

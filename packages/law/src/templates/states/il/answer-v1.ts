@@ -2,7 +2,12 @@ import { read } from '../../../sources';
 import { courtRule, procedureCode } from '../../../states/il/citations';
 import { DEFENSES, unlicensed } from '../../debt-answers/defense-list';
 import { defensesOf } from '../../debt-answers/defenses';
-import { byParagraph, responseStep, writeDenials } from '../../debt-answers/denials';
+import {
+  byParagraph,
+  nameParagraphs,
+  responseStep,
+  writeDenials,
+} from '../../debt-answers/denials';
 import { exampleAnswer, lawsuitStep, opening, prayer, SIGN_IT } from '../../debt-answers/lawsuit';
 import {
   codefendantCopies,
@@ -133,7 +138,7 @@ const knowledgeAffidavit = (given: Given) => {
       pageHeading('AFFIDAVIT OF INSUFFICIENT KNOWLEDGE\n(735 ILCS 5/2-610(b))'),
       paragraph(
         `I, ${given.text('yourName')}, am the Defendant in Case No. ${caseNumberOf(given)}.`,
-        `My answer states that I have no knowledge sufficient to form a belief as to ${unknown.length > 1 ? 'paragraphs' : 'paragraph'} ${unknown.join(', ')} of the complaint. That statement is true.`,
+        `My answer states that I have no knowledge sufficient to form a belief as to ${nameParagraphs(unknown)} of the complaint. That statement is true.`,
       ),
       ...certification(given),
     ]

@@ -13,8 +13,9 @@ import {
 } from '../../small-claims/claim-questions';
 import { claimDocument, writeClaim } from '../../small-claims/claim-wording';
 import type { TemplateVersion } from '../../types';
-import { heading, numbered, ownWords, pageHeading, paragraph } from '../../writing/blocks';
+import { heading, numbered, pageHeading } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';
+import { ownParagraphs } from '../../writing/own-words';
 import { caption, certification, E_FILE, withOathWarning } from './court';
 
 const usual = { ...exampleClaim('IL'), county: 'Cook', writing: 'attached' };
@@ -73,9 +74,8 @@ export const illinoisClaimV1: TemplateVersion = {
       certification(given),
       given.is('writing', 'missing') && [
         pageHeading('AFFIDAVIT THAT THE WRITING IS UNAVAILABLE\n(Supreme Court Rule 282(a))'),
-        ...ownWords(
+        ...ownParagraphs(
           `I, ${given.text('yourName')}, am the Plaintiff. I cannot attach the written agreement, for this reason: ${given.text('whyMissing')}`,
-          paragraph,
         ),
         ...certification(given),
       ],

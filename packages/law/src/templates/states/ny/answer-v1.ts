@@ -17,8 +17,6 @@ import type { TemplateVersion } from '../../types';
 import {
   BLANK,
   heading,
-  numbered,
-  ownWords,
   pageHeading,
   paper,
   paragraph,
@@ -27,6 +25,7 @@ import {
 } from '../../writing/blocks';
 import { caseNumberOf, filerSignature, partiesOf } from '../../writing/court-paper';
 import type { Given } from '../../writing/given';
+import { oneAllegation } from '../../writing/own-words';
 import { courtHeading, courtQuestions } from './court';
 
 // The words of CPLR 2106(a), which stand in for a notary.
@@ -184,8 +183,10 @@ export const newYorkAnswerV1: TemplateVersion = {
         }),
         given.text('disputedItems') && [
           heading('DISPUTED ITEMS'),
-          numbered('Under CPLR 3016(f), Defendant disputes the following items.'),
-          ...ownWords(given.text('disputedItems'), numbered),
+          ...oneAllegation(
+            'Under CPLR 3016(f), Defendant disputes the following items:',
+            given.text('disputedItems'),
+          ),
         ],
         defenses.write(given),
         prayer('RELIEF REQUESTED'),

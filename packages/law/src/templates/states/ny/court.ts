@@ -40,7 +40,11 @@ export const courtHeading = (given: Given): string[] => {
     .text('place')
     .toUpperCase()
     .replace(/^(?:THE )?(?:CITY|TOWN|VILLAGE) OF /, '');
-  const district = given.text('district').toUpperCase();
+  const district = given
+    .text('district')
+    .toUpperCase()
+    .replace(/^(?:\d(?:ST|ND|RD|TH)|FIRST|SECOND|THIRD|FOURTH|FIFTH|SIXTH)$/, '$& DISTRICT')
+    .replace(/^\d$/, 'DISTRICT $&');
   const court = given.pick('court', {
     nyc_civil: 'CIVIL COURT OF THE CITY OF NEW YORK',
     city: `CITY COURT OF THE CITY OF ${place}`,

@@ -130,7 +130,7 @@ const steps = withoutAccountDigits([
         HIGHER,
       ),
     ),
-    codefendantCopies('all', read(civilRule('21(a)')), HIGHER),
+    codefendantCopies('all', read(civilRule('21(a), 501.4(a)'))),
   ),
 ]);
 

@@ -13,7 +13,7 @@ import {
   venueStep,
 } from '../../small-claims/claim-questions';
 import { claimDocument, FILING_STEPS, writeClaim } from '../../small-claims/claim-wording';
-import { COMPANY, exampleCompany, plaintiffStep } from '../../small-claims/plaintiff-step';
+import { exampleCompany, plaintiffStep } from '../../small-claims/plaintiff-step';
 import type { TemplateVersion } from '../../types';
 import { heading, numbered } from '../../writing/blocks';
 import { filerSignature } from '../../writing/court-paper';

@@ -23,7 +23,7 @@ export const writeEmailConsent = (given: Given, userIs: Side): Maybe<Block> =>
 
 /** "Justice Court, Precinct 1 of Harris County, Texas" and "Precinct 1" give the same lines. */
 const courtLines = (given: Given, county: string) => {
-  const typed = courtNameOf(given).replace(/,? (?:TEXAS|TX)$/, '');
+  const typed = courtNameOf(given, 'TX');
   const name = typed.endsWith(` ${county}`)
     ? typed.slice(0, -county.length).replace(/,? (?:OF |IN AND FOR |IN |FOR )?$/, '')
     : typed;
