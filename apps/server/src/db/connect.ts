@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../adapters/log';
 
@@ -20,8 +20,11 @@ export const connectDatabase = (connectionString: string, log: Log) => {
 };
 
 export type Database = ReturnType<typeof connectDatabase>;
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Transaction;
+
+// Kept with its connection, so that a prepared query is built only once for it.
+const connections = new WeakMap<pg.PoolClient, Transaction>();
 
 /** Use this, not `db.transaction`, which loses a place in the pool for good when `begin` fails. */
 export const inTransaction = async <Result>(
@@ -29,8 +32,10 @@ export const inTransaction = async <Result>(
   work: (tx: Transaction) => Promise<Result>,
 ) => {
   const client = await db.$client.connect();
+  const connection = connections.get(client) ?? drizzle({ client, casing });
+  connections.set(client, connection);
   try {
-    return await drizzle({ client, casing }).transaction(work);
+    return await connection.transaction(() => work(connection));
   } finally {
     client.release();
   }

@@ -2,6 +2,7 @@ import { AppError } from '@evenhand/api';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { type Database, inTransaction, type Queryable, type Transaction } from './connect';
+import { preparedQuery, type Slots } from './prepared-query';
 import { type User, users } from './schema/accounts';
 
 export type OwnedTable = PgTable & { id: AnyPgColumn; userId: AnyPgColumn };
@@ -12,7 +13,7 @@ export interface Owned {
   id: string;
 }
 
-export const isOwned = (table: OwnedTable, { userId, id }: Owned) =>
+export const isOwned = (table: OwnedTable, { userId, id }: Slots<Owned>) =>
   and(eq(table.id, id), eq(table.userId, userId));
 
 export interface CaseScope {
@@ -21,7 +22,7 @@ export interface CaseScope {
 }
 
 /** All of the user's rows, or those of one case. */
-export const inScope = (table: OwnedTable & { caseId: AnyPgColumn }, scope: CaseScope) =>
+export const inScope = (table: OwnedTable & { caseId: AnyPgColumn }, scope: Slots<CaseScope>) =>
   and(eq(table.userId, scope.userId), scope.caseId ? eq(table.caseId, scope.caseId) : undefined);
 
 export const found = <Row>([row]: Row[]): Row => {
@@ -33,6 +34,14 @@ export const requireOwned = async (db: Queryable, table: OwnedTable, record: Own
   found(await db.select({ id: table.id }).from(table).where(isOwned(table, record)));
 };
 
+const lockUser = preparedQuery((db, { userId }: Slots<{ userId: string }>) =>
+  db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for('no key update'),
+);
+
 /** One user's writes take turns, so allowances, credits and deletions cannot race. */
 export const withUserLock = <Result>(
   db: Database,
@@ -40,11 +49,7 @@ export const withUserLock = <Result>(
   work: (tx: Transaction, user: User) => Promise<Result>,
 ): Promise<Result> =>
   inTransaction(db, async (tx) => {
-    const [user] = await tx
-      .select()
-      .from(users)
-      .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-      .for('no key update');
+    const [user] = await lockUser(tx, { userId });
     if (!user) throw new AppError('no_session');
     return work(tx, user);
   });

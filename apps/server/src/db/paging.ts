@@ -1,6 +1,7 @@
 import { desc, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { isOwned, type OwnedTable } from './ownership';
+import type { Slots } from './prepared-query';
 
 type PagedTable = OwnedTable & { createdAt: AnyPgColumn };
 
@@ -8,7 +9,7 @@ export const newestFirst = (table: PagedTable) => [desc(table.createdAt), desc(t
 
 export const olderThan = (
   table: PagedTable,
-  { userId, before }: { userId: string; before?: string },
+  { userId, before }: Slots<{ userId: string; before?: string }>,
 ) => {
   if (!before) return undefined;
   const position = sql`${table.createdAt}, ${table.id}`;

@@ -5,6 +5,7 @@ import type { Sealed, Vault } from '../adapters/vault';
 import type { Transaction } from './connect';
 import { notAfterNow } from './instants';
 import { found, isOwned, type Owned, type OwnedTable, requireOwned } from './ownership';
+import { preparedQuery, type Slots } from './prepared-query';
 import { cases, tombstones } from './schema/cases';
 
 type SyncedTable<Input> = OwnedTable & {
@@ -14,6 +15,10 @@ type SyncedTable<Input> = OwnedTable & {
 
 export type Edit<Input> = Owned & { input: Input };
 
+const selectTombstone = preparedQuery((db, record: Slots<Owned>) =>
+  db.select().from(tombstones).where(isOwned(tombstones, record)),
+);
+
 /** The last write wins: false means that a later edit was already there. */
 export const applyEdit = async <Input extends { updatedAt: string; caseId?: string }>(
   { tx, vault }: { tx: Transaction; vault: Vault },
@@ -22,7 +27,8 @@ export const applyEdit = async <Input extends { updatedAt: string; caseId?: stri
 ) => {
   const { caseId } = input;
   if (caseId) await requireOwned(tx, cases, { userId: record.userId, id: caseId });
-  if (await tx.$count(tombstones, isOwned(tombstones, record))) throw new AppError('not_found');
+  const [tombstone] = await selectTombstone(tx, record);
+  if (tombstone) throw new AppError('not_found');
 
   // A clock set in the future would otherwise outrank every later edit.
   const updatedAt = notAfterNow(input.updatedAt);

@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { preparedQuery, type Slots } from '../../db/prepared-query';
 import { purchases } from '../../db/schema/accounts';
 
 type Purchase = typeof purchases.$inferSelect;
@@ -13,15 +14,19 @@ const extend = (end: Date | null, { productId, expiresAt, createdAt }: Purchase)
     ? max([end ?? 0, expiresAt])
     : addMonths(max([end ?? 0, createdAt]), productId === 'pro_annual' ? 12 : 1);
 
-/** What is neither refunded nor spent. Credits come oldest first. */
-export const getHoldings = async (db: Queryable, userId: string) => {
-  const standing = await db
+const selectStanding = preparedQuery((db, { userId }: Slots<{ userId: string }>) =>
+  db
     .select()
     .from(purchases)
     .where(
       and(eq(purchases.userId, userId), isNull(purchases.refundedAt), isNull(purchases.spentAt)),
     )
-    .orderBy(purchases.createdAt);
+    .orderBy(purchases.createdAt),
+);
+
+/** What is neither refunded nor spent. Credits come oldest first. */
+export const getHoldings = async (db: Queryable, userId: string) => {
+  const standing = await selectStanding(db, { userId });
   const proEnd = standing.filter(({ productId }) => productId !== 'document').reduce(extend, null);
   return {
     pro: proEnd !== null && proEnd > new Date(),

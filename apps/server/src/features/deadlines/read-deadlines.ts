@@ -1,21 +1,27 @@
 import { type Deadline, remindersOf } from '@evenhand/api';
 import { eq, type SQL } from 'drizzle-orm';
+import type { Vault } from '../../adapters/vault';
 import { type CaseScope, found, inScope, isOwned, type Owned } from '../../db/ownership';
+import { preparedQuery, type Slots } from '../../db/prepared-query';
 import { deadlines, reminders } from '../../db/schema/cases';
 import type { Services } from '../../services';
 
-const findDeadlines = async ({ db, vault }: Services, where?: SQL): Promise<Deadline[]> => {
-  const rows = await db.select().from(deadlines).where(where);
-  return rows
-    .map(({ id, content }) => ({ id, ...vault.open(content) }))
+const toDeadline = (vault: Vault, { id, content }: typeof deadlines.$inferSelect): Deadline => ({
+  id,
+  ...vault.open(content),
+});
+
+export const getDeadline = async ({ db, vault }: Services, record: Owned) =>
+  toDeadline(vault, found(await db.select().from(deadlines).where(isOwned(deadlines, record))));
+
+const selectDeadlines = preparedQuery((db, scope: Slots<CaseScope>) =>
+  db.select().from(deadlines).where(inScope(deadlines, scope)),
+);
+
+export const listDeadlines = async ({ db, vault }: Services, scope: CaseScope) =>
+  (await selectDeadlines(db, scope))
+    .map((row) => toDeadline(vault, row))
     .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
-};
-
-export const getDeadline = async (services: Services, record: Owned) =>
-  found(await findDeadlines(services, isOwned(deadlines, record)));
-
-export const listDeadlines = (services: Services, scope: CaseScope) =>
-  findDeadlines(services, inScope(deadlines, scope));
 
 export const findPendingReminders = async ({ db, vault }: Services, where?: SQL) => {
   const rows = await db

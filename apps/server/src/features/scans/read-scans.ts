@@ -10,6 +10,7 @@ import { and, getTableColumns } from 'drizzle-orm';
 import type { Vault } from '../../adapters/vault';
 import { found, inScope, isOwned, type Owned, requireOwned } from '../../db/ownership';
 import { newestFirst, olderThan } from '../../db/paging';
+import { preparedQuery, type Slots } from '../../db/prepared-query';
 import { type ScanRow, scans } from '../../db/schema/scans';
 import { EMPTY_REPORT } from '../../review/outcome';
 import type { Services } from '../../services';
@@ -35,16 +36,21 @@ const toSummary = (
   missingPages: row.missingPages,
 });
 
-export const listScans = async ({ db, vault }: Services, query: PageQuery & { userId: string }) => {
-  // Otherwise a scan deleted between two pages would make the list seem to end there.
-  if (query.before) await requireOwned(db, scans, { userId: query.userId, id: query.before });
-  const rows = await db
+type ScansQuery = PageQuery & { userId: string };
+
+const selectScans = preparedQuery((db, query: Slots<ScansQuery>) =>
+  db
     .select(SUMMARY_COLUMNS)
     .from(scans)
     .where(and(inScope(scans, query), olderThan(scans, query)))
     .orderBy(...newestFirst(scans))
-    .limit(PAGE_SIZE);
-  return rows.map((row) => toSummary(vault, row));
+    .limit(PAGE_SIZE),
+);
+
+export const listScans = async ({ db, vault }: Services, query: ScansQuery) => {
+  // Otherwise a scan deleted between two pages would make the list seem to end there.
+  if (query.before) await requireOwned(db, scans, { userId: query.userId, id: query.before });
+  return (await selectScans(db, query)).map((row) => toSummary(vault, row));
 };
 
 export const toScan = (vault: Vault, row: Omit<ScanRow, 'pages' | 'contract'>): Scan => ({
@@ -55,10 +61,15 @@ export const toScan = (vault: Vault, row: Omit<ScanRow, 'pages' | 'contract'>): 
   ...(row.report ? vault.open(row.report) : EMPTY_REPORT),
 });
 
-export const getScan = async ({ db, vault }: Services, record: Owned) => {
-  const columns = { ...SUMMARY_COLUMNS, report };
-  return toScan(vault, found(await db.select(columns).from(scans).where(isOwned(scans, record))));
-};
+const selectScan = preparedQuery((db, record: Slots<Owned>) =>
+  db
+    .select({ ...SUMMARY_COLUMNS, report })
+    .from(scans)
+    .where(isOwned(scans, record)),
+);
+
+export const getScan = async ({ db, vault }: Services, record: Owned) =>
+  toScan(vault, found(await selectScan(db, record)));
 
 export const getContractText = async ({ db, vault }: Services, record: Owned) => {
   const row = found(await db.select({ contract }).from(scans).where(isOwned(scans, record)));
