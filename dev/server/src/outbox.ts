@@ -13,10 +13,7 @@ export interface Mail {
 export type Outbox = Awaited<ReturnType<typeof startOutbox>>;
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export const startOutbox = async ({
-  port = 0,
-  onMail,
-}: { port?: number; onMail?: (mail: Mail) => void } = {}) => {
+export const startOutbox = async ({ onMail }: { onMail?: (mail: Mail) => void } = {}) => {
   const newestFirst: Mail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
@@ -37,7 +34,7 @@ export const startOutbox = async ({
   });
   // A sender that hangs up is reported here, and would otherwise end the process.
   smtp.on('error', () => {});
-  const listener = smtp.listen(port, '127.0.0.1');
+  const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

@@ -2,13 +2,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { findVersion } from '@evenhand/law';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { createScratchDatabase } from './databases';
+import { createScratchDatabase, query } from './databases';
 import { DEV_SETTINGS } from './dev-server';
 import { startOutbox } from './outbox';
 import { callerOf, fromNow, lastCode, sendBillingEvent, sessionOf } from './testing/client';
 import { fixture, formOf, SHORT_CONTRACT } from './testing/contracts';
-import { startDatabaseRelay } from './testing/database-relay';
 import { startLoopback, writes } from './testing/loopback';
+import { startDatabaseRelay, startRelay } from './testing/relay';
 import { buildRelease } from './testing/release';
 
 const REQUIRED = [
@@ -107,7 +107,8 @@ test(
     const hold = () => {};
     const [model, relay] = [await startLoopback(hold), await startLoopback(hold)];
     const database = await startDatabaseRelay(settings.DATABASE_URL);
-    onTestFinished(() => [model.stop(), relay.stop(), database.cut()]);
+    const mail = await startRelay({ host: '127.0.0.1', port: new URL(outbox.url).port });
+    for (const service of [model, relay, database, mail]) onTestFinished(service.stop);
     // A process shows its name to the model and the relay, so that we know what it has in hand.
     const startAs = async (ROLE, name) =>
       Object.assign(
@@ -115,6 +116,7 @@ test(
           ...settings,
           ROLE,
           DATABASE_URL: database.url,
+          SMTP_URL: `smtp://127.0.0.1:${mail.port}`,
           AI_BASE_URL: model.url,
           AI_MODEL: name,
           PUSH_RELAY_URL: relay.url,
@@ -152,16 +154,29 @@ test(
 
     const caseId = await free[0].saveCase();
     await free[0].call('PUT', '/profile/push-token', { pushToken: 'a-phone' });
-    const remindSoon = () =>
-      free[1].saveDeadline({ caseId, dueAt: fromNow(120.1), reminderOffsets: [120] });
-    const deadlineIds = [await remindSoon()];
+    // Brought forward once saved, since a time that passes on its way to the server is skipped.
+    const remindIn = async (seconds) => {
+      const id = await free[1].saveDeadline({
+        caseId,
+        dueAt: fromNow(180),
+        reminderOffsets: [120],
+      });
+      const soon = `now() + interval '${seconds} seconds'`;
+      await query(
+        settings.DATABASE_URL,
+        `update reminders set at = ${soon} where deadline_id = '${id}';
+         update graphile_worker._private_jobs set run_at = ${soon} where key like '%${id}%'`,
+      );
+      return id;
+    };
+    const deadlineIds = [await remindIn(0)];
     await expect.poll(() => relay.received).not.toEqual([]);
 
     const victim = workers.find(({ name }) => relay.received.at(-1).authorization.endsWith(name));
     victim.child.kill('SIGKILL');
     const survivors = processes.filter((started) => started !== victim);
 
-    deadlineIds.push(await remindSoon());
+    deadlineIds.push(await remindIn(6));
     const answers = findVersion('validation_letter').examples.usual;
     const finals = [1, 2, 3, 4].map(() => ({
       id: randomUUID(),
@@ -174,8 +189,8 @@ test(
       free[index % 2].call('POST', '/documents', final),
     );
     await Promise.race(firstTries);
-    await database.cut();
-    await outbox.stop();
+    database.cut();
+    mail.cut();
 
     // The surviving worker finishes its reviews with nowhere to store them.
     const pushed = new Set();
@@ -188,13 +203,13 @@ test(
       statusesOf(await Promise.all(free.map(({ call }) => call('GET', '/health'))));
     expect(await health()).toEqual([500, 500]);
 
-    await database.restore();
+    database.restore();
     await expect.poll(health).toEqual([200, 200]);
     const email = 'ana@example.com';
     expect((await free[0].call('POST', '/auth/request-code', { email })).body.error.code).toBe(
       'mail_failed',
     );
-    outbox = await startOutbox({ port: Number(new URL(outbox.url).port) });
+    mail.restore();
     await signIn(apis, email);
 
     expect(statusesOf(await postAtOnce(free, '/documents', finals))).toEqual([200, 402, 402, 402]);
