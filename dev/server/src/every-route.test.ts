@@ -100,6 +100,7 @@ test('no route shows or changes a record to another user, wherever its ID is put
       .flat()
       .filter((row) => [owner.id, ...ownersIds].some((id) => Object.values(row).includes(id))),
   ];
+  await server.whenIdle();
   const before = await ownersData();
 
   for (const route of routesBut(...OPEN, ...ENDS_SESSION)) {
@@ -126,6 +127,7 @@ test('no route shows or changes a record to another user, wherever its ID is put
   const overwrite = { ...stranger.documentRequest, id: owner.documentRequest.id };
   expect((await stranger.call('POST', '/documents', overwrite)).status).toBe(404);
   await stranger.call('DELETE', '/account');
+  await server.whenIdle();
 
   expect(await ownersData()).toEqual(before);
   expect((await owner.read(`/cases/${owner.caseId}`)).notes).toContain(TYPED);

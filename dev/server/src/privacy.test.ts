@@ -33,6 +33,7 @@ const trace = async ({ id, email }) => {
 };
 
 const walkFor = async (marks) => {
+  await server.whenIdle();
   const isMarked = (value) =>
     textsIn(value).some((text) => marks.some((mark) => text.includes(mark)));
   const rows = Object.entries(await readEveryTable(server)).flatMap(([table, all]) =>

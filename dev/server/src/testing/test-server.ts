@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { createLog } from '@evenhand/server/adapters/log';
 import { createScratchDatabase } from '../databases';
 import { startDevServer } from '../dev-server';
 import { callerOf, sessionOf } from './client';
+
+const JOBS_IN_HAND = `select from graphile_worker.jobs
+  where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
 
 type Options = Partial<Parameters<typeof startDevServer>[0]>;
 
@@ -32,10 +36,15 @@ export const startTestServer = async ({ databaseUrl, standIns, ...options }: Opt
   const query = async (statement: string, ...values: unknown[]) =>
     (await server.services.db.$client.query(statement, values)).rows;
 
+  /** Resolves once no job is due or running, so that what is stored holds still. */
+  const whenIdle = async () => {
+    while ((await query(JOBS_IN_HAND)).length > 0) await setTimeout(20);
+  };
+
   const stop = async () => {
     await server.stop();
     await database.drop();
   };
 
-  return { ...server, call, newUser, query, logLines, stop };
+  return { ...server, call, newUser, query, whenIdle, logLines, stop };
 };
