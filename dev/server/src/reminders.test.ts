@@ -3,7 +3,8 @@ import {
   requeueOverdueReminders,
   sendReminder,
 } from '@evenhand/server/features/deadlines/send-reminder';
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { startWorker } from '@evenhand/server/worker';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { fromNow } from './testing/client';
 import { startLoopback } from './testing/loopback';
 import { startTestServer } from './testing/test-server';
@@ -18,8 +19,9 @@ const ACCEPT = answers(() => 204);
 let relay, server;
 beforeAll(async () => {
   relay = await startLoopback(ACCEPT);
+  // A worker's sweep would send reminders of its own while a test has the clock set ahead.
   server = await startTestServer({
-    environment: { PUSH_RELAY_URL: relay.url, PUSH_RELAY_SECRET: 'a-secret' },
+    environment: { ROLE: 'api', PUSH_RELAY_URL: relay.url, PUSH_RELAY_SECRET: 'a-secret' },
   });
 });
 afterEach(() => {
@@ -104,6 +106,8 @@ test.each([
 });
 
 test('the job alerts each phone once, and names no party or amount', async () => {
+  const worker = await startWorker(server.services);
+  onTestFinished(worker.stop);
   const phone = await newPhone();
   const tablet = await newPhone(phone.email);
   const { reminder, caseId } = await newDeadline(phone);

@@ -131,6 +131,8 @@ test('a request sent again gives the same scan, though not to another user', asy
 });
 
 test('Pro has a hundred scans a month, and keeps its free ones', async () => {
+  // The clock stands still, so that the month cannot end meanwhile.
+  vi.setSystemTime(fromNow(0));
   const user = await server.newUser();
   await user.buy('pro_annual');
   await user.scan();
