@@ -1,9 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { PAGE_SIZE } from '@evenhand/api';
 import { onServer, shown } from './support/cases';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, contractFile, leaseWith, pdfOf, pick, review } from './support/scanning';
 
 const freeScansUsed = async (api) => (await onServer(api, '/profile')()).freeScansUsed;
+const isUpload = (request) => request.method() === 'POST' && request.url().endsWith('/scans');
 
 for (const [source, name] of [
   ['PDF', 'clean.pdf'],
@@ -45,6 +47,40 @@ test('Analyze after a lost reply spends no second scan', async ({ page, api, ope
 
   await expect(page.getByRole('radio', { name: /^All \d/ })).toBeVisible();
   expect(await onServer(api, '/scans')()).toHaveLength(1);
+});
+
+test('Cancel stops an upload, keeps the file and spends nothing', async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  const network = await context.newCDPSession(page);
+  const limitUploadsTo = (uploadThroughput) =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  const buffer = Buffer.concat([
+    await readFile(contractFile('clean.pdf')),
+    Buffer.alloc(2_000_000, ' '),
+  ]);
+  await openApp('Scan');
+  await pick(page, 'PDF', { name: 'lease.pdf', mimeType: 'application/pdf', buffer });
+  await limitUploadsTo(10_000);
+  await Promise.all([page.waitForRequest(isUpload), button(page, 'Analyze').click()]);
+  await Promise.all([page.waitForEvent('requestfailed', isUpload), button(page, 'Cancel').click()]);
+
+  await expect(button(page, 'Remove this file')).toBeEnabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect([await onServer(api, '/scans')(), await freeScansUsed(api)]).toEqual([[], 0]);
+
+  await limitUploadsTo(-1);
+  await button(page, 'Analyze').click();
+  await expect(page.getByRole('img', { name: /^Risk score/ })).toBeVisible();
+  expect(await freeScansUsed(api)).toBe(1);
 });
 
 test('with no free scans left, Analyze opens the Paywall, and goes on after a purchase', async ({
@@ -145,8 +181,8 @@ test('before analysis it says where the text goes, and that it needs a connectio
   context,
   openApp,
 }) => {
-  await page.route('**/service-info', async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { usesLanguageModel: true } }),
+  await page.route('**/service-info', (route) =>
+    route.fulfill({ json: { usesLanguageModel: true } }),
   );
   await openApp('Scan');
   await button(page, 'Try a sample contract').click();

@@ -1,6 +1,7 @@
 import { onServer, shown } from './support/cases';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { blankPhoto, button, contractFile, pick } from './support/scanning';
+import { endSessionDuringSave } from './support/session';
 
 const PHOTOS = [1, 2, 3].map((number) => contractFile(`photo-${number}.jpg`));
 const WHILE_READING = { timeout: 240_000 };
@@ -14,8 +15,8 @@ const dragBy = async (page, target, across, down) => {
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
-  // A thumbnail lifts only after it has been held.
-  await page.waitForTimeout(1_000);
+  // A thumbnail lifts once it has been held. A timer in the page cannot overtake that hold's own.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
   await page.mouse.move(x + width / 2 + across, y + height / 2 + down, { steps: 10 });
   await page.mouse.up();
 };
@@ -26,7 +27,10 @@ test.beforeEach(({ openApp }) => openApp('Scan'));
 test('three photos are read on the device, and only their text is sent', async ({
   page,
   context,
+  api,
 }) => {
+  // Registering for push is the last write of the app's start.
+  await expect.poll(onServer(api, '/profile')).toMatchObject({ pushToken: expect.any(String) });
   const requests = [];
   context.on('request', (request) => requests.push(request));
 
@@ -73,6 +77,25 @@ test('with no recognition on the device, a photo goes to the server only on requ
   await expect(page.getByRole('group', { name: 'Renews automatically' })).toBeVisible(
     WHILE_READING,
   );
+});
+
+test('Cancel during the reading keeps the pages, and nothing follows when it ends', async ({
+  page,
+  context,
+}) => {
+  let endReading;
+  const ended = new Promise((resolve) => (endReading = resolve));
+  await context.route('**/recognizer/**', (route) => ended.then(() => route.abort()));
+  await pick(page, 'Photos', PHOTOS[0]);
+  await button(page, 'Analyze').click();
+  await expect(shown(page, 'Reading page 1 of 1')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Analyze')).toBeEnabled();
+
+  endReading();
+  await expect(shown(page, "This phone can't read")).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('heading', { name: '1 page' })).toBeVisible();
 });
 
 test('pages with no text ask for a retake, and can be reordered and removed', async ({ page }) => {
@@ -159,8 +182,7 @@ test('pages wait through an expired session for the same user', async ({ page, a
   await pick(page, 'Photos', blankPhoto('page.svg', 301));
   await expect.poll(() => thumbnailSizes(page)).toEqual([[301, 400]]);
 
-  await api.post('/auth/sign-out');
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await endSessionDuringSave(page, api);
   await page.getByRole('checkbox', { name: 'I understand and accept' }).click();
   await button(page, 'Sign in with email').click();
   await page.getByRole('textbox', { name: 'Email' }).fill(user.email);

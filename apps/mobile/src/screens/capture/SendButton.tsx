@@ -38,14 +38,23 @@ export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendBu
           max: 1,
         };
   return (
-    <Column gap="sm" style={{ minHeight: 48 }}>
-      <Row gap="sm" justify="center">
-        <ActivityIndicator aria-hidden color={palette.brand} />
-        <AppText aria-live="polite" variant="rowTitle" style={{ flexShrink: 1 }}>
-          {step.label}
-        </AppText>
-      </Row>
-      <ProgressBar {...step} />
-    </Column>
+    <Row gap="lg">
+      <Column gap="sm" fill>
+        <Row gap="sm">
+          <ActivityIndicator aria-hidden color={palette.brand} />
+          <AppText aria-live="polite" variant="rowTitle" style={{ flexShrink: 1 }}>
+            {step.label}
+          </AppText>
+        </Row>
+        <ProgressBar {...step} />
+      </Column>
+      {/* The server reviews whatever arrives whole, so after the last byte it is too late. */}
+      <Button
+        label="Cancel"
+        kind="outline"
+        disabled={sending.uploadedShare === 1}
+        onPress={sending.cancel}
+      />
+    </Row>
   );
 };

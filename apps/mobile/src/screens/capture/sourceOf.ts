@@ -39,10 +39,11 @@ const textIfAgreed = async (pages: DraftPage[]): Promise<PageSource | null> => {
 };
 
 /** What to send for a draft, or null if the user thinks better of it. */
-export const sourceOf = async (draft: Draft, reader: Reader) => {
+export const sourceOf = async (draft: Draft, reader: Reader, signal: AbortSignal) => {
   const { pages, attachment } = await draft.whenEveryPage(
     ({ photo, reading }) => reading !== 'waiting' || (reader === 'server' && photo !== null),
   );
+  if (signal.aborted) return null;
   const has = (reading: DraftPage['reading']) => pages.some((page) => page.reading === reading);
   if (attachment) return attachment.source;
   if (reader === 'phone' && has('read')) return textIfAgreed(pages);
