@@ -1,5 +1,6 @@
-import { onServer, shown } from './support/cases';
+import { answerDialog, onServer, seedCase, seedDeadline, shown } from './support/cases';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { expectPresentable } from './support/presentable';
 import { blankPhoto, button, contractFile, paperFile, pick } from './support/scanning';
 
 const readPapers = async (page, file) => {
@@ -63,4 +64,75 @@ test('a contract among the papers goes on to Scan without being picked again', a
   await button(page, 'Scan this contract').click();
   await button(page, 'Analyze').click();
   await expect(page.getByRole('group', { name: 'Renews automatically' })).toBeVisible();
+});
+
+test('a summons scanned inside a case fills in that case, and keeps what was typed', async ({
+  page,
+  api,
+  openApp,
+}) => {
+  await seedCase(api, { opposingParty: 'The card company' });
+  await openApp();
+  await button(page, /^Card suit/).click();
+  await page.getByRole('tab', { name: 'Scans' }).click();
+  await button(page, 'Scan a contract').click();
+  await pick(page, 'PDF', await paperFile('tx-justice-debt-claim'));
+  await button(page, 'Analyze').click();
+  await button(page, 'Fill in this case').click();
+  await expect(
+    page.getByRole('checkbox', { name: /Bluestem.*The card company/ }),
+  ).not.toBeChecked();
+  await expectPresentable(page, 'Fill in your case');
+
+  await button(page, 'Save to case').click();
+  await page.getByLabel('Served on').fill('2024-01-04');
+  await button(page, 'Save').click();
+  await expect
+    .poll(onServer(api, '/cases'))
+    .toMatchObject([
+      {
+        title: 'Card suit',
+        opposingParty: 'The card company',
+        caseNumber: '264100318877',
+        court: 'justice',
+        servedOn: '2024-01-04',
+      },
+    ]);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Cases' })).toBeVisible();
+});
+
+test('a paper with the number of a case moves its deadline only after asking', async ({
+  page,
+  api,
+  openApp,
+}) => {
+  const dueAt = '2027-01-20T21:00:00.000Z';
+  const facts = {
+    state: 'FL',
+    court: 'small_claims',
+    caseNumber: '2026 SC 051263 O',
+    appearOn: '2027-01-20',
+  };
+  const caseId = await seedCase(api, facts);
+  await seedDeadline(api, { caseId, title: 'Go to court', dueAt, followsCase: true });
+  await openApp('Scan');
+  await readPapers(page, await paperFile('fl-small-claims-pretrial'));
+  await button(page, 'Fill in this case').click();
+  await expect(shown(page, 'Stays on Wed, Jan 20')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: /^Date on the papers/ }).click();
+  await button(page, 'Save to case').click();
+  await expect(page.getByRole('dialog')).toContainText(/from Wed, Jan 20.* to Wed, Jan 27/);
+  await answerDialog(page, 'Go back');
+  expect(await onServer(api, '/cases')()).toMatchObject([facts]);
+
+  await button(page, 'Save to case').click();
+  await answerDialog(page, 'Change');
+  await expect(page.getByRole('heading', { name: 'Card suit' })).toBeVisible();
+  await expect
+    .poll(onServer(api, '/deadlines'))
+    .toMatchObject([{ dueAt: expect.stringMatching(/^2027-01-27/) }]);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Scan', exact: true })).toBeVisible();
 });

@@ -14,6 +14,7 @@ import { PrepPackScreen } from '../screens/prep/PrepPackScreen';
 import { useAutoSync } from '../services/sync/useRecords';
 import { PageCameraScreen } from '../screens/capture/PageCameraScreen';
 import { PageEditorScreen } from '../screens/capture/PageEditorScreen';
+import { FillCaseScreen } from '../screens/papers/fill/FillCaseScreen';
 import { PaperCaptureScreen } from '../screens/papers/PaperCaptureScreen';
 import { PaperResultScreen } from '../screens/papers/PaperResultScreen';
 import { ScanCaptureScreen } from '../screens/scans/ScanCaptureScreen';
@@ -57,6 +58,7 @@ export const SignedInStack = () => {
       <Stack.Screen name="Revision" component={RevisionScreen} />
       <Stack.Screen name="PaperCapture" component={PaperCaptureScreen} />
       <Stack.Screen name="PaperResult" component={PaperResultScreen} />
+      <Stack.Screen name="FillCase" component={FillCaseScreen} />
       <Stack.Screen
         name="PageCamera"
         component={PageCameraScreen}

@@ -29,8 +29,9 @@ export type SignedInRoutes = {
   CaseDetail: { caseId: string };
   PrepPack: { caseId: string; view?: PackView };
   DeadlineEditor: { caseId: string; deadlineId?: string };
-  PaperCapture: undefined;
-  PaperResult: { paper: Paper; draftId: string };
+  PaperCapture: { caseId?: string } | undefined;
+  PaperResult: { paper: Paper; draftId: string; caseId?: string };
+  FillCase: { caseId: string; paper: Paper };
   PageCamera: { draftId: string; retakeId?: string };
   PageEditor: { draftId: string; pageId: string };
   /** `draftId` hands over the pages that another screen gathered. */

@@ -30,7 +30,7 @@ export const useChatLinks = (threadCaseId?: string) => {
       case 'new_case':
         return navigation.navigate('CaseEditor');
       case 'papers':
-        return navigation.navigate('PaperCapture');
+        return navigation.navigate('PaperCapture', { caseId: threadCaseId });
       case 'plans':
         return openPaywall('account');
       case 'account':

@@ -1,16 +1,16 @@
 import { formatCents, STATE_NAMES, type Case } from '@evenhand/api';
-import { courtsOf, formatDay } from '@evenhand/law';
+import { formatDay } from '@evenhand/law';
 import { AppText, Card, FactCard, Section } from '../../components';
 import { CASE_STATUS_LABELS } from '../../constants/cases';
+import { courtNameOf } from './courtNameOf';
 
-const rowsOf = (facts: Case) => {
-  const court = courtsOf(facts.state).find(({ key }) => key === facts.court && key !== 'unknown');
-  return Object.entries({
+const rowsOf = (facts: Case) =>
+  Object.entries({
     Status: CASE_STATUS_LABELS[facts.status],
     'Opposing party': facts.opposingParty,
     Amount: facts.amountCents !== null && formatCents(facts.amountCents),
     State: STATE_NAMES[facts.state],
-    Court: facts.courtName || court?.name,
+    Court: facts.courtName || courtNameOf(facts),
     County: facts.county,
     'Case number': facts.caseNumber,
     Served: facts.servedOn && formatDay(facts.servedOn),
@@ -19,7 +19,6 @@ const rowsOf = (facts: Case) => {
     Hearing: facts.hearingOn && formatDay(facts.hearingOn),
     Judgment: facts.judgmentOn && formatDay(facts.judgmentOn),
   });
-};
 
 export const CaseFacts = ({ facts }: { facts: Case }) => (
   <>

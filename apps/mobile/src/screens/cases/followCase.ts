@@ -7,16 +7,16 @@ import {
 import { answerDeadlineFor, buildPrepPack, isDefending } from '@evenhand/law';
 import { shallow } from 'zustand/shallow';
 import { fileOf, type CaseFile } from '../../services/sync/caseFiles';
-import type { Sync } from '../../services/sync/createSync';
+import type { RecordWriter } from '../../services/sync/createSync';
 
-type Follower = (sync: Sync, before: CaseFile | null, after: CaseFile) => void;
+type Follower = (sync: RecordWriter, before: CaseFile | null, after: CaseFile) => void;
 
 const timelineOf = (file: CaseFile | null) =>
   file ? buildPrepPack({ ...file, now: new Date() }).timeline : [];
 
 /** Saves a date from the pack. If its event was saved before, that Deadline is moved. */
 export const saveProposed = (
-  sync: Sync,
+  sync: RecordWriter,
   file: CaseFile,
   proposed: ProposedDeadline,
   event?: Pick<TimelineEvent, 'id' | 'savedDeadlineId'>,
@@ -103,7 +103,7 @@ const followResponse: Follower = (sync, before, after) => {
 };
 
 /** Brings a case's deadlines into line with whatever has changed in it since `before`. */
-export const followCase = (sync: Sync, caseId: string, before: CaseFile | null) => {
+export const followCase = (sync: RecordWriter, caseId: string, before: CaseFile | null) => {
   for (const follow of [followAnswerDate, followHearing, followCountedDates, followResponse]) {
     const after = fileOf(sync.read(), caseId);
     if (after) follow(sync, before, after);

@@ -1,6 +1,6 @@
 import type { Case } from '@evenhand/api';
 import { fileOf } from '../../services/sync/caseFiles';
-import type { Sync } from '../../services/sync/createSync';
+import type { RecordWriter } from '../../services/sync/createSync';
 import type { Draft } from '../../services/sync/records';
 import { followCase } from './followCase';
 
@@ -12,7 +12,7 @@ const statusOf = ({ status = 'open', hearingOn, filedOn }: Draft<'cases'>, befor
 };
 
 /** Saves a case, and with it the deadlines that follow from its facts. */
-export const saveCase = (sync: Sync, draft: Draft<'cases'>): Case => {
+export const saveCase = (sync: RecordWriter, draft: Draft<'cases'>): Case => {
   const before = fileOf(sync.read(), draft.id);
   const saved = sync.save('cases', { ...draft, status: statusOf(draft, before?.case) });
   followCase(sync, saved.id, before);

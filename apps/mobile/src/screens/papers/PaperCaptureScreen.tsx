@@ -12,7 +12,8 @@ export const PaperCaptureScreen = ({ route, navigation }: ScreenProps<'PaperCapt
   const draft = useDraft(route.name);
   const sending = useSendDraft(draft, async (request) => {
     const paper = await api.papers.identify(request);
-    if (navigation.isFocused()) navigation.navigate('PaperResult', { paper, draftId: draft.id });
+    if (navigation.isFocused())
+      navigation.navigate('PaperResult', { ...route.params, paper, draftId: draft.id });
   });
   useDiscardGuard(draft.pages.length > 0 && !sending.isSent);
 

@@ -1,11 +1,12 @@
 import { formatCents, STATE_NAMES, type Paper } from '@evenhand/api';
-import { courtsOf, formatDay } from '@evenhand/law';
+import { formatDay } from '@evenhand/law';
 import { AppText, FactCard, Section } from '../../components';
+import { courtNameOf } from '../cases/courtNameOf';
 
 const fieldsOf = ({ kind, state, court, caseNumber, plaintiff, amountCents, appearOn }: Paper) =>
   Object.entries({
     State: state && STATE_NAMES[state],
-    Court: state && court !== 'unknown' && courtsOf(state).find(({ key }) => key === court)?.name,
+    Court: courtNameOf({ state, court }),
     'Case number': caseNumber,
     [kind === 'collection_letter' ? 'From' : 'Filed by']: plaintiff,
     Amount: amountCents !== null && formatCents(amountCents),

@@ -15,23 +15,31 @@ import {
 } from '../../components';
 import { dropRoutes } from '../../navigation/dropRoutes';
 import { useAppNavigation } from '../../navigation/routes';
+import { useCases } from '../../services/sync/useRecords';
 import { showErrorToast } from '../../stores/toastStore';
+import { caseForPaper } from './fill/matchCase';
+import { isPaperRoute } from './isPaperRoute';
 import { PaperFields } from './PaperFields';
 import { PAPER_KINDS } from './paperKinds';
 
-type PaperReportProps = { paper: Paper; header: ReactNode; note?: string; draftId?: string };
+type PaperReportProps = {
+  paper: Paper;
+  header: ReactNode;
+  note?: string;
+  draftId?: string;
+  caseId?: string;
+};
 
 /** What a paper is, what it says, and the way on from it. */
-export const PaperReport = ({ paper, header, note, draftId }: PaperReportProps) => {
+export const PaperReport = ({ paper, header, note, draftId, caseId }: PaperReportProps) => {
   const navigation = useAppNavigation();
   const { icon, tone, title, meaning, askTheClerk, startLabel } = PAPER_KINDS[paper.kind];
   const isContract = paper.kind === 'contract';
+  const itsCase = caseForPaper(useCases().data ?? [], paper, caseId);
 
   const startCase = () => {
     navigation.navigate('CaseEditor', { paper });
-    navigation.dispatch(
-      dropRoutes(({ name }) => name === 'PaperCapture' || name === 'PaperResult'),
-    );
+    navigation.dispatch(dropRoutes(isPaperRoute));
   };
 
   return (
@@ -42,8 +50,19 @@ export const PaperReport = ({ paper, header, note, draftId }: PaperReportProps) 
           <Button
             label="Scan this contract"
             icon="scan"
-            onPress={() => navigation.replace('ScanCapture', { draftId })}
+            onPress={() => navigation.replace('ScanCapture', { draftId, caseId })}
           />
+        ) : itsCase ? (
+          <>
+            <AppText variant="caption" color="soft" align="center" numberOfLines={1}>
+              Your case: {itsCase.title}
+            </AppText>
+            <Button
+              label="Fill in this case"
+              onPress={() => navigation.navigate('FillCase', { caseId: itsCase.id, paper })}
+            />
+            <Button label="Start a new case instead" kind="text" size="small" onPress={startCase} />
+          </>
         ) : (
           <Button label={startLabel ?? 'Confirm the details'} onPress={startCase} />
         )

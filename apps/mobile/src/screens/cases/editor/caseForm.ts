@@ -52,6 +52,9 @@ export type QuestionsProps = {
   facts: CaseFacts;
 };
 
+export const isInCourt = ({ type }: CaseFacts): boolean =>
+  type === 'debt_lawsuit' || type === 'small_claims';
+
 export const mayPrintDate = (facts: CaseFacts): boolean =>
   isDefending(facts) || facts.type === 'other';
 

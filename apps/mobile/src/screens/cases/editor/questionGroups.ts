@@ -1,7 +1,7 @@
 import type { CaseInput } from '@evenhand/api';
 import { isDefending, type CaseFacts } from '@evenhand/law';
 import type { ComponentType } from 'react';
-import { mayPrintDate, type QuestionsProps } from './caseForm';
+import { isInCourt, mayPrintDate, type QuestionsProps } from './caseForm';
 import { ClaimQuestions } from './ClaimQuestions';
 import { CourtQuestions } from './CourtQuestions';
 import { PaperQuestions } from './PaperQuestions';
@@ -15,7 +15,6 @@ type Group = {
 
 /** The editor's questions after the basic ones, in order, with whether a case like this needs them. */
 export const questionGroupsFor = (facts: CaseFacts, isNew: boolean): Group[] => {
-  const isInCourt = facts.type === 'debt_lawsuit' || facts.type === 'small_claims';
   const served = isDefending(facts);
   const papers: Group = {
     Questions: PaperQuestions,
@@ -38,7 +37,7 @@ export const questionGroupsFor = (facts: CaseFacts, isNew: boolean): Group[] => 
     {
       Questions: FilingQuestions,
       fields: served ? ['filedOn'] : ['filedOn', 'servedOn'],
-      isNeeded: isInCourt && !isNew,
+      isNeeded: isInCourt(facts) && !isNew,
     },
     {
       Questions: HearingQuestions,
@@ -48,7 +47,7 @@ export const questionGroupsFor = (facts: CaseFacts, isNew: boolean): Group[] => 
     {
       Questions: JudgmentQuestions,
       fields: ['judgment', 'judgmentOn'],
-      isNeeded: isInCourt && !isNew,
+      isNeeded: isInCourt(facts) && !isNew,
     },
   ];
 };

@@ -17,6 +17,7 @@ export const ScanResultScreen = ({ route }: ScreenProps<'ScanResult'>) => (
         return (
           <PaperReport
             paper={scan.paper}
+            caseId={scan.caseId ?? undefined}
             header={header}
             note="This is not a contract, so it has no score. No scan was used."
           />

@@ -1,0 +1,96 @@
+import type { Paper } from '@evenhand/api';
+import {
+  AppText,
+  Button,
+  Card,
+  Notice,
+  PlainHeader,
+  Screen,
+  Section,
+  TickBox,
+} from '../../../components';
+import type { ScreenProps } from '../../../navigation/routes';
+import type { CaseFile } from '../../../services/sync/caseFiles';
+import { WithCase } from '../../cases/WithCase';
+import { isAboutAnotherSuit } from './matchCase';
+import { isSuing } from './paperDetails';
+import { useFillCase } from './useFillCase';
+
+const TITLE = 'Fill in your case';
+
+const EFFECT_LOOKS = {
+  added: { tone: 'brand', icon: 'add-circle-outline' },
+  moved: { tone: 'amber' },
+  removed: { tone: 'amber' },
+  kept: { tone: 'neutral', icon: 'calendar-outline' },
+} as const;
+
+const FillCase = ({ file, paper }: { file: CaseFile; paper: Paper }) => {
+  const { details, effects, hasChanges, needsServiceDay, tick, save } = useFillCase(file, paper);
+
+  return (
+    <Screen
+      header={<PlainHeader title={TITLE} caption={file.case.title} />}
+      footer={
+        <Button label={hasChanges ? 'Save to case' : 'Continue without changes'} onPress={save} />
+      }
+    >
+      {isAboutAnotherSuit(paper, file.case) && (
+        <Notice
+          tone="amber"
+          title="These papers have another case number"
+          message="If they are for another lawsuit, go back and start a new case, so that it gets its own deadline."
+        />
+      )}
+      {isSuing(file.case) && (
+        <Notice
+          tone="amber"
+          title="In this case you are the one suing"
+          message="If these papers sue you, go back and start a new case, so that it gets its own deadline."
+        />
+      )}
+      {details.length === 0 ? (
+        <Notice
+          title="Nothing new to fill in"
+          message="We read nothing that this case lacks. Check the papers for dates yourself, since we leave out anything unclear."
+        />
+      ) : (
+        <Section title="From your papers">
+          <AppText color="soft">
+            Check each line against your papers. Only ticked lines are saved.
+          </AppText>
+          <Card style={{ gap: 0 }}>
+            {details.map(({ label, value, replaces, isTicked }) => (
+              <TickBox
+                key={label}
+                label={`${label}: ${value}`}
+                caption={replaces && `${isTicked ? 'Replaces' : 'Your case keeps'} “${replaces}”`}
+                value={isTicked}
+                onChange={(ticked) => tick(label, ticked)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {(effects.length > 0 || needsServiceDay) && (
+        <Section title="Your deadlines">
+          {needsServiceDay && (
+            <Notice
+              icon="calculator-outline"
+              message="Next we ask when you were served. Your deadline may be only days away."
+            />
+          )}
+          {effects.map(({ title, outcome, text }, index) => (
+            <Notice key={index} title={title} message={text} {...EFFECT_LOOKS[outcome]} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+};
+
+export const FillCaseScreen = ({ route: { params } }: ScreenProps<'FillCase'>) => (
+  <WithCase caseId={params.caseId} title={TITLE}>
+    {(file) => <FillCase file={file} paper={params.paper} />}
+  </WithCase>
+);
