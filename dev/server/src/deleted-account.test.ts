@@ -1,5 +1,6 @@
 import { clearExpired } from '@evenhand/server/jobs/clear-expired';
 import { afterAll, expect, test } from 'vitest';
+import { sessionOf } from './testing/client';
 import { startTestServer } from './testing/test-server';
 
 const DELETED = [401, 'account_deleted'];
@@ -31,6 +32,14 @@ test('every token of a deleted account says so, also after the purge and a new s
   await expect.poll(() => server.query('select from users where id = $1', phone.id)).toEqual([]);
   await server.newUser(phone.email);
   for (const each of [phone, tablet, expired]) expect(await refusalOf(each)).toEqual(DELETED);
+});
+
+test('a made-up token learns nothing of which accounts were deleted', async () => {
+  const phone = await server.newUser();
+  const [{ number }] = await server.query('select number from users where id = $1', phone.id);
+  await phone.call('DELETE', '/account');
+  for (const stamp of [number, Buffer.from(`${number}`).toString('base64url'), ''])
+    expect(await refusalOf(sessionOf(server.url, `${stamp}.made-up`))).toEqual(ENDED);
 });
 
 test('a session that is signed out or has expired has only ended', async () => {

@@ -28,7 +28,7 @@ export const buy = (services: Services, userId: string, productId: ProductId) =>
 
 export const signInWithoutCode = async (services: Services, email: string) => {
   const disclaimerAcceptedAt = new Date().toISOString();
-  const { userId, token } = await signIn(services.db, { email, disclaimerAcceptedAt });
+  const { userId, token } = await signIn(services, { email, disclaimerAcceptedAt });
   const login = TEST_LOGINS.find((listed) => listed.email === email);
   if (login) await saveProfile(services, userId, login);
   if (login?.pro && !(await getEntitlement(services.db, userId)).pro)
