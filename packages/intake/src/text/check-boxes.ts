@@ -1,4 +1,5 @@
 import { neighbors } from '../lists';
+import { shareOf } from '../statistics';
 import { endsMidPhrase, endsSentence, startsMidSentence } from './sentences';
 
 export const EMPTY_BOX = '☐';
@@ -18,11 +19,14 @@ const LETTERED = /^\(?[a-z][.)]\s/i;
 const OPENS_ITEM = /^(?:\(?\w{1,3}[.)]|\d+\.\d|•)/;
 const FULL_LINE_CHARACTERS = 60;
 const ONE_OF_THEM = /\b(?:check|choose|select|mark|pick) (?:only )?one\b/i;
-const ANY_OF_THEM = /\b(?:choose|select|pick|that appl(?:y|ies)|(?:if|as|all) applicable)\b/i;
+const ANY_OF_THEM =
+  /(?:^|[.:(\t–—-]|please) *(?:choose|select|pick)\b(?!.up)|\b(?:check|mark|select)\b.{0,30}\b(?:appropriate|applicable|that appl)/i;
 const EACH_OF_THEM =
   /\b(?:initials?(?! term)|each (?:box|item|line|statement)|acknowledge|understand)\b/i;
-/** More boxed sentences than this are terms with boxes for bullets, unless a choice is asked for. */
-const MAX_ALTERNATIVES = 3;
+/** The start of each word that says what an option is about. */
+const WORD_START =
+  /\b(?!shall|will|must|th[ai]|your|with|tenant|landlord|customer|member\b)[a-z]{4}/g;
+const MIN_REPEATED_SHARE = 0.5;
 /** The reader may have yet to tick it, whatever came ticked beside it. */
 const CONSENT = /^\W*(?:yes\W+)?(?:I|we|you)\b|\b(?:agrees?|acknowledges?|consents?|initial)\b/i;
 /** Such an option may say what holds when it isn't ticked, or has other text in the next cell. */
@@ -63,19 +67,33 @@ const toLists = (page: string) => {
 const mayRunIntoNextTerm = (lines: string[]) =>
   neighbors(lines).some(([above, line]) => /^\p{Lu}/u.test(line) && !endsMidPhrase(above));
 
-const keepChosen = (list: Block[], leadIn: string) => {
-  const isFilledIn = list.some(({ state }) => state === 'ticked');
+/** Two options on one subject, such as "Monthly plan" and "Yearly plan, which renews by itself". */
+const isEitherOr = (list: Block[]) => {
+  if (list.length !== 2) return false;
+  const [shorter = [], longer = []] = list
+    .map(({ lines }) => [...new Set(lines.join(' ').toLowerCase().match(WORD_START))])
+    .sort((a, b) => a.length - b.length);
+  return shareOf(shorter, (word) => longer.includes(word)) >= MIN_REPEATED_SHARE;
+};
+
+/** Sentences under a finished choice between labels may be terms that have boxes for bullets. */
+const countOptions = (list: Block[]) => {
+  const labels = list.findIndex(({ lines }) => lines.some(endsSentence));
+  const isFinished = labels >= 2 && list.findLastIndex(({ state }) => state === 'ticked') < labels;
+  return isFinished ? labels : list.length;
+};
+
+const keepChosen = (list: Block[], linesAbove: string[]) => {
+  if (!list.some(({ state }) => state === 'ticked')) return list.flatMap(({ lines }) => lines);
+  const leadIn = linesAbove.join(' ');
   const isOneOf = ONE_OF_THEM.test(leadIn);
-  const sentences = list.filter(({ lines }) => lines.some(endsSentence));
-  const isChoice =
-    isOneOf ||
-    ANY_OF_THEM.test(leadIn) ||
-    (sentences.length <= MAX_ALTERNATIVES && !EACH_OF_THEM.test(leadIn));
-  return list.flatMap(({ lines, state }) => {
+  const isAnyOf = [leadIn, ...linesAbove].some((text) => ANY_OF_THEM.test(text));
+  const isChoice = isOneOf || (!EACH_OF_THEM.test(leadIn) && (isAnyOf || isEitherOr(list)));
+  const options = isChoice ? countOptions(list) : 0;
+  return list.flatMap(({ lines, state }, index) => {
     const text = lines.join(' ');
     const isPassedOver =
-      isChoice &&
-      isFilledIn &&
+      index < options &&
       state === 'empty' &&
       text.match(BOX)?.length === 1 &&
       !HOLDS_MORE.test(text) &&
@@ -101,7 +119,10 @@ export const dropUnchosenOptions = (page: string) => {
   return toLists(settled)
     .flatMap((list, index, all) => {
       const before = all.slice(Math.max(index - 2, 0), index).flat();
-      return keepChosen(list, before.flatMap(({ lines }) => lines).join(' '));
+      return keepChosen(
+        list,
+        before.flatMap(({ lines }) => lines),
+      );
     })
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
