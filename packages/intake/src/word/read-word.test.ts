@@ -82,6 +82,12 @@ test.each([
   ['a double strike', styled('<w:strike w:val="0"/><w:dstrike/>', '$90') + run('$25'), '$25'],
   ['hidden text', styled('<w:vanish/>', '$90') + run('$25'), '$25'],
   ['text struck by its style', styled('<w:rStyle w:val="Cut"/>', '$90') + run('$25'), '$25'],
+  ['text struck by a base style', styled('<w:rStyle w:val="Heir"/>', '$90') + run('$25'), '$25'],
+  [
+    'styles that cancel out',
+    `<w:pPr><w:pStyle w:val="Old"/></w:pPr>${styled('<w:rStyle w:val="Cut"/>', '$25')}`,
+    '$25',
+  ],
   ['a style overruled', styled('<w:rStyle w:val="Cut"/><w:strike w:val="0"/>', '$25'), '$25'],
   ['a strike switched off', styled('<w:strike w:val="off"/>', '$25'), '$25'],
   [
@@ -111,7 +117,9 @@ test.each([
   const file = await makeWord(`<w:p>${run('The fee is ')}${runs}</w:p>`, {
     'word/styles.xml': wordPart(
       'styles',
-      '<w:style w:type="character" w:styleId="Cut"><w:rPr><w:strike/></w:rPr></w:style>',
+      `<w:style w:type="character" w:styleId="Cut"><w:rPr><w:strike/></w:rPr></w:style>
+      <w:style w:type="character" w:styleId="Heir"><w:basedOn w:val="Cut"/></w:style>
+      <w:style w:type="paragraph" w:styleId="Old"><w:rPr><w:strike/></w:rPr></w:style>`,
     ),
   });
   expect(await pagesOf(file)).toEqual([`The fee is ${expected}`]);
