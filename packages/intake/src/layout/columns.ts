@@ -42,7 +42,7 @@ const blockStarts = (rows: Row[]) => {
 };
 
 /** In a table, whenever one side starts afresh the other does too. */
-const startTogether = (left: Row[], right: Row[]) => {
+export const startTogether = (left: Row[], right: Row[]) => {
   const opensBeside = (side: Row[]) => (start: Row) =>
     side.some((row) => sharesRow(row, start) && OPENS_CELL.test(rowText(row)));
   const matches = [

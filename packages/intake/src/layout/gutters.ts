@@ -87,6 +87,10 @@ export const findGutters = (rows: Row[]) =>
       (gutter, index, all) => !all.slice(0, index).some((longer) => isStretchOf(gutter, longer)),
     );
 
+/** The left and right limits of each column that the gutters make. */
+export const columnLimits = (gutters: Gutter[]) =>
+  neighbors([-Infinity, ...gutters.map(({ right }) => right).sort((a, b) => a - b), Infinity]);
+
 /** Leaves out a header, footer or signature line that merely happens not to cross the gutter. */
 export const withoutMargins = (rows: Row[], gutter: Gutter): Gutter => {
   const isInColumn = ({ words, size }: Row) =>

@@ -3,6 +3,7 @@ import { toCleanRows } from './clean-words';
 import { splitColumns } from './columns';
 import { findGutters, withoutMargins } from './gutters';
 import { settleLargeWords } from './large-words';
+import { splitNarrowColumns } from './narrow-columns';
 import { joinLines, toLine, type Line } from './paragraphs';
 import type { Row, Word } from './rows';
 import { tableLines } from './tables';
@@ -16,14 +17,7 @@ const inReadingOrder = (rows: Row[], depth: number): Line[] => {
   if (!longest) return rows.map(toLine);
   const read = (part: Row[]) => inReadingOrder(part, depth + 1);
 
-  for (const found of gutters) {
-    const gutter = withoutMargins(rows, found);
-    const columns = splitColumns(rows, gutter);
-    if (columns)
-      return [rows.slice(0, gutter.start), ...columns, rows.slice(gutter.end)].flatMap(read);
-  }
-
-  // A table runs as far as all the gutters that cover most of it.
+  // A table runs as far as all the gutters that cover most of it. So does a set of narrow columns.
   const edges = gutters.filter(
     ({ start, end }) =>
       Math.min(end, longest.end) - Math.max(start, longest.start) >
@@ -31,6 +25,24 @@ const inReadingOrder = (rows: Row[], depth: number): Line[] => {
   );
   const start = Math.max(...edges.map((edge) => edge.start));
   const end = Math.min(...edges.map((edge) => edge.end));
+
+  const band = withoutMargins(rows, { ...longest, start, end });
+  const narrow = splitNarrowColumns(rows.slice(band.start, band.end), edges);
+  if (narrow) {
+    return [
+      ...read(rows.slice(0, band.start)),
+      ...narrow.flat().map(toLine),
+      ...read(rows.slice(band.end)),
+    ];
+  }
+
+  for (const found of gutters) {
+    const gutter = withoutMargins(rows, found);
+    const columns = splitColumns(rows, gutter);
+    if (columns)
+      return [rows.slice(0, gutter.start), ...columns, rows.slice(gutter.end)].flatMap(read);
+  }
+
   return [
     ...read(rows.slice(0, start)),
     ...tableLines(rows.slice(start, end), edges),

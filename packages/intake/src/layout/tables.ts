@@ -1,7 +1,7 @@
 import { neighbors } from '../lists';
 import { quantile } from '../statistics';
 import { endsMidPhrase, startsMidSentence } from '../text/sentences';
-import type { Gutter } from './gutters';
+import { columnLimits, type Gutter } from './gutters';
 import { rowText, type Line } from './paragraphs';
 import { pitch, toRow, type Row } from './rows';
 
@@ -16,8 +16,8 @@ const CENTERED_EMS = 0.3;
 const MAX_LABEL_LINES = 4;
 const AMOUNT = /^\$? ?[\d,.]{1,15}%?$|^\$/;
 
-const splitIntoCells = (row: Row, edges: number[]) =>
-  neighbors([-Infinity, ...edges, Infinity]).map(([left, right]) => {
+const splitIntoCells = (row: Row, gutters: Gutter[]) =>
+  columnLimits(gutters).map(([left, right]) => {
     const words = row.words.filter((word) => word.left >= left && word.left < right);
     return words.length > 0 ? [toRow(words)] : [];
   });
@@ -98,11 +98,10 @@ const hasLoweredLabel = ({ columns: [label = [], ...others] }: TableRow) =>
 
 /** One line for each row of the table, with a wrapped cell's lines kept together. */
 export const tableLines = (rows: Row[], gutters: Gutter[]): Line[] => {
-  const edges = gutters.map((gutter) => gutter.right).sort((a, b) => a - b);
   const printed = rows.map((row) => ({
     first: row,
     last: row,
-    columns: splitIntoCells(row, edges),
+    columns: splitIntoCells(row, gutters),
   }));
   const wholeRows = new Map(
     findBands(printed)
