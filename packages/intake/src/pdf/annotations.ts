@@ -1,7 +1,7 @@
 import { heightOf, widthOf, type Box } from '../layout/boxes';
 import { range } from '../lists';
-import { boxAround } from './boxes';
-import { scratchFloat, type PdfPage } from './pdfium';
+import { scratchBox } from './boxes';
+import { readString, type PdfPage } from './pdfium';
 
 /** What annotations say that is lost once they are turned into page content. */
 export interface Annotations {
@@ -20,31 +20,24 @@ const CARET = 14;
 const FORM_FIELD = 20;
 const UNSEEN_FLAGS = 2 | 32;
 
-const textAt = ({ api, memory }: PdfPage, annotation: number, key: string) => {
-  const length = api.FPDFAnnot_GetStringValue(annotation, key, 0, 0);
-  const address: number = api.pdfium.wasmExports.malloc(length);
-  api.FPDFAnnot_GetStringValue(annotation, key, address, length);
-  const text = Buffer.from(memory.HEAPU8.subarray(address, address + length - 2));
-  api.pdfium.wasmExports.free(address);
-  return text.toString('utf16le');
-};
+const textAt = (pdfPage: PdfPage, annotation: number, key: string) =>
+  readString(pdfPage, (...buffer) =>
+    pdfPage.api.FPDFAnnot_GetStringValue(annotation, key, ...buffer),
+  );
 
 /** Also draws each typed note that its program left for the viewer to draw. */
 export const readAnnotations = (pdfPage: PdfPage): Annotations => {
   const { api, direct, page, scratch } = pdfPage;
   const found: Annotations = { strikes: [], insertions: [], checkBoxes: [] };
-  const at = (index: number) => scratchFloat(pdfPage, index);
-  const scratchBox = (corners: number) =>
-    boxAround(range(corners).map((corner) => ({ x: at(corner * 2), y: at(corner * 2 + 1) })));
 
   const read = (annotation: number) => {
     const type = direct.FPDFAnnot_GetSubtype(annotation);
     direct.FPDFAnnot_GetRect(annotation, scratch);
-    const box = scratchBox(2);
+    const box = scratchBox(pdfPage, 2);
     if (type === STRIKE_OUT) {
       const lines = range(direct.FPDFAnnot_CountAttachmentPoints(annotation)).map((line) => {
         direct.FPDFAnnot_GetAttachmentPoints(annotation, line, scratch);
-        return scratchBox(4);
+        return scratchBox(pdfPage, 4);
       });
       found.strikes.push(...(lines.length > 0 ? lines : [box]));
     } else if (type === CARET) {

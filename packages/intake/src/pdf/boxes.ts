@@ -1,4 +1,6 @@
 import type { Box } from '../layout/boxes';
+import { range } from '../lists';
+import { scratchFloat, type Pdfium } from './pdfium';
 
 export interface Point {
   x: number;
@@ -15,6 +17,12 @@ export const boxAround = (points: Point[]): Box => {
     box.bottom = Math.max(box.bottom, -y);
   }
   return box;
+};
+
+/** The box around the corners that the last call answered with. */
+export const scratchBox = (pdfium: Pdfium, corners: number) => {
+  const at = (index: number) => scratchFloat(pdfium, index);
+  return boxAround(range(corners).map((corner) => ({ x: at(corner * 2), y: at(corner * 2 + 1) })));
 };
 
 /** Where a box lies once text that runs at so many quarter turns is upright. */

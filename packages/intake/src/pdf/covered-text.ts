@@ -1,11 +1,11 @@
-import { spansCenterOf, touches, widen } from '../layout/boxes';
+import { centerOf, spansCenterOf, touches, widen } from '../layout/boxes';
 import { neighbors } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
-import { turnBox } from './boxes';
+import { scratchBox, turnBox } from './boxes';
 import { colorOf, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
 import type { PdfWord } from './page-words';
-import type { PdfPage } from './pdfium';
+import { readString, type PdfPage } from './pdfium';
 import { pixelsIn, rasterize } from './rasterize';
 
 const PIXELS = 1_000_000;
@@ -14,6 +14,13 @@ const MIN_PATCH_POINTS = 3;
 /** A shape with nearly all of its words on top of it is a background painted after a footer. */
 const MIN_COVERED_SHARE = 0.1;
 const FRAME_POINTS = 3;
+/** What Chrome and Firefox call themselves in a PDF. An editor puts its own name there. */
+const BROWSER = /^(?:Skia|cairo)\b/;
+/** In a file from any browser, a bar is centered more exactly than a hand would place a patch. */
+const CENTERED_POINTS = 2;
+const MAX_OVERRUN_EMS = 4;
+/** Fewer are only where a value overflows its blank. */
+const MIN_OVERPRINTED_WORDS = 3;
 const SIDES = ['left', 'top', 'right', 'bottom'] as const;
 
 const isWhite = (page: PdfPage, shape: Shape) => {
@@ -40,47 +47,80 @@ const cutsWord = (patch: Shape, letters: Letter[]) =>
     ([a, b]) => hides(patch, a) !== hides(patch, b) && /^\p{L}{2}/u.test(a.text + b.text),
   );
 
-/** Letters that were whited out, as PDF editors do to change or remove them. */
-export const findCovered = (page: PdfPage, artwork: Artwork, text: PageText): Letter[] => {
+/** A printed web page's bars and pop-ups land anywhere in its text. */
+const isFromWebPage = (pdfPage: PdfPage, patch: Shape, turn: number) => {
+  const { api, document, page, scratch } = pdfPage;
+  const producer = readString(pdfPage, (...buffer) =>
+    api.FPDF_GetMetaText(document, 'Producer', ...buffer),
+  );
+  api.FPDF_GetPageBoundingBox(page, scratch);
+  const paper = turnBox(scratchBox(pdfPage, 2), turn);
+  return BROWSER.test(producer) || Math.abs(centerOf(patch) - centerOf(paper)) < CENTERED_POINTS;
+};
+
+const fits = (patch: Shape, letters: Letter[]) =>
+  SIDES.every((side) =>
+    letters.some(
+      (letter) => Math.abs(letter[side] - patch[side]) < letter.word.size * MAX_OVERRUN_EMS,
+    ),
+  );
+
+/**
+ * The letters that were whited out, as PDF editors do to change or remove them. What any other
+ * patch hides still binds, so the words on that patch are an `overlay`, to be read apart.
+ */
+export const findCovered = (page: PdfPage, artwork: Artwork, text: PageText) => {
   let image: GrayImage | undefined;
+  const blank = new Map<Letter, boolean>();
   const looksBlank = (letter: Letter) => {
-    const core = { ...letter, left: letter.left + 0.5, right: letter.right - 0.5 };
-    image ??= rasterize(page, PIXELS);
-    return pixelsIn(page, image, turnBox(core, 4 - text.turn)).every((row) =>
-      row.every((pixel) => pixel > PAPER_WHITE * 255),
-    );
+    if (!blank.has(letter)) {
+      image ??= rasterize(page, PIXELS);
+      const rows = pixelsIn(page, image, turnBox(widen(letter, -0.5), 4 - text.turn));
+      blank.set(
+        letter,
+        rows.every((row) => row.every((pixel) => pixel > PAPER_WHITE * 255)),
+      );
+    }
+    return blank.get(letter);
   };
 
-  const lettersUnder = (patch: Shape) => {
+  const judge = (patch: Shape): { whitedOut?: Letter[]; overlay?: PdfWord[] } => {
     const words = text.wordsIn(patch);
     const isOlder = ({ start }: PdfWord) =>
       artwork.isPaintedOver(patch, { object: text.objectAt(start) });
     const older = words.filter(isOlder).map(text.lettersOf);
-    if (older.length <= words.length * MIN_COVERED_SHARE) return [];
-    // A stamp or a note lands anywhere, and what it hides still binds.
-    if (older.some((letters) => cutsWord(patch, letters))) return [];
-    if (isFramed(page, patch, artwork.shapes)) return [];
+    if (older.length <= words.length * MIN_COVERED_SHARE) return {};
 
     const typed = new Set(words.filter((word) => !isOlder(word)));
-    const isTypedOver = (letter: Letter) =>
-      typed.size > 0 &&
-      text
-        .wordsIn(widen(letter, letter.word.size, letter.word.size))
-        .filter((word) => typed.has(word))
+    const typedNear = (letter: Letter) =>
+      (typed.size > 0 ? text.wordsIn(widen(letter, letter.word.size, letter.word.size)) : [])
+        .filter((word) => typed.has(word) && word.size < letter.word.size * 2)
         .flatMap(text.lettersOf)
-        .some(
-          (other) =>
-            other.word.size < letter.word.size * 2 && touches(other, letter, other.word.size * 0.3),
-        );
-    // A patch may be clipped or see-through, so the page as shown has the last word.
-    return older
-      .map((letters) => letters.filter((letter) => hides(patch, letter)))
-      .filter((hidden) => hidden.every((letter) => isTypedOver(letter) || looksBlank(letter)))
-      .flat();
+        .filter((other) => touches(other, letter, other.word.size * 0.3));
+    const hidden = older.map((letters) => letters.filter((letter) => hides(patch, letter)));
+    const isWhiteOut =
+      isWhite(page, patch) &&
+      fits(patch, older.flat()) &&
+      !isFromWebPage(page, patch, text.turn) &&
+      !older.some((letters) => cutsWord(patch, letters)) &&
+      !isFramed(page, patch, artwork.shapes);
+    if (isWhiteOut) {
+      // A patch may be clipped or see-through, so the page as shown has the last word.
+      const isGone = (letter: Letter) => typedNear(letter).length > 0 || looksBlank(letter);
+      return { whitedOut: hidden.filter((letters) => letters.every(isGone)).flat() };
+    }
+    const isOverprinted = (letter: Letter) =>
+      /\p{L}/u.test(letter.text) && typedNear(letter).some((other) => spansCenterOf(other, letter));
+    const overprinted = hidden.filter((letters) => letters.some(isOverprinted));
+    return overprinted.length < MIN_OVERPRINTED_WORDS ? {} : { overlay: [...typed] };
   };
 
-  return artwork.shapes
+  const patches = artwork.shapes
     .filter(({ followsText, kind }) => followsText && kind === 'solid')
-    .filter((shape) => shape.thickness >= MIN_PATCH_POINTS && isWhite(page, shape))
-    .flatMap(lettersUnder);
+    .filter(({ thickness }) => thickness >= MIN_PATCH_POINTS)
+    .map(judge);
+  return {
+    whitedOut: patches.flatMap(({ whitedOut = [] }) => whitedOut),
+    overlay: patches.flatMap(({ overlay = [] }) => overlay),
+  };
 };

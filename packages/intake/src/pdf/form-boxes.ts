@@ -47,6 +47,7 @@ export const findDrawnOver = (artwork: Artwork, text: PageText) =>
         Math.min(widthOf(mark), heightOf(mark)) > size * MIN_TICK_EMS &&
         Math.max(widthOf(mark), heightOf(mark)) < size * MAX_TICK_EMS &&
         artwork.isPaintedOver(mark, sign);
+      text.countComparisons(artwork.shapes.length);
       return (
         artwork.shapes.some(isDrawnTick) ||
         text.wordsIn(inside).some((word) => word.text.length <= 3 && !sharesRow(word, sign.word))

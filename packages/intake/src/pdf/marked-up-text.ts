@@ -1,4 +1,5 @@
 import type { Box } from '../layout/boxes';
+import { sum } from '../statistics';
 import { findCorrection, placeInsertion } from './added-text';
 import type { AnnotatedPage } from './annotations';
 import { turnBox } from './boxes';
@@ -6,6 +7,7 @@ import { findCovered } from './covered-text';
 import { asWord, findDrawnOver, signsUnder } from './form-boxes';
 import { undoLetterSpacing } from './letter-spacing';
 import type { Artwork } from './page-artwork';
+import { checkWordCount } from './page-limits';
 import { indexText, type Letter, type PageText } from './page-text';
 import { collectWords, withTextPage, type Edits, type PdfWord } from './page-words';
 import { findStruck } from './struck-text';
@@ -42,7 +44,8 @@ const applyMarkup = (page: AnnotatedPage, unturned: Artwork, text: PageText, edi
     replace(letters.slice(0, 1), typed.map((word) => word.text).join(' '));
   }
   replace(findDrawnOver(artwork, text), '•');
-  replace(findCovered(page, artwork, text), '');
+  const { whitedOut, overlay } = findCovered(page, artwork, text);
+  replace(whitedOut, '');
   for (const caret of upright(page.annotations.insertions)) {
     const insertion = placeInsertion(caret, text, shown);
     if (insertion) replace([insertion.letter], insertion.text);
@@ -50,15 +53,17 @@ const applyMarkup = (page: AnnotatedPage, unturned: Artwork, text: PageText, edi
   const boxes = upright(page.annotations.checkBoxes);
   for (const box of boxes) replace(signsUnder(box, text), '');
   return {
+    overlay,
     checkBoxes: boxes.flatMap((box) => asWord(box, text)),
     struckBoxes: struck.map((letters) => turnBox(inkBox(letters), 4 - text.turn)),
   };
 };
 
-/** A page's words in each direction as its markup leaves them, and the places that are struck out. */
+/** A page's words as its markup leaves them, in layers that are read apart, and the struck places. */
 export const readMarkedUpWords = (page: AnnotatedPage, artwork: Artwork) =>
   withTextPage(page, (textPage) => {
     const printed = collectWords(page, textPage);
+    checkWordCount(sum(printed.map((words) => words.length)));
     const edits: Edits = new Map();
     const markup = printed.map((words, turn) =>
       words.length > 0
@@ -69,8 +74,14 @@ export const readMarkedUpWords = (page: AnnotatedPage, artwork: Artwork) =>
     const followsTypedSpace = ({ followsSpace, start }: PdfWord) =>
       followsSpace && !page.direct.FPDFText_IsGenerated(textPage, start - 1);
     for (const words of edited) undoLetterSpacing(words, followsTypedSpace);
+    const overlay = new Set(
+      markup.flatMap((found) => found?.overlay ?? []).map(({ start }) => start),
+    );
     return {
-      wordsByTurn: edited.map((words, turn) => words.concat(markup[turn]?.checkBoxes ?? [])),
+      layers: edited.flatMap((words, turn) => [
+        words.filter(({ start }) => !overlay.has(start)).concat(markup[turn]?.checkBoxes ?? []),
+        words.filter(({ start }) => overlay.has(start)),
+      ]),
       struckBoxes: markup.flatMap((found) => found?.struckBoxes ?? []),
     };
   });

@@ -1,7 +1,8 @@
 import { AppError } from '@evenhand/api';
 import { refuseAsDamaged } from '../refusals';
 import { readAnnotations, type AnnotatedPage } from './annotations';
-import { discardPdfium, loadPdfium, type Pdfium } from './pdfium';
+import { checkBeforeReading } from './page-limits';
+import { discardPdfium, loadPdfium, type Pdfium, type PdfPage } from './pdfium';
 
 interface PdfDocument extends Pdfium {
   document: number;
@@ -53,11 +54,25 @@ export const withPdf = async <Result>(file: Uint8Array, use: (pdf: PdfDocument) 
   }
 };
 
-const loadPage = ({ api, document }: PdfDocument, index: number) => {
-  const page = api.FPDF_LoadPage(document, index);
+const withLoadedPage = <Result>(
+  pdf: PdfDocument,
+  index: number,
+  use: (page: PdfPage) => Result,
+) => {
+  const page = pdf.api.FPDF_LoadPage(pdf.document, index);
   if (!page) throw new AppError('file_damaged');
-  return page;
+  try {
+    checkBeforeReading({ ...pdf, page });
+    return use({ ...pdf, page });
+  } finally {
+    pdf.api.FPDF_ClosePage(page);
+  }
 };
+
+/** Whether there was anything to flatten. Even to find that out, PDFium parses the page again. */
+const flatten = ({ api, page }: PdfPage) =>
+  api.FPDFPage_GetAnnotCount(page) > 0 &&
+  api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED;
 
 /** Some programs fill in a field's value and leave the drawing of it to the viewer. */
 const drawFormValues = ({ api, document }: PdfDocument, page: number) => {
@@ -75,17 +90,11 @@ export const withPage = <Result>(
   index: number,
   use: (page: AnnotatedPage) => Result,
 ) => {
-  const { api } = pdf;
-  let page = loadPage(pdf, index);
-  if (api.FPDF_GetFormType(pdf.document) !== NO_FORM) drawFormValues(pdf, page);
-  const annotations = readAnnotations({ ...pdf, page });
-  if (api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED) {
-    api.FPDF_ClosePage(page);
-    page = loadPage(pdf, index);
-  }
-  try {
-    return use({ ...pdf, page, annotations });
-  } finally {
-    api.FPDF_ClosePage(page);
-  }
+  const first = withLoadedPage(pdf, index, (page) => {
+    if (pdf.api.FPDF_GetFormType(pdf.document) !== NO_FORM) drawFormValues(pdf, page.page);
+    const annotations = readAnnotations(page);
+    return flatten(page) ? { annotations } : { result: use({ ...page, annotations }) };
+  });
+  if (!first.annotations) return first.result;
+  return withLoadedPage(pdf, index, (page) => use({ ...page, annotations: first.annotations }));
 };

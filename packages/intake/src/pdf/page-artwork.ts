@@ -1,5 +1,16 @@
 import { heightOf, widthOf, type Box } from '../layout/boxes';
 import { boxAround, type Point } from './boxes';
+import {
+  areaScale,
+  forEachObject,
+  IMAGE,
+  matrixOf,
+  pageArea,
+  PATH,
+  place,
+  TEXT,
+  type Matrix,
+} from './page-objects';
 import { scratchFloat, scratchInteger, type PdfPage } from './pdfium';
 
 /** A picture, or one unbroken stretch of a path. */
@@ -15,40 +26,11 @@ export interface Shape extends Box {
 
 export type Artwork = ReturnType<typeof readArtwork>;
 
-type Matrix = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f', number>;
-
-const TEXT = 1;
-const PATH = 2;
-const IMAGE = 3;
-const GROUP = 5;
 const MOVE = 2;
-const MAX_NESTING = 8;
 /** Rules and boxes have no more segments than this. */
 const BOX_SEGMENTS = 5;
 /** Bounds the work on a map or a page of outlined letters. */
 const MAX_TRACED_SEGMENTS = 20_000;
-
-const place = (matrix: Matrix, x: number, y: number): Point => ({
-  x: matrix.a * x + matrix.c * y + matrix.e,
-  y: matrix.b * x + matrix.d * y + matrix.f,
-});
-
-const areaScale = ({ a, b, c, d }: Matrix) => Math.abs(a * d - b * c);
-
-const matrixOf = (pdfPage: PdfPage, object: number, outer: Matrix): Matrix => {
-  pdfPage.direct.FPDFPageObj_GetMatrix(object, pdfPage.scratch);
-  const at = (index: number) => scratchFloat(pdfPage, index);
-  const { a, b, c, d } = outer;
-  const origin = place(outer, at(4), at(5));
-  return {
-    a: a * at(0) + c * at(1),
-    b: b * at(0) + d * at(1),
-    c: a * at(2) + c * at(3),
-    d: b * at(2) + d * at(3),
-    e: origin.x,
-    f: origin.y,
-  };
-};
 
 const traceStretches = (pdfPage: PdfPage, object: number, matrix: Matrix) => {
   const { direct: api, scratch } = pdfPage;
@@ -84,7 +66,6 @@ const tracePath = (
 
 /** What a page shows besides text, and the order in which everything on it is painted. */
 export const readArtwork = (pdfPage: PdfPage) => {
-  const { direct: api, page } = pdfPage;
   const objects: number[] = [];
   const shapes: Shape[] = [];
   let hasText = false;
@@ -92,12 +73,11 @@ export const readArtwork = (pdfPage: PdfPage) => {
   let allSegments = 0;
   let curveSegments = 0;
 
-  const visit = (object: number, outer: Matrix, depth: number) => {
+  forEachObject(pdfPage, (object, type, outer) => {
     objects.push(object);
-    const type = api.FPDFPageObj_GetType(object);
     hasText ||= type === TEXT;
     if (type === PATH) {
-      const segments = api.FPDFPath_CountSegments(object);
+      const segments = pdfPage.direct.FPDFPath_CountSegments(object);
       if (segments > BOX_SEGMENTS) curveSegments += segments;
       if ((allSegments += segments) > MAX_TRACED_SEGMENTS) return;
       shapes.push(...tracePath(pdfPage, object, matrixOf(pdfPage, object, outer), hasText));
@@ -113,26 +93,15 @@ export const readArtwork = (pdfPage: PdfPage) => {
         thickness: Infinity,
         followsText: hasText,
       });
-    } else if (type === GROUP && depth <= MAX_NESTING) {
-      const matrix = matrixOf(pdfPage, object, outer);
-      for (let index = 0, count = api.FPDFFormObj_CountObjects(object); index < count; index++) {
-        visit(api.FPDFFormObj_GetObject(object, index), matrix, depth + 1);
-      }
     }
-  };
-
-  const unmoved = { a: 1, b: 0, c: 0, d: 1, e: 0, f: 0 };
-  for (let index = 0, count = api.FPDFPage_CountObjects(page); index < count; index++) {
-    visit(api.FPDFPage_GetObject(page, index), unmoved, 0);
-  }
+  });
 
   let order: Map<number, number> | undefined;
   const isPaintedOver = (upper: { object: number }, lower: { object: number }) => {
     order ??= new Map(objects.map((object, index) => [object, index]));
     return (order.get(upper.object) ?? 0) > (order.get(lower.object) ?? Infinity);
   };
-  const pageArea = api.FPDF_GetPageWidthF(page) * api.FPDF_GetPageHeightF(page);
-  return { shapes, isPaintedOver, imageShare: imageArea / pageArea, curveSegments };
+  return { shapes, isPaintedOver, imageShare: imageArea / pageArea(pdfPage), curveSegments };
 };
 
 /** Each part runs from 0 to 1. */

@@ -1,6 +1,6 @@
-import { AppError } from '@evenhand/api';
 import { touches, type Box } from '../layout/boxes';
 import { range } from '../lists';
+import { createComparisonCounter } from './page-limits';
 import { isLineEnd, toCharacter, turnedSide, type PdfWord } from './page-words';
 import type { PdfPage } from './pdfium';
 
@@ -17,8 +17,9 @@ export type PageText = ReturnType<typeof indexText>;
 const SMALL_LETTER_EMS = 0.5;
 /** Letters taller than this, in points, are a watermark's. */
 const MAX_LETTER_HEIGHT = 20;
-/** Each mark looks up the letters near it. A full page struck word by word needs under half of this. */
-const MAX_LOOKUPS = 2_000_000;
+/** About what callers go on to spend on each word or letter that they look up. */
+const COMPARISONS_PER_FIND = 20;
+const ROWS_PER_COMPARISON = 4;
 
 const boxOf = ({ left, right, baseline, size }: PdfWord): Box => ({
   left,
@@ -37,12 +38,16 @@ export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], 
     else rows.push({ baseline: word.baseline, words: [word] });
   }
 
+  const countComparisons = createComparisonCounter();
+
   const wordsIn = (box: Box) => {
     const found: PdfWord[] = [];
     for (const row of rows) {
       if (row.baseline <= box.top || row.baseline > box.bottom + MAX_LETTER_HEIGHT) continue;
+      countComparisons(row.words.length);
       for (const word of row.words) if (touches(boxOf(word), box)) found.push(word);
     }
+    countComparisons(rows.length / ROWS_PER_COMPARISON + found.length * COMPARISONS_PER_FIND);
     return found;
   };
 
@@ -60,16 +65,12 @@ export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], 
     });
 
   const known = new Map<PdfWord, Letter[]>();
-  let lookups = 0;
   const lettersOf = (word: PdfWord) => {
     const letters = known.get(word) ?? readLetters(word);
     known.set(word, letters);
-    if ((lookups += letters.length) <= MAX_LOOKUPS) return letters;
-    throw new AppError(
-      'file_too_large',
-      'This PDF has too many marks on it. Send a clean copy or photos of the pages.',
-    );
+    countComparisons(letters.length * COMPARISONS_PER_FIND);
+    return letters;
   };
 
-  return { turn, words, wordsIn, objectAt, lettersOf };
+  return { turn, words, wordsIn, objectAt, lettersOf, countComparisons };
 };

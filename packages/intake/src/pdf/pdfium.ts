@@ -15,6 +15,7 @@ export interface Pdfium {
 }
 
 export interface PdfPage extends Pdfium {
+  document: number;
   page: number;
 }
 
@@ -65,6 +66,19 @@ const start = async (): Promise<Pdfium> => {
 };
 
 export const loadPdfium = () => (started ??= start());
+
+/** For calls that give a text's length in bytes, and copy it to an address that has room for it. */
+export const readString = (
+  { api, memory }: Pdfium,
+  copy: (address: number, room: number) => number,
+) => {
+  const length = copy(0, 0);
+  const address: number = api.pdfium.wasmExports.malloc(length);
+  copy(address, length);
+  const text = Buffer.from(memory.HEAPU8.subarray(address, address + length - 2));
+  api.pdfium.wasmExports.free(address);
+  return text.toString('utf16le');
+};
 
 export const scratchInteger = ({ memory, scratch }: Pdfium, index: number) =>
   memory.HEAP32[scratch / 4 + index] ?? 0;

@@ -4,6 +4,7 @@ import { range } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
 import { clamp } from '../statistics';
 import { boxAround, type Point } from './boxes';
+import { checkBeforeDrawing } from './page-limits';
 import { scratchInteger, type PdfPage } from './pdfium';
 
 const MAX_SIDE = 20_000;
@@ -11,7 +12,9 @@ const GRAY_FORMAT = 1;
 const WHITE = 0xffffffff;
 
 /** The page in about so many pixels, whatever size the file claims that its paper is. */
-export const rasterize = ({ api, memory, page }: PdfPage, pixelCount: number): GrayImage => {
+export const rasterize = (pdfPage: PdfPage, pixelCount: number): GrayImage => {
+  checkBeforeDrawing(pdfPage);
+  const { api, memory, page } = pdfPage;
   const [pageWidth, pageHeight] = [api.FPDF_GetPageWidthF(page), api.FPDF_GetPageHeightF(page)];
   const scale = Math.sqrt(pixelCount / (pageWidth * pageHeight));
   // PDFium pads each row to four bytes.

@@ -1,5 +1,5 @@
 import { heightOf, middleOf, spansCenterOf, touches, widthOf, type Box } from '../layout/boxes';
-import type { Word } from '../layout/rows';
+import { sharesRow, type Word } from '../layout/rows';
 import { shareOf } from '../statistics';
 import type { AnnotatedPage } from './annotations';
 import { turnBox } from './boxes';
@@ -29,16 +29,16 @@ const isSameLength = (a: Box, b: Box) => Math.abs(widthOf(a) - widthOf(b)) < 0.2
 const lettersAlong = (line: Box, text: PageText, canStrike: (word: Word) => boolean) => {
   const level = middleOf(line);
   const crossed = (left: number, right: number) =>
-    text.wordsIn({ left, top: level, right, bottom: level }).filter(canStrike).map(text.lettersOf);
-  const words = crossed(line.left, line.right);
+    text.wordsIn({ left, top: level, right, bottom: level }).filter(canStrike);
+  const words = crossed(line.left, line.right).map(text.lettersOf);
   if (words.length === 0) return [];
 
-  const row = crossed(-Infinity, Infinity).flat();
   const isAtLetterEdge = (end: number) =>
-    row.every(({ right }) => right < end) ||
-    row.some(({ left, right }) =>
-      [left, right].some((edge) => Math.abs(edge - end) < PIXEL_POINTS),
-    );
+    crossed(end - PIXEL_POINTS, end + PIXEL_POINTS)
+      .flatMap(text.lettersOf)
+      .some(({ left, right }) =>
+        [left, right].some((edge) => Math.abs(edge - end) < PIXEL_POINTS),
+      ) || crossed(end, Infinity).length === 0;
   const isCrossed = (letter: Letter) => spansCenterOf(line, letter);
   return isAtLetterEdge(line.left) && isAtLetterEdge(line.right)
     ? words.flat().filter(isCrossed)
@@ -57,6 +57,14 @@ const isPartOfDrawing = (line: Shape, joined: Shape[]) =>
       (widthOf(other) < MAX_RULE_POINTS && heightOf(other) > MAX_RULE_POINTS) ||
       (other.kind === 'outline' && heightOf(other) > 0 && !spansCenterOf(other, line)),
   );
+
+/** Where lines are set close, an underline runs through the line below. */
+const underlinesRowAbove = (line: Shape, { word }: Letter, text: PageText) => {
+  const level = middleOf(line);
+  return text
+    .wordsIn({ ...line, top: level - (word.baseline - level), bottom: level })
+    .some((above) => above.baseline < level && !sharesRow(above, word));
+};
 
 /** Tells a strike from a rule, a blank or a highlight that happens to cross the letters. */
 const isStrike = (page: AnnotatedPage, artwork: Artwork, line: Shape, letters: Letter[]) => {
@@ -102,7 +110,9 @@ export const findStruck = (page: AnnotatedPage, artwork: Artwork, text: PageText
     .filter((shape) => widthOf(shape) > heightOf(shape))
     .map((line) => {
       const letters = lettersAlong(line, text, (word) => runsThrough(line, word));
-      return letters.length > 0 && isStrike(page, artwork, line, letters) ? letters : [];
+      if (!letters[0] || underlinesRowAbove(line, letters[0], text)) return [];
+      text.countComparisons(artwork.shapes.length * 2);
+      return isStrike(page, artwork, line, letters) ? letters : [];
     });
   return [...marked, ...drawn].filter((letters) => letters.length > 0);
 };

@@ -52,7 +52,7 @@ const judgeLayer = ({ imageShare, curveSegments }: Artwork, text: string): TextL
 export const readTextLayer = (page: AnnotatedPage): TextLayer => {
   const artwork = readArtwork(page);
   const text = readMarkedUpWords(page, artwork)
-    .wordsByTurn.flatMap(apartFromStamps)
+    .layers.flatMap(apartFromStamps)
     .sort((a, b) => b.length - a.length)
     .map((words) => closeUpStruck(layOut(words)))
     .filter(Boolean)

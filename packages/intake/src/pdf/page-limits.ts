@@ -1,0 +1,64 @@
+import { AppError } from '@evenhand/api';
+import { areaScale, forEachObject, pageArea, TEXT, type Matrix } from './page-objects';
+import { scratchFloat, type PdfPage } from './pdfium';
+
+// PDFium can't be stopped in mid-call, so what would make a call slow is counted beforehand.
+const MAX_ANNOTATIONS = 1000;
+/** Some programs store each letter as a piece of its own. */
+const MAX_TEXT_PIECES = 100_000;
+/** PDFium compares each piece with all those before it on its line. */
+const MAX_PIECES_IN_LINE = 1000;
+/** About as many as a whole scan may hold. */
+const MAX_WORDS = 60_000;
+/** How many times over the things on a page may cover it. */
+const MAX_COATS = 500;
+/** Each mark is compared with what is near it. This allows a page that is struck word by word. */
+const MAX_COMPARISONS = 20_000_000;
+
+const checkCount = (count: number, limit: number) => {
+  if (count > limit) {
+    throw new AppError(
+      'file_too_large',
+      'A page of this PDF has too much on it. Send a simpler copy or photos of the pages.',
+    );
+  }
+};
+
+const boundsOf = (pdfPage: PdfPage, object: number) => {
+  const { direct: api, scratch } = pdfPage;
+  api.FPDFPageObj_GetBounds(object, scratch, scratch + 4, scratch + 8, scratch + 12);
+  const bottom = scratchFloat(pdfPage, 1);
+  const width = scratchFloat(pdfPage, 2) - scratchFloat(pdfPage, 0);
+  return { bottom, width, height: scratchFloat(pdfPage, 3) - bottom };
+};
+
+export const checkBeforeReading = (pdfPage: PdfPage) => {
+  checkCount(pdfPage.direct.FPDFPage_GetAnnotCount(pdfPage.page), MAX_ANNOTATIONS);
+  let pieces = 0;
+  let line: { group?: Matrix; bottom: number; pieces: number } = { bottom: 0, pieces: 0 };
+  forEachObject(pdfPage, (object, type, group) => {
+    if (type !== TEXT) return;
+    const { bottom, height } = boundsOf(pdfPage, object);
+    if (group !== line.group || Math.abs(bottom - line.bottom) > height)
+      line = { group, bottom, pieces: 0 };
+    checkCount(++line.pieces, MAX_PIECES_IN_LINE);
+    checkCount(++pieces, MAX_TEXT_PIECES);
+  });
+};
+
+export const checkBeforeDrawing = (pdfPage: PdfPage) => {
+  const area = pageArea(pdfPage);
+  let coats = 0;
+  forEachObject(pdfPage, (object, _, outer) => {
+    const { width, height } = boundsOf(pdfPage, object);
+    coats += Math.min((width * height * areaScale(outer)) / area, 1);
+    checkCount(coats, MAX_COATS);
+  });
+};
+
+export const checkWordCount = (words: number) => checkCount(words, MAX_WORDS);
+
+export const createComparisonCounter = () => {
+  let total = 0;
+  return (comparisons: number) => checkCount((total += comparisons), MAX_COMPARISONS);
+};
