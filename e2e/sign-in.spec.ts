@@ -1,4 +1,5 @@
 import { expect, expectAccessible, newEmail, test } from './support/fixtures';
+import { endSessionDuringSave } from './support/session';
 
 const openEmailForm = async (page) => {
   await page.goto('/');
@@ -81,9 +82,7 @@ test('a session that the server has ended leads back to Welcome', async ({
   api,
   openApp,
 }) => {
-  await openApp('Account');
-  await page.getByRole('button', { name: 'Edit profile' }).click();
-  await api.post('/auth/sign-out');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await openApp();
+  await endSessionDuringSave(page, api);
   await expect(page.getByText('Sign in with the same email')).toBeVisible();
 });
