@@ -8,7 +8,9 @@ process.once('disconnect', () => process.kill(process.pid));
 
 await runProcess(async () => {
   const database = await createScratchDatabase();
-  const api = await startDevServer({ databaseUrl: database.url }).catch(async (error: unknown) => {
+  // Cold, it could take longer over the first scan than a test waits.
+  const options = { databaseUrl: database.url, warm: true };
+  const api = await startDevServer(options).catch(async (error: unknown) => {
     await database.drop();
     throw error;
   });
