@@ -15,8 +15,9 @@ import {
 } from '../../components';
 import { dropRoutes } from '../../navigation/dropRoutes';
 import { useAppNavigation } from '../../navigation/routes';
-import { useCases } from '../../services/sync/useRecords';
+import { useCaseFiles } from '../../services/sync/useRecords';
 import { showErrorToast } from '../../stores/toastStore';
+import { CaseChoice } from './fill/CaseChoice';
 import { caseForPaper } from './fill/matchCase';
 import { isPaperRoute } from './isPaperRoute';
 import { PaperFields } from './PaperFields';
@@ -35,7 +36,7 @@ export const PaperReport = ({ paper, header, note, draftId, caseId }: PaperRepor
   const navigation = useAppNavigation();
   const { icon, tone, title, meaning, askTheClerk, startLabel } = PAPER_KINDS[paper.kind];
   const isContract = paper.kind === 'contract';
-  const itsCase = caseForPaper(useCases().data ?? [], paper, caseId);
+  const itsCase = caseForPaper(useCaseFiles().data ?? [], paper, caseId);
 
   const startCase = () => {
     navigation.navigate('CaseEditor', { paper });
@@ -53,16 +54,7 @@ export const PaperReport = ({ paper, header, note, draftId, caseId }: PaperRepor
             onPress={() => navigation.replace('ScanCapture', { draftId, caseId })}
           />
         ) : itsCase ? (
-          <>
-            <AppText variant="caption" color="soft" align="center" numberOfLines={1}>
-              Your case: {itsCase.title}
-            </AppText>
-            <Button
-              label="Fill in this case"
-              onPress={() => navigation.navigate('FillCase', { caseId: itsCase.id, paper })}
-            />
-            <Button label="Start a new case instead" kind="text" size="small" onPress={startCase} />
-          </>
+          <CaseChoice paper={paper} file={itsCase} onStartCase={startCase} />
         ) : (
           <Button label={startLabel ?? 'Confirm the details'} onPress={startCase} />
         )

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import type { CaseFile } from '../../../services/sync/caseFiles';
 import { WithCase } from '../../cases/WithCase';
 import { isAboutAnotherSuit } from './matchCase';
+import { mayBeAnotherSuit } from './mayBeAnotherSuit';
 import { isSuing } from './paperDetails';
 import { useFillCase } from './useFillCase';
 
@@ -25,8 +26,15 @@ const EFFECT_LOOKS = {
   kept: { tone: 'neutral', icon: 'calendar-outline' },
 } as const;
 
+const doubtAbout = (paper: Paper, file: CaseFile) => {
+  if (isAboutAnotherSuit(paper, file.case)) return 'These papers have another case number';
+  if (isSuing(file.case)) return 'In this case you are the one suing';
+  return mayBeAnotherSuit(paper, file) && 'These papers may not belong to this case';
+};
+
 const FillCase = ({ file, paper }: { file: CaseFile; paper: Paper }) => {
   const { details, effects, hasChanges, needsServiceDay, tick, save } = useFillCase(file, paper);
+  const doubt = doubtAbout(paper, file);
 
   return (
     <Screen
@@ -35,18 +43,11 @@ const FillCase = ({ file, paper }: { file: CaseFile; paper: Paper }) => {
         <Button label={hasChanges ? 'Save to case' : 'Continue without changes'} onPress={save} />
       }
     >
-      {isAboutAnotherSuit(paper, file.case) && (
+      {doubt && (
         <Notice
           tone="amber"
-          title="These papers have another case number"
-          message="If they are for another lawsuit, go back and start a new case, so that it gets its own deadline."
-        />
-      )}
-      {isSuing(file.case) && (
-        <Notice
-          tone="amber"
-          title="In this case you are the one suing"
-          message="If these papers sue you, go back and start a new case, so that it gets its own deadline."
+          title={doubt}
+          message="If this is a new lawsuit against you, go back and start a new case, so that it gets its own deadline."
         />
       )}
       {details.length === 0 ? (

@@ -4,6 +4,7 @@ import { createSync } from '../../../services/sync/createSync';
 import { saveCase } from '../../cases/saveCase';
 import { deadlineEffects } from './deadlineEffects';
 import { caseForPaper } from './matchCase';
+import { mayBeAnotherSuit } from './mayBeAnotherSuit';
 import { fillFromPaper } from './paperDetails';
 
 const SUMMONS = {
@@ -58,7 +59,8 @@ test.each(['summons', 'eviction', 'default', 'collection_letter', 'unknown'])(
     const dates = { appearOn: '2027-02-01', hearingOn: '2027-03-01' };
     const typed = open({ ...SUMMONS, ...dates, opposingParty: 'The bank', judgment: 'entered' });
     const unread = { court: null, caseNumber: null, plaintiff: null, amountCents: null };
-    expect(fill({ ...unread, kind })).toMatchObject({ details: [], filled: typed });
+    const type = kind === 'eviction' ? 'other' : typed.type;
+    expect(fill({ ...unread, kind }).filled).toEqual({ ...typed, type });
   },
 );
 
@@ -73,10 +75,65 @@ test('a paper with another case number ticks nothing', () => {
 });
 
 test('a paper finds its case by number, however that was typed', () => {
-  const cases = [open({}), open({ caseNumber: 'jp 27 104' })];
-  expect(caseForPaper(cases, SUMMONS)).toBe(cases[1]);
-  expect(caseForPaper(cases, SUMMONS, cases[0].id)).toBe(cases[0]);
-  expect(caseForPaper(cases, { ...SUMMONS, caseNumber: null })).toBeUndefined();
+  const files = [{ case: open({}) }, { case: open({ caseNumber: 'jp 27 104' }) }];
+  expect(caseForPaper(files, SUMMONS)).toBe(files[1]);
+  expect(caseForPaper(files, SUMMONS, files[0].case.id)).toBe(files[0]);
+  expect(caseForPaper(files, { ...SUMMONS, caseNumber: null })).toBeUndefined();
+  expect(caseForPaper(files, { kind: 'unknown' }, files[0].case.id)).toBeUndefined();
+});
+
+test.each([
+  ['another state', { type: 'contract', state: 'CA' }, {}, 'Jan 18'],
+  ['another court', { court: 'district' }, {}, 'Jan 18'],
+  ['a later printed date', { appearOn: '2027-03-01' }, { appearOn: '2027-02-01' }, 'Feb 1'],
+  [
+    'the small claims type',
+    { type: 'small_claims', role: 'defendant', state: 'NY' },
+    { state: 'NY', court: 'nyc_civil' },
+    'Jan 25',
+  ],
+])("a case with %s gets the summons's own deadline", (_, facts, paper, day) => {
+  open({ servedOn: '2027-01-04', ...facts });
+  expect(fill(paper).effects).toMatchObject([
+    { text: expect.stringMatching(`(for|to) Mon, ${day},`) },
+  ]);
+});
+
+test('a court paper reopens a closed case, which would hide its deadline', () => {
+  open({ type: 'contract', status: 'closed' });
+  expect(fill().filled.status).toBe('open');
+  expect(fill({ kind: 'collection_letter' }).filled.status).toBe('closed');
+});
+
+test("an eviction does not keep a debt suit's estimate", () => {
+  open(SERVED);
+  expect(fill({ kind: 'eviction', court: null })).toMatchObject({
+    filled: { type: 'other' },
+    effects: [{ outcome: 'removed' }],
+  });
+});
+
+test.each([
+  [false, {}],
+  [false, { type: 'contract', state: 'CA', status: 'closed' }],
+  [false, { caseNumber: 'JP-27-104', filedOn: '2027-01-05', court: 'district' }],
+  [true, { caseNumber: 'JP-26-9' }],
+  [true, { type: 'small_claims', role: 'plaintiff' }],
+  [true, { filedOn: '2027-01-05' }],
+  [true, { judgment: 'entered' }],
+  [true, { status: 'closed' }],
+  [true, { state: 'CA' }],
+  [true, { court: 'district' }],
+  [true, { type: 'other', appearOn: '2027-03-01' }],
+])('that a summons may start another lawsuit is %s for %j', (expected, facts) => {
+  open(facts);
+  expect(mayBeAnotherSuit(SUMMONS, file())).toBe(expected);
+});
+
+test('a summons may start another lawsuit once the answer is marked done', () => {
+  open({ servedOn: '2027-01-04' });
+  sync.save('deadlines', { ...file().deadlines[0], done: true });
+  expect(mayBeAnotherSuit(SUMMONS, file())).toBe(true);
 });
 
 test('a summons makes a lawsuit of a dispute, with its printed date as the deadline', () => {
@@ -116,8 +173,8 @@ test('the hour stays with its day, and does not pass to another', () => {
 test('a move is foretold with both dates, and nothing is saved by that', () => {
   open(SERVED);
   const before = file();
-  expect(fill().effects).toMatchObject([{ outcome: 'kept' }]);
-  const { effects, filled } = fill({}, { Court: true });
+  expect(fill({}, { Court: false }).effects).toMatchObject([{ outcome: 'kept' }]);
+  const { effects, filled } = fill();
   expect(effects).toMatchObject([
     { outcome: 'moved', text: expect.stringMatching(/from Mon, Jan 25.* to Mon, Jan 18/) },
   ]);
@@ -128,12 +185,12 @@ test('a move is foretold with both dates, and nothing is saved by that', () => {
 
 test('a deadline that another state cannot count is foretold as removed', () => {
   open(SERVED);
-  const { effects, filled } = fill({ state: 'OH', court: null }, { State: true });
+  const { effects, filled } = fill({ state: 'OH', court: null });
   expect([filled.court, effects]).toMatchObject([null, [{ outcome: 'removed' }]]);
 });
 
 test('a deadline that the user set stays', () => {
   open(SERVED);
   sync.save('deadlines', { ...file().deadlines[0], followsCase: false, estimate: false });
-  expect(fill({}, { Court: true }).effects).toMatchObject([{ outcome: 'kept' }]);
+  expect(fill().effects).toMatchObject([{ outcome: 'kept' }]);
 });

@@ -1,4 +1,5 @@
 import type { Case, Paper } from '@evenhand/api';
+import type { CaseFile } from '../../../services/sync/caseFiles';
 
 const bareNumberOf = ({ caseNumber }: Paper | Case) =>
   caseNumber?.toUpperCase().replace(/[^A-Z\d]/g, '');
@@ -8,7 +9,10 @@ export const isAboutAnotherSuit = (paper: Paper, facts: Case): boolean => {
   return Boolean(printed && saved) && printed !== saved;
 };
 
+export const hasSameNumber = (paper: Paper, facts: Case): boolean =>
+  Boolean(bareNumberOf(paper)) && bareNumberOf(paper) === bareNumberOf(facts);
+
 /** The case that a paper was added from, or else the one with its case number. */
-export const caseForPaper = (cases: Case[], paper: Paper, caseId?: string) =>
-  cases.find(({ id }) => id === caseId) ??
-  cases.find((facts) => bareNumberOf(paper) && bareNumberOf(paper) === bareNumberOf(facts));
+export const caseForPaper = (files: CaseFile[], paper: Paper, caseId?: string) =>
+  files.find((file) => file.case.id === caseId && paper.kind !== 'unknown') ??
+  files.find((file) => hasSameNumber(paper, file.case));

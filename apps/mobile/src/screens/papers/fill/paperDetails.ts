@@ -1,6 +1,6 @@
 import { caseSchema, formatCents, STATE_NAMES, type Case, type Paper } from '@evenhand/api';
-import { formatDay, formatTime, isDefending } from '@evenhand/law';
-import { CASE_TYPE_LABELS, JUDGMENT_LABELS } from '../../../constants/cases';
+import { courtsOf, formatDay, formatTime, isDefending } from '@evenhand/law';
+import { CASE_STATUS_LABELS, CASE_TYPE_LABELS, JUDGMENT_LABELS } from '../../../constants/cases';
 import { courtNameOf } from '../../cases/courtNameOf';
 import { caseFromPaper, isInCourt, mayPrintDate } from '../../cases/editor/caseForm';
 import { isAboutAnotherSuit } from './matchCase';
@@ -11,6 +11,7 @@ export type PaperDetail = {
   value: string;
   replaces: string | null;
   isTicked: boolean;
+  decidesDeadline: boolean;
 };
 
 /** The boxes that the user has ticked or unticked, by label. */
@@ -21,7 +22,8 @@ type Reading = {
   show: (facts: Case) => string | null | undefined;
   /** Nothing where the paper is silent, or this does not apply to such a case. */
   change: (paper: Paper, facts: Case) => Partial<Case> | false;
-  isTickedOverTyped?: boolean;
+  /** Left as it was typed, this could hide the answer deadline or make it late. */
+  decidesDeadline?: (paper: Paper, facts: Case) => boolean;
 };
 
 const showDate = (day: string | null, time: string | null) =>
@@ -32,27 +34,49 @@ const isDateToAppear = (paper: Paper, facts: Case) =>
 
 export const isSuing = (facts: Case) => isInCourt(facts) && !isDefending(facts);
 
+const isFromCourt = ({ kind }: Paper) => ['summons', 'eviction', 'default'].includes(kind);
+
+/** A judgment can be collected through another court than the one that heard the suit. */
+const namesTheSuitsCourt = ({ kind }: Paper, facts: Case) =>
+  kind !== 'default' || !isInCourt(facts);
+
+/** Whether the case's type would count this paper's deadline by the wrong rules, or by none. */
+const hasWrongType = (paper: Paper, facts: Case) => {
+  if (!isDefending(facts)) return !isInCourt(facts) && isFromCourt(paper);
+  if (paper.kind !== 'summons') return paper.kind === 'eviction';
+  // A court's small claims part prints a date. Its other summonses need an answer.
+  const court = paper.state && courtsOf(paper.state).find(({ key }) => key === paper.court);
+  return Boolean(court?.smallClaimsPart) && !paper.appearOn && !facts.appearOn;
+};
+
 /** In order, since the type and the state decide where the rest belongs. */
 const READINGS: Reading[] = [
+  {
+    label: 'Status',
+    show: ({ status }) => CASE_STATUS_LABELS[status],
+    change: (paper, { status }) => isFromCourt(paper) && status === 'closed' && { status: 'open' },
+    decidesDeadline: isFromCourt,
+  },
   {
     label: 'Type',
     show: ({ type }) => CASE_TYPE_LABELS[type],
     change: (paper, facts) => {
       const { type, role } = caseFromPaper(paper);
-      return !isInCourt(facts) && !!type && paper.kind !== 'collection_letter' && { type, role };
+      return hasWrongType(paper, facts) && { type, role };
     },
-    // Left as it was, a dispute that has become a lawsuit would get no answer deadline.
-    isTickedOverTyped: true,
+    decidesDeadline: isFromCourt,
   },
   {
     label: 'State',
     show: (facts) => [STATE_NAMES[facts.state], courtNameOf(facts)].filter(Boolean).join(', '),
     change: ({ state }, facts) => !!state && state !== facts.state && { state, court: null },
+    decidesDeadline: namesTheSuitsCourt,
   },
   {
     label: 'Court',
     show: courtNameOf,
     change: ({ state, court }, facts) => state === facts.state && { court },
+    decidesDeadline: namesTheSuitsCourt,
   },
   {
     label: 'Case number',
@@ -75,6 +99,7 @@ const READINGS: Reading[] = [
     change: (paper, facts) =>
       isDateToAppear(paper, facts) &&
       paper.appearOn !== facts.appearOn && { appearOn: paper.appearOn, appearTime: null },
+    decidesDeadline: (paper, facts) => (paper.appearOn ?? '') < (facts.appearOn ?? ''),
   },
   {
     label: 'Hearing',
@@ -93,18 +118,19 @@ const READINGS: Reading[] = [
   },
 ];
 
-/** What a paper offers a case, and the case with the ticked details. Blanks start out ticked. */
+/** What a paper offers a case, and the case with the ticked details. */
 export const fillFromPaper = (current: Case, paper: Paper, ticks: Ticks) => {
   const isDoubtful = isAboutAnotherSuit(paper, current);
   const details: PaperDetail[] = [];
   let filled = current;
 
-  for (const { label, show, change, isTickedOverTyped = false } of READINGS) {
+  for (const { label, show, change, ...reading } of READINGS) {
     const changed = { ...filled, ...change(paper, filled) };
     const [value, replaces] = [show(changed), show(filled) || null];
     if (!value || value === replaces || !caseSchema.safeParse(changed).success) continue;
-    const isTicked = ticks[label] ?? (!isDoubtful && (!replaces || isTickedOverTyped));
-    details.push({ label, value, replaces, isTicked });
+    const decidesDeadline = reading.decidesDeadline?.(paper, current) ?? false;
+    const isTicked = ticks[label] ?? (!isDoubtful && (!replaces || decidesDeadline));
+    details.push({ label, value, replaces, isTicked, decidesDeadline });
     if (isTicked) filled = changed;
   }
   return { details, filled };

@@ -9,6 +9,7 @@ import { askToConfirm } from '../../../stores/dialogStore';
 import { saveCase } from '../../cases/saveCase';
 import { isPaperRoute } from '../isPaperRoute';
 import { deadlineEffects, type DeadlineEffect } from './deadlineEffects';
+import { isAboutAnotherSuit } from './matchCase';
 import { fillFromPaper, type Ticks } from './paperDetails';
 
 /** The screen lists these too, but they can be scrolled out of sight. */
@@ -35,7 +36,8 @@ export const useFillCase = (file: CaseFile, paper: Paper) => {
     paper.kind === 'summons' &&
     isDefending(filled) &&
     !filled.filedOn &&
-    !answerDeadlineFor(filled);
+    !isAboutAnotherSuit(paper, filled) &&
+    (!answerDeadlineFor(filled) || !(filled.servedOn ?? paper.appearOn));
 
   const save = async () => {
     if (!(await confirmChanges(effects)) || !navigation.isFocused()) return;
