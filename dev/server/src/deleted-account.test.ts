@@ -52,12 +52,12 @@ test('a session that is signed out or has expired has only ended', async () => {
 
 test('a session or account that a restored backup lacks is not taken for deleted', async () => {
   const { email, id } = await server.newUser();
-  const [backup] = await server.query('select last_value from account_numbers');
+  const [backup] = await server.query('select last_drawn from account_numbers');
   const [laterSession, laterAccount] = [await server.newUser(email), await server.newUser()];
 
   await server.query('delete from sessions where user_id = $1', id);
   await server.query('delete from users where id = $1', laterAccount.id);
-  await server.query(`select setval('account_numbers', $1)`, backup.last_value);
+  await server.query('update account_numbers set last_drawn = $1', backup.last_drawn);
 
   for (const signingIn of [email, email, undefined, undefined]) {
     for (const each of [laterSession, laterAccount]) expect(await refusalOf(each)).toEqual(ENDED);
@@ -66,7 +66,7 @@ test('a session or account that a restored backup lacks is not taken for deleted
 });
 
 test('an empty database takes no account for deleted', async () => {
-  const empty = () => server.query('delete from users; alter sequence account_numbers restart');
+  const empty = () => server.query('delete from users; delete from account_numbers');
   await empty();
   const first = await server.newUser();
   await empty();

@@ -9,7 +9,8 @@ import { newFullAccount, TYPED } from './testing/full-account';
 import { readEveryFile, readEveryTable, textsIn } from './testing/stored-data';
 import { startTestServer } from './testing/test-server';
 
-const OF_NO_USER = /migrations$|key_proofs|_private_(tasks|job_queues|known_crontabs)/;
+const OF_NO_USER =
+  /migrations$|key_proofs|account_numbers|_private_(tasks|job_queues|known_crontabs)/;
 
 let server;
 beforeAll(async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ProductId } from '@evenhand/api';
+import { inTransaction } from '@evenhand/server/db/connect';
 import { saveProfile } from '@evenhand/server/features/account/profile';
 import { signIn } from '@evenhand/server/features/auth/sign-in';
 import { getEntitlement } from '@evenhand/server/features/billing/get-entitlement';
@@ -28,7 +29,9 @@ export const buy = (services: Services, userId: string, productId: ProductId) =>
 
 export const signInWithoutCode = async (services: Services, email: string) => {
   const disclaimerAcceptedAt = new Date().toISOString();
-  const { userId, token } = await signIn(services, { email, disclaimerAcceptedAt });
+  const { userId, token } = await inTransaction(services.db, (tx) =>
+    signIn(tx, services.vault, { email, disclaimerAcceptedAt }),
+  );
   const login = TEST_LOGINS.find((listed) => listed.email === email);
   if (login) await saveProfile(services, userId, login);
   if (login?.pro && !(await getEntitlement(services.db, userId)).pro)

@@ -20,11 +20,13 @@ export const connectDatabase = (connectionString: string, log: Log) => {
 };
 
 export type Database = ReturnType<typeof connectDatabase>;
-export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+type Connection = NodePgDatabase & { $client: pg.PoolClient };
+/** A second one can't be begun inside it, since that would commit it early. */
+export type Transaction = Omit<Connection, 'transaction'>;
 export type Queryable = Database | Transaction;
 
 // Kept with its connection, so that a prepared query is built only once for it.
-const connections = new WeakMap<pg.PoolClient, Transaction>();
+const connections = new WeakMap<pg.PoolClient, Connection>();
 
 /** Use this, not `db.transaction`, which loses a place in the pool for good when `begin` fails. */
 export const inTransaction = async <Result>(

@@ -1,14 +1,18 @@
 import type { ProductId, StateCode } from '@evenhand/api';
-import { bigint, index, integer, pgSequence, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, instant, sealed } from '../columns';
 
-export const accountNumbers = pgSequence('account_numbers');
+/** One row. A sequence would not do, since recovery from a crash or a backup moves it ahead. */
+export const accountNumbers = pgTable('account_numbers', {
+  id: integer().primaryKey().default(1),
+  lastDrawn: integer().notNull(),
+});
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Cleared on deletion, which frees the address before the purge. */
   email: text().unique(),
-  /** Its tokens begin with this. Cleared on deletion, which leaves a gap in `accountNumbers`. */
+  /** Its tokens hold this. Cleared on deletion, which leaves a gap in `accountNumbers`. */
   number: integer().unique(),
   displayName: sealed<string>(),
   state: text().$type<StateCode>(),

@@ -5,15 +5,16 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { preparedQuery, type Slots } from '../../db/prepared-query';
 import { sessions } from '../../db/schema/accounts';
-import { type AccountStore, isOfDeletedAccount, stampAccount } from './account-stamp';
+import type { Services } from '../../services';
+import { isOfDeletedAccount } from './account-stamp';
 
 /** A session ends after this long without use. */
 const IDLE_DAYS = 60;
 
 export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-export const startSession = async ({ db, vault }: AccountStore, userId: string) => {
-  const token = `${await stampAccount({ db, vault }, userId)}.${randomBytes(32).toString('base64url')}`;
+export const startSession = async (db: Queryable, userId: string, stamp: string) => {
+  const token = `${stamp}.${randomBytes(32).toString('base64url')}`;
   const expiresAt = addDays(new Date(), IDLE_DAYS);
   await db.insert(sessions).values({ tokenHash: hashOf(token), userId, expiresAt });
   return { token };
@@ -26,12 +27,13 @@ const selectSession = preparedQuery((db, { tokenHash }: Slots<{ tokenHash: strin
     .where(eq(sessions.tokenHash, tokenHash)),
 );
 
-export const resumeSession = async ({ db, vault }: AccountStore, token: string) => {
+export const resumeSession = async (services: Services, token: string) => {
+  const { db } = services;
   const now = new Date();
   const tokenHash = hashOf(token);
   const [session] = await selectSession(db, { tokenHash });
   const [stamp = ''] = token.split('.');
-  if (!session && (await isOfDeletedAccount({ db, vault }, stamp)))
+  if (!session && (await isOfDeletedAccount(services, stamp)))
     throw new AppError('account_deleted');
   if (!session || session.expiresAt <= now) throw new AppError('no_session');
 

@@ -22,7 +22,7 @@ export const verifyCode = async ({ db, vault }: Services, { code, ...account }: 
       .returning();
     if (sent?.codeDigest !== vault.digest(`${account.email} ${code}`)) return null;
     await tx.delete(signInCodes).where(isForEmail);
-    return signIn({ db: tx, vault }, account);
+    return signIn(tx, vault, account);
   });
   if (!session) throw new AppError('wrong_code');
   return { token: session.token };
