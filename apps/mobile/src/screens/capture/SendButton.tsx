@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { AppText, Button, Column, ProgressBar, Row } from '../../components';
 import { usePalette } from '../../constants/theme';
@@ -8,10 +9,23 @@ import type { Sending } from './useSendDraft';
 
 type SendButtonProps = { label: string; draft: Draft; sending: Sending; onPress: () => void };
 
+const DOUBLE_TAP_MS = 500;
+
+/** Send and Cancel take each other's place, so a double tap would otherwise press both. */
+const useHasJustSwapped = (isPending: boolean) => {
+  const [wasPending, setWasPending] = useState(isPending);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasPending(isPending), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isPending]);
+  return wasPending !== isPending;
+};
+
 /** Once pressed, it gives way to the progress of the reading and then of the upload. */
 export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendButtonProps) => {
   const palette = usePalette();
   const isOnline = useIsOnline();
+  const hasJustSwapped = useHasJustSwapped(sending.isPending);
   const read = pages.length - pageNumbersWhere(pages, 'waiting').length;
   const isAskingUser = sending.uploadedShare === null && read === pages.length;
   if (!sending.isPending || isAskingUser) {
@@ -19,7 +33,7 @@ export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendBu
       <Button
         label={isOnline ? label : 'Needs connection'}
         icon={isOnline ? 'sparkles' : 'cloud-offline'}
-        disabled={!isOnline || sending.isPending}
+        disabled={!isOnline || sending.isPending || hasJustSwapped}
         onPress={onPress}
       />
     );
@@ -52,7 +66,7 @@ export const SendButton = ({ label, draft: { pages }, sending, onPress }: SendBu
       <Button
         label="Cancel"
         kind="outline"
-        disabled={sending.uploadedShare === 1}
+        disabled={sending.uploadedShare === 1 || hasJustSwapped}
         onPress={sending.cancel}
       />
     </Row>
