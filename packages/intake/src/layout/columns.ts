@@ -4,24 +4,28 @@ import { startsMidSentence } from '../text/sentences';
 import type { Gutter } from './gutters';
 import { rowText } from './paragraphs';
 import { pitch, sharesRow, sliceRows, type Row } from './rows';
+import { isSidebar } from './sidebars';
 
 const MIN_COLUMN_CHARACTERS = 22;
+const MIN_PAGE_CHARACTERS = 60;
 const MIN_FLOWING_LINES = 4;
 const OPENS_CELL = /^(?:\p{Lu}[\p{Ll} ]|[$\d])/u;
 
-const isWide = (cells: string[]) =>
+const lengthAt = (cells: string[], share: number) =>
   quantile(
     cells.map((cell) => cell.length),
-    0.7,
-  ) >= MIN_COLUMN_CHARACTERS;
+    share,
+  );
+
+const isWide = (cells: string[]) => lengthAt(cells, 0.7) >= MIN_COLUMN_CHARACTERS;
+
+/** As where two pages share a sheet. Short clauses seldom wrap at this width. */
+const isPageWide = (cells: string[]) =>
+  cells.filter((cell) => cell.length >= MIN_PAGE_CHARACTERS).length >= MIN_FLOWING_LINES;
 
 /** Running text fills its lines, and breaks them in mid-sentence. */
 const flows = (cells: string[]) => {
-  const fullLength =
-    quantile(
-      cells.map((cell) => cell.length),
-      0.85,
-    ) * 0.7;
+  const fullLength = lengthAt(cells, 0.85) * 0.7;
   const full = cells.filter((cell) => cell.length >= fullLength && !cell.includes('___'));
   return (
     full.length >= Math.max(MIN_FLOWING_LINES, cells.length * 0.35) &&
@@ -59,10 +63,15 @@ export const splitColumns = (rows: Row[], gutter: Gutter) => {
   const right = sliceRows(band, gutter.right, Infinity);
   const leftCells = left.map((row) => rowText(row).split('\t').at(-1) ?? '');
   const rightCells = right.map((row) => rowText(row).split('\t')[0] ?? '');
-  const areColumns =
+  const isRunningText =
     isWide(leftCells) &&
     isWide(rightCells) &&
-    (flows(leftCells) || (flows(rightCells) && left.length >= right.length * 0.7)) &&
+    (flows(leftCells) || (flows(rightCells) && left.length >= right.length * 0.7));
+  const areColumns =
+    (isRunningText || [leftCells, rightCells].every(isPageWide)) &&
     (startsMidSentence(rightCells[0] ?? '') || !startTogether(left, right));
-  return areColumns ? [left, right] : undefined;
+  const hasSidebar = isWide(leftCells)
+    ? !isWide(rightCells) && isSidebar(right, left)
+    : isWide(rightCells) && isSidebar(left, right);
+  return areColumns || hasSidebar ? [left, right] : undefined;
 };

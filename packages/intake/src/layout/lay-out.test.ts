@@ -155,6 +155,54 @@ test('reads a table of narrow paragraphs across', () => {
   expect(oneLine(layOut(typeset(lines)))).toBe(rows.flat().join(' '));
 });
 
+const spacedOut = (words, factor) =>
+  words.map((word) => ({ ...word, baseline: word.baseline * factor }));
+
+test.each([
+  ['left', -100],
+  ['right', 340],
+])('reads a menu on the %s apart from the text', (_, left) => {
+  const menu = ['Your plan', 'Refunds', 'Changes', 'Privacy', 'Disputes', 'Contact us'];
+  const lines = CLAUSES.slice(0, 3).flatMap((clause) => [...wrap(clause, 60), '']);
+  const text = layOut([...typeset(lines), ...spacedOut(typeset(menu, left), 1.4)]);
+  expect(oneLine(text)).toContain(CLAUSES.slice(0, 3).join(' '));
+});
+
+test('reads two pages of short clauses on one sheet in turn', () => {
+  const [left, right] = ['Tenant', 'Landlord'].map((party) =>
+    ['Keys', 'Pets', 'Locks', 'Signs', 'Paint'].flatMap((subject) => [
+      subject,
+      `${party} pays for any loss or damage that is done to the premises by`,
+      `${subject.toLowerCase()}.`,
+      'No exceptions.',
+      '',
+    ]),
+  );
+  const text = layOut([...typeset(left), ...typeset(right, 420, 24)]);
+  expect(oneLine(text)).toBe(oneLine([...left, ...right].join(' ')));
+});
+
+test('keeps cells whole in a table with wide line spacing', () => {
+  const lines = [
+    'Late fee    Charged on the day       Added to the rent',
+    '            after rent is due.       for the next month.',
+    '',
+    'Key fee     Charged for each         Taken out of the',
+    '            key that is lost.        deposit.',
+  ];
+  expect(layOut(spacedOut(typeset(lines), 1.5)).split(/\n+/)).toEqual([
+    'Late fee\tCharged on the day after rent is due.\tAdded to the rent for the next month.',
+    'Key fee\tCharged for each key that is lost.\tTaken out of the deposit.',
+  ]);
+});
+
+test('keeps cells whole when their lines are not level', () => {
+  const left = ['The plan goes on', 'automatically.'];
+  const right = ['Cancellation is', 'by mail.'];
+  const words = [...typeset(left), ...typeset(right, 150, -3)];
+  expect(layOut(spacedOut(words, 1.15))).toBe(`${left.join(' ')}\t${right.join(' ')}`);
+});
+
 test('keeps every word exactly once, however the words are scattered', () => {
   const place = fc.record({
     left: fc.nat(600),

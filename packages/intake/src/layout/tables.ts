@@ -1,6 +1,6 @@
 import { neighbors } from '../lists';
-import { quantile } from '../statistics';
-import { endsMidPhrase, startsMidSentence } from '../text/sentences';
+import { clamp, median, quantile } from '../statistics';
+import { endsMidPhrase, endsSentence, startsMidSentence } from '../text/sentences';
 import { columnLimits, type Gutter } from './gutters';
 import { rowText, type Line } from './paragraphs';
 import { pitch, toRow, type Row } from './rows';
@@ -12,6 +12,7 @@ interface TableRow {
 }
 
 const WRAPPED_LINE_EMS = 1.6;
+const MAX_WRAPPED_LINE_EMS = 2;
 const CENTERED_EMS = 0.3;
 const MAX_LABEL_LINES = 4;
 const AMOUNT = /^\$? ?[\d,.]{1,15}%?$|^\$/;
@@ -25,20 +26,31 @@ const splitIntoCells = (row: Row, gutters: Gutter[]) =>
 const runsOn = (above: string, below: string) =>
   endsMidPhrase(above.slice(-8)) || (startsMidSentence(below) && above.split(' ').length > 2);
 
+/** How far apart the lines of one cell may be, which is further in a table that is loosely set. */
+const wrapLimit = (pairs: [Row, Row][]) => {
+  const firstWraps = pairs.filter((pair) => {
+    const [above, below] = [rowText(pair[0]), rowText(pair[1])];
+    return /^\p{Lu}/u.test(above) && !endsSentence(above) && runsOn(above, below);
+  });
+  const usual = firstWraps.length < 2 ? 0 : median(firstWraps.map((pair) => pitch(...pair)));
+  return clamp(usual * 1.08, WRAPPED_LINE_EMS, MAX_WRAPPED_LINE_EMS);
+};
+
 /** Whether a printed line carries on the cells above it, or begins a row of the table. */
-const continues = (tableRow: Row[][], cells: Row[][]) => {
-  const wraps = cells.flatMap(([cell], column) => {
-    const last = tableRow[column]?.at(-1);
+const continues = (open: TableRow, line: TableRow, limit: number) => {
+  const wraps = line.columns.flatMap(([cell], column) => {
+    const last = open.columns[column]?.at(-1);
     if (!cell || !last) return [];
     return [{ column, above: rowText(last), below: rowText(cell), distance: pitch(last, cell) }];
   });
-  if (wraps.some(({ distance }) => distance > WRAPPED_LINE_EMS)) return false;
+  if (wraps.some(({ distance }) => distance > limit)) return false;
+  const isMidSentence = wraps.some(({ above, below }) => runsOn(above, below));
+  if (!isMidSentence && pitch(open.last, line.first) > limit) return false;
   const label = wraps.find(({ column }) => column === 0);
   if (!label) return true;
   if (wraps.some(({ above, below }) => AMOUNT.test(above) && AMOUNT.test(below))) return false;
-  if (startsMidSentence(label.below) || wraps.some(({ above, below }) => runsOn(above, below)))
-    return true;
-  const hasFewerCells = wraps.length < tableRow.filter((lines) => lines.length > 0).length;
+  if (startsMidSentence(label.below) || isMidSentence) return true;
+  const hasFewerCells = wraps.length < open.columns.filter((lines) => lines.length > 0).length;
   return hasFewerCells && !/[:_]$/.test(label.above);
 };
 
@@ -70,10 +82,9 @@ const gather = (parts: TableRow[], belongs: (open: TableRow, part: TableRow) => 
 };
 
 /** The stretches of printed lines that have no cell's padding between them. */
-const findBands = (printed: TableRow[]) => {
-  const [whole] = gather(printed, () => true);
-  const pitches = whole?.columns.flatMap(neighbors).map(([above, below]) => pitch(above, below));
-  const spacing = Math.min(quantile(pitches ?? [], 0.1) * 1.12, WRAPPED_LINE_EMS);
+const findBands = (printed: TableRow[], pairs: [Row, Row][], limit: number) => {
+  const pitches = pairs.map((pair) => pitch(...pair));
+  const spacing = Math.min(quantile(pitches, 0.1) * 1.12, limit);
   return gather(printed, (open, part) =>
     open.columns.some((lines) => {
       const last = lines.at(-1);
@@ -103,15 +114,17 @@ export const tableLines = (rows: Row[], gutters: Gutter[]): Line[] => {
     last: row,
     columns: splitIntoCells(row, gutters),
   }));
+  const pairs = gather(printed, () => true).flatMap(({ columns }) => columns.flatMap(neighbors));
+  const limit = wrapLimit(pairs);
   const wholeRows = new Map(
-    findBands(printed)
+    findBands(printed, pairs, limit)
       .filter(hasLoweredLabel)
       .flatMap((band) => band.parts.map(({ first }) => [first, band] as const)),
   );
-  const tableRows = gather(printed, (open, { first, columns }) =>
-    wholeRows.has(open.last) || wholeRows.has(first)
-      ? wholeRows.get(open.last) === wholeRows.get(first)
-      : pitch(open.last, first) <= WRAPPED_LINE_EMS && continues(open.columns, columns),
+  const tableRows = gather(printed, (open, line) =>
+    wholeRows.has(open.last) || wholeRows.has(line.first)
+      ? wholeRows.get(open.last) === wholeRows.get(line.first)
+      : continues(open, line, limit),
   );
   return tableRows.map(({ first, last, columns }) => ({
     first,
