@@ -44,18 +44,23 @@ const traceStretches = (pdfPage: PdfPage, object: number, matrix: Matrix) => {
   return stretches;
 };
 
-const tracePath = (
-  pdfPage: PdfPage,
-  object: number,
-  matrix: Matrix,
-  followsText: boolean,
-): Shape[] => {
+export const paintOf = (pdfPage: PdfPage, object: number, matrix: Matrix) => {
   const { direct: api, scratch } = pdfPage;
   api.FPDFPath_GetDrawMode(object, scratch, scratch + 4);
   api.FPDFPageObj_GetStrokeWidth(object, scratch + 8);
   const kind = scratchInteger(pdfPage, 0) ? 'solid' : 'outline';
   const isStroked = scratchInteger(pdfPage, 1) !== 0;
   const pen = isStroked ? scratchFloat(pdfPage, 2) * Math.sqrt(areaScale(matrix)) : 0;
+  return { kind, isStroked, pen } as const;
+};
+
+const tracePath = (
+  pdfPage: PdfPage,
+  object: number,
+  matrix: Matrix,
+  followsText: boolean,
+): Shape[] => {
+  const { kind, isStroked, pen } = paintOf(pdfPage, object, matrix);
   return traceStretches(pdfPage, object, matrix).map((points) => {
     const box = boxAround(points);
     const { left, top, right, bottom } = box;

@@ -27,9 +27,9 @@ const notes =
     );
 
 test.each([
-  ['annotations', notes(1001), readTextLayer],
+  ['annotations', notes(5001), readTextLayer],
   ['pieces of text', letterByLetter(251, 400), readTextLayer],
-  ['pieces of text in a line', letterByLetter(1, 1001), readTextLayer],
+  ['pieces of text in a line', letterByLetter(1, 3001), readTextLayer],
   [
     'words',
     content(
@@ -44,6 +44,14 @@ test.each([
   await expect(firstPage(await makePdf(draw), read)).rejects.toMatchObject({
     code: 'file_too_large',
   });
+});
+
+test.each([
+  ['a note for each label of a plan', notes(1500), readTextLayer],
+  ['a line of microprint', letterByLetter(1, 1500), readTextLayer],
+  ['hatching', content(`0.1 w ${'0 0 m 612 792 l S '.repeat(600)}`), renderPage],
+])('accepts a page with %s', async (_, draw, read) => {
+  await expect(firstPage(await makePdf(draw), read)).resolves.toBeDefined();
 });
 
 test('reads a page of very fine print that is stored letter by letter', async () => {

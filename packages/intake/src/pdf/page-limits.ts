@@ -1,17 +1,31 @@
 import { AppError } from '@evenhand/api';
-import { areaScale, forEachObject, pageArea, TEXT, type Matrix } from './page-objects';
+import { paintOf } from './page-artwork';
+import {
+  areaScale,
+  forEachObject,
+  matrixOf,
+  pageArea,
+  PATH,
+  TEXT,
+  type Matrix,
+} from './page-objects';
 import { scratchFloat, type PdfPage } from './pdfium';
 
 // PDFium can't be stopped in mid-call, so what would make a call slow is counted beforehand.
-const MAX_ANNOTATIONS = 1000;
+
+/** A site plan may have one for each label. */
+const MAX_ANNOTATIONS = 5000;
 /** Some programs store each letter as a piece of its own. */
 const MAX_TEXT_PIECES = 100_000;
-/** PDFium compares each piece with all those before it on its line. */
-const MAX_PIECES_IN_LINE = 1000;
+/** PDFium compares each piece with all those before it on its line. This allows microprint. */
+const MAX_PIECES_IN_LINE = 3000;
 /** About as many as a whole scan may hold. */
 const MAX_WORDS = 60_000;
 /** How many times over the things on a page may cover it. */
 const MAX_COATS = 500;
+const FINE_PEN_POINTS = 2;
+/** What a fine line, as in a plan's hatching, costs beside a shape that fills its bounds. */
+const FINE_LINE_SHARE = 0.05;
 /** Each mark is compared with what is near it. This allows a page that is struck word by word. */
 const MAX_COMPARISONS = 20_000_000;
 
@@ -46,12 +60,18 @@ export const checkBeforeReading = (pdfPage: PdfPage) => {
   });
 };
 
+const isFineLine = (pdfPage: PdfPage, path: number, outer: Matrix) => {
+  const { kind, pen } = paintOf(pdfPage, path, matrixOf(pdfPage, path, outer));
+  return kind === 'outline' && pen < FINE_PEN_POINTS;
+};
+
 export const checkBeforeDrawing = (pdfPage: PdfPage) => {
   const area = pageArea(pdfPage);
   let coats = 0;
-  forEachObject(pdfPage, (object, _, outer) => {
+  forEachObject(pdfPage, (object, type, outer) => {
     const { width, height } = boundsOf(pdfPage, object);
-    coats += Math.min((width * height * areaScale(outer)) / area, 1);
+    const share = type === PATH && isFineLine(pdfPage, object, outer) ? FINE_LINE_SHARE : 1;
+    coats += share * Math.min((width * height * areaScale(outer)) / area, 1);
     checkCount(coats, MAX_COATS);
   });
 };
