@@ -8,6 +8,8 @@ export const PATH = 2;
 export const IMAGE = 3;
 const GROUP = 5;
 
+export const UNMOVED: Matrix = { a: 1, b: 0, c: 0, d: 1, e: 0, f: 0 };
+
 export const place = (matrix: Matrix, x: number, y: number): Point => ({
   x: matrix.a * x + matrix.c * y + matrix.e,
   y: matrix.b * x + matrix.d * y + matrix.f,
@@ -48,8 +50,7 @@ export const forEachObject = (
     }
   };
 
-  const unmoved = { a: 1, b: 0, c: 0, d: 1, e: 0, f: 0 };
   for (let index = 0, count = api.FPDFPage_CountObjects(page); index < count; index++) {
-    enter(api.FPDFPage_GetObject(page, index), unmoved);
+    enter(api.FPDFPage_GetObject(page, index), UNMOVED);
   }
 };

@@ -1,5 +1,6 @@
 import { touches, type Box } from '../layout/boxes';
 import { range } from '../lists';
+import { createPlaceReader } from './character-places';
 import { createComparisonCounter } from './page-limits';
 import { isLineEnd, toCharacter, turnedSide, type PdfWord } from './page-words';
 import type { PdfPage } from './pdfium';
@@ -30,7 +31,8 @@ const boxOf = ({ left, right, baseline, size }: PdfWord): Box => ({
 
 /** Looks up the words that run in one direction, and their letters, by place. */
 export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], turn: number) => {
-  const { direct: api, scratch } = pdfPage;
+  const { direct: api } = pdfPage;
+  const { readBox } = createPlaceReader(pdfPage, textPage);
   const rows: { baseline: number; words: PdfWord[] }[] = [];
   for (const word of words) {
     const row = rows[rows.length - 1];
@@ -59,7 +61,7 @@ export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], 
       const code = api.FPDFText_GetUnicode(textPage, index);
       if (isLineEnd(code)) return [];
       const object = objectAt(index);
-      api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+      readBox(index);
       const [left, right] = [turnedSide(pdfPage, turn, 0), turnedSide(pdfPage, turn, 2)];
       return [{ ...boxOf(word), left, right, index, text: toCharacter(code), object, word }];
     });

@@ -1,5 +1,6 @@
 import type { Word } from '../layout/rows';
 import { checkRawLength } from '../refusals';
+import { createPlaceReader } from './character-places';
 import { scratchDouble, scratchFloat, type PdfPage } from './pdfium';
 
 export interface PdfWord extends Word {
@@ -47,6 +48,7 @@ export const turnedSide = (pdfPage: PdfPage, turn: number, side: number) =>
  */
 export const collectWords = (pdfPage: PdfPage, textPage: number, edits?: Edits) => {
   const { direct: api, scratch } = pdfPage;
+  const { readOrigin, readBox } = createPlaceReader(pdfPage, textPage);
   const wordsByTurn: PdfWord[][] = [[], [], [], []];
   let turn = 0;
   let last: { word: Word; baseline: number } | undefined;
@@ -58,9 +60,9 @@ export const collectWords = (pdfPage: PdfPage, textPage: number, edits?: Edits) 
     const turns = Math.atan2(scratchFloat(pdfPage, 1), scratchFloat(pdfPage, 0)) / QUARTER_TURN;
     const scale = Math.hypot(scratchFloat(pdfPage, 2), scratchFloat(pdfPage, 3));
     turn = (Math.round(turns) + 4) % 4;
-    api.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
+    readOrigin(index);
     const baseline = scratchDouble(pdfPage, 1 - (turn % 2)) * (turn === 1 || turn === 2 ? 1 : -1);
-    api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    readBox(index);
     const height = Math.abs(boxSide(1) - boxSide(3));
     const statedSize = Math.abs(api.FPDFText_GetFontSize(textPage, index)) * scale;
     // Bitmap fonts state their size in units of their own.
@@ -121,7 +123,7 @@ export const collectWords = (pdfPage: PdfPage, textPage: number, edits?: Edits) 
       word = undefined;
       continue;
     }
-    api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    readBox(index);
     if (code === previous.code && word && isSecondPrinting(index, word)) continue;
     let left = boxSide(0);
     if (

@@ -74,6 +74,19 @@ describe('reading order', () => {
     );
   });
 
+  test('keeps a ligature in its word on a page that was shrunk onto another', async () => {
+    const original = await makePdf(async (page, pdf) => {
+      const font = page.node.newFontDictionary('F', (await pdf.embedFont('Helvetica')).ref);
+      const content = `BT ${font} 12 Tf 72 700 Td (All sales are ) Tj
+        /Span <</ActualText (fi)>> BDC (fi) Tj EMC (nal.) Tj ET`;
+      page.node.addContentStream(pdf.context.register(pdf.context.stream(content)));
+    });
+    const text = await textOf(async (page, pdf) =>
+      page.drawPage((await pdf.embedPdf(original))[0], { x: 30, xScale: 0.7, yScale: 0.7 }),
+    );
+    expect(text).toBe('All sales are final.');
+  });
+
   test('leaves out a watermark, a second printing and a footnote mark', async () => {
     const text = await textOf((page) => {
       put(page, 'The late fee is $50', 72, 700);
@@ -122,6 +135,20 @@ describe('the choice of recognition', () => {
     expect((await layerOf(textPage('X __________  Date ______'))).state).toBe('whole');
   });
 
+  test.each([
+    ['a check box', 'F0A8', 'whole'],
+    ['an unmapped ligature', 'F001', 'unusable'],
+  ])('judges a word that touches %s', async (_, code, state) => {
+    const layer = await layerOf((page, { context }) => {
+      const add = (text) => context.register(context.stream(text));
+      const ToUnicode = add(`1 beginbfchar <40> <${code}> endbfchar`);
+      const font = { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica', ToUnicode };
+      const name = page.node.newFontDictionary('F', context.register(context.obj(font)));
+      page.node.addContentStream(add(`BT ${name} 12 Tf 72 700 Td (The plan @will renew.) Tj ET`));
+    });
+    expect(layer.state).toBe(state);
+  });
+
   test('distrusts letters that are mapped to other letters', async () => {
     const shifted = CLAUSES[0].replace(/[a-w]/g, (letter) =>
       String.fromCharCode(letter.charCodeAt(0) + 3),
@@ -132,6 +159,7 @@ describe('the choice of recognition', () => {
   test.each([
     ['no text', '', 'unusable'],
     ['a stamp', 'Signed electronically. This is a copy of the signed document.', 'unusable'],
+    ['a few typed lines', CLAUSES[1], 'sparse'],
     ['a full text layer', CLAUSES.slice(0, 9).join(' '), 'whole'],
   ])('judges a scan with %s', async (_, text, state) => {
     const layer = await layerOf(async (page, pdf) => {

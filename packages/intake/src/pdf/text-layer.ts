@@ -8,13 +8,18 @@ import type { PdfWord } from './page-words';
 
 export interface TextLayer {
   text: string;
-  /** An `illustrated` page's text is sound, but its pictures may hold more. */
-  state: 'whole' | 'illustrated' | 'unusable';
+  /**
+   * An `illustrated` page's text is sound, but its pictures may hold more. A `sparse` page's may be
+   * a short letter on a letterhead, or only what was typed onto a scan.
+   */
+  state: 'whole' | 'illustrated' | 'sparse' | 'unusable';
 }
 
 /** An unmapped character inside a word, as a broken ligature leaves. Bullets stand alone. */
 const DAMAGED_WORD =
   /\p{Ll}(?![\t\n])[\p{Cc}\p{Co}\ufffd]|(?![\t\n])[\p{Cc}\p{Co}\ufffd]\p{Ll}|[a-z][ƟƩƫ]/u;
+/** A symbol font's boxes and arrows, which may touch a word. */
+const SYMBOL = /[\uf020-\uf0ff]/g;
 const MIN_JUDGED_CHARACTERS = 60;
 const PICTURE_SHARE = 0.12;
 const SCAN_SHARE = 0.5;
@@ -37,10 +42,14 @@ const apartFromStamps = (words: PdfWord[]) => {
 const judgeLayer = ({ imageShare, curveSegments }: Artwork, text: string): TextLayer['state'] => {
   const { length } = text.replace(/[\s_]/g, '');
   const isLanguage = ['english', 'foreign'].includes(judgeText(text));
-  if (DAMAGED_WORD.test(text) || (!isLanguage && length >= MIN_JUDGED_CHARACTERS))
+  if (
+    DAMAGED_WORD.test(text.replace(SYMBOL, ' ')) ||
+    (!isLanguage && length >= MIN_JUDGED_CHARACTERS)
+  )
     return 'unusable';
 
-  if (imageShare > SCAN_SHARE && length < FULL_PAGE_CHARACTERS) return 'unusable';
+  if (imageShare > SCAN_SHARE && length < FULL_PAGE_CHARACTERS)
+    return length < MIN_JUDGED_CHARACTERS ? 'unusable' : 'sparse';
   if (imageShare > PICTURE_SHARE && !isLanguage) return 'unusable';
   // A full page of text over a full-page image is a letterhead, or a scan already recognized.
   const hasPictures = imageShare > (isLanguage ? PICTURE_SHARE : 0) && imageShare < BACKDROP_SHARE;
