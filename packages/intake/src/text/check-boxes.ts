@@ -73,7 +73,8 @@ const isEitherOr = (list: Block[]) => {
   const [shorter = [], longer = []] = list
     .map(({ lines }) => [...new Set(lines.join(' ').toLowerCase().match(WORD_START))])
     .sort((a, b) => a.length - b.length);
-  return shareOf(shorter, (word) => longer.includes(word)) >= MIN_REPEATED_SHARE;
+  const known = new Set(longer);
+  return shareOf(shorter, (word) => known.has(word)) >= MIN_REPEATED_SHARE;
 };
 
 /** Sentences under a finished choice between labels may be terms that have boxes for bullets. */
