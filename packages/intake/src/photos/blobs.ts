@@ -16,6 +16,8 @@ export interface Blob<Part = Run> extends Box {
 
 /** On an evenly lit page, anything darker is ink. */
 export const DARK = 150;
+/** On paper with no grain, gray print and a letter's hairlines may be this pale. */
+export const PALEST_INK = 195;
 
 export const findRuns = ({ pixels, width, height }: GrayImage, dark = DARK) => {
   const runs: Run[] = [];
@@ -73,4 +75,18 @@ export const bridgeRuns = <Part extends Run>(runs: Part[], maxGap: number) => {
     }
   }
   return bridged;
+};
+
+/** The areas that a blob encloses, each with whatever lies inside it. */
+export const holesIn = ({ runs, left, right, top, bottom }: Blob) => {
+  const gaps: Run[] = [];
+  runs.forEach((run, index) => {
+    const { y } = run;
+    const next = runs[index + 1];
+    if (runs[index - 1]?.y !== y) gaps.push({ y, left: left - 1, right: run.left });
+    gaps.push({ y, left: run.right, right: next?.y === y ? next.left : right + 1 });
+  });
+  return findBlobs(gaps).filter(
+    (gap) => gap.left > left && gap.right < right && gap.top > top && gap.bottom < bottom,
+  );
 };

@@ -1,58 +1,19 @@
 import { range } from '../lists';
 import { quantile } from '../statistics';
+import { extremeByCell, spread } from './extremes';
 import { samplePixels, toGray, toSharp, WHITE, type GrayImage } from './gray-image';
 
 const CELL = 6;
 /** In cells. Anything dark and narrower than twice this is ink; anything wider is shadow. */
 const INK_REACH = 2;
-const BAR_STRIDE = 3;
 /** Darker areas, such as the table top, aren't brightened in full, or their grain would be ink. */
 const DEEPEST_SHADOW = 0.4;
 const MIN_CONTRAST = 90;
 /** Keeps gray small print from being taken for paper. */
 const GAMMA = 1.3;
 
-const brightestByCell = ({ pixels, width, height }: GrayImage): GrayImage => {
-  const [columns, rows] = [Math.ceil(width / CELL), Math.ceil(height / CELL)];
-  const cells = new Uint8Array(columns * rows);
-  for (let y = 0; y < height; y += 2) {
-    const rowStart = Math.floor((y * rows) / height) * columns;
-    for (let x = 0; x < width; x += 2) {
-      const cell = rowStart + Math.floor((x * columns) / width);
-      cells[cell] = Math.max(cells[cell] ?? 0, pixels[y * width + x] ?? 0);
-    }
-  }
-  return { pixels: cells, width: columns, height: rows };
-};
-
-const spread = (image: GrayImage, winner: 'light' | 'dark', stride = 1): GrayImage => {
-  const pixels = image.pixels.slice();
-  const isLight = winner === 'light';
-  for (const step of [stride, stride * image.width]) {
-    const source = pixels.slice();
-    for (let shift = -INK_REACH * step; shift <= INK_REACH * step; shift += step) {
-      const end = pixels.length - Math.max(shift, 0);
-      for (let index = Math.max(-shift, 0); index < end; index++) {
-        const own = pixels[index] ?? 0;
-        const other = source[index + shift] ?? 0;
-        pixels[index] = isLight ? Math.max(own, other) : Math.min(own, other);
-      }
-    }
-  }
-  return { ...image, pixels };
-};
-
-const paperByCell = (image: GrayImage): GrayImage => {
-  const widened = spread(brightestByCell(image), 'light');
-  const near = spread(widened, 'dark');
-  const far = spread(spread(spread(widened, 'light', BAR_STRIDE), 'dark', BAR_STRIDE), 'dark');
-  // A narrow band far darker than both its sides is no shadow, but a bar behind a heading.
-  const pixels = near.pixels.map((own, index) => {
-    const beside = far.pixels[index] ?? own;
-    return own < beside / 2 ? beside : own;
-  });
-  return { ...near, pixels };
-};
+const paperByCell = (image: GrayImage) =>
+  spread(spread(extremeByCell(image, 'light', CELL), 'light', INK_REACH), 'dark', INK_REACH);
 
 const againstPaper = (
   lit: Uint8Array,

@@ -1,4 +1,4 @@
-import { DARK, findRuns } from './blobs';
+import { DARK, findRuns, PALEST_INK } from './blobs';
 import { WHITE, type GrayImage } from './gray-image';
 
 /** Points, measured from the middle of the image. */
@@ -8,6 +8,7 @@ export interface Ink {
 }
 
 const MAX_POINTS = 8_000;
+const PALE_STEP = 53;
 const STROKE = 4;
 const GOLDEN_RATIO = 0.618034;
 const PLASTIC_RATIO = 0.754878;
@@ -33,4 +34,15 @@ export const sampleInk = (image: GrayImage): Ink => {
       (index, order) => Math.floor(index / width) - height / 2 + ((order * PLASTIC_RATIO) % 1),
     ),
   };
+};
+
+/** Adds a sample of gray print, which may lie far from the rest. */
+export const withPaleInk = (ink: Ink, { pixels, width, height }: GrayImage): Ink => {
+  const [x, y] = [[...ink.x], [...ink.y]];
+  for (let index = 0; index < pixels.length; index += PALE_STEP) {
+    if ((pixels[index] ?? WHITE) >= PALEST_INK) continue;
+    x.push((index % width) - width / 2);
+    y.push(Math.floor(index / width) - height / 2);
+  }
+  return { x: Float64Array.from(x), y: Float64Array.from(y) };
 };

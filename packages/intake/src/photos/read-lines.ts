@@ -9,6 +9,10 @@ export interface RecognizedWord extends Word {
   confidence: number;
 }
 
+export const isLikely = ({ confidence }: RecognizedWord) => confidence >= 0.6;
+
+export const isDoubtful = ({ confidence }: RecognizedWord) => confidence < 0.3;
+
 // In capitals' heights. The network sees a character just inside its left edge.
 const BEFORE_FIRST = 0.2;
 const AFTER_LAST = 0.3;

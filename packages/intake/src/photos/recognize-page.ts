@@ -1,12 +1,14 @@
 import { layOut } from '../layout/lay-out';
 import { median } from '../statistics';
-import { withDarkText } from './dark-mode';
+import { withDarkText } from './dark-text';
 import { evenLighting } from './even-lighting';
 import { fadesAway } from './faded-lines';
+import { hasIllegibleFinePrint } from './fine-print';
 import type { GrayImage } from './gray-image';
+import { withHeadlines } from './headlines';
 import { hiddenShare } from './hidden-text';
 import { sampleInk } from './ink';
-import { readLines, type RecognizedWord } from './read-lines';
+import { isDoubtful, isLikely, readLines, type RecognizedWord } from './read-lines';
 import { straighten } from './straighten';
 import { findUprightText } from './upright-text';
 
@@ -18,16 +20,18 @@ export interface Recognition {
 
 /** Fewer dark pixels than one short word has. */
 const MIN_INK = 100;
-const LIKELY_WORD = 0.6;
-const DOUBTFUL_WORD = 0.3;
+/** As a type size, in pixels. */
+const MAX_FLECK = 13;
 const MAX_DOUBTFUL_SHARE = 0.25;
 const MAX_HIDDEN_SHARE = 0.05;
 const MAX_FADED_LINES = 3;
 
 /** A staple, a signature or the grain of the table, read as a few stray characters. */
 const isNoise = (words: RecognizedWord[]) =>
-  !words.some(({ text, confidence }) =>
-    (confidence < LIKELY_WORD ? /[\p{L}\d]{4}|\$\d/u : /\d|\p{L}./u).test(text),
+  !words.some((word) =>
+    isLikely(word)
+      ? /\d|\p{L}./u.test(word.text)
+      : word.size > MAX_FLECK && /[\p{L}\d]{4}|\$\d/u.test(word.text),
   );
 
 /** A line's height depends on its letters, so only a large difference is another type size. */
@@ -48,10 +52,12 @@ export const recognizePage = async (given: GrayImage): Promise<Recognition> => {
   const read = [...sample, ...(await readLines(unread))];
   const lines = read.filter((found) => !isNoise(found));
   const words = lines.flat();
-  const trusted = words.filter((word) => word.confidence >= DOUBTFUL_WORD);
+  const trusted = words.filter((word) => !isDoubtful(word));
   const isLegible =
     words.length - trusted.length <= words.length * MAX_DOUBTFUL_SHARE &&
     lines.filter((line) => fadesAway(page, line)).length <= MAX_FADED_LINES &&
+    !hasIllegibleFinePrint(page, read) &&
     hiddenShare(page, trusted) <= MAX_HIDDEN_SHARE;
-  return { text: isLegible ? layOut(evenSizes(words)) : '', isBlank: false };
+  const text = isLegible ? layOut(evenSizes(await withHeadlines(page, lines))) : '';
+  return { text, isBlank: false };
 };

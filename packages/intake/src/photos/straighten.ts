@@ -1,6 +1,6 @@
 import { quantile } from '../statistics';
 import { brightnessAt, type GrayImage } from './gray-image';
-import type { Ink } from './ink';
+import { withPaleInk, type Ink } from './ink';
 import type { LitPage } from './page-cells';
 import { findPageShape, toPage, toPhoto } from './page-shape';
 
@@ -31,7 +31,7 @@ const copyRow = (image: GrayImage, row: Uint8Array, from: Point, next: Point) =>
  */
 export const straighten = (image: GrayImage, ink: Ink, photo: GrayImage): LitPage => {
   const shape = findPageShape(ink, Math.hypot(image.width, image.height) / 2);
-  const placed = toPage(shape, ink);
+  const placed = toPage(shape, withPaleInk(ink, image));
   const { start: left, length: width } = extent(placed.x);
   const { start: top, length: height } = extent(placed.y);
   if (width * height > MAX_PIXELS) return { ...image, lightAt: (x, y) => pixelAt(photo, { x, y }) };

@@ -4,7 +4,7 @@ import { quantile, sum } from '../statistics';
 import { bridgeRuns, findBlobs, type Blob } from './blobs';
 import { cutOut } from './cut-out';
 import type { GrayImage } from './gray-image';
-import { findLetters } from './letters';
+import { findLetters, MIN_LETTER_HEIGHT } from './letters';
 import { isRagged, withoutTexture } from './texture';
 
 /** A line of text, or a table's cell. */
@@ -46,15 +46,19 @@ const chainLetters = (letters: Blob[], maxSpace: number) => {
   }));
 };
 
+const isDottedRule = (marks: Box[]) =>
+  quantile(marks.map(heightOf), 0.8) <= MIN_LETTER_HEIGHT &&
+  quantile(marks.map(widthOf), 0.8) < quantile(marks.map(widthOf), 0.2) * 1.5;
+
 /** Fine print's small letters are no taller than commas or flecks, but they stand in level rows. */
 const findFinePrint = (fine: Blob[], maxSpace: number) =>
   chainLetters(fine, maxSpace)
     .filter(({ letters }) => sum(letters.map(widthOf)) > maxSpace / 2 && !isRagged(letters, 1))
-    .flatMap(({ letters }) => letters);
+    .flatMap(({ letters }) => (isDottedRule(letters) ? [] : letters));
 
 /** Finds the text on a level page, widest first. */
-export const findTextLines = (page: GrayImage): TextLine[] => {
-  const { image, letterHeight, letters, fine, specks, drawings } = findLetters(page);
+export const findTextLines = (page: GrayImage, minHeight?: number): TextLine[] => {
+  const { letterHeight, letters, fine, specks, drawings } = findLetters(page, minHeight);
   if (letters.length > MAX_LETTERS) return [];
   const maxSpace = letterHeight * MAX_SPACE;
   const print = [...letters, ...findFinePrint(fine, maxSpace)];
@@ -86,7 +90,7 @@ export const findTextLines = (page: GrayImage): TextLine[] => {
       left: own.reduce((left, mark) => Math.min(left, mark.left), line.left),
       right: own.reduce((right, mark) => Math.max(right, mark.right), line.right),
       letterHeight,
-      cutOut: (box) => cutOut(image, box, others()),
+      cutOut: (box) => cutOut(page, box, others()),
     };
   });
 };
