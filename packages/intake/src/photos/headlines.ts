@@ -6,8 +6,7 @@ import { evenLighting } from './even-lighting';
 import { WHITE, type GrayImage } from './gray-image';
 import type { LitPage } from './page-cells';
 import { isDoubtful, isLikely, readLines, type RecognizedWord } from './read-lines';
-import { findTextLines, type TextLine } from './text-lines';
-import { isRagged } from './texture';
+import { findTextLines } from './text-lines';
 
 const SHRINK = 4;
 /** A headline's letters are this many ems of the usual type tall, or else this many pixels. */
@@ -45,12 +44,10 @@ const shrink = async (page: LitPage, without: RecognizedWord[]): Promise<GrayIma
   return small;
 };
 
-/** Unlike the paper's edge or a signature, which would take time to read. */
-const standsLevel = ({ letters, letterHeight }: TextLine) => !isRagged(letters, letterHeight / 4);
+const isWordLike = ({ text }: Word) => /[\p{L}\d$%]{2}/u.test(text);
 
 const readsWell = (line: RecognizedWord[]) =>
-  line.some((word) => isLikely(word) && /[\p{L}\d$%]{2}/u.test(word.text)) &&
-  shareOf(line, isDoubtful) <= 0.5;
+  line.some((word) => isLikely(word) && isWordLike(word)) && shareOf(line, isDoubtful) <= 0.5;
 
 /**
  * Adds the type that is too large to read at full size, where its letters pass for drawings and
@@ -63,11 +60,12 @@ export const withHeadlines = async (page: LitPage, lines: RecognizedWord[][]) =>
     lines.filter(readsWell).flatMap((line) => line.filter(({ size }) => size < least)),
   );
   const small = eraseRules(await shrink(page, [...body]));
-  const found = findTextLines(small, least / SHRINK).filter(standsLevel);
+  // A lone shape is a logo or a piece of the paper's edge.
+  const found = findTextLines(small, least / SHRINK).filter(({ letters }) => letters.length > 1);
   const headlines = (await readLines(found))
     .filter(readsWell)
     .flatMap((line) => line.map((word) => scaled(word, SHRINK)))
-    .filter(({ size }) => size >= least);
+    .filter((word) => word.size >= least && (isLikely(word) || isWordLike(word)));
   const isReplaced = (word: RecognizedWord) =>
     !body.has(word) && headlines.some((headline) => touches(boxOf(headline), boxOf(word)));
   return [...words.filter((word) => !isReplaced(word)), ...headlines];
