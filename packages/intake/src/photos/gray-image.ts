@@ -1,5 +1,4 @@
 import sharp, { type Sharp } from 'sharp';
-import { range } from '../lists';
 
 /** One byte a pixel, row by row; 0 is black. */
 export interface GrayImage {
@@ -22,8 +21,11 @@ export const toGray = async (image: Sharp): Promise<GrayImage> => {
 };
 
 /** The step is prime, so that it falls on every row and column. */
-export const samplePixels = (pixels: ArrayLike<number>, step = 101) =>
-  range(pixels.length / step).map((at) => pixels[at * step] ?? WHITE);
+export const samplePixels = (pixels: ArrayLike<number>, step = 101) => {
+  const sample = new Float32Array(Math.floor(pixels.length / step));
+  for (let at = 0; at < sample.length; at++) sample[at] = pixels[at * step] ?? WHITE;
+  return sample;
+};
 
 /** Blends the four pixels around a point. Beyond the image lies white paper. */
 export const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y: number) => {

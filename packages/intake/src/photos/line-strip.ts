@@ -30,7 +30,9 @@ const stretch = (pixels: Float32Array) => {
   const sample = samplePixels(pixels, 13);
   const ink = quantile(sample, 0.02);
   const contrast = Math.max(quantile(sample, 0.6) - ink, 1);
-  return pixels.map((value) => clamp((value - ink) / contrast, 0, 1) * 2 - 1);
+  for (let index = 0; index < pixels.length; index++)
+    pixels[index] = clamp(((pixels[index] ?? 0) - ink) / contrast, 0, 1) * 2 - 1;
+  return pixels;
 };
 
 /** A line as the network takes it: on a straight baseline and at a set height. */

@@ -57,6 +57,7 @@ const sharpness = (places: Float64Array, radius: number) => {
   }
   let total = 0;
   for (let bin = 2; bin < bins.length; bin++) {
+    if (bins[bin] === bins[bin - 2]) continue;
     // Roots, so that many lines of text outweigh one heavy rule or the paper's edge.
     const step = Math.sqrt((bins[bin] ?? 0) + 1) - Math.sqrt((bins[bin - 2] ?? 0) + 1);
     total += step * step;
