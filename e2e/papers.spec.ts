@@ -87,17 +87,15 @@ test('a summons scanned inside a case fills in that case, and keeps what was typ
   await button(page, 'Save to case').click();
   await page.getByLabel('Served on').fill('2024-01-04');
   await button(page, 'Save').click();
-  await expect
-    .poll(onServer(api, '/cases'))
-    .toMatchObject([
-      {
-        title: 'Card suit',
-        opposingParty: 'The card company',
-        caseNumber: '264100318877',
-        court: 'justice',
-        servedOn: '2024-01-04',
-      },
-    ]);
+  await expect.poll(onServer(api, '/cases')).toMatchObject([
+    {
+      title: 'Card suit',
+      opposingParty: 'The card company',
+      caseNumber: '264100318877',
+      court: 'justice',
+      servedOn: '2024-01-04',
+    },
+  ]);
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Cases' })).toBeVisible();
 });
