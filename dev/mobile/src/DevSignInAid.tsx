@@ -17,6 +17,7 @@ const http = createHttp({
   baseUrl: apiUrl,
   getToken: () => null,
   onSessionExpired: () => undefined,
+  onAccountDeleted: () => undefined,
 });
 
 const TestLogins = () => {
