@@ -19,13 +19,22 @@ export const eraseRules = (image: GrayImage): GrayImage => {
 
   // Bold or blurred letters run together too, but they ripple where a rule is even.
   const isEven = (start: number, end: number, along: number) => {
-    if (end - start >= SURE_LENGTH * along) return true;
     let excess = 0;
     for (let index = start + along; index < end; index += along) {
       const own = pixels[index] ?? WHITE;
       excess += Math.abs(own - (pixels[index - along] ?? WHITE)) - (WHITE - own) * MAX_RIPPLE;
     }
     return excess < 0;
+  };
+
+  // A line under a highlighter is one long run too, but it has no paper beside it.
+  const isSurelyRule = (start: number, end: number, along: number, across: number) => {
+    if (end - start < SURE_LENGTH * along) return false;
+    const offset = across * MAX_THICKNESS;
+    let balance = 0;
+    for (let index = start; index < end; index += along)
+      balance += isDark(index - offset) && isDark(index + offset) ? -1 : 1;
+    return balance > 0;
   };
 
   const eraseIfThin = (start: number, end: number, along: number, across: number) => {
@@ -49,7 +58,8 @@ export const eraseRules = (image: GrayImage): GrayImage => {
       let start = end;
       while (start > first && isDark(start - along)) start -= along;
       while (end < last && isDark(end)) end += along;
-      if (end - start >= MIN_LENGTH * along && isEven(start, end, along))
+      if (end - start < MIN_LENGTH * along) continue;
+      if (isSurelyRule(start, end, along, across) || isEven(start, end, along))
         eraseIfThin(start, end, along, across);
     }
   };

@@ -12,6 +12,8 @@ const MIN_WIDTH = 15;
 const MAX_PITCH = 2.5;
 /** A darker ground than this share of the text's is the table, whose grain runs in rows too. */
 const MIN_LIGHT = 0.85;
+/** In pixels: about two thirds of an inch, where a printer puts its form number and address. */
+const FOOT_MARGIN = 130;
 
 const groundOf = ({ lightAt }: LitPage, { left, baseline, size }: Row | Word) =>
   quantile(
@@ -19,7 +21,10 @@ const groundOf = ({ lightAt }: LitPage, { left, baseline, size }: Row | Word) =>
     0.75,
   );
 
-/** Whether print too small to read runs over two lines. One alone may be a dotted rule. */
+/**
+ * Whether print too small to read runs over two lines, or over three in the margin at the sheet's
+ * foot. One alone may be a dotted rule.
+ */
 export const hasIllegibleFinePrint = (page: LitPage, lines: RecognizedWord[][]) => {
   const grounds = lines.flatMap((line) =>
     line.filter(isLikely).map((word) => groundOf(page, word)),
@@ -31,5 +36,8 @@ export const hasIllegibleFinePrint = (page: LitPage, lines: RecognizedWord[][]) 
     .filter((row) => row.size <= MAX_SIZE && widthOf(row) > row.size * MIN_WIDTH)
     .filter((row) => groundOf(page, row) > minLight)
     .sort((a, b) => a.baseline - b.baseline);
-  return neighbors(rows).some((pair) => !sharesRow(...pair) && pitch(...pair) < MAX_PITCH);
+  const pairs = neighbors(rows).filter((pair) => !sharesRow(...pair) && pitch(...pair) < MAX_PITCH);
+  const isAboveMargin = (row: Row) =>
+    groundOf(page, { ...row, baseline: row.baseline + FOOT_MARGIN }) > minLight;
+  return pairs.length > 1 || pairs.some(([, lower]) => isAboveMargin(lower));
 };

@@ -3,6 +3,7 @@ import { neighbors } from '../lists';
 import { quantile } from '../statistics';
 import { DARK, findBlobs, findRuns, PALEST_INK, type Blob } from './blobs';
 import { samplePixels, WHITE, type GrayImage } from './gray-image';
+import { underHighlight } from './highlights';
 
 const GRAIN_ALLOWANCE = 3;
 export const MIN_LETTER_HEIGHT = 6;
@@ -16,7 +17,8 @@ const NEIGHBORHOOD = 5;
 
 const findInk = (page: GrayImage) => {
   const grain = WHITE - quantile(samplePixels(page.pixels), 0.25);
-  return findBlobs(findRuns(page, Math.max(PALEST_INK - grain * GRAIN_ALLOWANCE, DARK)));
+  const runs = findRuns(page, Math.max(PALEST_INK - grain * GRAIN_ALLOWANCE, DARK));
+  return findBlobs(runs).flatMap((blob) => underHighlight(page, blob));
 };
 
 const inkShare = (blob: Blob) => blob.area / (widthOf(blob) * heightOf(blob));

@@ -100,3 +100,29 @@ test('does not take dotted rules for fine print', async () => {
   );
   expect(distance(oneLine(text), TEXT)).toBeLessThanOrEqual(3);
 });
+
+test.each([
+  ['reads', 2, 30],
+  ['gives up on', 3, 30],
+  ['gives up on', 2, 300],
+])('%s a page with %i illegible lines %i points above its foot', async (outcome, count, y) => {
+  const scan = await makeScan((page) => {
+    textPage(TEXT)(page);
+    const lines = wrap(TEXT, 100).slice(0, count);
+    page.drawText(lines.join('\n'), { x: 72, y, size: 2.4, lineHeight: 3.2 });
+  });
+  const { text } = await recognize(await sharp(scan).blur(1).toBuffer());
+  expect(distance(oneLine(text), outcome === 'reads' ? TEXT : '')).toBeLessThanOrEqual(3);
+});
+
+test.each([
+  ['pale', 6, 0.8],
+  ['dark', 8, 0.68],
+])('reads small print under a %s highlighter', async (_, size, shade) => {
+  const scan = await makeScan((page) => {
+    const stroke = { x: 70, y: 700 - size * 1.65, width: size * 40, height: size * 1.15 };
+    page.drawRectangle({ ...stroke, color: grayscale(shade) });
+    page.drawText(wrap(TEXT, 80).join('\n'), { x: 72, y: 700, size, lineHeight: size * 1.4 });
+  });
+  expect(distance(oneLine((await recognize(scan)).text), TEXT)).toBeLessThanOrEqual(3);
+});
