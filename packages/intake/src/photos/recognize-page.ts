@@ -1,7 +1,6 @@
 import { layOut } from '../layout/lay-out';
 import { median } from '../statistics';
 import { withDarkText } from './dark-text';
-import { evenLighting } from './even-lighting';
 import { fadesAway } from './faded-lines';
 import { hasIllegibleFinePrint } from './fine-print';
 import type { GrayImage } from './gray-image';
@@ -10,7 +9,8 @@ import { hiddenShare } from './hidden-text';
 import { sampleInk } from './ink';
 import { isDoubtful, isLikely, readLines, type RecognizedWord } from './read-lines';
 import { straighten } from './straighten';
-import { findUprightText } from './upright-text';
+import { lightSheet } from './surface';
+import { findText, findUprightText } from './upright-text';
 
 export interface Recognition {
   /** Empty if the page couldn't be read well enough to rely on. */
@@ -44,11 +44,13 @@ const evenSizes = (words: RecognizedWord[]) => {
 
 export const recognizePage = async (given: GrayImage): Promise<Recognition> => {
   const photo = await withDarkText(given);
-  const image = await evenLighting(photo);
+  const { image, showsPaper } = await lightSheet(photo);
   const ink = sampleInk(image);
   if (ink.x.length < MIN_INK) return { text: '', isBlank: true };
 
-  const { page, sample, unread } = await findUprightText(straighten(image, ink, photo));
+  // A picture that is texture all over isn't worth turning.
+  const find = showsPaper ? findUprightText : findText;
+  const { page, sample, unread } = await find(straighten(image, ink, photo));
   const read = [...sample, ...(await readLines(unread))];
   const lines = read.filter((found) => !isNoise(found));
   const words = lines.flat();

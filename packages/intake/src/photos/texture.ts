@@ -1,5 +1,5 @@
 import { touches, widen, type Box } from '../layout/boxes';
-import { neighbors } from '../lists';
+import { neighbors, range } from '../lists';
 import { shareOf } from '../statistics';
 
 const MIN_LETTERS = 8;
@@ -9,6 +9,8 @@ const MIN_RAGGED_CHAINS = 12;
 // The next two are in letter heights.
 const LEVEL = 0.1;
 const REACH = 3;
+/** In pixels. Noise makes too many chains to compare each with all the others. */
+const BAND = 16;
 
 /** In print, nearly every letter starts or ends level with the next. */
 export const isRagged = (letters: Box[], tolerance: number) =>
@@ -28,11 +30,19 @@ export const withoutTexture = <Chain extends Box & { letters: Box[] }>(
   if (ragged.length < MIN_RAGGED_CHAINS) return chains;
 
   // A chain too short to judge is texture if it lies among texture.
-  const short = chains.filter((chain) => !isLong(chain));
+  const reach = letterHeight * REACH;
+  const bandsOf = ({ top, bottom }: Box) => {
+    const first = Math.max(Math.floor(top / BAND), 0);
+    return range(Math.ceil(bottom / BAND) - first).map((offset) => first + offset);
+  };
+  const shortByBand: Chain[][] = [];
+  for (const short of chains.filter((chain) => !isLong(chain)))
+    for (const band of bandsOf(short)) (shortByBand[band] ??= []).push(short);
   const texture = new Set(ragged);
   for (const chain of texture) {
-    const patch = widen(chain, letterHeight * REACH, letterHeight * REACH);
-    for (const near of short) if (touches(patch, near)) texture.add(near);
+    const patch = widen(chain, reach, reach);
+    for (const band of bandsOf(patch))
+      for (const near of shortByBand[band] ?? []) if (touches(patch, near)) texture.add(near);
   }
   return chains.filter((chain) => !texture.has(chain));
 };
