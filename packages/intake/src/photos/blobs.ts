@@ -1,4 +1,4 @@
-import type { Box } from '../layout/boxes';
+import { heightOf, widthOf, type Box } from '../layout/boxes';
 import { WHITE, type GrayImage } from './gray-image';
 
 /** Dark pixels side by side in one row, from `left` up to but not including `right`. */
@@ -29,6 +29,17 @@ export const findRuns = ({ pixels, width, height }: GrayImage, dark = DARK) => {
     }
   }
   return runs;
+};
+
+/** A picture of a box, with the runs in black. */
+export const drawRuns = (runs: Run[], box: Box): GrayImage => {
+  const [width, height] = [widthOf(box), heightOf(box)];
+  const pixels = new Uint8Array(width * height).fill(WHITE);
+  for (const { y, left, right } of runs) {
+    const start = (y - box.top) * width - box.left;
+    pixels.fill(0, start + left, start + right);
+  }
+  return { pixels, width, height };
 };
 
 /** The runs must be in reading order. */

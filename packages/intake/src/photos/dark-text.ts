@@ -1,6 +1,6 @@
 import { heightOf, widen, widthOf, type Box } from '../layout/boxes';
 import { clamp, sum } from '../statistics';
-import { findBlobs, findRuns, type Run } from './blobs';
+import { drawRuns, findBlobs, findRuns, type Run } from './blobs';
 import { MAP_STEP } from './edge-sides';
 import { spread } from './extremes';
 import { toGray, toSharp, WHITE, type GrayImage } from './gray-image';
@@ -11,25 +11,15 @@ const MARGIN = 8;
 /** Less is a dark letter that touches one of the panel's rules. */
 const MIN_SOLID_AREA = 150;
 
-const draw = (runs: Run[], box: Box): GrayImage => {
-  const [width, height] = [widthOf(box), heightOf(box)];
-  const pixels = new Uint8Array(width * height).fill(WHITE);
-  for (const { y, left, right } of runs) {
-    const start = (y - box.top) * width - box.left;
-    pixels.fill(0, start + left, start + right);
-  }
-  return { pixels, width, height };
-};
-
 /**
  * A panel in black, without the rules that run into it and with the letters that break its edge.
  * The edge itself, which would turn into a frame, lies between the inner shape and the outer.
  */
 const shapeOf = (runs: Run[], box: Box) => {
-  const solid = findBlobs(findRuns(spread(draw(runs, box), 'light', 2)))
+  const solid = findBlobs(findRuns(spread(drawRuns(runs, box), 'light', 2)))
     .filter(({ area }) => area >= MIN_SOLID_AREA)
     .flatMap((blob) => blob.runs);
-  const core = draw(solid, { left: 0, top: 0, right: widthOf(box), bottom: heightOf(box) });
+  const core = drawRuns(solid, { left: 0, top: 0, right: widthOf(box), bottom: heightOf(box) });
   const inner = spread(spread(core, 'dark', 6), 'light', 5);
   return { inner: inner.pixels, outer: spread(inner, 'dark', 3).pixels };
 };

@@ -1,7 +1,8 @@
-import { heightOf, widthOf } from '../layout/boxes';
+import { heightOf, widen, widthOf } from '../layout/boxes';
 import { quantile, sum } from '../statistics';
-import { bridgeRuns, findBlobs, findRuns, holesIn, type Blob } from './blobs';
+import { bridgeRuns, drawRuns, findBlobs, findRuns, holesIn, type Blob } from './blobs';
 import { DARK_SIDE, FLAT, LIGHT_SIDE, MAP_STEP, mapEdgeSides } from './edge-sides';
+import { spread } from './extremes';
 import { samplePixels, type GrayImage } from './gray-image';
 
 /** A ground with lighter print on it. Like the sizes below, it is measured on the map of edges. */
@@ -18,6 +19,9 @@ const MIN_LETTER_AREA = 8;
 const MIN_CELL_DEPTH = 13;
 const MIN_LETTERS = 3;
 const MIN_FORKED_LETTERS = 5;
+/** A rule has no pixel this far from its edge. */
+const SOLID_DEPTH = 2;
+const MIN_SOLID_SHARE = 0.03;
 // Print stands out this far or is nearly as light as paper. The grain of a table does neither.
 const MIN_CONTRAST = 75;
 const MIN_PAPER_SHARE = 0.85;
@@ -80,13 +84,20 @@ const isPanel = ({ ground, letters: all }: Pick<Panel, 'ground' | 'letters'>) =>
   );
 };
 
+/** Unlike a table's rules or a cloth's threads, which enclose light shapes too. */
+const isSolid = (ground: Blob) => {
+  const drawn = drawRuns(ground.runs, widen(ground, SOLID_DEPTH, SOLID_DEPTH));
+  const core = findRuns(spread(drawn, 'light', SOLID_DEPTH));
+  return sum(core.map(widthOf)) > ground.area * MIN_SOLID_SHARE;
+};
+
 export const findPanels = (photo: GrayImage): Panel[] => {
   const sides = mapEdgeSides(photo);
   const nearlyPaper = paperLevel(photo) * MIN_PAPER_SHARE;
   return findBlobs(findRuns(sides, LIGHT_SIDE))
     .filter(({ area }) => area >= MIN_GROUND_AREA)
     .map((ground) => ({ ground, letters: lettersIn(ground, sides) }))
-    .filter(isPanel)
+    .filter((panel) => isPanel(panel) && isSolid(panel.ground))
     .map((panel) => ({
       ...panel,
       dark: quantile(levelsOf(photo, [panel.ground]), 0.1),

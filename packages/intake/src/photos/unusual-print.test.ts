@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { CLAUSES, makeScan, oneLine, textPage, wrap } from '../../testing/files';
 import { decodePhoto } from './decode-photo';
+import { findPanels } from './panels';
 import { recognizePage } from './recognize-page';
 
 const [BLACK, WHITE] = [grayscale(0), grayscale(1)];
@@ -125,4 +126,15 @@ test.each([
     page.drawText(wrap(TEXT, 80).join('\n'), { x: 72, y: 700, size, lineHeight: size * 1.4 });
   });
   expect(distance(oneLine((await recognize(scan)).text), TEXT)).toBeLessThanOrEqual(3);
+});
+
+test('does not take a table whose text touches its rules for a dark panel', async () => {
+  const scan = await makeScan((page) =>
+    wrap(TEXT, 80).forEach((line, row) => {
+      const y = 700 - row * 7;
+      page.drawRectangle({ x: 72, y, width: 310, height: 7, borderWidth: 0.8, borderColor: BLACK });
+      page.drawText(line, { x: 72, y: y + 0.6, size: 8 });
+    }),
+  );
+  expect(findPanels(await decodePhoto(scan)).length).toBe(0);
 });
