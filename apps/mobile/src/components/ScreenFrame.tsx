@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SPACE, usePalette, useScheme, type ColorName } from '../constants/theme';
@@ -16,6 +16,9 @@ export type ScreenFrameProps = {
   statusBarFill?: ColorName;
   children: ReactNode;
 };
+
+// It reads the color scheme at each render, and Chromium never reports a change that was read first.
+const SteadyStatusBar = memo(StatusBar);
 
 /** For a screen that scrolls its own content. Most use `Screen` or `ListScreen`. */
 export const ScreenFrame = ({
@@ -34,7 +37,7 @@ export const ScreenFrame = ({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      {isFocused && <StatusBar style={isDark || statusBarFill ? 'light' : 'dark'} />}
+      {isFocused && <SteadyStatusBar style={isDark || statusBarFill ? 'light' : 'dark'} />}
       {header}
       <View style={styles.content}>{children}</View>
       {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
