@@ -1,6 +1,6 @@
 /** The value that the given share of the values lie under, or 0 if there are none. */
 export const quantile = (values: ArrayLike<number>, share: number) =>
-  Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
+  new Float64Array(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
 
 export const median = (values: number[]) => quantile(values, 0.5);
 

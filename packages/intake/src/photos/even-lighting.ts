@@ -1,5 +1,5 @@
 import { range } from '../lists';
-import { quantile } from '../statistics';
+import { clamp, quantile } from '../statistics';
 import { extremeByCell, spread } from './extremes';
 import { samplePixels, toGray, toSharp, WHITE, type GrayImage } from './gray-image';
 
@@ -15,18 +15,30 @@ const GAMMA = 1.3;
 const paperByCell = (image: GrayImage) =>
   spread(spread(extremeByCell(image, 'light', CELL), 'light', INK_REACH), 'dark', INK_REACH);
 
-const againstPaper = (
+/** The evenly lit level for each level of paper and each level on it. */
+const levelsByPaper = (dimmest: number) =>
+  new Uint8Array(256 * 256).map((_, at) => {
+    const bright = at >> 8;
+    return WHITE - (WHITE * Math.max(bright - (at % 256), 0)) / Math.max(bright, dimmest);
+  });
+
+/** `paper` is as wide as the image. Its rows are blended here, at a fraction of sharp's cost. */
+const lightRow = (
+  image: GrayImage,
+  paper: GrayImage,
+  y: number,
+  levels: Uint8Array,
   lit: Uint8Array,
-  paper: Uint8Array,
-  { dimmest, white }: { dimmest: number; white: number },
 ) => {
-  const pixels = new Uint8Array(lit.length);
-  for (let index = 0; index < pixels.length; index++) {
-    const bright = paper[index] ?? white;
-    const ink = Math.max(bright - (lit[index] ?? white), 0);
-    pixels[index] = white - (white * ink) / Math.max(bright, dimmest);
+  const { pixels, width, height } = image;
+  const place = clamp(((y + 0.5) * paper.height) / height - 0.5, 0, paper.height - 1);
+  const above = paper.pixels.subarray(Math.floor(place) * width);
+  const below = paper.pixels.subarray(Math.ceil(place) * width);
+  const share = ((place % 1) * 256) | 0;
+  for (let x = 0, index = y * width; x < width; x++, index++) {
+    const bright = ((above[x] ?? 0) * (256 - share) + (below[x] ?? 0) * share + 128) >> 8;
+    lit[index] = levels[bright * 256 + (pixels[index] ?? 0)] ?? WHITE;
   }
-  return pixels;
 };
 
 /** Stretches faint print to black, and the grain of the paper to white. */
@@ -48,9 +60,10 @@ export const evenLighting = async (image: GrayImage): Promise<GrayImage> => {
   const { width, height } = image;
   const cells = paperByCell(image);
   const paper = await toGray(
-    toSharp(cells).resize(width, height, { fit: 'fill', kernel: 'linear' }),
+    toSharp(cells).resize(width, cells.height, { fit: 'fill', kernel: 'linear' }),
   );
-  const dimmest = Math.max(quantile(cells.pixels, 0.9) * DEEPEST_SHADOW, 1);
-  const pixels = againstPaper(image.pixels, paper.pixels, { dimmest, white: WHITE });
+  const levels = levelsByPaper(Math.max(quantile(cells.pixels, 0.9) * DEEPEST_SHADOW, 1));
+  const pixels = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) lightRow(image, paper, y, levels, pixels);
   return { pixels: fullContrast(pixels), width, height };
 };

@@ -16,7 +16,11 @@ export const toSharp = ({ pixels, width, height }: GrayImage) =>
   sharp(pixels, { raw: { width, height, channels: 1 } });
 
 export const toGray = async (image: Sharp): Promise<GrayImage> => {
-  const { data, info } = await image.grayscale().raw().toBuffer({ resolveWithObject: true });
+  // `grayscale` would convert a photo before it is shrunk, at twice the cost.
+  const { data, info } = await image
+    .toColorspace('b-w')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 };
 
@@ -33,9 +37,12 @@ export const brightnessAt = ({ pixels, width, height }: GrayImage, x: number, y:
   const column = x | 0;
   const row = y | 0;
   const index = row * width + column;
-  const right = x - column;
-  const upper = (pixels[index] ?? 0) * (1 - right) + (pixels[index + 1] ?? 0) * right;
-  const lower =
-    (pixels[index + width] ?? 0) * (1 - right) + (pixels[index + width + 1] ?? 0) * right;
+  const upperLeft = pixels[index] ?? 0;
+  const upperRight = pixels[index + 1] ?? 0;
+  const lowerLeft = pixels[index + width] ?? 0;
+  const lowerRight = pixels[index + width + 1] ?? 0;
+  if ((upperLeft & upperRight & lowerLeft & lowerRight) === WHITE) return WHITE;
+  const upper = upperLeft + (upperRight - upperLeft) * (x - column);
+  const lower = lowerLeft + (lowerRight - lowerLeft) * (x - column);
   return upper + (lower - upper) * (y - row) + 0.5;
 };

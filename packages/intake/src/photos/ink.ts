@@ -44,5 +44,5 @@ export const withPaleInk = (ink: Ink, { pixels, width, height }: GrayImage): Ink
     x.push((index % width) - width / 2);
     y.push(Math.floor(index / width) - height / 2);
   }
-  return { x: Float64Array.from(x), y: Float64Array.from(y) };
+  return { x: new Float64Array(x), y: new Float64Array(y) };
 };

@@ -1,4 +1,3 @@
-import { quantile } from '../statistics';
 import { brightnessAt, type GrayImage } from './gray-image';
 import { withPaleInk, type Ink } from './ink';
 import type { LitPage } from './page-cells';
@@ -11,8 +10,8 @@ const MARGIN = 60;
 const MAX_PIXELS = 20_000_000;
 
 const extent = (values: Float64Array) => {
-  const start = Math.floor(quantile(values, 0)) - MARGIN;
-  return { start, length: Math.ceil(quantile(values, 1)) + MARGIN - start };
+  const start = Math.floor(values.reduce((a, b) => Math.min(a, b))) - MARGIN;
+  return { start, length: Math.ceil(values.reduce((a, b) => Math.max(a, b))) + MARGIN - start };
 };
 
 const pixelAt = ({ pixels, width }: GrayImage, { x, y }: Point) =>

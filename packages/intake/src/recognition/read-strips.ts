@@ -15,8 +15,9 @@ interface Strip {
 
 const MODEL = '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz';
 /** In one batch. The network needs about 10 KB for each. */
-export const MAX_COLUMNS = 9_000;
-const MAX_STRIPS = 8;
+export const MAX_COLUMNS = 13_000;
+/** Running a batch costs as much as this many strips more. */
+const BATCH_OVERHEAD = 1.5;
 
 const { layers, language } = readTrainedData(
   gunzipSync(readFileSync(createRequire(import.meta.url).resolve(MODEL))),
@@ -44,13 +45,24 @@ const readBatch = async (strips: Strip[], width: number) => {
   });
 };
 
+/** Each strip is padded to the widest, so one joins only if it lowers the cost of a column. */
+const takeBatch = <Given extends Strip>(waiting: Given[], width: number) => {
+  let [count, columns] = [0, 0];
+  for (const strip of waiting.slice(0, MAX_COLUMNS / width)) {
+    if (strip.width * (count + BATCH_OVERHEAD) < columns) break;
+    count++;
+    columns += strip.width;
+  }
+  return waiting.splice(0, count);
+};
+
 /** Each strip with its words, widest first. Strips of like width are read together. */
 export const readStrips = async <Given extends Strip>(strips: Given[]) => {
   const waiting = strips.toSorted((a, b) => b.width - a.width);
   const read = [];
   while (waiting[0]) {
     const { width } = waiting[0];
-    const batch = waiting.splice(0, Math.min(MAX_COLUMNS / width, MAX_STRIPS));
+    const batch = takeBatch(waiting, width);
     const words = await readBatch(batch, width);
     read.push(...batch.map((strip, index) => ({ ...strip, words: words[index] ?? [] })));
   }
