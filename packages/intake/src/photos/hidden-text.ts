@@ -9,11 +9,26 @@ const INK_REACH = 8;
 /** This much brighter than any paper on which print shows. */
 const GLARE = 1.06;
 /** Paper that varies less is a screenshot's, where white is only the page around a gray panel. */
-const MIN_UNEVENNESS = 3;
+const MIN_UNEVENNESS = 0.5;
+/** A wall of print has too little bare paper to tell. */
+const MIN_BARE_CELLS = 30;
 /** More than print on the back of the sheet adds. */
 const MIN_INK_SHADE = 0.03;
 
 const spanOf = (values: number[]) => [quantile(values, 0.02), quantile(values, 0.98)] as const;
+
+const printedOf = (cells: Cell[]) => cells.filter((cell) => cell.isPrinted);
+
+const glareLevel = (cells: Cell[]) => {
+  const [, brightest] = spanOf(printedOf(cells).map((cell) => cell.paper));
+  // Measured away from the letters, around which compression leaves ripples.
+  const bare = cells
+    .filter((cell) => !cell.isPrinted && cell.light <= brightest)
+    .map((cell) => cell.light);
+  const isScreenshot =
+    bare.length >= MIN_BARE_CELLS && quantile(bare, 0.9) - median(bare) < MIN_UNEVENNESS;
+  return isScreenshot ? Infinity : brightest * GLARE;
+};
 
 /** Counts outward from each row of text, for as long as something is found. */
 const countBeside = (textRows: Set<number>, reach: number, countIn: (row: number) => number) => {
@@ -42,13 +57,10 @@ export const hiddenShare = (page: LitPage, words: Word[]) => {
   const textRows = new Set(wordRows.filter((row) => row >= first && row <= last));
   const columns = range((right - left) / CELL).map((column) => left + column * CELL);
   const inspectRow = (row: number) => columns.map((x) => inspectCell(page, x, row * CELL));
-  const printedOf = (cells: Cell[]) => cells.filter((cell) => cell.isPrinted);
 
   const rows = range(last - first + 1).map((offset) => inspectRow(first + offset));
   const printed = printedOf(rows.flat());
-  const papers = printed.map((cell) => cell.paper);
-  const [, brightest] = spanOf(papers);
-  const glare = brightest - median(papers) < MIN_UNEVENNESS ? Infinity : brightest * GLARE;
+  const glare = glareLevel(rows.flat());
   const ink = median(printed.map((cell) => 1 - cell.light / cell.paper || 0));
   const inkShade = Math.max(ink / 4, MIN_INK_SHADE);
 

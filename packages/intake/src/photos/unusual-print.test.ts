@@ -2,7 +2,7 @@ import { grayscale, rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { distance } from 'fastest-levenshtein';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { CLAUSES, makeScan, oneLine, textPage, wrap } from '../../testing/files';
+import { CLAUSES, fixture, makeScan, oneLine, textPage, wrap } from '../../testing/files';
 import { decodePhoto } from './decode-photo';
 import { findPanels } from './panels';
 import { recognizePage } from './recognize-page';
@@ -137,4 +137,9 @@ test('does not take a table whose text touches its rules for a dark panel', asyn
     }),
   );
   expect(findPanels(await decodePhoto(scan)).length).toBe(0);
+});
+
+test('the ground around a card is no glare in a compressed screenshot', async () => {
+  const { text } = await recognize(fixture('dark-screenshot.jpg'));
+  expect(oneLine(text)).toContain('will be decided by binding arbitration');
 });
