@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { buildPrepPack } from '@evenhand/law';
+import { startOfflineSync } from '../../../test/offlineSync';
 import { allFiles } from '../../services/sync/caseFiles';
-import { createSync } from '../../services/sync/createSync';
 import { toDue } from '../deadlines/deadlineForm';
 import { caseFormSchema, caseFromPaper, fromCaseForm, toCaseForm } from './editor/caseForm';
 import { saveProposed } from './followCase';
@@ -30,13 +29,7 @@ const submit = (start, before) =>
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-07T15:00:00Z') });
-  const offline = () => Promise.reject(new Error('Offline'));
-  sync = createSync({
-    api: { save: offline, remove: offline },
-    storage: { getItem: () => null, setItem: jest.fn() },
-    ids: { uuid: randomUUID, nanoid: randomUUID },
-  });
-  await sync.flush();
+  sync = await startOfflineSync();
 });
 
 describe('the answer deadline', () => {

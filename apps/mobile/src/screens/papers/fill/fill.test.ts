@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { startOfflineSync } from '../../../../test/offlineSync';
 import { allFiles } from '../../../services/sync/caseFiles';
-import { createSync } from '../../../services/sync/createSync';
 import { saveCase } from '../../cases/saveCase';
 import { deadlineEffects } from './deadlineEffects';
 import { caseForPaper } from './matchCase';
@@ -30,13 +30,7 @@ const fill = (paper, ticks = {}) => {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-07T15:00:00Z') });
-  const offline = () => Promise.reject(new Error('Offline'));
-  sync = createSync({
-    api: { save: offline, remove: offline },
-    storage: { getItem: () => null, setItem: jest.fn() },
-    ids: { uuid: randomUUID, nanoid: randomUUID },
-  });
-  await sync.flush();
+  sync = await startOfflineSync();
 });
 
 test('blanks are filled, and what was typed is shown and kept until it is ticked', () => {
