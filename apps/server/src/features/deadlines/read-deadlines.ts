@@ -31,7 +31,7 @@ export const findPendingReminders = async ({ db, vault }: Services, where?: SQL)
     .where(where)
     .orderBy(reminders.at);
   return rows.flatMap(({ id, reached, row }) => {
-    const deadline = { id: row.id, ...vault.open(row.content) };
+    const deadline = toDeadline(vault, row);
     return remindersOf(deadline, new Date(0))
       .filter((reminder) => reminder.id === id)
       .map((reminder) => ({ reminder, deadline, reached, userId: row.userId }));
