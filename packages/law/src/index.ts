@@ -7,6 +7,7 @@ export { nearnessOf } from './deadlines/nearness';
 export { CLERK_HOUR, HOUR_UNKNOWN } from './deadlines/propose-deadline';
 export { paperKindOf } from './papers/paper-kind';
 export { readPaper } from './papers/read-paper';
+export { isSameParty } from './papers/same-party';
 export { statesNoTerms } from './papers/states-no-terms';
 export { buildPrepPack } from './prep/build-prep-pack';
 export { LAW_AS_OF, type Fact, type Rule, type Source } from './sources';

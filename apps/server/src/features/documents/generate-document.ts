@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { AppError, type GeneratedDocument, type TypedAnswers } from '@evenhand/api';
+import { isSameParty } from '@evenhand/law';
 import type { Queryable } from '../../db/connect';
 import { found, isOwned, type Owned, requireOwned, withUserLock } from '../../db/ownership';
 import { cases, tombstones } from '../../db/schema/cases';
@@ -8,7 +9,6 @@ import type { Services } from '../../services';
 import { payForDocument } from '../billing/pay-for-document';
 import { discardPdf, newPdfRef } from './pdf-files';
 import { getDocument, selectDocument, toDocument } from './read-documents';
-import { isSameParty } from './same-party';
 import { type DocumentOrder, writeDocument } from './write-document';
 
 const DOCUMENT_REQUESTS = { name: 'documents', tries: 600, seconds: 600 };
