@@ -124,6 +124,18 @@ test.each([
   expect(mayBeAnotherSuit(SUMMONS, file())).toBe(expected);
 });
 
+test.each([
+  [false, {}],
+  [false, { opposingParty: 'bluestem', amountCents: 300_000 }],
+  [false, { opposingParty: 'Harbor Bank', amountCents: 90_000, caseNumber: 'JP-27-104' }],
+  [false, { opposingParty: 'Harbor Bank', amountCents: 90_000, servedOn: null }],
+  [true, { opposingParty: 'Harbor Bank' }],
+  [true, { opposingParty: 'Bluestem LLC', amountCents: 90_000 }],
+])('that a served case has a second summons from its court is %s for %j', (expected, facts) => {
+  open({ court: 'justice', servedOn: '2027-01-04', ...facts });
+  expect(mayBeAnotherSuit(SUMMONS, file())).toBe(expected);
+});
+
 test('a summons may start another lawsuit once the answer is marked done', () => {
   open({ servedOn: '2027-01-04' });
   sync.save('deadlines', { ...file().deadlines[0], done: true });
