@@ -1,16 +1,19 @@
 import { heightOf, widthOf, type Box } from '../layout/boxes';
 import { range } from '../lists';
 import { scratchBox } from './boxes';
+import type { ListedPage } from './page-objects';
 import { readString, type PdfPage } from './pdfium';
 
 /** What annotations say that is lost once they are turned into page content. */
 export interface Annotations {
+  /** The places of those that have something to show, unlike a link. */
+  drawn: Box[];
   strikes: Box[];
   insertions: (Box & { text: string })[];
   checkBoxes: (Box & { isTicked: boolean })[];
 }
 
-export interface AnnotatedPage extends PdfPage {
+export interface AnnotatedPage extends ListedPage {
   annotations: Annotations;
 }
 
@@ -28,12 +31,10 @@ const textAt = (pdfPage: PdfPage, annotation: number, key: string) =>
 /** Also draws each typed note that its program left for the viewer to draw. */
 export const readAnnotations = (pdfPage: PdfPage): Annotations => {
   const { api, direct, page, scratch } = pdfPage;
-  const found: Annotations = { strikes: [], insertions: [], checkBoxes: [] };
+  const found: Annotations = { drawn: [], strikes: [], insertions: [], checkBoxes: [] };
 
-  const read = (annotation: number) => {
+  const read = (annotation: number, box: Box) => {
     const type = direct.FPDFAnnot_GetSubtype(annotation);
-    direct.FPDFAnnot_GetRect(annotation, scratch);
-    const box = scratchBox(pdfPage, 2);
     if (type === STRIKE_OUT) {
       const lines = range(direct.FPDFAnnot_CountAttachmentPoints(annotation)).map((line) => {
         direct.FPDFAnnot_GetAttachmentPoints(annotation, line, scratch);
@@ -54,7 +55,10 @@ export const readAnnotations = (pdfPage: PdfPage): Annotations => {
 
   for (const index of range(direct.FPDFPage_GetAnnotCount(page))) {
     const annotation = direct.FPDFPage_GetAnnot(page, index);
-    if (!(direct.FPDFAnnot_GetFlags(annotation) & UNSEEN_FLAGS)) read(annotation);
+    direct.FPDFAnnot_GetRect(annotation, scratch);
+    const box = scratchBox(pdfPage, 2);
+    if (!(direct.FPDFAnnot_GetFlags(annotation) & UNSEEN_FLAGS)) read(annotation, box);
+    if (api.FPDFAnnot_HasKey(annotation, 'AP')) found.drawn.push(box);
     direct.FPDFPage_CloseAnnot(annotation);
   }
   return found;

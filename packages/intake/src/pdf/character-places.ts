@@ -1,18 +1,18 @@
 import { boxAround } from './boxes';
-import { forEachObject, matrixOf, place, TEXT, UNMOVED, type Matrix } from './page-objects';
-import { scratchDouble, scratchFloat, type PdfPage } from './pdfium';
+import { matrixOf, place, TEXT, UNMOVED, type ListedPage, type Matrix } from './page-objects';
+import { scratchDouble, scratchFloat } from './pdfium';
 
 /**
  * Reads where a character is on the page, into `scratch`. PDFium gives the letters that a marked
  * ligature stands for their place within their group instead, which would make "final" into "nal".
  */
-export const createPlaceReader = (pdfPage: PdfPage, textPage: number) => {
+export const createPlaceReader = (pdfPage: ListedPage, textPage: number) => {
   const { direct: api, memory, scratch } = pdfPage;
   const groups = new Map<number, Matrix>();
-  forEachObject(pdfPage, (object, type, group) => {
+  for (const { object, type, outer: group } of pdfPage.objects) {
     if (type === TEXT && group !== UNMOVED && api.FPDFPageObj_CountMarks(object) > 0)
       groups.set(object, group);
-  });
+  }
 
   const givenOrigin = (index: number) => {
     api.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);

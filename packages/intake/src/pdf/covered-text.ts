@@ -1,6 +1,7 @@
 import { centerOf, spansCenterOf, touches, widen } from '../layout/boxes';
 import { neighbors } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
+import type { AnnotatedPage } from './annotations';
 import { scratchBox, turnBox } from './boxes';
 import { colorOf, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
@@ -69,7 +70,7 @@ const fits = (patch: Shape, letters: Letter[]) =>
  * The letters that were whited out, as PDF editors do to change or remove them. What any other
  * patch hides still binds, so the words on that patch are an `overlay`, to be read apart.
  */
-export const findCovered = (page: PdfPage, artwork: Artwork, text: PageText) => {
+export const findCovered = (page: AnnotatedPage, artwork: Artwork, text: PageText) => {
   let image: GrayImage | undefined;
   const blank = new Map<Letter, boolean>();
   const looksBlank = (letter: Letter) => {

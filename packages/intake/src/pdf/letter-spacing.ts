@@ -12,10 +12,11 @@ const innerGap = ({ slack, text }: PdfWord) => slack / Math.max(text.length - 1,
 
 const joinLoosePieces = (pieces: PdfWord[]) => {
   const pairs = neighbors(pieces);
-  const spacing = median([
-    ...pairs.map(([a, b]) => b.left - a.right),
-    ...pieces.flatMap((piece) => Array<number>(piece.text.length - 1).fill(innerGap(piece))),
-  ]);
+  const gaps = pairs.map(([a, b]) => b.left - a.right);
+  for (const piece of pieces) {
+    for (let letter = 1; letter < piece.text.length; letter++) gaps.push(innerGap(piece));
+  }
+  const spacing = median(gaps);
   for (const [piece, next] of pairs) {
     const reach = Math.min(spacing + piece.size * MIN_SPACE_EMS, piece.size * MAX_SPACING_EMS);
     if (spacing > piece.size * LOOSE_EMS && next.left - piece.right < reach)

@@ -1,7 +1,8 @@
 import { AppError } from '@evenhand/api';
 import { refuseAsDamaged } from '../refusals';
-import { readAnnotations, type AnnotatedPage } from './annotations';
+import { readAnnotations, type AnnotatedPage, type Annotations } from './annotations';
 import { checkBeforeReading } from './page-limits';
+import { listObjects, type ListedPage } from './page-objects';
 import { discardPdfium, loadPdfium, type Pdfium, type PdfPage } from './pdfium';
 
 interface PdfDocument extends Pdfium {
@@ -57,22 +58,22 @@ export const withPdf = async <Result>(file: Uint8Array, use: (pdf: PdfDocument) 
 const withLoadedPage = <Result>(
   pdf: PdfDocument,
   index: number,
-  use: (page: PdfPage) => Result,
+  use: (page: ListedPage) => Result,
 ) => {
   const page = pdf.api.FPDF_LoadPage(pdf.document, index);
   if (!page) throw new AppError('file_damaged');
   try {
-    checkBeforeReading({ ...pdf, page });
-    return use({ ...pdf, page });
+    const listed = { ...pdf, page, objects: listObjects({ ...pdf, page }) };
+    checkBeforeReading(listed);
+    return use(listed);
   } finally {
     pdf.api.FPDF_ClosePage(page);
   }
 };
 
 /** Whether there was anything to flatten. Even to find that out, PDFium parses the page again. */
-const flatten = ({ api, page }: PdfPage) =>
-  api.FPDFPage_GetAnnotCount(page) > 0 &&
-  api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED;
+const flatten = ({ api, page }: PdfPage, { drawn }: Annotations) =>
+  drawn.length > 0 && api.FPDFPage_Flatten(page, FLATTEN_AS_DISPLAYED) === FLATTENED;
 
 /** Some programs fill in a field's value and leave the drawing of it to the viewer. */
 const drawFormValues = ({ api, document }: PdfDocument, page: number) => {
@@ -93,7 +94,7 @@ export const withPage = <Result>(
   const first = withLoadedPage(pdf, index, (page) => {
     if (pdf.api.FPDF_GetFormType(pdf.document) !== NO_FORM) drawFormValues(pdf, page.page);
     const annotations = readAnnotations(page);
-    return flatten(page) ? { annotations } : { result: use({ ...page, annotations }) };
+    return flatten(page, annotations) ? { annotations } : { result: use({ ...page, annotations }) };
   });
   if (!first.annotations) return first.result;
   return withLoadedPage(pdf, index, (page) => use({ ...page, annotations: first.annotations }));

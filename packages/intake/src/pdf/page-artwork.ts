@@ -2,13 +2,13 @@ import { heightOf, widthOf, type Box } from '../layout/boxes';
 import { boxAround, type Point } from './boxes';
 import {
   areaScale,
-  forEachObject,
   IMAGE,
   matrixOf,
   pageArea,
   PATH,
   place,
   TEXT,
+  type ListedPage,
   type Matrix,
 } from './page-objects';
 import { scratchFloat, scratchInteger, type PdfPage } from './pdfium';
@@ -70,21 +70,19 @@ const tracePath = (
 };
 
 /** What a page shows besides text, and the order in which everything on it is painted. */
-export const readArtwork = (pdfPage: PdfPage) => {
-  const objects: number[] = [];
+export const readArtwork = (pdfPage: ListedPage) => {
   const shapes: Shape[] = [];
   let hasText = false;
   let imageArea = 0;
   let allSegments = 0;
   let curveSegments = 0;
 
-  forEachObject(pdfPage, (object, type, outer) => {
-    objects.push(object);
+  for (const { object, type, outer } of pdfPage.objects) {
     hasText ||= type === TEXT;
     if (type === PATH) {
       const segments = pdfPage.direct.FPDFPath_CountSegments(object);
       if (segments > BOX_SEGMENTS) curveSegments += segments;
-      if ((allSegments += segments) > MAX_TRACED_SEGMENTS) return;
+      if ((allSegments += segments) > MAX_TRACED_SEGMENTS) continue;
       shapes.push(...tracePath(pdfPage, object, matrixOf(pdfPage, object, outer), hasText));
     } else if (type === IMAGE) {
       const matrix = matrixOf(pdfPage, object, outer);
@@ -99,11 +97,11 @@ export const readArtwork = (pdfPage: PdfPage) => {
         followsText: hasText,
       });
     }
-  });
+  }
 
   let order: Map<number, number> | undefined;
   const isPaintedOver = (upper: { object: number }, lower: { object: number }) => {
-    order ??= new Map(objects.map((object, index) => [object, index]));
+    order ??= new Map(pdfPage.objects.map(({ object }, index) => [object, index]));
     return (order.get(upper.object) ?? 0) > (order.get(lower.object) ?? Infinity);
   };
   return { shapes, isPaintedOver, imageShare: imageArea / pageArea(pdfPage), curveSegments };

@@ -2,11 +2,11 @@ import { AppError } from '@evenhand/api';
 import { paintOf } from './page-artwork';
 import {
   areaScale,
-  forEachObject,
   matrixOf,
   pageArea,
   PATH,
   TEXT,
+  type ListedPage,
   type Matrix,
 } from './page-objects';
 import { scratchFloat, type PdfPage } from './pdfium';
@@ -46,18 +46,18 @@ const boundsOf = (pdfPage: PdfPage, object: number) => {
   return { bottom, width, height: scratchFloat(pdfPage, 3) - bottom };
 };
 
-export const checkBeforeReading = (pdfPage: PdfPage) => {
+export const checkBeforeReading = (pdfPage: ListedPage) => {
   checkCount(pdfPage.direct.FPDFPage_GetAnnotCount(pdfPage.page), MAX_ANNOTATIONS);
   let pieces = 0;
   let line: { group?: Matrix; bottom: number; pieces: number } = { bottom: 0, pieces: 0 };
-  forEachObject(pdfPage, (object, type, group) => {
-    if (type !== TEXT) return;
+  for (const { object, type, outer: group } of pdfPage.objects) {
+    if (type !== TEXT) continue;
     const { bottom, height } = boundsOf(pdfPage, object);
     if (group !== line.group || Math.abs(bottom - line.bottom) > height)
       line = { group, bottom, pieces: 0 };
     checkCount(++line.pieces, MAX_PIECES_IN_LINE);
     checkCount(++pieces, MAX_TEXT_PIECES);
-  });
+  }
 };
 
 const isFineLine = (pdfPage: PdfPage, path: number, outer: Matrix) => {
@@ -65,15 +65,15 @@ const isFineLine = (pdfPage: PdfPage, path: number, outer: Matrix) => {
   return kind === 'outline' && pen < FINE_PEN_POINTS;
 };
 
-export const checkBeforeDrawing = (pdfPage: PdfPage) => {
+export const checkBeforeDrawing = (pdfPage: ListedPage) => {
   const area = pageArea(pdfPage);
   let coats = 0;
-  forEachObject(pdfPage, (object, type, outer) => {
+  for (const { object, type, outer } of pdfPage.objects) {
     const { width, height } = boundsOf(pdfPage, object);
     const share = type === PATH && isFineLine(pdfPage, object, outer) ? FINE_LINE_SHARE : 1;
     coats += share * Math.min((width * height * areaScale(outer)) / area, 1);
     checkCount(coats, MAX_COATS);
-  });
+  }
 };
 
 export const checkWordCount = (words: number) => checkCount(words, MAX_WORDS);

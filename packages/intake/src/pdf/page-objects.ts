@@ -3,6 +3,18 @@ import { scratchFloat, type PdfPage } from './pdfium';
 
 export type Matrix = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f', number>;
 
+interface PageObject {
+  object: number;
+  type: number;
+  /** The matrix of its group. */
+  outer: Matrix;
+}
+
+export interface ListedPage extends PdfPage {
+  /** Everything on the page, in the order that it is painted. */
+  objects: PageObject[];
+}
+
 export const TEXT = 1;
 export const PATH = 2;
 export const IMAGE = 3;
@@ -35,15 +47,16 @@ export const matrixOf = (pdfPage: PdfPage, object: number, outer: Matrix): Matri
 export const pageArea = ({ direct: api, page }: PdfPage) =>
   api.FPDF_GetPageWidthF(page) * api.FPDF_GetPageHeightF(page);
 
-/** Visits everything on a page in the order that it is painted, with the matrix of its group. */
-export const forEachObject = (
-  pdfPage: PdfPage,
-  visit: (object: number, type: number, outer: Matrix) => void,
-) => {
+/** Done once for a page, since Chrome and others may store each letter as an object. */
+export const listObjects = (pdfPage: PdfPage) => {
   const { direct: api, page } = pdfPage;
+  const objects: PageObject[] = [];
   const enter = (object: number, outer: Matrix) => {
     const type = api.FPDFPageObj_GetType(object);
-    if (type !== GROUP) return visit(object, type, outer);
+    if (type !== GROUP) {
+      objects.push({ object, type, outer });
+      return;
+    }
     const matrix = matrixOf(pdfPage, object, outer);
     for (let index = 0, count = api.FPDFFormObj_CountObjects(object); index < count; index++) {
       enter(api.FPDFFormObj_GetObject(object, index), matrix);
@@ -53,4 +66,5 @@ export const forEachObject = (
   for (let index = 0, count = api.FPDFPage_CountObjects(page); index < count; index++) {
     enter(api.FPDFPage_GetObject(page, index), UNMOVED);
   }
+  return objects;
 };

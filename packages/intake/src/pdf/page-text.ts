@@ -2,8 +2,8 @@ import { touches, type Box } from '../layout/boxes';
 import { range } from '../lists';
 import { createPlaceReader } from './character-places';
 import { createComparisonCounter } from './page-limits';
+import type { ListedPage } from './page-objects';
 import { isLineEnd, toCharacter, turnedSide, type PdfWord } from './page-words';
-import type { PdfPage } from './pdfium';
 
 /** Its box runs from the baseline to the height of a small letter. */
 export interface Letter extends Box {
@@ -30,7 +30,12 @@ const boxOf = ({ left, right, baseline, size }: PdfWord): Box => ({
 });
 
 /** Looks up the words that run in one direction, and their letters, by place. */
-export const indexText = (pdfPage: PdfPage, textPage: number, words: PdfWord[], turn: number) => {
+export const indexText = (
+  pdfPage: ListedPage,
+  textPage: number,
+  words: PdfWord[],
+  turn: number,
+) => {
   const { direct: api } = pdfPage;
   const { readBox } = createPlaceReader(pdfPage, textPage);
   const rows: { baseline: number; words: PdfWord[] }[] = [];

@@ -1,6 +1,7 @@
 import type { Word } from '../layout/rows';
 import { checkRawLength } from '../refusals';
 import { createPlaceReader } from './character-places';
+import type { ListedPage } from './page-objects';
 import { scratchDouble, scratchFloat, type PdfPage } from './pdfium';
 
 export interface PdfWord extends Word {
@@ -46,7 +47,7 @@ export const turnedSide = (pdfPage: PdfPage, turn: number, side: number) =>
  * The page's words for each of the four directions that text can run in, placed as they would be
  * with that direction turned upright.
  */
-export const collectWords = (pdfPage: PdfPage, textPage: number, edits?: Edits) => {
+export const collectWords = (pdfPage: ListedPage, textPage: number, edits?: Edits) => {
   const { direct: api, scratch } = pdfPage;
   const { readOrigin, readBox } = createPlaceReader(pdfPage, textPage);
   const wordsByTurn: PdfWord[][] = [[], [], [], []];

@@ -5,6 +5,7 @@ import type { GrayImage } from '../photos/gray-image';
 import { clamp } from '../statistics';
 import { boxAround, type Point } from './boxes';
 import { checkBeforeDrawing } from './page-limits';
+import type { ListedPage } from './page-objects';
 import { scratchInteger, type PdfPage } from './pdfium';
 
 const MAX_SIDE = 20_000;
@@ -12,7 +13,7 @@ const GRAY_FORMAT = 1;
 const WHITE = 0xffffffff;
 
 /** The page in about so many pixels, whatever size the file claims that its paper is. */
-export const rasterize = (pdfPage: PdfPage, pixelCount: number): GrayImage => {
+export const rasterize = (pdfPage: ListedPage, pixelCount: number): GrayImage => {
   checkBeforeDrawing(pdfPage);
   const { api, memory, page } = pdfPage;
   const [pageWidth, pageHeight] = [api.FPDF_GetPageWidthF(page), api.FPDF_GetPageHeightF(page)];
