@@ -32,6 +32,11 @@ describe('reflow', () => {
       'You must give notice at least thirty\n(30) days ahead.',
       'You must give notice at least thirty (30) days ahead.',
     ],
+    [
+      'a heading in capitals over a party in capitals',
+      'LATE PAYMENT\nTHE TENANT owes a fee for every day that rent is late.',
+      'LATE PAYMENT\n\nTHE TENANT owes a fee for every day that rent is late.',
+    ],
     ['a lone clause number', '4.\n\nRent is due monthly.', '4. Rent is due monthly.'],
     [
       'numbered clauses',
@@ -51,6 +56,16 @@ describe('reflow', () => {
     ],
   ])('handles %s', (_, page, expected) => {
     expect(reflow([page]).text).toBe(expected);
+  });
+
+  it.each([
+    'Riding is a risky pastime, and you take part in it\nat your own peril. YOU RELEASE THE STABLE\nFROM EVERY CLAIM FOR INJURY OR\nDEATH, EVEN ONE THAT OUR STAFF\nCAUSED. Helmets are lent at the office.',
+    'THE SELLER DISCLAIMS EVERY IMPLIED\nWARRANTY. The sticker is part of this contract.',
+    '5.1 Proprietary Information. All\nCompany Inventions belong to us.',
+    'You keep secret all of our valuable\nConfidential Information and Trade\nSecrets, both now and afterward.',
+    'We may keep the deposit as stated in\nSection 4. Keys are due on that day.',
+  ])('takes no line of %j for a heading', (page) => {
+    expect(reflow([page]).text).toBe(page.replaceAll('\n', ' '));
   });
 
   it('finds the clauses of a contract pasted as one line', () => {
