@@ -125,6 +125,41 @@ test.each([
   expect(await pagesOf(file)).toEqual([`The fee is ${expected}`]);
 });
 
+const inStyle = (style, runs) => `<w:p><w:pPr><w:pStyle w:val="${style}"/></w:pPr>${runs}</w:p>`;
+
+test.each([
+  ['strikes it out', inStyle('Old', run('No pets.') + styled('<w:b/>', 'Ever.')), ''],
+  ['hides it', inStyle('Note', run('No pets.') + '<w:r><w:rPr/><w:t>Ever.</w:t></w:r>'), ''],
+  ['inherits a strike', inStyle('Older', run('No pets.')), ''],
+  ['switches an inherited strike off', inStyle('Restored', run('No pets.')), 'No pets.'],
+  [
+    'is overruled in one run',
+    inStyle('Note', run('No pets.') + styled('<w:vanish w:val="0"/>', 'No cars.')),
+    'No cars.',
+  ],
+  [
+    'no longer strikes it out',
+    `<w:p><w:pPr><w:pPrChange><w:pPr><w:pStyle w:val="Old"/></w:pPr></w:pPrChange></w:pPr>${run('No pets.')}</w:p>`,
+    'No pets.',
+  ],
+  [
+    'does not reach its text box',
+    inStyle('Old', `${run('No pets.')}<w:r>${DRAWN_BOX}</w:r>`),
+    'No refunds.',
+  ],
+])('reads a paragraph whose style %s', async (_, body, expected) => {
+  const file = await makeWord(body + paragraph('No smoking.'), {
+    'word/styles.xml': wordPart(
+      'styles',
+      `<w:style w:type="paragraph" w:styleId="Old"><w:rPr><w:strike/></w:rPr></w:style>
+      <w:style w:type="paragraph" w:styleId="Older"><w:basedOn w:val="Old"/></w:style>
+      <w:style w:type="paragraph" w:styleId="Restored"><w:basedOn w:val="Old"/><w:rPr><w:strike w:val="0"/></w:rPr></w:style>
+      <w:style w:type="paragraph" w:styleId="Note"><w:rPr><w:vanish/></w:rPr></w:style>`,
+    ),
+  });
+  expect((await pagesOf(file)).map(oneLine)).toEqual([oneLine(`${expected} No smoking.`)]);
+});
+
 test('joins a drop cap to its word', async () => {
   const capital = `<w:p><w:pPr><w:framePr w:dropCap="drop"/></w:pPr>${run('N')}</w:p>`;
   expect(await pagesOf(await makeWord(capital + paragraph('o refunds.')))).toEqual(['No refunds.']);

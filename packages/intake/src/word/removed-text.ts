@@ -13,15 +13,19 @@ const removalsIn = (look: string) =>
 
 const STYLE_ID = /w:styleId="([^"<>]*)"/;
 const BASE_STYLE = /<w:basedOn w:val="([^"<>]*)"/;
-const PARAGRAPH_STYLE = /<w:pStyle w:val="([^"<>]*)"/;
+const PARAGRAPH_STYLE = /^<w:pPr>\s*<w:pStyle w:val="([^"<>]*)"/;
 const RUN_STYLE = /<w:rStyle w:val="([^"<>]*)"/;
+/** Where a paragraph's style starts or stops. One in a tracked change of format is its former style. */
+const STYLE_EDGE = /(?=<w:p[\s>]|<\/w:p>)|(?=<w:pPr>)(?<!<w:pPrChange[^<>]*>\s*)/;
+const PLAIN_RUN = /<w:r(?:\s[^<>/]*)?>(?!\s*<w:rPr>)/g;
 
-type RemovalsByStyle = Map<string | undefined, Record<string, boolean>>;
+type Removals = Record<string, boolean>;
+type RemovalsByStyle = Map<string | undefined, Removals>;
 
 const inherited = (byStyle: RemovalsByStyle, reference: RegExp, xml: string) =>
   byStyle.get(reference.exec(xml)?.[1] ?? '') ?? {};
 
-const removes = (removals: Record<string, boolean>) => Object.values(removals).includes(true);
+const removes = (removals: Removals) => Object.values(removals).includes(true);
 
 export const removalsByStyle = (styles: string) => {
   const byStyle: RemovalsByStyle = new Map();
@@ -34,19 +38,27 @@ export const removalsByStyle = (styles: string) => {
 };
 
 const strikeInParagraph = (paragraph: string, byStyle: RemovalsByStyle) => {
-  // In Word, a run's style switches off a strike that its paragraph's style switched on.
-  const stylesCancel = removes(inherited(byStyle, PARAGRAPH_STYLE, paragraph));
-  return paragraph.replace(RUN_LOOK, (whole, look: string) => {
-    const fromStyle = stylesCancel ? {} : inherited(byStyle, RUN_STYLE, look);
-    if (removes({ ...fromStyle, ...removalsIn(look) })) return `<w:rPr>${STRIKE}${look}`;
+  const ofParagraph = inherited(byStyle, PARAGRAPH_STYLE, paragraph);
+  const withLooks = removes(ofParagraph)
+    ? paragraph.replace(PLAIN_RUN, '$&<w:rPr></w:rPr>')
+    : paragraph;
+  return withLooks.replace(RUN_LOOK, (whole, look: string) => {
+    const fromStyles = { ...ofParagraph };
+    // In Word, a run's style switches off a strike that its paragraph's style switched on.
+    for (const [name, isOn] of Object.entries(inherited(byStyle, RUN_STYLE, look)))
+      fromStyles[name] = isOn && !ofParagraph[name];
+    if (removes({ ...fromStyles, ...removalsIn(look) })) return `<w:rPr>${STRIKE}${look}`;
     // mammoth takes "off" for on.
     return whole.replaceAll('"off"', '"0"');
   });
 };
 
-/** Gives a plain strike to every run that is struck out or hidden, by itself or by its style. */
+/**
+ * Gives a plain strike to every run that is struck out or hidden, by itself or by a style. A
+ * paragraph's style reaches only as far as a text box in it, whose paragraphs have their own.
+ */
 export const strikeRemovedText = (xml: string, byStyle: RemovalsByStyle) =>
   xml
-    .split('</w:p>')
+    .split(STYLE_EDGE)
     .map((paragraph) => strikeInParagraph(paragraph, byStyle))
-    .join('</w:p>');
+    .join('');
