@@ -25,6 +25,9 @@ describe('readFigures', () => {
   it.each([
     ['a fee of $1,250.50.', 'money', 125050, '$1,250.50'],
     ['$ 1, 2OO. 00', 'money', 120000, '$1,200'],
+    ['$7.200.00', 'money', 720000, '$7,200'],
+    ['$1.465 per month', 'money', 146500, '$1,465'],
+    ['$3.495 per gallon', 'money', 349.5, '$3.495'],
     ['USD $15', 'money', 1500, '$15'],
     ['Fifty ($50.00) Dollars', 'money', 5000, '$50'],
     ['One Hundred Five Thousand and No/100 Dollars ($105,000.00)', 'money', 10500000, '$105,000'],

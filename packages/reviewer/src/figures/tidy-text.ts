@@ -9,6 +9,10 @@ const FRACTION_GLYPHS: Record<string, string> = {
 const BROKEN_AMOUNT =
   /\$ ?\d[\dO]{0,8}(?: ?, ?[\dO]{3}(?!\d| ?(?:%|days|miles))){0,3}(?: ?\.[\dO]{2}| ?\. (?:00|OO|50|95|99))?(?![A-Za-z\d])/g;
 
+/** Recognition takes a comma for a period. Only a price by the unit has three decimals. */
+const DOTTED_THOUSANDS =
+  /\$[1-9]\d{0,2}(?:[.,]\d{3}){1,3}(?!\d|(?: ?\/ ?| (?:per|an?|for each|each) )(?:\w{1,12} )?(?:gal|kwh|kilowatt|therm|[cm]cf|mile|min|share|page|copy|click|pound|lb|sq|unit)| [mb]illion)/gi;
+
 /** Removes the marks of typesetting and recognition that hide a figure. Line breaks stay. */
 export const tidyText = (text: string): string =>
   text
@@ -19,4 +23,5 @@ export const tidyText = (text: string): string =>
     .replace(/[‐‑–]/g, '-')
     .replace(/[*\\\u00ad\r]/g, '')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
-    .replace(BROKEN_AMOUNT, (amount) => amount.replaceAll(' ', '').replaceAll('O', '0'));
+    .replace(BROKEN_AMOUNT, (amount) => amount.replaceAll(' ', '').replaceAll('O', '0'))
+    .replace(DOTTED_THOUSANDS, (amount) => amount.replaceAll('.', ','));

@@ -14,6 +14,7 @@ describe('splitContract', () => {
     ['ARBITRATION\n\nAll claims are arbitrated.', 'ARBITRATION', 'All claims are arbitrated.'],
     ['Late fee: $25', 'Late fee', 'Late fee: $25'],
     ['Late Payment\n\nUp to $25', 'Late Payment', 'Late Payment\n\nUp to $25'],
+    ['You pay $900.00. which we keep.', null, 'You pay $900.00. which we keep.'],
     ['Annual fee\t$40', null, 'Annual fee\t$40'],
     ['GUARANTOR FORGOES ANY RIGHT TO A JURY.', null, 'GUARANTOR FORGOES ANY RIGHT TO A JURY.'],
     ['STORAGE AGREEMENT\n\nRent is due monthly.', null, 'Rent is due monthly.'],

@@ -6,11 +6,14 @@ const ABBREVIATION =
 const MAY_END_SENTENCE =
   /(?:^|[^\p{L}'’])(?:inc|ltd|llc|co|corp|etc|nos?|mo|yr|hr|ft|sq|min|max|jan|feb|aug|sept?|oct|nov|dec|\p{L})$/iu;
 const SENTENCE_OPENER = /^(?:The|This|If|You|Your|We|Any|All|A|An|In|It|No|Each|After|There) /;
+/** A period before these is a comma that recognition misread. */
+const CARRIES_ON =
+  /^(?:which|and |or |nor |but |plus |even |unless |except |includ|whether |provided|shall |will )/;
 const LONGEST_SENTENCE = 1100;
 const SHORTEST_PIECE = 200;
 
 const isBoundary = (before: string, after: string): boolean => {
-  if (ABBREVIATION.test(before)) return false;
+  if (ABBREVIATION.test(before) || CARRIES_ON.test(after)) return false;
   return !MAY_END_SENTENCE.test(before) || SENTENCE_OPENER.test(after);
 };
 
