@@ -66,6 +66,8 @@ describe('finding risky clauses', () => {
     'The parties may try non-binding arbitration, and either may then go to court.',
     'We guarantee your satisfaction or your money back.',
     'You are free to work for a competitor.',
+    'You are free to work for anyone during and after this project, including competitors of the Company.',
+    'Unpaid balance     $12,399.38',
     'Either party may end this agreement on thirty days’ notice.',
     'You may cancel at any time without notice.',
     'The Company shall indemnify and hold you harmless from all claims.',

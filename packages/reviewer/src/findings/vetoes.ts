@@ -59,7 +59,8 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
     },
     {
       when: /\b(?:are|is|remains?) free to\b|\bcan work (?:anywhere|for any)/,
-      unless: /\bnot\b|\bbut\b|except|provided|long as|\bonly\b|\bafter\b|\boutside\b/,
+      unless:
+        /\bnot\b|\bbut\b|except|provided|long as|\bonly\b|(?<!\b(?:and|or) )\bafter\b|\boutside\b/,
     },
   ],
   personal_guarantee: [
@@ -90,6 +91,11 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
       unless: /repa(?:y|id)|\bback\b|\bowe|\bless\b|\bminus\b|\bbill|\bfine\b|\bcharge/,
     },
     { when: /\b(?:be|are) applied first\b/ },
+    // A table's sum and its head.
+    {
+      when: /^(?:(?:(?:sub-?)?total|grand|unpaid|remaining|balance|amount|financed|due):?\s){1,4}\$ ?[\d,.]{1,15}$/,
+    },
+    { when: /^[a-z ]{1,24}\t(?:charge|fee|amount|cost|price|rate)s?(?:\t[a-z ]{1,16})?$/ },
   ],
 };
 
