@@ -68,6 +68,10 @@ const OPENING_LENGTH = 12_000;
 const TITLE_WEIGHT = 4;
 const LEAST_EVIDENCE = 1;
 
+const hiresFreelancer = (opening: string): boolean =>
+  opening.slice(0, TITLE_LENGTH).includes('freelanc') ||
+  (BUSINESS_CLIENT.test(opening) && HIRED_PERSON.test(opening));
+
 export const contractKindOf = (text: string): ContractKind => {
   const opening = text.slice(0, OPENING_LENGTH).toLowerCase();
   const top = opening.slice(0, TITLE_LENGTH);
@@ -80,7 +84,6 @@ export const contractKindOf = (text: string): ContractKind => {
     const evidence = titleHits * TITLE_WEIGHT + Math.sqrt(count(body));
     if (evidence > most) [best, most] = [kind, evidence];
   }
-  if (best === 'service' && BUSINESS_CLIENT.test(opening) && HIRED_PERSON.test(opening))
-    return 'contractor';
+  if (best === 'service' && hiresFreelancer(opening)) return 'contractor';
   return best === 'lease' && count(BUSINESS_USE) > count(HOME_USE) + 1 ? 'commercial_lease' : best;
 };

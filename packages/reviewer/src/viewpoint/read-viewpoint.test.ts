@@ -46,6 +46,12 @@ describe('readViewpoint', () => {
       'Consultant',
       'Client',
     ],
+    [
+      'Freelance Writing Services Agreement\n\nWriter will draft. Client will pay. Client may edit. Client owns it.',
+      'contractor',
+      'Writer',
+      'Client',
+    ],
     ['Bring a towel.', 'other', null, null],
   ])('reads %j', (text, contractKind, userParty, otherParty) => {
     expect(readViewpoint(text).viewpoint).toMatchObject({ contractKind, userParty, otherParty });

@@ -3,6 +3,8 @@ import type { ContractKind } from '@evenhand/api';
 const leaning = (weight: number, roles: string): [string, number][] =>
   roles.split(/\s+/).map((role) => [role, weight]);
 
+const CRAFTS = 'designer developer writer copywriter editor illustrator translator videographer';
+
 /** How surely a role names the individual who signs (above zero) or the drafter (below). */
 export const ROLE_LEANINGS: ReadonlyMap<string, number> = new Map([
   ...leaning(4, 'subtenant sublessee'),
@@ -25,6 +27,7 @@ export const ROLE_LEANINGS: ReadonlyMap<string, number> = new Map([
   ),
   ...leaning(0, 'owner holder operator trainer'),
   ...leaning(-1, 'contractor consultant advisor agent manager vendor supplier seller'),
+  ...leaning(-1, CRAFTS),
   ...leaning(-2, 'photographer coach host carrier mover broker builder installer'),
   ...leaning(-2, 'management center facility firm agency association publisher venue school'),
   ...leaning(-2, 'salon shop store clinic academy university college marina resort camp kennel'),
@@ -36,13 +39,9 @@ export const ROLE_LEANINGS: ReadonlyMap<string, number> = new Map([
   ...leaning(-4, 'sublandlord sublessor'),
 ]);
 
-const HIRED_ROLES = new Set([
-  'contractor',
-  'subcontractor',
-  'consultant',
-  'advisor',
-  'photographer',
-]);
+const HIRED_ROLES = new Set(
+  `contractor subcontractor consultant advisor photographer ${CRAFTS}`.split(' '),
+);
 
 /** The role that a lowercase word names, in the singular. */
 export const roleOf = (word: string): string | undefined =>
