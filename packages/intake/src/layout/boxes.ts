@@ -6,11 +6,13 @@ export interface Box {
   bottom: number;
 }
 
-export const widthOf = ({ left, right }: Pick<Box, 'left' | 'right'>) => right - left;
+type Span = Pick<Box, 'left' | 'right'>;
+
+export const widthOf = ({ left, right }: Span) => right - left;
 
 export const heightOf = ({ top, bottom }: Box) => bottom - top;
 
-export const centerOf = ({ left, right }: Pick<Box, 'left' | 'right'>) => (left + right) / 2;
+export const centerOf = ({ left, right }: Span) => (left + right) / 2;
 
 export const middleOf = ({ top, bottom }: Box) => (top + bottom) / 2;
 
@@ -20,7 +22,7 @@ export const touches = (a: Box, b: Box, reach = 0) =>
   a.top < b.bottom + reach &&
   b.top < a.bottom + reach;
 
-export const spansCenterOf = (outer: Box, inner: Box) =>
+export const spansCenterOf = (outer: Span, inner: Span) =>
   outer.left < centerOf(inner) && centerOf(inner) < outer.right;
 
 export const widen = (box: Box, across: number, down = 0): Box => ({

@@ -1,5 +1,6 @@
+import { findInitials } from './initials';
 import { findLineNumbers } from './line-numbers';
-import { groupIntoRows, pitch, type Row, type Word } from './rows';
+import { groupIntoRows, pitch, withoutWords, type Row, type Word } from './rows';
 
 const BLANK = /^_+$/;
 const NOTE_MARK = /^\d{1,2}$/;
@@ -71,14 +72,13 @@ const attachMarkers = (words: Word[], nextRow: Word[]) =>
     return isMarker ? { ...word, right: next.left } : word;
   });
 
-const toUnnumberedRows = (words: Word[]) => {
-  const rows = groupIntoRows(words);
-  const numbers = new Set(findLineNumbers(rows));
-  return numbers.size > 0 ? groupIntoRows(words.filter((word) => !numbers.has(word))) : rows;
+const withClearMargins = (rows: Row[]) => {
+  const unnumbered = withoutWords(rows, findLineNumbers(rows));
+  return withoutWords(unnumbered, findInitials(unnumbered));
 };
 
 export const toCleanRows = (words: Word[]): Row[] =>
-  toUnnumberedRows(words).map((row, index, rows) => ({
+  withClearMargins(groupIntoRows(words)).map((row, index, rows) => ({
     ...row,
     words: attachMarkers(joinPieces(dropFilledBlanks(row.words)), rows[index + 1]?.words ?? []),
   }));

@@ -1,9 +1,10 @@
 import { neighbors } from '../lists';
 import { quantile, shareOf } from '../statistics';
 import { startsMidSentence } from '../text/sentences';
-import type { Gutter } from './gutters';
+import { columnsOf, type Gutter } from './gutters';
 import { rowText } from './paragraphs';
-import { pitch, sharesRow, sliceRows, type Row } from './rows';
+import { pitch, sharesRow, type Row } from './rows';
+import { columnsBySection } from './sections';
 import { isSidebar } from './sidebars';
 
 const MIN_COLUMN_CHARACTERS = 22;
@@ -59,8 +60,7 @@ export const startTogether = (left: Row[], right: Row[]) => {
 /** The two sides of a gutter if they are read one after the other, and not across like a table. */
 export const splitColumns = (rows: Row[], gutter: Gutter) => {
   const band = rows.slice(gutter.start, gutter.end);
-  const left = sliceRows(band, -Infinity, gutter.right);
-  const right = sliceRows(band, gutter.right, Infinity);
+  const [left = [], right = []] = columnsOf(band, [gutter]);
   const leftCells = left.map((row) => rowText(row).split('\t').at(-1) ?? '');
   const rightCells = right.map((row) => rowText(row).split('\t')[0] ?? '');
   const isRunningText =
@@ -70,8 +70,9 @@ export const splitColumns = (rows: Row[], gutter: Gutter) => {
   const areColumns =
     (isRunningText || [leftCells, rightCells].every(isPageWide)) &&
     (startsMidSentence(rightCells[0] ?? '') || !startTogether(left, right));
+  if (areColumns) return columnsBySection(band, [gutter]);
   const hasSidebar = isWide(leftCells)
     ? !isWide(rightCells) && isSidebar(right, left)
     : isWide(rightCells) && isSidebar(left, right);
-  return areColumns || hasSidebar ? [left, right] : undefined;
+  return hasSidebar ? [left, right] : undefined;
 };

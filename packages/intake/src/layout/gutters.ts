@@ -1,5 +1,5 @@
 import { neighbors } from '../lists';
-import { pitch, spaceWidth, type Row } from './rows';
+import { pitch, sliceRows, spaceWidth, type Row } from './rows';
 
 /** An empty upright strip with text on both sides, from row `start` up to but not including `end`. */
 export interface Gutter {
@@ -90,6 +90,9 @@ export const findGutters = (rows: Row[]) =>
 /** The left and right limits of each column that the gutters make. */
 export const columnLimits = (gutters: Gutter[]) =>
   neighbors([-Infinity, ...gutters.map(({ right }) => right).sort((a, b) => a - b), Infinity]);
+
+export const columnsOf = (rows: Row[], gutters: Gutter[]) =>
+  columnLimits(gutters).map((limits) => sliceRows(rows, ...limits));
 
 /** Leaves out a header, footer or signature line that merely happens not to cross the gutter. */
 export const withoutMargins = (rows: Row[], gutter: Gutter): Gutter => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CLAUSES, oneLine, wrap } from '../../testing/files';
+import { range } from '../lists';
 import { layOut } from './lay-out';
 
 /** Places the words of a drawing in fixed-width type, half an em to a character. */
@@ -102,6 +103,30 @@ test('keeps figures that count up beside the middle of wrapped cells', () => {
     '',
   ]);
   expect(layOut(typeset(['Days    Fee', '', ...rows])).match(/^\d+/gm)).toEqual(['5', '10', '15']);
+});
+
+test.each([2, 3])('starts a new set of %i columns under a short heading', (count) => {
+  const sections = [0, 5, 10].map((first) => CLAUSES.slice(first, first + 5).join(' '));
+  const lines = sections.flatMap((section) => {
+    const wrapped = wrap(section, 36);
+    const height = Math.ceil(wrapped.length / count);
+    const rows = range(height).map((row) =>
+      range(count)
+        .map((column) => (wrapped[column * height + row] ?? '').padEnd(41))
+        .join(''),
+    );
+    return ['Fees', ...rows, ''];
+  });
+  expect(oneLine(layOut(typeset(lines)))).toBe(`Fees ${sections.join(' Fees ')}`);
+});
+
+test('reads on past a heading that only happens to face a gap in the next column', () => {
+  const rest = wrap(CLAUSES.slice(2, 6).join(' '), 36);
+  const first = wrap(CLAUSES[0], 36);
+  const left = [...first, '', 'Fees', ...rest.slice(0, -first.length)];
+  const right = [...rest.slice(-first.length), '', '', ...wrap(CLAUSES[1], 36)];
+  const text = layOut([...typeset(left), ...typeset(right, 205)]);
+  expect(oneLine(text)).toBe(oneLine([...left, ...right].join(' ')));
 });
 
 test('joins a drop cap to its word', () => {

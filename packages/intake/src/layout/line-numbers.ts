@@ -1,6 +1,6 @@
 import { shareOf } from '../statistics';
 import { startsMidSentence } from '../text/sentences';
-import { pitch, type Row, type Word } from './rows';
+import { MIN_PROSE_WORDS, pitch, type Row, type Word } from './rows';
 
 const NUMBER = /^\d{1,4}\.?$/;
 const SET_APART_EMS = 0.45;
@@ -9,7 +9,6 @@ const MIN_NUMBERS = 3;
 /** More make a table of figures, and each is compared with all before it. */
 const MAX_NUMBERS = 300;
 const MIN_LINES = 7;
-const MIN_PROSE_WORDS = 6;
 const MIN_MID_SENTENCE_SHARE = 0.2;
 const MAX_CROSSING_SHARE = 0.25;
 const COLUMN_HEADING_EMS = 4;

@@ -3,9 +3,10 @@ import { quantile, shareOf } from '../statistics';
 import { endsMidPhrase, endsSentence, startsMidSentence } from '../text/sentences';
 import { widthOf } from './boxes';
 import { startTogether } from './columns';
-import { columnLimits, type Gutter } from './gutters';
+import { columnsOf, type Gutter } from './gutters';
 import { rowText } from './paragraphs';
-import { sliceRows, type Row } from './rows';
+import type { Row } from './rows';
+import { columnsBySection } from './sections';
 
 const MAX_WIDTH_EMS = 16;
 const MIN_LINES = 8;
@@ -39,7 +40,7 @@ const runsOver = (left: Row[], [head]: Row[]) => {
  */
 export const splitNarrowColumns = (rows: Row[], gutters: Gutter[]) => {
   if (rows.length < MIN_LINES) return undefined;
-  const columns = columnLimits(gutters).map((limits) => sliceRows(rows, ...limits));
+  const columns = columnsOf(rows, gutters);
   // The text may run out early in the last one.
   const full = columns.length > 2 ? columns.slice(0, -1) : columns;
   const areColumns =
@@ -50,5 +51,5 @@ export const splitNarrowColumns = (rows: Row[], gutters: Gutter[]) => {
     shareOf(full.flat(), breaksMidPhrase) >= MIN_MID_PHRASE_SHARE &&
     neighbors(columns).some((pair) => runsOver(...pair)) &&
     !neighbors(full).every((pair) => startTogether(...pair));
-  return areColumns ? columns : undefined;
+  return areColumns ? columnsBySection(rows, gutters) : undefined;
 };

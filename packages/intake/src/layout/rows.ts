@@ -10,6 +10,8 @@ export interface Word {
   size: number;
   /** False for a piece that may belong to the word before it. */
   followsSpace: boolean;
+  /** Its place in the order that the file stores text in. A photo has none. */
+  start?: number;
 }
 
 /** Words that share a baseline, from left to right. */
@@ -21,6 +23,8 @@ export interface Row {
   size: number;
 }
 
+/** A row with fewer may be a heading or a table's cell. */
+export const MIN_PROSE_WORDS = 6;
 const SAME_ROW_EMS = 0.5;
 /** Or a line of the next column, set between two lines of this one, would chain them together. */
 const MAX_ROW_DEPTH_EMS = 0.7;
@@ -50,12 +54,20 @@ export const groupIntoRows = (words: Word[]): Row[] => {
   return groups.map((group) => toRow(group.words));
 };
 
+export const withoutWords = (rows: Row[], words: Word[]) => {
+  if (words.length === 0) return rows;
+  const unwanted = new Set(words);
+  return groupIntoRows(rows.flatMap((row) => row.words.filter((word) => !unwanted.has(word))));
+};
+
 type Placed = Pick<Word, 'baseline' | 'size'>;
 
 /** The distance from one baseline down to another, in ems. A large title counts for little. */
 export const pitch = (above: Placed, below: Placed) =>
   (below.baseline - above.baseline) /
   Math.min(Math.max(above.size, below.size), 1.6 * Math.min(above.size, below.size));
+
+export const stepOf = ([above, below]: [Row, Row]) => below.baseline - above.baseline;
 
 export const sharesRow = (a: Placed, b: Placed) => Math.abs(pitch(a, b)) < SAME_ROW_EMS;
 

@@ -2,14 +2,12 @@ import { neighbors } from '../lists';
 import { median, shareOf } from '../statistics';
 import { startsMidSentence } from '../text/sentences';
 import { rowText } from './paragraphs';
-import type { Row } from './rows';
+import { stepOf, type Row } from './rows';
 
 const MIN_ITEMS = 5;
 const MIN_EVEN_SHARE = 0.75;
 /** The labels of a table whose cells wrap are at least this many lines apart. */
 const MAX_STEP_LINES = 1.5;
-
-const stepOf = ([above, below]: [Row, Row]) => below.baseline - above.baseline;
 
 /** A web page's menu goes down in even steps of its own, which the text beside it doesn't keep. */
 export const isSidebar = (side: Row[], text: Row[]) => {
