@@ -26,6 +26,8 @@ export interface Shape extends Box {
 
 export type Artwork = ReturnType<typeof readArtwork>;
 
+/** Browsers round a line's ends to whole pixels. */
+export const PIXEL_POINTS = 0.8;
 const MOVE = 2;
 /** Rules and boxes have no more segments than this. */
 const BOX_SEGMENTS = 5;

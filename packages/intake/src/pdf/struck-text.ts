@@ -2,8 +2,9 @@ import { heightOf, middleOf, spansCenterOf, touches, widthOf, type Box } from '.
 import { sharesRow, type Word } from '../layout/rows';
 import { shareOf } from '../statistics';
 import type { AnnotatedPage } from './annotations';
+import { isBlank, mayBeBlank } from './blanks';
 import { turnBox } from './boxes';
-import { colorOf, type Artwork, type Shape } from './page-artwork';
+import { colorOf, PIXEL_POINTS, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
 
 /** A line any lower above the baseline is an underline or a blank. */
@@ -14,12 +15,8 @@ const MAX_WAVER_EMS = 0.6;
 const MAX_DASH_EMS = 1.5;
 const MIN_DARKNESS = 0.35;
 const MIN_STRUCK_SHARE = 0.7;
-/** Browsers round a line's ends to whole pixels. */
-const PIXEL_POINTS = 0.8;
 const CORNER_POINTS = 0.6;
 const MAX_RULE_POINTS = 4;
-/** What is typed into a blank, such as a sum or a date. */
-const MAX_VALUE_WORDS = 3;
 /** How far a line may run on past the letters that it strikes. */
 const OVERRUN_EMS = { exact: 0.06, oneSpace: 0.35, widestSpace: 0.65, byHand: 1.2, inRed: 4 };
 
@@ -95,10 +92,7 @@ const isStrike = (page: AnnotatedPage, artwork: Artwork, line: Shape, letters: L
   const isOneOfSet = alike.filter((other) => other.left === line.left).length > 2;
   if (isOneOfSet) return overrun < OVERRUN_EMS.oneSpace;
   if (red > 2 * Math.max(green, blue)) return overrun < OVERRUN_EMS.inRed;
-  const mayBeBlank =
-    heightOf(line) <= line.thickness &&
-    new Set(letters.map(({ word }) => word)).size <= MAX_VALUE_WORDS;
-  return overrun < (mayBeBlank ? OVERRUN_EMS.widestSpace : OVERRUN_EMS.byHand);
+  return overrun < (mayBeBlank(line, letters) ? OVERRUN_EMS.widestSpace : OVERRUN_EMS.byHand);
 };
 
 /** The letters of each stretch that is struck out. In any doubt, text is live. */
@@ -112,7 +106,9 @@ export const findStruck = (page: AnnotatedPage, artwork: Artwork, text: PageText
       const letters = lettersAlong(line, text, (word) => runsThrough(line, word));
       if (!letters[0] || underlinesRowAbove(line, letters[0], text)) return [];
       text.countComparisons(artwork.shapes.length * 2);
-      return isStrike(page, artwork, line, letters) ? letters : [];
+      const isStruck =
+        isStrike(page, artwork, line, letters) && !isBlank(line, letters, artwork, text);
+      return isStruck ? letters : [];
     });
   return [...marked, ...drawn].filter((letters) => letters.length > 0);
 };
