@@ -1,13 +1,14 @@
-import { centerOf, spansCenterOf, touches, widen } from '../layout/boxes';
+import { spansCenterOf, touches, widen } from '../layout/boxes';
 import { neighbors } from '../lists';
 import type { GrayImage } from '../photos/gray-image';
 import type { AnnotatedPage } from './annotations';
-import { scratchBox, turnBox } from './boxes';
+import { turnBox } from './boxes';
 import { colorOf, type Artwork, type Shape } from './page-artwork';
 import type { Letter, PageText } from './page-text';
 import type { PdfWord } from './page-words';
-import { readString, type PdfPage } from './pdfium';
+import type { PdfPage } from './pdfium';
 import { pixelsIn, rasterize } from './rasterize';
+import { createWebBarTest } from './web-bars';
 
 const PIXELS = 1_000_000;
 const PAPER_WHITE = 0.95;
@@ -15,10 +16,6 @@ const MIN_PATCH_POINTS = 3;
 /** A shape with nearly all of its words on top of it is a background painted after a footer. */
 const MIN_COVERED_SHARE = 0.1;
 const FRAME_POINTS = 3;
-/** What Chrome and Firefox call themselves in a PDF. An editor puts its own name there. */
-const BROWSER = /^(?:Skia|cairo)\b/;
-/** In a file from any browser, a bar is centered more exactly than a hand would place a patch. */
-const CENTERED_POINTS = 2;
 const MAX_OVERRUN_EMS = 4;
 /** Fewer are only where a value overflows its blank. */
 const MIN_OVERPRINTED_WORDS = 3;
@@ -48,17 +45,6 @@ const cutsWord = (patch: Shape, letters: Letter[]) =>
     ([a, b]) => hides(patch, a) !== hides(patch, b) && /^\p{L}{2}/u.test(a.text + b.text),
   );
 
-/** A printed web page's bars and pop-ups land anywhere in its text. */
-const isFromWebPage = (pdfPage: PdfPage, patch: Shape, turn: number) => {
-  const { api, document, page, scratch } = pdfPage;
-  const producer = readString(pdfPage, (...buffer) =>
-    api.FPDF_GetMetaText(document, 'Producer', ...buffer),
-  );
-  api.FPDF_GetPageBoundingBox(page, scratch);
-  const paper = turnBox(scratchBox(pdfPage, 2), turn);
-  return BROWSER.test(producer) || Math.abs(centerOf(patch) - centerOf(paper)) < CENTERED_POINTS;
-};
-
 const fits = (patch: Shape, letters: Letter[]) =>
   SIDES.every((side) =>
     letters.some(
@@ -71,6 +57,7 @@ const fits = (patch: Shape, letters: Letter[]) =>
  * patch hides still binds, so the words on that patch are an `overlay`, to be read apart.
  */
 export const findCovered = (page: AnnotatedPage, artwork: Artwork, text: PageText) => {
+  const isWebBar = createWebBarTest(page, text);
   let image: GrayImage | undefined;
   const blank = new Map<Letter, boolean>();
   const looksBlank = (letter: Letter) => {
@@ -102,7 +89,7 @@ export const findCovered = (page: AnnotatedPage, artwork: Artwork, text: PageTex
     const isWhiteOut =
       isWhite(page, patch) &&
       fits(patch, older.flat()) &&
-      !isFromWebPage(page, patch, text.turn) &&
+      !isWebBar(patch) &&
       !older.some((letters) => cutsWord(patch, letters)) &&
       !isFramed(page, patch, artwork.shapes);
     if (isWhiteOut) {
