@@ -57,7 +57,9 @@ const fits = (patch: Shape, letters: Letter[]) =>
  * patch hides still binds, so the words on that patch are an `overlay`, to be read apart.
  */
 export const findCovered = (page: AnnotatedPage, artwork: Artwork, text: PageText) => {
-  const isWebBar = createWebBarTest(page, text);
+  let webBarTest: ReturnType<typeof createWebBarTest> | undefined;
+  const isWebBar = (patch: Shape) => (webBarTest ??= createWebBarTest(page, text))(patch);
+
   let image: GrayImage | undefined;
   const blank = new Map<Letter, boolean>();
   const looksBlank = (letter: Letter) => {
