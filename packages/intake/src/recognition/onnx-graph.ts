@@ -1,4 +1,5 @@
 import schema from 'onnx-proto';
+import { range } from '../lists';
 
 const { onnx } = schema;
 const { FLOAT, INT8, INT32, INT64 } = onnx.TensorProto.DataType;
@@ -29,6 +30,18 @@ export const createGraph = () => {
     type: { tensorType: { elemType } },
   });
 
+  const applyForMany = (
+    opType: string,
+    input: string[],
+    attributes: Attributes = {},
+    { domain = '', outputCount = 1 } = {},
+  ) => {
+    const output = range(outputCount).map((index) => `value${graph.node.length}_${index}`);
+    const attribute = Object.entries(attributes).map(toAttribute);
+    graph.node.push({ opType, domain, input, output, attribute });
+    return output;
+  };
+
   return {
     input: (name: string, kind: 'float32' | 'int32') => {
       graph.input.push(declare(name, kind === 'int32' ? INT32 : FLOAT));
@@ -39,25 +52,15 @@ export const createGraph = () => {
     bytes: (values: Int8Array, dims: number[]) => constant(INT8, values, dims),
     indexes: (...values: number[]) =>
       constant(INT64, BigInt64Array.from(values, BigInt), [values.length]),
-    apply: (
-      opType: string,
-      input: string[],
-      attributes: Attributes = {},
-      { domain = '', outputIndex = 0 } = {},
-    ) => {
-      const name = `value${graph.node.length}`;
-      const output = [...Array<string>(outputIndex).fill(''), name];
-      graph.node.push({
-        opType,
-        domain,
-        input,
-        output,
-        attribute: Object.entries(attributes).map(toAttribute),
-      });
-      return name;
-    },
-    encode: (output: string) => {
-      graph.output.push(declare(output, FLOAT));
+    applyForMany,
+    apply: (opType: string, input: string[], attributes?: Attributes) =>
+      applyForMany(opType, input, attributes)[0] ?? '',
+    /** Each of the model's outputs is named for its key. */
+    encode: (outputs: Record<string, string>) => {
+      for (const [name, value] of Object.entries(outputs)) {
+        graph.node.push({ opType: 'Identity', input: [value], output: [name] });
+        graph.output.push(declare(name, FLOAT));
+      }
       const opsetImport = [{ version: 17 }, { domain: 'com.microsoft', version: 1 }];
       return onnx.ModelProto.encode({ irVersion: 8, opsetImport, graph }).finish();
     },

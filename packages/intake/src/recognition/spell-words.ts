@@ -23,10 +23,10 @@ const byChance = (a: Guess, b: Guess) => b.chance - a.chance;
 
 const guessesAt = (chances: Float32Array, step: number, alphabet: string[]) => {
   const guesses: Guess[] = [];
-  alphabet.forEach((character, code) => {
+  for (let code = 0; code < alphabet.length; code++) {
     const chance = chances[step * alphabet.length + code] ?? 0;
-    if (chance > MIN_CHANCE) guesses.push({ character, chance });
-  });
+    if (chance > MIN_CHANCE) guesses.push({ character: alphabet[code] ?? '', chance });
+  }
   return guesses.length > 0 ? guesses.sort(byChance) : [NOTHING];
 };
 
