@@ -1,5 +1,5 @@
 import { heightOf, widthOf, type Box } from '../layout/boxes';
-import { WHITE, type GrayImage } from './gray-image';
+import { plainImage, WHITE, type GrayImage } from './gray-image';
 
 /** Dark pixels side by side in one row, from `left` up to but not including `right`. */
 export interface Run {
@@ -19,13 +19,20 @@ export const DARK = 150;
 /** On paper with no grain, gray print and a letter's hairlines may be this pale. */
 export const PALEST_INK = 195;
 
+/** Most of a page is bare, and is passed over four pixels at a time. */
+const FOUR_WHITES = ~0;
+
 export const findRuns = ({ pixels, width, height }: GrayImage, dark = DARK) => {
   const runs: Run[] = [];
+  const fours = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const left = x;
-      while (x < width && (pixels[y * width + x] ?? WHITE) < dark) x++;
-      if (x > left) runs.push({ y, left, right: x });
+    const [start, end] = [y * width, (y + 1) * width];
+    for (let index = start; index < end; index++) {
+      while (index + 4 < end && fours.getInt32(index, true) === FOUR_WHITES) index += 4;
+      if ((pixels[index] ?? WHITE) >= dark) continue;
+      const left = index - start;
+      while (index < end && (pixels[index] ?? WHITE) < dark) index++;
+      runs.push({ y, left, right: index - start });
     }
   }
   return runs;
@@ -33,13 +40,12 @@ export const findRuns = ({ pixels, width, height }: GrayImage, dark = DARK) => {
 
 /** A picture of a box, with the runs in black. */
 export const drawRuns = (runs: Run[], box: Box): GrayImage => {
-  const [width, height] = [widthOf(box), heightOf(box)];
-  const pixels = new Uint8Array(width * height).fill(WHITE);
+  const drawn = plainImage(widthOf(box), heightOf(box));
   for (const { y, left, right } of runs) {
-    const start = (y - box.top) * width - box.left;
-    pixels.fill(0, start + left, start + right);
+    const start = (y - box.top) * drawn.width - box.left;
+    drawn.pixels.fill(0, start + left, start + right);
   }
-  return { pixels, width, height };
+  return drawn;
 };
 
 /** The runs must be in reading order. */

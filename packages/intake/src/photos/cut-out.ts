@@ -1,11 +1,11 @@
 import { heightOf, touches, widthOf, type Box } from '../layout/boxes';
 import type { Blob } from './blobs';
-import { WHITE, type GrayImage } from './gray-image';
+import { plainImage, WHITE, type GrayImage } from './gray-image';
 
 /** Copies a box out of the page, with the given blobs painted over. */
 export const cutOut = (page: GrayImage, box: Box, unwanted: Blob[]): GrayImage => {
-  const [width, height] = [widthOf(box), heightOf(box)];
-  const pixels = new Uint8Array(width * height).fill(WHITE);
+  const copy = plainImage(widthOf(box), heightOf(box));
+  const { pixels, width } = copy;
   const [left, right] = [Math.max(box.left, 0), Math.min(box.right, page.width)];
   for (let y = Math.max(box.top, 0); y < box.bottom; y++) {
     const row = page.pixels.subarray(y * page.width + left, y * page.width + right);
@@ -18,5 +18,5 @@ export const cutOut = (page: GrayImage, box: Box, unwanted: Blob[]): GrayImage =
       pixels.fill(WHITE, start + from, start + to);
     }
   }
-  return { pixels, width, height };
+  return copy;
 };

@@ -1,7 +1,15 @@
 import { range } from '../lists';
-import { clamp, quantile } from '../statistics';
+import { clamp } from '../statistics';
 import { extremeByCell, spread } from './extremes';
-import { samplePixels, toGray, toSharp, WHITE, type GrayImage } from './gray-image';
+import {
+  levelAtShare,
+  plainImage,
+  samplePixels,
+  toGray,
+  toSharp,
+  WHITE,
+  type GrayImage,
+} from './gray-image';
 
 const CELL = 6;
 /** In cells. Anything dark and narrower than twice this is ink; anything wider is shadow. */
@@ -36,16 +44,18 @@ const lightRow = (
   const below = paper.pixels.subarray(Math.ceil(place) * width);
   const share = ((place % 1) * 256) | 0;
   for (let x = 0, index = y * width; x < width; x++, index++) {
+    const own = pixels[index] ?? 0;
+    if (own === WHITE) continue;
     const bright = ((above[x] ?? 0) * (256 - share) + (below[x] ?? 0) * share + 128) >> 8;
-    lit[index] = levels[bright * 256 + (pixels[index] ?? 0)] ?? WHITE;
+    lit[index] = levels[bright * 256 + own] ?? WHITE;
   }
 };
 
 /** Stretches faint print to black, and the grain of the paper to white. */
 const fullContrast = (pixels: Uint8Array) => {
   const sample = samplePixels(pixels);
-  const paper = quantile(sample, 0.5);
-  const contrast = Math.max(paper - quantile(sample, 0.003), MIN_CONTRAST);
+  const paper = levelAtShare(sample, 0.5);
+  const contrast = Math.max(paper - levelAtShare(sample, 0.003), MIN_CONTRAST);
   const levels = Uint8ClampedArray.from(
     range(256),
     (level) => WHITE * Math.max(1 - (paper - level) / contrast, 0) ** GAMMA,
@@ -62,8 +72,8 @@ export const evenLighting = async (image: GrayImage): Promise<GrayImage> => {
   const paper = await toGray(
     toSharp(cells).resize(width, cells.height, { fit: 'fill', kernel: 'linear' }),
   );
-  const levels = levelsByPaper(Math.max(quantile(cells.pixels, 0.9) * DEEPEST_SHADOW, 1));
-  const pixels = new Uint8Array(width * height);
+  const levels = levelsByPaper(Math.max(levelAtShare(cells.pixels, 0.9) * DEEPEST_SHADOW, 1));
+  const { pixels } = plainImage(width, height);
   for (let y = 0; y < height; y++) lightRow(image, paper, y, levels, pixels);
   return { pixels: fullContrast(pixels), width, height };
 };

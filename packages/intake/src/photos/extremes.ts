@@ -35,6 +35,7 @@ export const spread = (image: GrayImage, extreme: Extreme, reach: number): GrayI
   for (const step of [1, image.width]) {
     const source = pixels.slice();
     for (let shift = -reach * step; shift <= reach * step; shift += step) {
+      if (shift === 0) continue;
       const end = pixels.length - Math.max(shift, 0);
       for (let index = Math.max(-shift, 0); index < end; index++) {
         const own = pixels[index] ?? 0;

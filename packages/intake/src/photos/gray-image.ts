@@ -12,6 +12,13 @@ export const WHITE = 255;
 // No image is opened twice.
 sharp.cache(false);
 
+/** Its sides are made true integers: one that is held as a float slows every loop over pixels. */
+export const plainImage = (width: number, height: number, level = WHITE): GrayImage => ({
+  pixels: new Uint8Array(width * height).fill(level),
+  width: width | 0,
+  height: height | 0,
+});
+
 export const toSharp = ({ pixels, width, height }: GrayImage) =>
   sharp(pixels, { raw: { width, height, channels: 1 } });
 
@@ -21,7 +28,11 @@ export const toGray = async (image: Sharp): Promise<GrayImage> => {
     .toColorspace('b-w')
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
+  return {
+    pixels: new Uint8Array(data.buffer, data.byteOffset, data.length),
+    width: info.width,
+    height: info.height,
+  };
 };
 
 /** The step is prime, so that it falls on every row and column. */
@@ -29,6 +40,17 @@ export const samplePixels = (pixels: ArrayLike<number>, step = 101) => {
   const sample = new Float32Array(Math.floor(pixels.length / step));
   for (let at = 0; at < sample.length; at++) sample[at] = pixels[at * step] ?? WHITE;
   return sample;
+};
+
+/** A quantile of whole levels of gray, which are counted far faster than they are sorted. */
+export const levelAtShare = (levels: ArrayLike<number>, share: number) => {
+  const counts = new Uint32Array(WHITE + 1);
+  for (let at = 0; at < levels.length; at++) {
+    const level = levels[at] ?? WHITE;
+    counts[level] = (counts[level] ?? 0) + 1;
+  }
+  let darker = Math.floor((levels.length - 1) * share);
+  return counts.findIndex((count) => (darker -= count) < 0);
 };
 
 /** Blends the four pixels around a point. Beyond the image lies white paper. */

@@ -3,7 +3,7 @@ import type { Word } from '../layout/rows';
 import { median, shareOf } from '../statistics';
 import { eraseRules } from './erase-rules';
 import { evenLighting } from './even-lighting';
-import { WHITE, type GrayImage } from './gray-image';
+import { plainImage, WHITE, type GrayImage } from './gray-image';
 import type { LitPage } from './page-cells';
 import { isDoubtful, isLikely, readLines, type RecognizedWord } from './read-lines';
 import { findTextLines } from './text-lines';
@@ -30,12 +30,12 @@ const scaled = (word: RecognizedWord, scale: number) => ({
 
 /** A small copy of the page, lit anew and without the given words. */
 const shrink = async (page: LitPage, without: RecognizedWord[]): Promise<GrayImage> => {
-  const [width, height] = [Math.ceil(page.width / SHRINK), Math.ceil(page.height / SHRINK)];
-  const pixels = new Uint8Array(width * height);
+  const unlit = plainImage(Math.ceil(page.width / SHRINK), Math.ceil(page.height / SHRINK));
+  const { pixels, width, height } = unlit;
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) pixels[y * width + x] = page.lightAt(x * SHRINK, y * SHRINK);
   }
-  const small = await evenLighting({ pixels, width, height });
+  const small = await evenLighting(unlit);
   for (const word of without) {
     const { left, right, top, bottom } = boxOf(scaled(word, 1 / SHRINK));
     for (let y = Math.max(Math.floor(top), 0); y <= bottom; y++)

@@ -1,3 +1,6 @@
+import { widthOf } from '../layout/boxes';
+import { range } from '../lists';
+import { sum } from '../statistics';
 import { DARK, findRuns, PALEST_INK } from './blobs';
 import { WHITE, type GrayImage } from './gray-image';
 
@@ -17,16 +20,18 @@ const PLASTIC_RATIO = 0.754878;
 export const sampleInk = (image: GrayImage): Ink => {
   const { pixels, width, height } = image;
   const diagonal = STROKE * width + STROKE;
+  const runs = findRuns(image);
   const isDark = (index: number) => (pixels[index] ?? WHITE) < DARK;
-  const dark: number[] = [];
-  for (const { y, left, right } of findRuns(image)) {
+  const dark = new Uint32Array(sum(runs.map(widthOf)));
+  let count = 0;
+  for (const { y, left, right } of runs) {
     const end = Math.min(y * width + right, pixels.length - diagonal);
     for (let index = Math.max(y * width + left, diagonal); index < end; index++) {
-      if (!isDark(index - diagonal) || !isDark(index + diagonal)) dark.push(index);
+      if (!isDark(index - diagonal) || !isDark(index + diagonal)) dark[count++] = index;
     }
   }
-  const step = Math.ceil(dark.length / MAX_POINTS);
-  const sample = Float64Array.from(dark.filter((_, order) => order % step === 0));
+  const step = Math.ceil(count / MAX_POINTS);
+  const sample = Float64Array.from(range(Math.ceil(count / step)), (at) => dark[at * step] ?? 0);
   return {
     // Scattered inside its pixel, or the grid itself would look like rows at some angles.
     x: sample.map((index, order) => (index % width) - width / 2 + ((order * GOLDEN_RATIO) % 1)),

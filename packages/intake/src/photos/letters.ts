@@ -1,8 +1,8 @@
-import { heightOf, middleOf, touches, widen, widthOf } from '../layout/boxes';
+import { heightOf, middleOf, touches, widen, widthOf, type Box } from '../layout/boxes';
 import { neighbors } from '../lists';
 import { quantile } from '../statistics';
 import { DARK, findBlobs, findRuns, PALEST_INK, type Blob } from './blobs';
-import { samplePixels, WHITE, type GrayImage } from './gray-image';
+import { levelAtShare, samplePixels, WHITE, type GrayImage } from './gray-image';
 import { underHighlight } from './highlights';
 
 const GRAIN_ALLOWANCE = 3;
@@ -12,11 +12,15 @@ const MIN_PRINT_HEIGHT = 4;
 // The next four are in letter heights. Under the first lie both commas and fine print.
 const MAX_SPECK = 0.6;
 const MAX_ONE_LINE = 2.2;
-const MAX_TITLE = 6;
+export const MAX_TITLE = 6;
 const NEIGHBORHOOD = 5;
 
+/** Each letter of a line with the one to its right. */
+export const sideBySide = (letters: Box[]) =>
+  neighbors(letters.toSorted((a, b) => a.left - b.left));
+
 const findInk = (page: GrayImage) => {
-  const grain = WHITE - quantile(samplePixels(page.pixels), 0.25);
+  const grain = WHITE - levelAtShare(samplePixels(page.pixels), 0.25);
   const runs = findRuns(page, Math.max(PALEST_INK - grain * GRAIN_ALLOWANCE, DARK));
   return findBlobs(runs).flatMap((blob) => underHighlight(page, blob));
 };

@@ -21,22 +21,35 @@ const MIN_MARGIN_GAIN = 1.3;
 /** In radii. The letters of a few lines fall into columns by chance. */
 const MIN_MARGIN_LENGTH = 0.2;
 
-export const toPage = (
-  { angle, fan, lean, taper }: PageShape,
-  ink: Ink,
-  placed = structuredClone(ink),
-) => {
-  const cos = Math.cos(angle);
-  const sin = Math.sin(angle);
-  for (let index = 0; index < ink.x.length; index++) {
-    const x = ink.x[index] ?? 0;
-    const y = ink.y[index] ?? 0;
-    const across = x * cos + y * sin;
-    const down = (y * cos - x * sin) / (1 + fan * across);
-    placed.x[index] = (across - lean * down) / (1 + taper * down);
-    placed.y[index] = down;
+/** Levels the lines of text, which settles how far down the page each point is. */
+const levelLines = ({ angle, fan }: PageShape, { x, y }: Ink, placed: Ink) => {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const { x: placedX, y: placedY } = placed;
+  for (let index = 0; index < x.length; index++) {
+    const across = (x[index] ?? 0) * cos + (y[index] ?? 0) * sin;
+    placedY[index] = ((y[index] ?? 0) * cos - (x[index] ?? 0) * sin) / (1 + fan * across);
+    placedX[index] = across;
   }
   return placed;
+};
+
+/** How far across the page each point of level ink is, once the margins are upright. */
+const squareMargins = ({ lean, taper }: PageShape, { x, y }: Ink, places: Float64Array) => {
+  for (let index = 0; index < x.length; index++) {
+    const down = y[index] ?? 0;
+    places[index] = ((x[index] ?? 0) - lean * down) / (1 + taper * down);
+  }
+  return places;
+};
+
+const emptyLike = ({ x, y }: Ink) => ({
+  x: new Float64Array(x.length),
+  y: new Float64Array(y.length),
+});
+
+export const toPage = (shape: PageShape, ink: Ink): Ink => {
+  const level = levelLines(shape, ink, emptyLike(ink));
+  return { x: squareMargins(shape, level, level.x), y: level.y };
 };
 
 export const toPhoto = ({ angle, fan, lean, taper }: PageShape) => {
@@ -50,9 +63,10 @@ export const toPhoto = ({ angle, fan, lean, taper }: PageShape) => {
 
 /** How abruptly the amount of ink changes along one axis: greatest when the page is square to it. */
 const sharpness = (places: Float64Array, radius: number) => {
+  const binsPerPixel = 1 / BIN_PIXELS;
   const bins = new Uint16Array(Math.ceil((4 * radius) / BIN_PIXELS));
   for (let index = 0; index < places.length; index++) {
-    const bin = Math.floor(((places[index] ?? 0) + 2 * radius) / BIN_PIXELS);
+    const bin = (((places[index] ?? 0) + 2 * radius) * binsPerPixel) | 0;
     bins[bin] = (bins[bin] ?? 0) + 1;
   }
   let total = 0;
@@ -94,16 +108,17 @@ const refine = (
 
 /** Finds the shape under which the ink falls into the sharpest rows and margins. */
 export const findPageShape = (ink: Ink, radius: number): PageShape => {
-  const scratch = structuredClone(ink);
-  const rows = (shape: PageShape) => sharpness(toPage(shape, ink, scratch).y, radius);
-  const margins = (shape: PageShape) => sharpness(toPage(shape, ink, scratch).x, radius);
+  const scratch = emptyLike(ink);
+  const rows = (shape: PageShape) => sharpness(levelLines(shape, ink, scratch).y, radius);
   const turned = best(
     offsets(90).map((degrees) => ({ angle: degrees * DEGREE, fan: 0, lean: 0, taper: 0 })),
     rows,
   );
   const level = refine(turned, ['angle', 'fan'], [0.6 * DEGREE, 0.025 / radius], rows);
-  const { y } = toPage(level, ink, scratch);
+  const leveled = toPage(level, ink);
+  const { y } = leveled;
   if (quantile(y, 0.98) - quantile(y, 0.02) < radius * MIN_MARGIN_LENGTH) return level;
+  const margins = (shape: PageShape) => sharpness(squareMargins(shape, leveled, scratch.x), radius);
   const square = refine(level, ['lean', 'taper'], [0.015, 0.035 / radius], margins);
   return margins(square) > margins(level) * MIN_MARGIN_GAIN ? square : level;
 };

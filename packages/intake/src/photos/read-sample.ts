@@ -1,6 +1,7 @@
 import { widthOf } from '../layout/boxes';
 import { range } from '../lists';
 import { sum, totalLength } from '../statistics';
+import { sideBySide } from './letters';
 import { toStrip } from './line-strip';
 import { readLines, type RecognizedWord } from './read-lines';
 import type { TextLine } from './text-lines';
@@ -11,6 +12,9 @@ const SURE_WORD = 0.8;
 const MAX_UNPROVEN = 50_000;
 const SNIPPET = 250;
 const SNIPPETS = 24;
+/** In letter heights. */
+const MIN_RISE = 0.2;
+const MIN_UPRIGHT_ODDS = 1.5;
 
 const sureWords = (lines: RecognizedWord[][]) =>
   lines.flat().filter(({ confidence }) => confidence >= SURE_WORD);
@@ -45,12 +49,30 @@ const probe = async (lines: TextLine[]) => {
   return { sample: [], unread: words.length > 0 ? lines : [], letters: countLetters(words) };
 };
 
-/** Reads a little of a page. Gives its number of letters in confident words, and what is left to read. */
+/** More letters rise above their neighbors than hang below them, unless the page is upside down. */
+const looksUpright = (lines: TextLine[]) => {
+  const countUneven = (edge: 'top' | 'bottom') =>
+    lines.flatMap(({ letters, letterHeight }) =>
+      sideBySide(letters).filter(([a, b]) => Math.abs(a[edge] - b[edge]) > letterHeight * MIN_RISE),
+    ).length;
+  return countUneven('top') > countUneven('bottom') * MIN_UPRIGHT_ODDS;
+};
+
+/**
+ * Reads a little of a page, or all of one that looks upright. Gives the number of letters in a few
+ * lines' confident words, and what is left to read.
+ */
 export const readSample = async (lines: TextLine[]) => {
   if (sum(lines.map(columnsOf)) > MAX_UNPROVEN) return probe(lines);
   // The very widest may be the paper's edges.
   const start = Math.min(Math.floor(lines.length / 4), SAMPLE_LINES);
-  const sample = await readLines(lines.slice(start, start + SAMPLE_LINES));
+  const sampleOf = <Line>(all: Line[]) => all.slice(start, start + SAMPLE_LINES);
+  // A few lines cost half as much again by themselves as among the rest.
+  if (looksUpright(lines)) {
+    const read = await readLines(lines);
+    return { sample: read, unread: [], letters: countLetters(sureWords(sampleOf(read))) };
+  }
+  const sample = await readLines(sampleOf(lines));
   const unread = lines.toSpliced(start, SAMPLE_LINES);
   return { sample, unread, letters: countLetters(sureWords(sample)) };
 };

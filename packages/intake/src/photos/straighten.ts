@@ -1,4 +1,5 @@
-import { brightnessAt, type GrayImage } from './gray-image';
+import { cutOut } from './cut-out';
+import { brightnessAt, plainImage, type GrayImage } from './gray-image';
 import { withPaleInk, type Ink } from './ink';
 import type { LitPage } from './page-cells';
 import { findPageShape, toPage, toPhoto } from './page-shape';
@@ -40,9 +41,23 @@ export const straighten = (image: GrayImage, ink: Ink, photo: GrayImage): LitPag
     return { x: x + Math.floor(image.width / 2), y: y + Math.floor(image.height / 2) };
   };
 
-  const pixels = new Uint8Array(width * height);
-  for (let row = 0; row < height; row++) {
-    copyRow(image, pixels.subarray(row * width, (row + 1) * width), locate(0, row), locate(1, row));
+  const lightAt = (x: number, y: number) => pixelAt(photo, locate(x, y));
+  if (Object.values(shape).every((correction) => correction === 0)) {
+    const { x, y } = locate(0, 0);
+    return {
+      ...cutOut(image, { left: x, top: y, right: x + width, bottom: y + height }, []),
+      lightAt,
+    };
   }
-  return { pixels, width, height, lightAt: (x, y) => pixelAt(photo, locate(x, y)) };
+
+  const page = plainImage(width, height);
+  for (let row = 0; row < height; row++) {
+    copyRow(
+      image,
+      page.pixels.subarray(row * width, (row + 1) * width),
+      locate(0, row),
+      locate(1, row),
+    );
+  }
+  return { ...page, lightAt };
 };

@@ -4,7 +4,7 @@ import { quantile, sum } from '../statistics';
 import { bridgeRuns, findBlobs, type Blob } from './blobs';
 import { cutOut } from './cut-out';
 import type { GrayImage } from './gray-image';
-import { findLetters, MIN_LETTER_HEIGHT } from './letters';
+import { findLetters, MAX_TITLE, MIN_LETTER_HEIGHT } from './letters';
 import { isRagged, withoutTexture } from './texture';
 
 /** A line of text, or a table's cell. */
@@ -84,13 +84,17 @@ export const findTextLines = (page: GrayImage, minHeight?: number): TextLine[] =
 
   return lines.map((line) => {
     const own = marks.filter((mark) => touches(mark, line.reach));
-    const others = () => lines.flatMap((other) => (other === line ? drawings : other.letters));
+    const othersIn = (box: Box) =>
+      lines
+        .filter((other) => other !== line && touches(other, box))
+        .flatMap(({ letters }) => letters);
     return {
       letters: line.letters,
       left: own.reduce((left, mark) => Math.min(left, mark.left), line.left),
       right: own.reduce((right, mark) => Math.max(right, mark.right), line.right),
       letterHeight,
-      cutOut: (box) => cutOut(page, box, others()),
+      cutOut: (box) =>
+        cutOut(page, box, [...drawings, ...othersIn(widen(box, 0, letterHeight * MAX_TITLE))]),
     };
   });
 };

@@ -1,6 +1,7 @@
 import { touches, widen, type Box } from '../layout/boxes';
-import { neighbors, range } from '../lists';
+import { range } from '../lists';
 import { shareOf } from '../statistics';
+import { sideBySide } from './letters';
 
 const MIN_LETTERS = 8;
 const MIN_LEVEL_SHARE = 0.6;
@@ -15,7 +16,7 @@ const BAND = 16;
 /** In print, nearly every letter starts or ends level with the next. */
 export const isRagged = (letters: Box[], tolerance: number) =>
   shareOf(
-    neighbors(letters.toSorted((a, b) => a.left - b.left)),
+    sideBySide(letters),
     ([a, b]) => Math.min(Math.abs(a.top - b.top), Math.abs(a.bottom - b.bottom)) <= tolerance,
   ) < MIN_LEVEL_SHARE;
 
