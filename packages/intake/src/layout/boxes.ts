@@ -22,6 +22,8 @@ export const touches = (a: Box, b: Box, reach = 0) =>
   a.top < b.bottom + reach &&
   b.top < a.bottom + reach;
 
+export const sharesColumn = (a: Span, b: Span) => a.left < b.right && b.left < a.right;
+
 export const spansCenterOf = (outer: Span, inner: Span) =>
   outer.left < centerOf(inner) && centerOf(inner) < outer.right;
 

@@ -1,10 +1,11 @@
 import { neighbors } from '../lists';
 import { quantile, shareOf } from '../statistics';
-import { startsMidSentence } from '../text/sentences';
+import { endsMidPhrase, startsMidSentence } from '../text/sentences';
+import { holdsProse } from './fields';
 import { columnsOf, type Gutter } from './gutters';
 import { rowText } from './paragraphs';
 import { pitch, sharesRow, type Row } from './rows';
-import { columnsBySection } from './sections';
+import { columnsBySection, splitOffBlocks } from './sections';
 import { isSidebar } from './sidebars';
 
 const MIN_COLUMN_CHARACTERS = 22;
@@ -46,15 +47,21 @@ const blockStarts = (rows: Row[]) => {
   return pairs.filter((pair) => pitch(...pair) > spacing * 1.15).map(([, below]) => below);
 };
 
-/** In a table, whenever one side starts afresh the other does too. */
-export const startTogether = (left: Row[], right: Row[]) => {
+const isUnfinished = (row?: Row) => row !== undefined && endsMidPhrase(rowText(row));
+
+/** In a table, whenever one side starts afresh the other does too, and no cell ends mid-phrase. */
+export const startTogether = (left: Row[], right: Row[], minStarts = 2) => {
   const opensBeside = (side: Row[]) => (start: Row) =>
-    side.some((row) => sharesRow(row, start) && OPENS_CELL.test(rowText(row)));
+    side.some(
+      (row, index) =>
+        sharesRow(row, start) && OPENS_CELL.test(rowText(row)) && !isUnfinished(side[index - 1]),
+    );
   const matches = [
     ...blockStarts(left).map(opensBeside(right)),
     ...blockStarts(right).map(opensBeside(left)),
+    ...(isUnfinished(left.at(-1)) ? [false] : []),
   ];
-  return matches.length >= 2 && shareOf(matches, Boolean) >= 0.8;
+  return matches.length >= minStarts && shareOf(matches, Boolean) >= 0.8;
 };
 
 /** The two sides of a gutter if they are read one after the other, and not across like a table. */
@@ -67,9 +74,15 @@ export const splitColumns = (rows: Row[], gutter: Gutter) => {
     isWide(leftCells) &&
     isWide(rightCells) &&
     (flows(leftCells) || (flows(rightCells) && left.length >= right.length * 0.7));
+  // Fields and signatures start side by side, whatever is between them.
+  const isTable = () => {
+    if (!startTogether(left, right)) return false;
+    const [leftText = [], rightText = []] = splitOffBlocks(band, [gutter]).text;
+    return !holdsProse(leftText) || startTogether(leftText, rightText, 1);
+  };
   const areColumns =
     (isRunningText || [leftCells, rightCells].every(isPageWide)) &&
-    (startsMidSentence(rightCells[0] ?? '') || !startTogether(left, right));
+    (startsMidSentence(rightCells[0] ?? '') || !isTable());
   if (areColumns) return columnsBySection(band, [gutter]);
   const hasSidebar = isWide(leftCells)
     ? !isWide(rightCells) && isSidebar(right, left)

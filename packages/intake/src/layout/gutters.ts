@@ -17,7 +17,7 @@ const LONG_GUTTER_ROWS = 12;
 /** Bounds the work on a page of scattered words. */
 const MAX_STRIPS = 40;
 
-const gapsIn = ({ words, left, right, size }: Row) => {
+export const gapsIn = ({ words, left, right, size }: Row) => {
   const gaps = [{ left: -Infinity, right: left }];
   let edge = left;
   for (const word of words) {

@@ -17,7 +17,7 @@ const LEVEL_EMS = 0.05;
 const HEADER_ROWS = 2;
 const NEAR_EMS = 2.5;
 
-const isInitials = (text: string) =>
+export const isInitials = (text: string) =>
   INITIALS.test(text) && !NUMERAL_OR_ANSWER.test(text) && !ENGLISH_WORDS.has(text.toLowerCase());
 
 const isMark = ({ text, start }: Word) =>
@@ -47,7 +47,7 @@ const isInMargin = (mark: Word, rows: Row[]) => {
   return body.every((row) => row.left > mark.right) || body.every((row) => row.right < mark.left);
 };
 
-const runsOn = (row: Row) =>
+export const runsOn = (row: Row) =>
   row.words.length >= MIN_PROSE_WORDS && !endsSentence(row.words.at(-1)?.text ?? '');
 
 /** A table's cell, such as "APR", is in the same type as the text beside it, and in step with it. */

@@ -1,21 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CLAUSES, oneLine, wrap } from '../../testing/files';
+import { typeset } from '../../testing/typeset';
 import { range } from '../lists';
 import { layOut } from './lay-out';
-
-/** Places the words of a drawing in fixed-width type, half an em to a character. */
-const typeset = (lines, left = 0, top = 0) =>
-  lines.flatMap((line, row) =>
-    [...line.matchAll(/\S+/g)].map(({ 0: text, index }) => ({
-      text,
-      left: left + index * 5,
-      right: left + (index + text.length) * 5 + 2,
-      baseline: top + row * 12,
-      size: 10,
-      followsSpace: true,
-    })),
-  );
 
 test.each([
   [

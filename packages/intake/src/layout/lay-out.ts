@@ -6,6 +6,7 @@ import { settleLargeWords } from './large-words';
 import { splitNarrowColumns } from './narrow-columns';
 import { joinLines, toLine, type Line } from './paragraphs';
 import type { Row, Word } from './rows';
+import { settleStrays } from './strays';
 import { tableLines } from './tables';
 
 /** No real page needs more, and it bounds the work on one of scattered words. */
@@ -53,7 +54,8 @@ const inReadingOrder = (rows: Row[], depth: number): Line[] => {
 /** A page's text in the order that a person reads it, whatever order the words came in. */
 export const layOut = (words: Word[]) => {
   const { body, overlay } = settleLargeWords(withoutBalloons(words));
-  return [body, overlay]
+  const { page, notes } = settleStrays(body);
+  return [page, overlay, notes]
     .map((layer) => joinLines(inReadingOrder(toCleanRows(layer), 0)))
     .filter(Boolean)
     .join('\n\n');

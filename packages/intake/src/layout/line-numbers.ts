@@ -1,5 +1,6 @@
 import { shareOf } from '../statistics';
 import { startsMidSentence } from '../text/sentences';
+import { sharesColumn } from './boxes';
 import { MIN_PROSE_WORDS, pitch, type Row, type Word } from './rows';
 
 const NUMBER = /^\d{1,4}\.?$/;
@@ -14,8 +15,6 @@ const MAX_CROSSING_SHARE = 0.25;
 const COLUMN_HEADING_EMS = 4;
 
 const valueOf = (word: Word) => parseInt(word.text);
-
-const sharesColumn = (a: Word, b: Word) => a.left < b.right && b.left < a.right;
 
 const numbersSetApart = ({ words }: Row) =>
   words.filter(

@@ -12,6 +12,8 @@ export interface Word {
   followsSpace: boolean;
   /** Its place in the order that the file stores text in. A photo has none. */
   start?: number;
+  /** How sure recognition was of it, from 0 to 1. A PDF's own text has none. */
+  confidence?: number;
 }
 
 /** Words that share a baseline, from left to right. */
