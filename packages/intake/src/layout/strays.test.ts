@@ -16,6 +16,14 @@ test.each([LEFT, RIGHT])('drops grain that is read at %i, at any height', (left)
   }
 });
 
+test('drops grain beside a margin that slants', () => {
+  const slanted = PAGE.map((word) => {
+    const shift = word.baseline * 0.15;
+    return { ...word, left: word.left + shift, right: word.right + shift };
+  });
+  expect(layOut([...slanted, ...recognized(0, ['Seas'], -5, 246)])).toBe(layOut(slanted));
+});
+
 test.each([-60, 400])('drops grain that is read over or under the text, at %i', (top) => {
   expect(layOut([...PAGE, ...recognized(0, ['SRE oi'], 100, top)])).toBe(layOut(PAGE));
 });

@@ -1,9 +1,10 @@
+import { median, quantile } from '../statistics';
 import { couldBeTerm, figuresIn, startsMidSentence } from '../text/sentences';
 import { sharesColumn } from './boxes';
 import { gapsIn } from './gutters';
 import { isInitials, runsOn } from './initials';
 import { rowText } from './paragraphs';
-import { groupIntoRows, MIN_PROSE_WORDS, pitch, toRow, type Row, type Word } from './rows';
+import { groupIntoRows, MIN_PROSE_WORDS, pitch, stepOf, toRow, type Row, type Word } from './rows';
 
 /** Fewer don't show where the margins are. */
 const MIN_PROSE_LINES = 4;
@@ -16,6 +17,7 @@ const MIN_CELLS = 3;
 const LEVEL_EMS = 0.2;
 const MAX_SIZE_RATIO = 2;
 const CLEAR_EMS = 2;
+const WORD = /\p{L}\p{Ll}|\p{Lu}{2}/u;
 const HEADING = /^\p{Lu}(?:\p{Ll}{2}|\p{Lu}{3})/u;
 
 const isLegible = ({ words }: Row) =>
@@ -24,8 +26,7 @@ const isLegible = ({ words }: Row) =>
 const isMeaningful = (phrase: Row) =>
   /\d/.test(rowText(phrase)) ||
   couldBeTerm(rowText(phrase)) ||
-  (isLegible(phrase) &&
-    phrase.words.some(({ text }) => /\p{L}{2}/u.test(text) && !isInitials(text)));
+  (isLegible(phrase) && phrase.words.some(({ text }) => WORD.test(text) && !isInitials(text)));
 
 const isJunk = (phrase: Row) => !isLegible(phrase) && !isMeaningful(phrase);
 
@@ -47,19 +48,45 @@ const labels = (phrase: Row, line: Row) => {
   return !(interrupts && isInitials(rowText(phrase)));
 };
 
+/** A photo's left margin may slant, even once its lines are level. */
+const findMargins = (prose: Row[]) => {
+  const slant = median(
+    prose.flatMap((line, index) => {
+      // The next line may be in another column.
+      const below = prose[index + 2] ?? line;
+      const shift = below.left - line.left;
+      const isAligned = Math.abs(shift) < line.size && pitch(line, below) > 1;
+      return isAligned ? shift / stepOf([line, below]) : [];
+    }),
+  );
+  const left = quantile(
+    prose.map((line) => line.left - slant * line.baseline),
+    0,
+  );
+  const right = quantile(
+    prose.map((line) => line.right),
+    1,
+  );
+  return ({ baseline }: Row) => ({ left: left + slant * baseline, right });
+};
+
 /** Leaves a table's cells, which are headings or sums, level with the text, or in a column. */
 const findAtSides = (phrases: Row[], prose: Row[]) => {
-  const text = toRow(prose.flatMap(({ words }) => words));
-  const outside = phrases.filter((phrase) => !sharesColumn(phrase, text));
-  if (outside.length > MAX_IN_MARGINS) return [];
-  const inside = phrases.filter((phrase) => sharesColumn(phrase, text));
-  const [top, bottom] = [prose[0] ?? text, prose.at(-1) ?? text];
+  const marginsAt = findMargins(prose);
+  const [top, bottom] = [prose[0], prose.at(-1)];
+  const outside = phrases.filter((phrase) => !sharesColumn(phrase, marginsAt(phrase)));
+  if (!top || !bottom || outside.length > MAX_IN_MARGINS) return [];
+  const inside = phrases.filter((phrase) => sharesColumn(phrase, marginsAt(phrase)));
+  const isScrap = (phrase: Row) =>
+    isJunk(phrase) ||
+    isInitials(rowText(phrase)) ||
+    (rowText(phrase).length === 1 && phrase.size >= top.size * MAX_SIZE_RATIO);
   const isBeside = (phrase: Row) => pitch(top, phrase) > 0 && pitch(phrase, bottom) > 0;
   const isLevel = (phrase: Row) => isLegible(phrase) && inside.some((line) => labels(phrase, line));
   const isCell = (phrase: Row) =>
     isLegible(phrase) &&
     (figuresIn(rowText(phrase)).length > 0 ||
-      (phrase.left < text.left && HEADING.test(rowText(phrase))));
+      (phrase.left < marginsAt(phrase).left && HEADING.test(rowText(phrase))));
   const beside = outside.filter((phrase) => isBeside(phrase) && isLegible(phrase));
   const isColumn = new Set(beside.map(rowText)).size >= MIN_CELLS;
   const cells = beside.filter(
@@ -68,7 +95,7 @@ const findAtSides = (phrases: Row[], prose: Row[]) => {
   return outside.filter(
     (phrase) =>
       !isLevel(phrase) &&
-      (isBeside(phrase) || isInitials(rowText(phrase)) || isJunk(phrase)) &&
+      (isBeside(phrase) || isScrap(phrase)) &&
       !cells.some((cell) => sharesColumn(cell, phrase)),
   );
 };
