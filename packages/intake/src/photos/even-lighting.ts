@@ -65,10 +65,8 @@ const fullContrast = (pixels: Uint8Array) => {
   return pixels;
 };
 
-/** Makes the paper white, under shadows too. */
-export const evenLighting = async (image: GrayImage): Promise<GrayImage> => {
+const lightBy = async (cells: GrayImage, image: GrayImage): Promise<GrayImage> => {
   const { width, height } = image;
-  const cells = paperByCell(image);
   const paper = await toGray(
     toSharp(cells).resize(width, cells.height, { fit: 'fill', kernel: 'linear' }),
   );
@@ -76,4 +74,19 @@ export const evenLighting = async (image: GrayImage): Promise<GrayImage> => {
   const { pixels } = plainImage(width, height);
   for (let y = 0; y < height; y++) lightRow(image, paper, y, levels, pixels);
   return { pixels: fullContrast(pixels), width, height };
+};
+
+/** Makes the paper white, under shadows too. */
+export const evenLighting = (image: GrayImage) => lightBy(paperByCell(image), image);
+
+/**
+ * Even lighting leaves a dark outline where shade begins abruptly. The sheet's shows how it lies,
+ * but a shaded band's passes for ink, so the copy for reading has its shade grown by a cell.
+ */
+export const lightBothWays = async (image: GrayImage) => {
+  const cells = paperByCell(image);
+  const grown = spread(cells, 'dark', 1);
+  const outlined = await lightBy(cells, image);
+  const hasShade = Buffer.compare(cells.pixels, grown.pixels) !== 0;
+  return { outlined, plain: hasShade ? await lightBy(grown, image) : outlined };
 };

@@ -65,8 +65,9 @@ const lettersIn = (ground: Blob, sides: GrayImage) => {
   return holes.filter(({ area }) => area <= maxArea);
 };
 
-/** Like an n or a w, and unlike the hole in a dark letter. */
-const isForked = (letter: Blob) => letter.runs.length > heightOf(letter) * 1.25 + 1;
+/** Like an n or a w, and unlike the hole in a dark letter or the gap between two lines in a shadow. */
+const isForked = (letter: Blob) =>
+  letter.runs.length > heightOf(letter) * 1.25 + 1 && widthOf(letter) < heightOf(letter) * 4;
 
 /** Dark letters have holes too, and many of them where they run together. */
 const isPanel = ({ ground, letters: all }: Pick<Panel, 'ground' | 'letters'>) => {

@@ -44,13 +44,13 @@ const evenSizes = (words: RecognizedWord[]) => {
 
 export const recognizePage = async (given: GrayImage): Promise<Recognition> => {
   const photo = await withDarkText(given);
-  const { image, showsPaper } = await lightSheet(photo);
-  const ink = sampleInk(image);
+  const { outlined, plain, showsPaper } = await lightSheet(photo);
+  const ink = sampleInk(outlined);
   if (ink.x.length < MIN_INK) return { text: '', isBlank: true };
 
   // A picture that is texture all over isn't worth turning.
   const find = showsPaper ? findUprightText : findText;
-  const { page, sample, unread } = await find(straighten(image, ink, photo));
+  const { page, sample, unread } = await find(straighten(plain, ink, photo));
   const read = [...sample, ...(await readLines(unread))];
   const lines = read.filter((found) => !isNoise(found));
   const words = lines.flat();

@@ -1,7 +1,7 @@
 import { heightOf, widthOf } from '../layout/boxes';
 import { range } from '../lists';
 import { DARK, findBlobs, findRuns } from './blobs';
-import { evenLighting } from './even-lighting';
+import { lightBothWays } from './even-lighting';
 import { cellsAlong, extremeByCell } from './extremes';
 import { toGray, toSharp, WHITE, type GrayImage } from './gray-image';
 import { paperLevel } from './panels';
@@ -64,12 +64,13 @@ const paintAround = (sheet: GrayImage, image: GrayImage, level: number): GrayIma
 
 /** The photo evenly lit, without the carpet, cloth or grain around the sheet, which passes for ink. */
 export const lightSheet = async (photo: GrayImage) => {
-  const lit = await evenLighting(photo);
-  const paper = await mapPaper(photo, lit);
+  const lit = await lightBothWays(photo);
+  const paper = await mapPaper(photo, lit.outlined);
   const showsPaper = paper.pixels.includes(SHEET);
   const sheet = showsPaper && findSheet(paper);
-  if (!sheet) return { image: lit, showsPaper };
+  if (!sheet) return { ...lit, showsPaper };
   // Lit anew, since the surface had a say in what is white and what is black.
-  const alone = await evenLighting(paintAround(sheet, photo, 0));
-  return { image: paintAround(sheet, alone, WHITE), showsPaper };
+  const { outlined, plain } = await lightBothWays(paintAround(sheet, photo, 0));
+  const alone = (image: GrayImage) => paintAround(sheet, image, WHITE);
+  return { outlined: alone(outlined), plain: alone(plain), showsPaper };
 };
