@@ -14,6 +14,8 @@ const MIN_UNEVENNESS = 0.5;
 const MIN_BARE_CELLS = 30;
 /** More than print on the back of the sheet adds. */
 const MIN_INK_SHADE = 0.03;
+/** A header or footer has fewer words than this, in so many rows of cells. */
+const RUNNING_LINE = { words: 16, rows: 8 };
 
 const spanOf = (values: number[]) => [quantile(values, 0.02), quantile(values, 0.98)] as const;
 
@@ -28,6 +30,16 @@ const glareLevel = (cells: Cell[]) => {
   const isScreenshot =
     bare.length >= MIN_BARE_CELLS && quantile(bare, 0.9) - median(bare) < MIN_UNEVENNESS;
   return isScreenshot ? Infinity : brightest * GLARE;
+};
+
+/** Beside a header or footer lie the paper's edge and, on a short page, bare paper in other light. */
+const withoutRunningLines = (textRows: Set<number>, wordRows: number[]) => {
+  const isAt = (end: number) => (row: number) => Math.abs(row - end) < RUNNING_LINE.rows;
+  const sparseEnds = [Math.min(...textRows), Math.max(...textRows)].filter(
+    (end) => wordRows.filter(isAt(end)).length < RUNNING_LINE.words,
+  );
+  const body = [...textRows].filter((row) => !sparseEnds.some(isAt(row)));
+  return body.length > 0 ? new Set(body) : textRows;
 };
 
 /** Counts outward from each row of text, for as long as something is found. */
@@ -80,7 +92,7 @@ export const hiddenShare = (page: LitPage, words: Word[]) => {
     shadeAtMargin(page, left, 1, row * CELL) > inkShade &&
     shadeAtMargin(page, right, -1, row * CELL) > inkShade;
 
-  const inPatches = countBeside(textRows, PATCH_REACH, (row) => {
+  const inPatches = countBeside(withoutRunningLines(textRows, wordRows), PATCH_REACH, (row) => {
     const { length } = rowAt(row).filter(isHidden);
     return length > columns.length / 4 ? length : 0;
   });

@@ -199,7 +199,10 @@ test('reads a page that lies on a speckled counter', async () => {
   for (const line of wrap(TEXT, 80)) expect(oneLine(text)).toContain(line);
 });
 
-test('reads a short page whose blank middle is better lit than its text', async () => {
+test.each([
+  ['middle', (depth) => 0.9 - (depth - 0.5) ** 2],
+  ['foot', (depth) => (depth < 0.92 ? 0.75 + depth / 5 : 0.934 - (depth - 0.92) * 4)],
+])('reads a short page whose blank %s is better lit than its text', async (_, lightAt) => {
   const image = await toGray(
     sharp(
       await makeScan((page) => {
@@ -208,9 +211,7 @@ test('reads a short page whose blank middle is better lit than its text', async 
       }),
     ),
   );
-  const pixels = image.pixels.map(
-    (value, index, { length }) => value * (0.9 - (index / length - 0.5) ** 2),
-  );
+  const pixels = image.pixels.map((value, index, { length }) => value * lightAt(index / length));
   expect(oneLine((await recognizePage({ ...image, pixels })).text)).toContain(CLAUSES[1]);
 });
 
