@@ -152,6 +152,8 @@ describe('read', () => {
   });
 
   test('checks and reads a text PDF while recognition is busy', async () => {
+    // Starting the PDF's thread can take longer than a photo does.
+    await read(fixture('clean.pdf'));
     const photos = intake.read([fixture('photo-3.jpg')]).then(() => 'photos');
     const pdf = intake.read([fixture('clean.pdf')]).then(() => 'pdf');
     expect(await Promise.race([photos, pdf])).toBe('pdf');
