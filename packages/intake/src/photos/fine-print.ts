@@ -1,7 +1,8 @@
 import { widthOf } from '../layout/boxes';
-import { pitch, sharesRow, toRow, type Row, type Word } from '../layout/rows';
-import { neighbors, range } from '../lists';
+import { pitch, sharesRow, toRow, type Row } from '../layout/rows';
+import { neighbors } from '../lists';
 import { quantile, shareOf } from '../statistics';
+import { groundOf } from './ground';
 import type { LitPage } from './page-cells';
 import { isDoubtful, isLikely, type RecognizedWord } from './read-lines';
 
@@ -14,12 +15,6 @@ const MAX_PITCH = 2.5;
 const MIN_LIGHT = 0.85;
 /** In pixels: about two thirds of an inch, where a printer puts its form number and address. */
 const FOOT_MARGIN = 130;
-
-const groundOf = ({ lightAt }: LitPage, { left, baseline, size }: Row | Word) =>
-  quantile(
-    range(9).map((at) => lightAt(left, baseline + ((at - 4) * size) / 2) || 0),
-    0.75,
-  );
 
 /**
  * Whether print too small to read runs over two lines, or over three in the margin at the sheet's

@@ -1,6 +1,7 @@
 import type { Word } from '../layout/rows';
 import { range } from '../lists';
-import { median, quantile, sum } from '../statistics';
+import { median, quantile, shareOf, sum } from '../statistics';
+import { createTableTest } from './ground';
 import { CELL, type Cell, inspectCell, type LitPage, shadeAtMargin } from './page-cells';
 
 /** In cells past the text. Farther off, a gray or bright patch may be the table. */
@@ -8,6 +9,8 @@ const PATCH_REACH = 3;
 const INK_REACH = 8;
 /** This much brighter than any paper on which print shows. */
 const GLARE = 1.06;
+/** With less than this share of the text's light, print is lost in noise. */
+const GLOOM = 0.18;
 /** Paper that varies less is a screenshot's, where white is only the page around a gray panel. */
 const MIN_UNEVENNESS = 0.5;
 /** A wall of print has too little bare paper to tell. */
@@ -57,7 +60,7 @@ const countBeside = (textRows: Set<number>, reach: number, countIn: (row: number
   return sum([...counts.values()]);
 };
 
-/** The area in and next to the text where blur or glare may hide more, over the text's own. */
+/** The area in and next to the text where blur, glare or shadow may hide more, over its own. */
 export const hiddenShare = (page: LitPage, words: Word[]) => {
   const [left] = spanOf(words.map((word) => Math.round(word.left)));
   const right = quantile(
@@ -73,6 +76,7 @@ export const hiddenShare = (page: LitPage, words: Word[]) => {
   const rows = range(last - first + 1).map((offset) => inspectRow(first + offset));
   const printed = printedOf(rows.flat());
   const glare = glareLevel(rows.flat());
+  const gloom = median(printed.map((cell) => cell.paper)) * GLOOM;
   const ink = median(printed.map((cell) => 1 - cell.light / cell.paper || 0));
   const inkShade = Math.max(ink / 4, MIN_INK_SHADE);
 
@@ -84,13 +88,20 @@ export const hiddenShare = (page: LitPage, words: Word[]) => {
         cell.left < word.right,
     );
   const rowAt = (row: number) => rows[row - first] ?? inspectRow(row);
+  const isOnTable = createTableTest(page, words);
+  const isOnSheet = (cell: Cell) => !isOnTable(cell.left, cell.top, cell.paper);
   const isHidden = (cell: Cell) =>
-    (cell.isSmudged || (!cell.isPrinted && cell.light > glare)) && !wasRead(cell);
+    (cell.isSmudged || cell.light < gloom || (!cell.isPrinted && cell.light > glare)) &&
+    !wasRead(cell) &&
+    isOnSheet(cell);
+  const isClearOfEdge = (row: number) =>
+    [row - 1, row + 1].every((beside) => shareOf(rowAt(beside), isOnSheet) > 0.5);
   // Blur spreads ink but keeps it, so the row is still darker than both of the text's margins.
   const holdsInk = (row: number) =>
     printedOf(rowAt(row)).length === 0 &&
     shadeAtMargin(page, left, 1, row * CELL) > inkShade &&
-    shadeAtMargin(page, right, -1, row * CELL) > inkShade;
+    shadeAtMargin(page, right, -1, row * CELL) > inkShade &&
+    isClearOfEdge(row);
 
   const inPatches = countBeside(withoutRunningLines(textRows, wordRows), PATCH_REACH, (row) => {
     const { length } = rowAt(row).filter(isHidden);

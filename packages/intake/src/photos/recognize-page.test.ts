@@ -239,6 +239,10 @@ test.each([
   ['its lower half blurred to an even gray', () => blurOver(lowerHalf, 14)],
   ['a smear on the lens', () => blurOver(spot, 14)],
   ['its lower half washed out', () => glareOver(lowerHalf, 0.85)],
+  [
+    'its lower half in deep shadow',
+    () => redraw((image, x, y) => brightnessAt(image, x, y) * (1 - 0.95 * ramp((y - 200) / 120))),
+  ],
   ['a spot of glare', () => glareOver(spot, 1)],
   ['a spot of glare on pure white paper', () => glareOver(spot, 1, () => 1)],
 ])('gives no text for a page with %s', async (_, alter) => {

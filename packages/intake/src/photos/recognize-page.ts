@@ -4,9 +4,11 @@ import { withDarkText } from './dark-text';
 import { fadesAway } from './faded-lines';
 import { hasIllegibleFinePrint } from './fine-print';
 import type { GrayImage } from './gray-image';
+import { createTableTest, groundOf } from './ground';
 import { withHeadlines } from './headlines';
 import { hiddenShare } from './hidden-text';
 import { sampleInk } from './ink';
+import type { LitPage } from './page-cells';
 import { isDoubtful, isLikely, readLines, type RecognizedWord } from './read-lines';
 import { straighten } from './straighten';
 import { lightSheet } from './surface';
@@ -34,6 +36,14 @@ const isNoise = (words: RecognizedWord[]) =>
       : word.size > MAX_FLECK && /[\p{L}\d]{4}|\$\d/u.test(word.text),
   );
 
+/** Wood grain reads as long words, which on a short page can outnumber the real ones. */
+const withoutGrain = (page: LitPage, lines: RecognizedWord[][]) => {
+  const isOnTable = createTableTest(page, lines.flat().filter(isLikely));
+  const isGrain = (word: RecognizedWord) =>
+    !isLikely(word) && isOnTable(word.left, word.baseline, groundOf(page, word));
+  return lines.filter((line) => !line.every(isGrain));
+};
+
 /** A line's height depends on its letters, so only a large difference is another type size. */
 const evenSizes = (words: RecognizedWord[]) => {
   const usual = median(words.map((word) => word.size));
@@ -52,7 +62,10 @@ export const recognizePage = async (given: GrayImage): Promise<Recognition> => {
   const find = showsPaper ? findUprightText : findText;
   const { page, sample, unread } = await find(straighten(plain, ink, photo));
   const read = [...sample, ...(await readLines(unread))];
-  const lines = read.filter((found) => !isNoise(found));
+  const lines = withoutGrain(
+    page,
+    read.filter((found) => !isNoise(found)),
+  );
   const words = lines.flat();
   const trusted = words.filter((word) => !isDoubtful(word));
   const isLegible =

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { CLAUSES, makeScan, oneLine, textPage, wrap } from '../../testing/files';
+import { CLAUSES, fixture, makeScan, oneLine, textPage, wrap } from '../../testing/files';
 import { evenLighting } from './even-lighting';
 import { toGray, toSharp } from './gray-image';
 import { recognizePage } from './recognize-page';
@@ -32,6 +32,13 @@ test.each(Object.keys(SURFACES))('reads a small page that lies aslant on %s', as
   const photo = await toSharp(SURFACES[name]).composite([{ input }]).jpeg().toBuffer();
   const { text } = await recognizePage(await toGray(sharp(photo)));
   for (const line of wrap(TEXT, 80)) expect(oneLine(text)).toContain(line);
+});
+
+test('reads a short page on wood, and none of the grain', async () => {
+  const { text } = await recognizePage(await toGray(sharp(fixture('short-page-on-wood.jpg'))));
+  expect(oneLine(text)).toMatch(
+    /^Residential Lease .* 7\. Lockers\. Day lockers are free\..* Initials[ _]*$/,
+  );
 });
 
 test.each(['noise', 'cloth'])('finds neither paper nor text in bare %s', async (name) => {
