@@ -38,6 +38,10 @@ describe('finding risky clauses', () => {
       'personal_guarantee',
       'The undersigned personally and uncon-\nditionally guarantees all debts of the business.',
     ],
+    [
+      'non_compete',
+      'You are free to work for a competitor of the Company within 20 miles on or after the date two years following termination of your employment.',
+    ],
     ['personal_guarantee', 'If your business fails to pay, you will pay from your own savings.'],
     ['auto_renewal', 'Your place is held until you send us a withdrawal form.'],
     ['arbitration', 'If mediation fails, the dispute shall be settled by binding arbitration.'],

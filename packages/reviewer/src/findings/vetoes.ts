@@ -60,7 +60,7 @@ const VETOES: Partial<Record<Category, Veto[]>> = {
     {
       when: /\b(?:are|is|remains?) free to\b|\bcan work (?:anywhere|for any)/,
       unless:
-        /\bnot\b|\bbut\b|except|provided|long as|\bonly\b|(?<!\b(?:and|or) )\bafter\b|\boutside\b/,
+        /\bnot\b|\bbut\b|except|provided|long as|\bonly\b|(?<!during (?:and|or) )\bafter\b|\boutside\b/,
     },
   ],
   personal_guarantee: [
