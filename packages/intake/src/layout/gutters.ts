@@ -1,4 +1,5 @@
 import { neighbors } from '../lists';
+import { sharesColumn } from './boxes';
 import { pitch, sliceRows, spaceWidth, type Row } from './rows';
 
 /** An empty upright strip with text on both sides, from row `start` up to but not including `end`. */
@@ -72,10 +73,7 @@ const isDeliberate = (rows: Row[], { left, right, start, end }: Gutter) => {
 };
 
 const isStretchOf = (part: Gutter, whole: Gutter) =>
-  part.start >= whole.start &&
-  part.end <= whole.end &&
-  part.left < whole.right &&
-  whole.left < part.right;
+  part.start >= whole.start && part.end <= whole.end && sharesColumn(part, whole);
 
 /** Longest first, without those that are only a wider stretch of a longer one. */
 export const findGutters = (rows: Row[]) =>
