@@ -13,8 +13,8 @@ export const WHITE = 255;
 sharp.cache(false);
 
 /** Its sides are made true integers: one that is held as a float slows every loop over pixels. */
-export const plainImage = (width: number, height: number, level = WHITE): GrayImage => ({
-  pixels: new Uint8Array(width * height).fill(level),
+export const plainImage = (width: number, height: number): GrayImage => ({
+  pixels: new Uint8Array(width * height).fill(WHITE),
   width: width | 0,
   height: height | 0,
 });
